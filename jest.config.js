@@ -1,0 +1,37 @@
+const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+
+// Without this variable jest-expo replaces fetch with a stub that has no status or body.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
+process.env.TZ = "Asia/Tokyo";
+
+const modulePathIgnorePatterns = ["<rootDir>/server/", "<rootDir>/dist/", "<rootDir>/dev/dist/"];
+
+function createPhoneProject(displayName, platform, directories) {
+  return {
+    displayName,
+    preset: `jest-expo/${platform}`,
+    testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.js`),
+    setupFiles: ["./test/setup.js"],
+    modulePathIgnorePatterns,
+    // Lucide ships its icons as ES modules.
+    transform: { "\\.mjs$": "babel-jest" },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", "(?!(lucide-react-native|")
+    )
+  };
+}
+
+module.exports = {
+  // With a cold cache, the first screen test also transforms every route.
+  testTimeout: 240000,
+  projects: [
+    createPhoneProject("unit", "ios", ["unit"]),
+    createPhoneProject("ios", "ios", ["screens", "services"]),
+    createPhoneProject("android", "android", ["screens", "services"]),
+    {
+      displayName: "sync",
+      testMatch: ["<rootDir>/test/simulation/**/*.test.js"],
+      modulePathIgnorePatterns
+    }
+  ]
+};
