@@ -1,0 +1,47 @@
+import { addDays, parse } from "date-fns";
+
+import { REMINDER_BODY, REMINDER_ROUTE, REMINDER_TITLE } from "../../constants/reminder";
+import { showSystemNotification } from "./systemUi";
+
+function getMillisecondsUntil(time) {
+  const now = new Date();
+  const timeToday = parse(time, "HH:mm", now);
+  return (timeToday > now ? timeToday : addDays(timeToday, 1)) - now;
+}
+
+/** Shows the reminder as a clickable banner while the page is open. */
+export function createBrowserReminders() {
+  const tapListeners = new Set();
+  let timeoutId;
+  let banner;
+
+  function startTimer(time) {
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(() => {
+      banner?.remove();
+      banner = showSystemNotification({
+        title: REMINDER_TITLE,
+        body: REMINDER_BODY,
+        onClick: () => tapListeners.forEach((listener) => listener(REMINDER_ROUTE))
+      });
+      startTimer(time);
+    }, getMillisecondsUntil(time));
+  }
+
+  return {
+    hasPermission: async () => true,
+    requestPermission: async () => true,
+    async scheduleReminder(time) {
+      startTimer(time);
+      return "browser-reminder";
+    },
+    async cancelReminder() {
+      clearTimeout(timeoutId);
+      banner?.remove();
+    },
+    subscribeToTaps(listener) {
+      tapListeners.add(listener);
+      return () => tapListeners.delete(listener);
+    }
+  };
+}

@@ -1,0 +1,7 @@
+export function createFakeLinks() {
+  return {
+    openSystemSettings: jest.fn(async () => {}),
+    openWebPage: jest.fn(async () => {}),
+    openSubscriptionManagement: jest.fn(async () => {})
+  };
+}
