@@ -1,0 +1,94 @@
+"""The prompts that a provider receives and the results that it returns.
+
+PromptEntry is the only form in which an entry reaches a provider. It has no photo field.
+"""
+
+from dataclasses import dataclass
+from datetime import date, datetime
+from uuid import UUID
+
+from hitokoma.text_analysis.dates import DateRange
+from hitokoma.text_analysis.intents import Intent, Occurrence
+
+
+@dataclass(frozen=True, slots=True)
+class PromptEntry:
+    """The text of one entry. occurred_at is aware, in the entry's own UTC offset."""
+
+    id: UUID
+    note: str
+    place_name: str | None
+    occurred_at: datetime
+    tags: tuple[str, ...]
+
+
+@dataclass(frozen=True)
+class TagPrompt:
+    """A request to tag entry. existing_tags are the user's tags, most frequent first."""
+
+    entry: PromptEntry
+    existing_tags: tuple[str, ...]
+
+
+@dataclass(frozen=True)
+class TagResult:
+    tags: tuple[str, ...]
+
+
+@dataclass(frozen=True)
+class Evidence:
+    """What one entry says about the question.
+
+    values are the places, people, things or amounts that were asked for, in the entry's own
+    words. excerpt is the sentence of the note that matches the question best.
+    """
+
+    entry_id: UUID
+    values: tuple[str, ...]
+    excerpt: str
+
+
+@dataclass(frozen=True)
+class ValueCount:
+    value: str
+    count: int
+
+
+@dataclass(frozen=True)
+class AnswerFacts:
+    """Results computed over all matches, including those beyond the prompt's entries."""
+
+    # The question as a past-tense clause (ラーメンを食べた) or, without a verb, as a noun phrase.
+    event: str = ""
+    topic: str = ""
+    occurrence: Occurrence | None = None
+    # The matches resemble the question but do not confirm all of it.
+    is_approximate: bool = False
+    match_count: int = 0
+    # Several entries about one visit or trip are one occasion.
+    occasion_count: int = 0
+    day_count: int = 0
+    # The counter word of the question, such as 回, 本 or 日.
+    counter: str = ""
+    first_date: date | None = None
+    last_date: date | None = None
+    most_frequent: tuple[ValueCount, ...] = ()
+    evidence: tuple[Evidence, ...] = ()
+
+
+@dataclass(frozen=True)
+class AnswerPrompt:
+    """A question with its matching entries, best first. No entries means no match."""
+
+    question: str
+    intent: Intent
+    today: date
+    date_range: DateRange | None
+    facts: AnswerFacts
+    entries: tuple[PromptEntry, ...]
+
+
+@dataclass(frozen=True)
+class AnswerResult:
+    answer: str
+    cited_entry_ids: tuple[UUID, ...]
