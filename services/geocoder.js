@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 
 import { PermissionDeniedError } from "../utils/captureErrors";
 import { formatPlaceName } from "../utils/placeName";
+import { trackSystemScreen } from "./systemScreen";
 
 const TIMEOUT_MS = 15_000;
 const RECENT_POSITION_OPTIONS = { maxAge: 60_000, requiredAccuracy: 200 };
@@ -27,7 +28,7 @@ export function createGeocoder(location = Location) {
   async function requestAccessOnce() {
     const permission = await location.getForegroundPermissionsAsync();
     if (permission.status !== "undetermined") return permission.granted;
-    return (await location.requestForegroundPermissionsAsync()).granted;
+    return (await trackSystemScreen(location.requestForegroundPermissionsAsync)).granted;
   }
 
   return {
@@ -40,7 +41,7 @@ export function createGeocoder(location = Location) {
 
     /** @throws {PermissionDeniedError} */
     async findCurrentPlaceName() {
-      const permission = await location.requestForegroundPermissionsAsync();
+      const permission = await trackSystemScreen(location.requestForegroundPermissionsAsync);
       if (!permission.granted) throw new PermissionDeniedError("location");
       const position =
         (await location.getLastKnownPositionAsync(RECENT_POSITION_OPTIONS)) ??

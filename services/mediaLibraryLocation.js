@@ -2,6 +2,7 @@ import { millisecondsInHour } from "date-fns/constants";
 import * as MediaLibrary from "expo-media-library/legacy";
 
 import { validateCoordinates } from "../utils/exif";
+import { trackSystemScreen } from "./systemScreen";
 
 const PHOTO_PERMISSIONS = ["photo"];
 // The picker reports a wall-clock time without an offset, so every UTC offset is searched.
@@ -11,7 +12,10 @@ const MAX_CANDIDATE_COUNT = 1000;
 async function requestAccessOnce() {
   const permission = await MediaLibrary.getPermissionsAsync(false, PHOTO_PERMISSIONS);
   if (permission.status !== "undetermined") return permission.granted;
-  return (await MediaLibrary.requestPermissionsAsync(false, PHOTO_PERMISSIONS)).granted;
+  const response = await trackSystemScreen(() =>
+    MediaLibrary.requestPermissionsAsync(false, PHOTO_PERMISSIONS)
+  );
+  return response.granted;
 }
 
 // The system photo picker names a file either as the original or as "<MediaStore id>.jpg".

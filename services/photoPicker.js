@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { PermissionDeniedError } from "../utils/captureErrors";
 import { readCaptureTime, readCoordinates } from "../utils/exif";
 import { findMediaLibraryCoordinates } from "./mediaLibraryLocation";
+import { trackSystemScreen } from "./systemScreen";
 
 // At quality 1 both platforms copy the file instead of decoding and compressing it.
 const PICKER_OPTIONS = { mediaTypes: ["images"], exif: true, quality: 1 };
@@ -42,22 +43,24 @@ export function createPhotoPicker(imagePicker = ImagePicker) {
       if (selectionLimit < 1) {
         throw new RangeError(`selectionLimit must be at least 1, got ${selectionLimit}`);
       }
-      const permission = await imagePicker.requestMediaLibraryPermissionsAsync();
+      const permission = await trackSystemScreen(imagePicker.requestMediaLibraryPermissionsAsync);
       if (!permission.granted) throw new PermissionDeniedError("library");
-      const result = await imagePicker.launchImageLibraryAsync({
-        ...PICKER_OPTIONS,
-        allowsMultipleSelection: true,
-        orderedSelection: true,
-        selectionLimit
-      });
+      const result = await trackSystemScreen(() =>
+        imagePicker.launchImageLibraryAsync({
+          ...PICKER_OPTIONS,
+          allowsMultipleSelection: true,
+          orderedSelection: true,
+          selectionLimit
+        })
+      );
       return readPickedPhotos(result, { isFromLibrary: true });
     },
 
     /** @throws {PermissionDeniedError} */
     async takePhoto() {
-      const permission = await imagePicker.requestCameraPermissionsAsync();
+      const permission = await trackSystemScreen(imagePicker.requestCameraPermissionsAsync);
       if (!permission.granted) throw new PermissionDeniedError("camera");
-      const result = await imagePicker.launchCameraAsync(PICKER_OPTIONS);
+      const result = await trackSystemScreen(() => imagePicker.launchCameraAsync(PICKER_OPTIONS));
       return readPickedPhotos(result, { isFromLibrary: false });
     },
 
