@@ -1,0 +1,64 @@
+from dataclasses import dataclass
+from datetime import datetime, timedelta, timezone
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ARRAY, BigInteger, Enum, UniqueConstraint, Uuid
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from hitokoma.accounts.models import UserId
+from hitokoma.encryption import Cipher
+from hitokoma.extensions import Model
+
+
+class TagSource(StrEnum):
+    AI = "ai"
+    USER = "user"
+    MIXED = "mixed"
+
+
+@dataclass(frozen=True)
+class EntryText:
+    """The encrypted part of an entry."""
+
+    note: str = ""
+    place_name: str | None = None
+    tags: tuple[str, ...] = ()
+
+
+class Entry(Model):
+    """A diary entry, or its tombstone when deleted_at is set."""
+
+    __tablename__ = "entries"
+    __table_args__ = (UniqueConstraint("user_id", "revision"),)
+
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    revision: Mapped[int] = mapped_column(BigInteger)
+    # A tombstone keeps its text until the purge job runs, so readers must check deleted_at.
+    encrypted_text: Mapped[bytes]
+    occurred_at: Mapped[datetime]
+    utc_offset_minutes: Mapped[int]
+    photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    is_favorite: Mapped[bool]
+    tag_source: Mapped[TagSource] = mapped_column(Enum(TagSource, native_enum=False))
+    is_tagging_pending: Mapped[bool]
+    # The stamp of each field's latest edit, in the API's JSON form.
+    stamps: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    created_at: Mapped[datetime]
+    updated_at: Mapped[datetime]
+    deleted_at: Mapped[datetime | None]
+
+    @property
+    def local_occurred_at(self) -> datetime:
+        """occurred_at in the UTC offset at which the entry happened."""
+        return self.occurred_at.astimezone(timezone(timedelta(minutes=self.utc_offset_minutes)))
+
+    def read_text(self, cipher: Cipher) -> EntryText:
+        text = cipher.decrypt_json(self.encrypted_text)
+        return EntryText(text["note"], text["place_name"], tuple(text["tags"]))
+
+    def write_text(self, cipher: Cipher, text: EntryText) -> None:
+        self.encrypted_text = cipher.encrypt_json(text)

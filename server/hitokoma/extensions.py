@@ -1,0 +1,46 @@
+"""Flask extensions, bound to an application by `create_app`, and the base class of the models."""
+
+from datetime import datetime
+from pathlib import Path
+
+from flask_mail import Mail
+from flask_migrate import Migrate
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import URL, DateTime, MetaData, make_url
+from sqlalchemy.orm import DeclarativeBase, registry
+
+NAMING_CONVENTION = {
+    "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+    "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+    "ck": "ck_%(table_name)s_%(constraint_name)s",
+    "fk": "fk_%(table_name)s_%(referred_table_name)s",
+    "pk": "pk_%(table_name)s",
+}
+
+
+class Model(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(naming_convention=NAMING_CONVENTION),
+        type_annotation_map={datetime: DateTime(timezone=True)},
+    )
+
+
+db = SQLAlchemy(
+    metadata=Model.metadata,
+    engine_options={
+        # Keeps bound values out of exception messages, and therefore out of the logs.
+        "hide_parameters": True,
+        # Replaces connections that a database restart closed.
+        "pool_pre_ping": True,
+        "pool_size": 10,
+        "max_overflow": 10,
+    },
+    # A response is built from the committed objects without reloading them.
+    session_options={"expire_on_commit": False},
+)
+mail = Mail()
+migrate = Migrate(db=db, directory=str(Path(__file__).with_name("migrations")))
+
+
+def build_engine_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")

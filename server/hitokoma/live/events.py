@@ -1,0 +1,25 @@
+"""Publishes change events to every API process through PostgreSQL's NOTIFY."""
+
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from hitokoma.extensions import db
+
+CHANNEL = "live_updates"
+
+
+class LiveEvent(StrEnum):
+    ENTRIES_CHANGED = "entries_changed"
+    ACCOUNT_CHANGED = "account_changed"
+
+
+def publish_event(user_id: UUID, event: LiveEvent) -> None:
+    """Send event to the user's connected phones if the caller's transaction commits."""
+    db.session.execute(select(func.pg_notify(CHANNEL, f"{user_id} {event}")))
+
+
+def parse_notification(payload: str) -> tuple[UUID, LiveEvent]:
+    user_id, event = payload.split()
+    return UUID(user_id), LiveEvent(event)

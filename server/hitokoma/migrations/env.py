@@ -1,0 +1,10 @@
+"""Alembic environment. Flask-Migrate runs it inside an application context."""
+
+from alembic import context
+
+from hitokoma.extensions import db
+
+with db.engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=db.metadata)
+    with context.begin_transaction():
+        context.run_migrations()
