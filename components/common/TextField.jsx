@@ -1,0 +1,116 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { useState } from "react";
+import { StyleSheet, TextInput, View } from "react-native";
+import { fontFamilies, maxFontScales, radii, spacing, typography } from "../../constants/theme";
+import { useTheme, useThemedStyles } from "../../contexts/ThemeContext";
+import AppText from "./AppText";
+import IconLabel from "./IconLabel";
+
+/**
+ * Mirrors value in local state. Inside a portal, props arrive one commit late; TextInput would
+ * restore the old text in between, which ends Japanese IME composition.
+ */
+function useMirroredText(value) {
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+  return [text, setText];
+}
+
+/** A single-line input with its label and error. trailing is an element inside the outline. */
+export default function TextField({
+  label,
+  value,
+  errorMessage,
+  trailing,
+  onChangeText,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}) {
+  const { colors } = useTheme();
+  const styles = useThemedStyles(createStyles);
+  const [text, setText] = useMirroredText(value);
+  const [isFocused, setIsFocused] = useState(false);
+  const hasError = Boolean(errorMessage);
+
+  return (
+    <View style={[styles.field, style]}>
+      {label && <AppText variant="label">{label}</AppText>}
+      <View style={styles.box}>
+        <View style={[styles.outline, isFocused && styles.focused, hasError && styles.invalid]} />
+        <TextInput
+          accessibilityLabel={label}
+          value={text}
+          maxFontSizeMultiplier={maxFontScales.text}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          selectionColor={colors.accent}
+          style={[styles.input, !text && styles.placeholder]}
+          onChangeText={(newText) => {
+            setText(newText);
+            onChangeText(newText);
+          }}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      {hasError && (
+        <IconLabel
+          accessible
+          role="alert"
+          aria-live="polite"
+          icon={CircleAlert}
+          label={errorMessage}
+          variant="footnote"
+          color="danger"
+        />
+      )}
+    </View>
+  );
+}
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    field: { gap: spacing.sm },
+    box: {
+      flexDirection: "row",
+      alignItems: "center",
+      borderRadius: radii.medium,
+      backgroundColor: colors.surface
+    },
+    outline: {
+      position: "absolute",
+      inset: 0,
+      pointerEvents: "none",
+      borderWidth: 1,
+      borderRadius: radii.medium,
+      borderColor: colors.borderStrong
+    },
+    focused: { borderWidth: 2, borderColor: colors.primary },
+    invalid: { borderWidth: 2, borderColor: colors.danger },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: 54,
+      paddingHorizontal: spacing.lg,
+      outlineWidth: 0,
+      outlineStyle: "solid",
+      fontFamily: typography.note.fontFamily,
+      fontSize: typography.note.fontSize,
+      color: colors.textPrimary
+    },
+    placeholder: { fontFamily: fontFamilies.regular }
+  });

@@ -1,0 +1,81 @@
+import { usePathname } from "expo-router";
+import Check from "lucide-react-native/icons/check";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Info from "lucide-react-native/icons/info";
+import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { durations, radii, sizes, spacing } from "../../constants/theme";
+import { useThemedStyles } from "../../contexts/ThemeContext";
+import { useCurrentToast } from "../../contexts/ToastContext";
+import { useFadeInStyle } from "../../hooks/motion";
+import AppText from "../common/AppText";
+import Icon from "../common/Icon";
+
+const ICONS = { info: Info, success: Check, error: CircleAlert };
+const ABOVE_TAB_BAR = { marginBottom: sizes.tabBar + spacing.md };
+
+// Keeps the toast clear of each route's bottom controls.
+const MARGINS_BY_PATHNAME = {
+  "/": { ...ABOVE_TAB_BAR, marginRight: sizes.floatingButton + spacing.md },
+  "/search": ABOVE_TAB_BAR,
+  "/settings": ABOVE_TAB_BAR,
+  "/sign-in": { marginBottom: 112 },
+  "/photo-import": { marginBottom: 104 },
+  "/paywall": { marginBottom: 176 }
+};
+
+/** Draws the current toast above every route and overlay, and above the keyboard. */
+export default function ToastHost() {
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const pathname = usePathname();
+  const toast = useCurrentToast();
+  const fadeIn = useFadeInStyle({ duration: durations.toast, distance: spacing.md });
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.host, { bottom: Math.max(insets.bottom, spacing.sm) }]}
+    >
+      {toast && (
+        <Animated.View
+          key={toast.message}
+          accessible
+          role="alert"
+          style={[styles.toast, MARGINS_BY_PATHNAME[pathname], fadeIn]}
+        >
+          <Icon icon={ICONS[toast.kind]} size={20} color="onInverseSurface" />
+          <AppText color="onInverseSurface" style={styles.message}>
+            {toast.message}
+          </AppText>
+        </Animated.View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const createStyles = ({ colors, shadows }) =>
+  StyleSheet.create({
+    host: {
+      position: "absolute",
+      top: 0,
+      right: sizes.screenMargin,
+      left: sizes.screenMargin,
+      justifyContent: "flex-end",
+      pointerEvents: "none"
+    },
+    toast: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: spacing.md,
+      minHeight: 48,
+      marginBottom: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.sm,
+      borderRadius: radii.medium,
+      backgroundColor: colors.inverseSurface,
+      ...shadows.floating
+    },
+    message: { flex: 1, fontSize: 14, lineHeight: 22 }
+  });

@@ -1,0 +1,39 @@
+import { createContext, use, useEffect, useMemo, useState } from "react";
+import { AccessibilityInfo } from "react-native";
+import { durations } from "../constants/theme";
+
+const ToastActionsContext = createContext(null);
+const CurrentToastContext = createContext(null);
+
+export function ToastProvider({ children }) {
+  const [toast, setToast] = useState(null);
+  const actions = useMemo(
+    () => ({ showToast: (message, kind = "info") => setToast({ message, kind }) }),
+    []
+  );
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutId = setTimeout(() => setToast(null), durations.toastVisible);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  return (
+    <ToastActionsContext value={actions}>
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+    </ToastActionsContext>
+  );
+}
+
+/**
+ * Returns `{ showToast(message, kind) }`, where kind is "info" (default), "success" or "error".
+ * A new toast replaces the current one, and screen readers announce it.
+ */
+export function useToast() {
+  return use(ToastActionsContext);
+}
+
+export function useCurrentToast() {
+  return use(CurrentToastContext);
+}

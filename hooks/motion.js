@@ -1,0 +1,48 @@
+import { useEffect, useMemo } from "react";
+import {
+  cancelAnimation,
+  Easing,
+  useSharedValue,
+  withDelay,
+  withRepeat,
+  withTiming
+} from "react-native-reanimated";
+import { durations } from "../constants/theme";
+import { useTheme } from "../contexts/ThemeContext";
+
+/** Returns the style with which an Animated.View fades in and rises by distance points. */
+export function useFadeInStyle({ duration = durations.crossFade, distance = 0, delay = 0 } = {}) {
+  const { isMotionReduced } = useTheme();
+
+  return useMemo(
+    () => ({
+      animationName: {
+        from: { opacity: 0, transform: [{ translateY: isMotionReduced ? 0 : distance }] },
+        to: { opacity: 1, transform: [{ translateY: 0 }] }
+      },
+      animationDuration: isMotionReduced ? durations.reducedMotion : duration,
+      animationDelay: isMotionReduced ? 0 : delay,
+      animationTimingFunction: "ease-out",
+      animationFillMode: "backwards"
+    }),
+    [delay, distance, duration, isMotionReduced]
+  );
+}
+
+/** Returns a shared value that repeats from 0 to 1. It stays 0 under Reduce Motion. */
+export function useLoopProgress({ isEnabled = true, delay = 0 } = {}) {
+  const { isMotionReduced } = useTheme();
+  const progress = useSharedValue(0);
+
+  useEffect(() => {
+    if (!isEnabled || isMotionReduced) return;
+    const cycle = withTiming(1, { duration: durations.loadingLoop, easing: Easing.linear });
+    progress.set(withDelay(delay, withRepeat(cycle, -1)));
+    return () => {
+      cancelAnimation(progress);
+      progress.set(0);
+    };
+  }, [delay, isEnabled, isMotionReduced, progress]);
+
+  return progress;
+}
