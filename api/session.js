@@ -1,0 +1,3 @@
+export function revokeSession(apiClient) {
+  return apiClient.sendRequest("delete", "/session");
+}

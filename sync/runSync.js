@@ -1,0 +1,126 @@
+import { getAccount } from "../api/account";
+import { ApiError, HTTP_STATUS } from "../api/client";
+import { deleteEntry, listEntryChanges, putEntry } from "../api/entries";
+import { uploadPhoto } from "../api/photos";
+
+const CHANGES_PER_ROUND = 8;
+const PHOTOS_PER_ROUND = 3;
+
+// The timeout grows with each failure, so that a throttled connection completes an upload too.
+export const UPLOAD_TIMEOUT_MS = 60_000;
+const MAX_UPLOAD_TIMEOUT_MS = 300_000;
+
+function getFailureStatus(error) {
+  // A conflict means that the entry changed on the server. The next pull resolves it.
+  const isRejected =
+    error instanceof ApiError && !error.isRetryable && error.status !== HTTP_STATUS.conflict;
+  return isRejected ? "rejected" : "failed";
+}
+
+/**
+ * Sends the outbox and downloads the server's changes, in rounds of a few changes, a few photos and
+ * one page. Rounds keep a long upload or restore from delaying a new entry. Each change and photo
+ * is attempted at most once per call, so a failing one never blocks another.
+ *
+ * Rejects when something failed that a retry can fix.
+ */
+export async function runSync(context) {
+  const { apiClient, entryStore, photoStorage, signal, onPagePulled, onPhotoLimitReached } =
+    context;
+  const attemptedIds = new Set();
+  const retryableErrors = [];
+
+  const isDue = (transferId) =>
+    !attemptedIds.has(transferId) &&
+    !["rejected", "sent"].includes(entryStore.getTransferStatus(transferId));
+
+  const listDueChanges = () =>
+    entryStore
+      .listOutboxItems()
+      .flatMap(({ change }) => (change && isDue(change.mutationId) ? change : []));
+
+  /** The server accepts a photo only after the entry that lists it. */
+  const listUploads = () =>
+    entryStore
+      .listOutboxItems()
+      .filter((item) => !item.change)
+      .flatMap(({ entryId, photos }) => photos.map((photo) => ({ entryId, photo })));
+
+  const listDueUploads = () => listUploads().filter(({ photo }) => isDue(photo.id));
+
+  /** sendTransfer resolves the transfer's next status. */
+  async function attemptTransfer(entryId, transferId, sendTransfer) {
+    attemptedIds.add(transferId);
+    entryStore.setTransferStatus(entryId, transferId, "inFlight");
+    try {
+      entryStore.setTransferStatus(entryId, transferId, await sendTransfer());
+    } catch (error) {
+      const status = getFailureStatus(error);
+      entryStore.setTransferStatus(entryId, transferId, status);
+      if (status === "failed") retryableErrors.push(error);
+    }
+  }
+
+  function pushChange({ mutationId, entry }) {
+    return attemptTransfer(entry.id, mutationId, async () => {
+      const sendEntry = entry.deletedAt ? deleteEntry : putEntry;
+      await entryStore.acknowledgeChange(mutationId, await sendEntry(apiClient, entry, { signal }));
+      return null;
+    });
+  }
+
+  function pushPhoto({ entryId, photo }) {
+    return attemptTransfer(entryId, photo.id, async () => {
+      if (photoStorage.getPhotoUri(photo.id) === null) return "rejected";
+      const bytes = await photoStorage.readPhoto(photo.id);
+      const attemptCount = entryStore.getFailureCount(photo.id) + 1;
+      const timeoutMs = Math.min(UPLOAD_TIMEOUT_MS * attemptCount, MAX_UPLOAD_TIMEOUT_MS);
+      try {
+        await uploadPhoto(apiClient, { entryId, photo, bytes }, { signal, timeoutMs });
+        return "sent";
+      } catch (error) {
+        if (error.status !== HTTP_STATUS.paymentRequired) throw error;
+        if (entryStore.getState().blockedPhotoCount === 0) onPhotoLimitReached();
+        await entryStore.blockPhoto(entryId, photo.id);
+        return null;
+      }
+    });
+  }
+
+  /** Blocked photos follow the others, and only as many as the account has room for. */
+  async function selectUploads() {
+    const uploads = listDueUploads();
+    const unblockedUploads = uploads.filter(({ photo }) => !photo.isBlocked);
+    if (unblockedUploads.length > 0 || uploads.length === 0) return unblockedUploads;
+    const { photoCount, photoLimit } = await getAccount(apiClient, { signal });
+    return photoLimit === null ? uploads : uploads.slice(0, Math.max(photoLimit - photoCount, 0));
+  }
+
+  async function pullPage() {
+    const page = await listEntryChanges(apiClient, entryStore.getCursor(), { signal });
+    await entryStore.applyPage(page);
+    onPagePulled(page);
+    return page;
+  }
+
+  /** A sent photo that is still pending after a complete pull was removed and listed again. */
+  function requeueSentPhotos() {
+    for (const { entryId, photo } of listUploads()) {
+      if (entryStore.getTransferStatus(photo.id) !== "sent") continue;
+      entryStore.setTransferStatus(entryId, photo.id, "failed");
+      retryableErrors.push(new Error(`The server does not list the sent photoId=${photo.id}`));
+    }
+  }
+
+  let hasMoreWork = true;
+  while (hasMoreWork) {
+    await Promise.all(listDueChanges().slice(0, CHANGES_PER_ROUND).map(pushChange));
+    const uploads = await selectUploads();
+    await Promise.all(uploads.slice(0, PHOTOS_PER_ROUND).map(pushPhoto));
+    const { remainingCount } = await pullPage();
+    const hasMoreUploads = uploads.length > 0 && listDueUploads().length > 0;
+    hasMoreWork = remainingCount > 0 || hasMoreUploads || listDueChanges().length > 0;
+  }
+  requeueSentPhotos();
+  if (retryableErrors.length > 0) throw retryableErrors[0];
+}

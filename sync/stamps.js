@@ -1,0 +1,77 @@
+// The server keeps the value with the latest stamp, per field. These functions stamp local changes.
+
+/** The entry properties that each stamp covers. */
+const PROPERTIES_BY_STAMP = {
+  note: ["note"],
+  occurredAt: ["occurredAt", "utcOffsetMinutes"],
+  placeName: ["placeName"],
+  photoIds: ["photoIds"],
+  isFavorite: ["isFavorite"],
+  tags: ["tags"]
+};
+const EDITABLE_PROPERTIES = Object.values(PROPERTIES_BY_STAMP).flat();
+
+/** Outranks previousStamps even when the phone's clock is behind. */
+function createStamp({ now, mutationId }, previousStamps) {
+  const lowerBounds = previousStamps.filter(Boolean).map((stamp) => stamp.updatedAt + 1);
+  return { updatedAt: Math.max(now, ...lowerBounds), mutationId };
+}
+
+function createBlankEntry(id, timestamp) {
+  return {
+    id,
+    note: "",
+    occurredAt: timestamp,
+    utcOffsetMinutes: 0,
+    placeName: null,
+    photoIds: [],
+    uploadedPhotos: [],
+    tags: [],
+    tagSource: "ai",
+    isTaggingPending: false,
+    isFavorite: false,
+    stamps: {},
+    createdAt: timestamp
+  };
+}
+
+function isPropertyChanged(property, previousEntry, entry) {
+  const serializeValue = property === "occurredAt" ? Date.parse : JSON.stringify;
+  return serializeValue(previousEntry[property]) !== serializeValue(entry[property]);
+}
+
+/**
+ * Applies fields to currentEntry and stamps those whose value differs. A new or restored entry
+ * gets every stamp except the one for tags, which marks tags as edited by the user.
+ *
+ * @returns the edited entry, or null when nothing differs.
+ */
+export function stampEdit(currentEntry, fields, mutation) {
+  const timestamp = new Date(mutation.now).toISOString();
+  const previousEntry = currentEntry ?? createBlankEntry(fields.id, timestamp);
+  const stamps = { ...previousEntry.stamps };
+  const entry = { ...previousEntry, stamps, updatedAt: timestamp, deletedAt: null };
+  for (const property of EDITABLE_PROPERTIES) {
+    if (fields[property] !== undefined) entry[property] = fields[property];
+  }
+
+  const isCreated = !currentEntry || Boolean(currentEntry.deletedAt);
+  const stampNames = Object.keys(PROPERTIES_BY_STAMP).filter(
+    (name) =>
+      (isCreated && name !== "tags") ||
+      PROPERTIES_BY_STAMP[name].some((property) =>
+        isPropertyChanged(property, previousEntry, entry)
+      )
+  );
+  for (const name of stampNames) {
+    stamps[name] = createStamp(mutation, [stamps[name], stamps.deletion]);
+  }
+  return stampNames.length > 0 ? entry : null;
+}
+
+/** Marks entry as deleted, with a stamp that outranks every edit that this phone has seen. */
+export function stampDeletion(entry, mutation) {
+  const deletion = createStamp(mutation, Object.values(entry.stamps));
+  const deletedAt = new Date(mutation.now).toISOString();
+  return { ...entry, deletedAt, stamps: { ...entry.stamps, deletion } };
+}
