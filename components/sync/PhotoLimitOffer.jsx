@@ -1,0 +1,19 @@
+import { router, useFocusEffect } from "expo-router";
+import { useCallback } from "react";
+
+import { usePaywallOffer } from "../../hooks/sync";
+
+/** Opens the paywall once after the photo limit blocks an upload, when no other screen is on top. */
+export default function PhotoLimitOffer() {
+  const { shouldOfferPaywall, dismissPaywallOffer } = usePaywallOffer();
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!shouldOfferPaywall) return;
+      dismissPaywallOffer();
+      router.push({ pathname: "/paywall", params: { reason: "photos" } });
+    }, [shouldOfferPaywall, dismissPaywallOffer])
+  );
+
+  return null;
+}

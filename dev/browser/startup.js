@@ -1,0 +1,26 @@
+import { registerRootComponent } from "expo";
+import { maybeCompleteAuthSession } from "expo-web-browser";
+
+import { saveSession } from "../../storage/storedSession";
+
+const INITIAL_SESSION_KEY = "hitokoma.dev.initialSession";
+const IMPORTED_SESSION_KEY = "hitokoma.dev.importedSession";
+
+/**
+ * Signs in with the response body of POST /dev/sessions that a test put in localStorage. Each value
+ * is imported once, so a reload after a sign-out stays signed out.
+ */
+async function importInitialSession(services) {
+  const json = localStorage.getItem(INITIAL_SESSION_KEY);
+  if (json === null || json === localStorage.getItem(IMPORTED_SESSION_KEY)) return;
+  const body = JSON.parse(json);
+  await saveSession(services, { token: body.access_token, userId: body.user_id });
+  localStorage.setItem(IMPORTED_SESSION_KEY, json);
+}
+
+export async function startInBrowser(services, RootComponent) {
+  // The sign-in popup returns to this page only to pass its URL to the opener.
+  if (window.opener && maybeCompleteAuthSession().type === "success") return;
+  await importInitialSession(services);
+  registerRootComponent(RootComponent);
+}

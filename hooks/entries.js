@@ -1,0 +1,48 @@
+import { useMemo, useSyncExternalStore } from "react";
+
+import { useDiaryData } from "../contexts/SessionContext";
+import { useStoreValue } from "./storeValue";
+
+/** Whether entries may still appear from older months or from a new phone's first download. */
+function useIsDiaryIncomplete() {
+  const { entryStore, syncScheduler } = useDiaryData();
+  const isCacheLoaded = useStoreValue(entryStore, "isCacheLoaded");
+  const isAwaitingFirstPage = useStoreValue(syncScheduler, "isAwaitingFirstPage");
+  return !isCacheLoaded || isAwaitingFirstPage;
+}
+
+/** Returns the entries newest first. isLoading ends with the first content; older months follow. */
+export function useEntries() {
+  const entries = useStoreValue(useDiaryData().entryStore, "entries");
+  const isIncomplete = useIsDiaryIncomplete();
+  return { entries, isLoading: isIncomplete && entries.length === 0 };
+}
+
+export function useEntry(entryId) {
+  const { entryStore } = useDiaryData();
+  const entry = useSyncExternalStore(entryStore.subscribe, () => entryStore.getEntry(entryId));
+  const isIncomplete = useIsDiaryIncomplete();
+  return { entry, isLoading: isIncomplete && entry === null };
+}
+
+/** saveEntry and deleteEntry resolve after the local write and never wait for the network. */
+export function useEntryActions() {
+  const { entryStore, syncScheduler } = useDiaryData();
+  return useMemo(
+    () => ({
+      async saveEntry(fields, newPhotos) {
+        await entryStore.saveEntry(fields, newPhotos);
+        syncScheduler.requestSync();
+      },
+      async deleteEntry(entryId) {
+        await entryStore.deleteEntry(entryId);
+        syncScheduler.requestSync();
+      },
+      async retryEntrySync(entryId) {
+        entryStore.clearSyncErrors(entryId);
+        await syncScheduler.requestSync();
+      }
+    }),
+    [entryStore, syncScheduler]
+  );
+}

@@ -1,0 +1,71 @@
+import { useQuery } from "@tanstack/react-query";
+import { useMemo, useSyncExternalStore } from "react";
+
+import { useDiaryData } from "../contexts/SessionContext";
+import { getAccountQueryOptions } from "../sync/accountQuery";
+
+function isPhotoLimitReached({ photoCount, photoLimit }) {
+  return photoLimit !== null && photoCount >= photoLimit;
+}
+
+/**
+ * Returns an image source for a photo of an entry or a draft, downloading it on first use.
+ *
+ * "notUploaded": another phone holds the only copy. "blocked": the free plan's limit holds the
+ * upload; source is set on the phone that has the file. "unavailable": offline, or the download
+ * failed. A cached thumbnail stands in for a full-size photo until that is downloaded.
+ *
+ * @param {"thumbnail" | "full"} size
+ * @returns {{ status: "ready" | "loading" | "notUploaded" | "blocked" | "unavailable",
+ *   source: { uri: string } | null }}
+ */
+export function usePhotoSource(photoId, size) {
+  const { apiClient, entryStore, photoStorage, photoDownloader } = useDiaryData();
+  const photoState = useSyncExternalStore(entryStore.subscribe, () =>
+    entryStore.getPhotoState(photoId)
+  );
+  const { data: isAtLimit } = useQuery({
+    ...getAccountQueryOptions(apiClient),
+    select: isPhotoLimitReached,
+    enabled: false
+  });
+
+  // The file moves when its upload completes, so the lookup is repeated for each photoState.
+  const { storedUri, thumbnailUri, needsDownload } = useMemo(() => {
+    const uri = photoStorage.getPhotoUri(photoId, size);
+    return {
+      storedUri: uri,
+      thumbnailUri: uri ?? photoStorage.getPhotoUri(photoId, "thumbnail"),
+      needsDownload: uri === null && photoState === "uploaded"
+    };
+  }, [photoStorage, photoId, size, photoState]);
+
+  const download = useQuery({
+    queryKey: ["photo", photoId, size],
+    queryFn: ({ signal }) => photoDownloader.cachePhoto(photoId, size, { signal }),
+    enabled: needsDownload,
+    staleTime: Infinity,
+    gcTime: 0
+  });
+
+  const uri = storedUri ?? download.data ?? thumbnailUri;
+  const source = useMemo(() => (uri ? { uri } : null), [uri]);
+
+  if (photoState === "blocked") return { status: "blocked", source };
+  if (source) return { status: "ready", source };
+  if (photoState === "notUploaded") return { status: isAtLimit ? "blocked" : photoState, source };
+  return { status: download.isFetching ? "loading" : "unavailable", source };
+}
+
+/** The account's durable storage for photos that are not uploaded yet. */
+export function usePhotoFiles() {
+  const { entryStore, photoStorage } = useDiaryData();
+  return useMemo(
+    () => ({
+      storePhoto: photoStorage.storePhoto,
+      getPhotoUri: (photoId) => photoStorage.getPhotoUri(photoId),
+      deletePhoto: entryStore.discardPhoto
+    }),
+    [entryStore, photoStorage]
+  );
+}
