@@ -24,7 +24,7 @@ class Concept:
     ancestor_names: tuple[str, ...]
     # Concepts that this one is a cue for (ラーメン屋 for ラーメン), including inherited ones.
     implied_names: tuple[str, ...]
-    # The most specific first. A concept that declares none has those of its first parent.
+    # Its own tags, then those of the concepts that it is indented under.
     tags: tuple[str, ...]
 
     def is_kind_of(self, name: str) -> bool:
@@ -70,6 +70,7 @@ def create_concept_mentions(
 
 def _create_concept(node: HierarchyNode, parents: Sequence[Concept]) -> Concept:
     inherited_names = [name for parent in parents for name in parent.implied_names]
+    inherited_tags = parents[0].tags if node.is_nested else ()
     return Concept(
         name=node.name,
         variants=node.variants,
@@ -78,7 +79,7 @@ def _create_concept(node: HierarchyNode, parents: Sequence[Concept]) -> Concept:
             node.parent_names, [parent.ancestor_names for parent in parents]
         ),
         implied_names=tuple(dict.fromkeys([*node.attributes.get("implies", ()), *inherited_names])),
-        tags=node.attributes.get("tags", parents[0].tags if parents else ()),
+        tags=tuple(dict.fromkeys([*node.attributes.get("tags", ()), *inherited_tags])),
     )
 
 

@@ -15,11 +15,13 @@ class HierarchyError(ValueError):
 
 @dataclass(frozen=True, slots=True)
 class HierarchyNode:
-    """One line of a hierarchy file. The parent by indentation is first in `parent_names`."""
+    """One line of a hierarchy file."""
 
     name: str
     variants: tuple[str, ...]
     parent_names: tuple[str, ...]
+    # The line is indented under `parent_names[0]`.
+    is_nested: bool
     attributes: Mapping[str, tuple[str, ...]]
 
 
@@ -68,7 +70,7 @@ def _parse_file(path: Path, attribute_names: Collection[str]) -> Iterator[Hierar
         if unknown_names := [key for key in attributes if key not in attribute_names]:
             raise HierarchyError(f"{path.name}:{line_number}: unknown attributes {unknown_names}")
         enclosing_names.append(name)
-        yield HierarchyNode(name, tuple(variants), parent_names, attributes)
+        yield HierarchyNode(name, tuple(variants), parent_names, depth > 0, attributes)
 
 
 def _parse_attribute(field: str) -> tuple[str, tuple[str, ...]]:

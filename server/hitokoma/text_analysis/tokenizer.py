@@ -1,5 +1,6 @@
 """Morphological analysis with Sudachi."""
 
+import re
 import threading
 from dataclasses import dataclass
 from functools import cache
@@ -7,6 +8,10 @@ from functools import cache
 from sudachipy import Dictionary, Morpheme, SplitMode, Tokenizer
 
 from hitokoma.text_analysis.normalization import normalize_text
+
+# Sudachi joins an emoji and the symbols next to it into one token, so each is analysed alone.
+_EMOJI_RANGES = "\u2600-\u27bf\U0001f000-\U0001faff"
+_SEGMENT = re.compile(f"[{_EMOJI_RANGES}]|[^{_EMOJI_RANGES}]+")
 
 _thread_state = threading.local()
 
@@ -54,17 +59,18 @@ class Token:
 def tokenize_text(text: str) -> list[Token]:
     """Split `normalize_text(text)` into Sudachi's longest units. Safe to call from any thread."""
     return [
-        _create_token(morpheme, parts=_split_compound(morpheme))
-        for morpheme in _get_tokenizer().tokenize(normalize_text(text))
+        _create_token(morpheme, segment.start(), _split_compound(morpheme, segment.start()))
+        for segment in _SEGMENT.finditer(normalize_text(text))
+        for morpheme in _get_tokenizer().tokenize(segment.group())
     ]
 
 
-def _split_compound(morpheme: Morpheme) -> tuple[Token, ...]:
+def _split_compound(morpheme: Morpheme, offset: int) -> tuple[Token, ...]:
     parts = morpheme.split(SplitMode.A, add_single=False)
-    return tuple(_create_token(part, parts=()) for part in parts)
+    return tuple(_create_token(part, offset, parts=()) for part in parts)
 
 
-def _create_token(morpheme: Morpheme, parts: tuple[Token, ...]) -> Token:
+def _create_token(morpheme: Morpheme, offset: int, parts: tuple[Token, ...]) -> Token:
     part_of_speech = morpheme.part_of_speech()
     return Token(
         surface=morpheme.surface(),
@@ -76,8 +82,8 @@ def _create_token(morpheme: Morpheme, parts: tuple[Token, ...]) -> Token:
         conjugation_form=part_of_speech[5],
         synonym_group_ids=tuple(morpheme.synonym_group_ids()),
         is_out_of_vocabulary=morpheme.is_oov(),
-        start=morpheme.begin(),
-        end=morpheme.end(),
+        start=offset + morpheme.begin(),
+        end=offset + morpheme.end(),
         parts=parts,
     )
 
