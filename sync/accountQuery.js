@@ -1,11 +1,10 @@
 import { QueryObserver } from "@tanstack/react-query";
 
 import { getAccount } from "../api/account";
-import { CACHE_PREFIX } from "../storage/userStorage";
+import { loadAccount, storeAccount } from "../storage/cachedAccount";
 
 export const ACCOUNT_QUERY_KEY = ["account"];
 
-const STORED_ACCOUNT_NAME = `${CACHE_PREFIX}account`;
 const STALE_TIME_MS = 30_000;
 
 export function getAccountQueryOptions(apiClient) {
@@ -18,7 +17,7 @@ export function getAccountQueryOptions(apiClient) {
 
 /** Makes the account of the last launch available before, or without, a response. */
 export async function restoreAccountQuery({ queryClient, userStorage }) {
-  const account = await userStorage.getValue(STORED_ACCOUNT_NAME).catch(() => null);
+  const account = await loadAccount(userStorage);
   if (account) queryClient.setQueryData(ACCOUNT_QUERY_KEY, account, { updatedAt: 0 });
 }
 
@@ -30,9 +29,7 @@ export function observeAccount({ queryClient, apiClient, userStorage }, onAccoun
   });
   return observer.subscribe(({ data: account }) => {
     if (!account) return;
-    userStorage
-      .setValue(STORED_ACCOUNT_NAME, account)
-      .catch((error) => console.warn(`The account was not stored for offline use: ${error.name}`));
+    storeAccount(userStorage, account);
     onAccountChanged();
   });
 }

@@ -1,0 +1,8 @@
+export function createFakeHaptics() {
+  return {
+    playSelection: jest.fn(),
+    playLightImpact: jest.fn(),
+    playSuccess: jest.fn(),
+    playWarning: jest.fn()
+  };
+}

@@ -1,0 +1,60 @@
+import { randomUUID } from "node:crypto";
+
+import { getLocalDate } from "../../utils/entryTime";
+
+export const USER_ID = "00000000-0000-4000-8000-000000000001";
+
+const STAMP_NAMES = ["note", "occurredAt", "placeName", "photoIds", "isFavorite"];
+
+export function buildSession(overrides = {}) {
+  return { userId: USER_ID, token: "test-token", ...overrides };
+}
+
+export function buildAccount(overrides = {}) {
+  const proLimits = { photoLimit: null, searchesLeftToday: null, dailySearchLimit: null };
+  return {
+    id: USER_ID,
+    email: "haru@example.com",
+    plan: "free",
+    proExpiresAt: null,
+    timezone: "Asia/Tokyo",
+    photoCount: 0,
+    photoLimit: 100,
+    searchesLeftToday: 5,
+    dailySearchLimit: 5,
+    searchQueryCount: 0,
+    ...(overrides.plan === "pro" && proLimits),
+    ...overrides
+  };
+}
+
+export function buildPhoto(overrides = {}) {
+  return { id: randomUUID(), width: 1200, height: 900, ...overrides };
+}
+
+/** Builds a synced entry. Its photos count as uploaded unless uploadedPhotos is given. */
+export function buildEntry(overrides = {}) {
+  const { occurredAt = "2026-08-10T03:00:00.000Z", utcOffsetMinutes = 540 } = overrides;
+  const stamp = { updatedAt: Date.parse(occurredAt), mutationId: randomUUID() };
+  return {
+    id: randomUUID(),
+    revision: 1,
+    note: "海でかき氷",
+    occurredAt,
+    utcOffsetMinutes,
+    placeName: null,
+    photoIds: [],
+    uploadedPhotos: (overrides.photoIds ?? []).map((id) => buildPhoto({ id })),
+    tags: [],
+    tagSource: "ai",
+    isTaggingPending: false,
+    isFavorite: false,
+    stamps: Object.fromEntries(STAMP_NAMES.map((name) => [name, stamp])),
+    createdAt: occurredAt,
+    updatedAt: occurredAt,
+    deletedAt: null,
+    localDate: getLocalDate({ occurredAt, utcOffsetMinutes }),
+    syncState: "synced",
+    ...overrides
+  };
+}
