@@ -29,6 +29,28 @@ export function useFadeInStyle({ duration = durations.crossFade, distance = 0, d
   );
 }
 
+/**
+ * Returns the style with which an Animated.View of about height points collapses and fades out.
+ * It starts once the route that deleted its content has closed.
+ */
+export function useCollapseStyle(height) {
+  const { isMotionReduced } = useTheme();
+
+  return useMemo(
+    () => ({
+      overflow: "hidden",
+      animationName: {
+        from: { opacity: 1, maxHeight: height },
+        to: { opacity: 0, maxHeight: isMotionReduced ? height : 0 }
+      },
+      animationDuration: isMotionReduced ? durations.reducedMotion : durations.cardCollapse,
+      animationDelay: durations.sheet,
+      animationFillMode: "forwards"
+    }),
+    [height, isMotionReduced]
+  );
+}
+
 /** Returns a shared value that repeats from 0 to 1. It stays 0 under Reduce Motion. */
 export function useLoopProgress({ isEnabled = true, delay = 0 } = {}) {
   const { isMotionReduced } = useTheme();

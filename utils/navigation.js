@@ -9,3 +9,17 @@ export function closeScreen() {
 export function openEntry(entryId) {
   router.navigate({ pathname: "/entry/[entryId]", params: { entryId } });
 }
+
+/** Opens Compose. params is `{ entryId }` to edit, or `{ date }` to start an entry on that day. */
+export function openCompose(params) {
+  router.navigate({ pathname: "/compose", params });
+}
+
+export function openRecap(month) {
+  router.navigate({ pathname: "/recap/[month]", params: { month } });
+}
+
+/** Closes every stack route and lists the entries that match `{ tag }` or `{ month }`. */
+export function openFilteredTimeline(filter) {
+  router.dismissTo({ pathname: "/", params: filter });
+}

@@ -8,12 +8,16 @@ const MASCOT_RATIO = 0.86;
 const BADGE_RATIO = 0.23;
 const MIN_BADGE_SIZE = 32;
 
-/** The mascot on a circle of the color token fill, with an optional icon at its lower right. */
+/**
+ * The mascot on a circle of the color token fill, with an optional icon at its lower right.
+ * children are drawn between the circle and the mascot.
+ */
 export default function MascotCircle({
   size = 132,
   fill = "primaryContainer",
   badgeIcon,
   style,
+  children,
   ...mascotProps
 }) {
   const { colors } = useTheme();
@@ -23,6 +27,7 @@ export default function MascotCircle({
     <View
       style={[styles.circle, { width: size, height: size, backgroundColor: colors[fill] }, style]}
     >
+      {children}
       <Mascot size={size * MASCOT_RATIO} {...mascotProps} />
       {badgeIcon && (
         <View style={styles.badge}>

@@ -1,0 +1,40 @@
+import { useEffect } from "react";
+import Screen from "../../components/common/Screen";
+import ComposeButton from "../../components/timeline/ComposeButton";
+import EmptyTimeline from "../../components/timeline/EmptyTimeline";
+import SyncNotice from "../../components/timeline/SyncNotice";
+import TimelineContent from "../../components/timeline/TimelineContent";
+import TimelineHeader from "../../components/timeline/TimelineHeader";
+import TimelineSkeleton from "../../components/timeline/TimelineSkeleton";
+import { useEntries } from "../../hooks/entries";
+import { useSyncStatus } from "../../hooks/sync";
+import { useSavedEntry, useTimelineParams } from "../../hooks/timeline";
+
+export default function TimelineScreen() {
+  const { entries, isLoading } = useEntries();
+  const { restoreProgress } = useSyncStatus();
+  const { clearFilter } = useTimelineParams();
+  const { savedEntry, isCelebrating } = useSavedEntry(entries);
+  const hasEntries = entries.length > 0;
+  const isPending = !hasEntries && (isLoading || restoreProgress !== null);
+  const isEmpty = !hasEntries && !isPending;
+
+  // An active filter would hide the entry that the user has just saved.
+  useEffect(() => {
+    if (savedEntry) clearFilter();
+  }, [clearFilter, savedEntry]);
+
+  return (
+    <Screen
+      edges={["top"]}
+      header={<TimelineHeader hasModeControl={!isEmpty} isCelebrating={isCelebrating} />}
+    >
+      <SyncNotice />
+      {isPending && <TimelineSkeleton />}
+      {hasEntries && (
+        <TimelineContent entries={entries} savedEntry={savedEntry} isCelebrating={isCelebrating} />
+      )}
+      {isEmpty ? <EmptyTimeline /> : <ComposeButton />}
+    </Screen>
+  );
+}

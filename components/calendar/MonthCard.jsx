@@ -1,0 +1,96 @@
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { maxFontScales, spacing } from "../../constants/theme";
+import { useIsNarrow } from "../../hooks/layout";
+import { getDateColor, getDayOfMonth, getWeekdayColor, listWeeks } from "../../utils/calendar";
+import { formatJapaneseDate } from "../../utils/dateFormat";
+import AppText from "../common/AppText";
+import Card from "../common/Card";
+import { formatDayName } from "../entry/DayName";
+import PeriodCell from "./PeriodCell";
+
+const WEEKDAY_NAMES = [..."日月火水木金土"];
+const SWIPE_DISTANCE = 48;
+
+/** A month's days. A horizontal swipe calls onStep with -1 or 1. */
+export default function MonthCard({
+  month,
+  today,
+  selectedDate,
+  entriesByDate,
+  onSelectDate,
+  onStep
+}) {
+  const isNarrow = useIsNarrow();
+  const swipeGesture = Gesture.Pan()
+    .withTestId("month-swipe")
+    .activeOffsetX([-spacing.lg, spacing.lg])
+    .failOffsetY([-spacing.lg, spacing.lg])
+    .runOnJS(true)
+    .onEnd(({ translationX }) => {
+      if (Math.abs(translationX) > SWIPE_DISTANCE) onStep(-Math.sign(translationX));
+    });
+
+  return (
+    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+      <Card style={[styles.card, isNarrow && styles.narrowCard]}>
+        <View aria-hidden style={styles.week}>
+          {WEEKDAY_NAMES.map((name, weekday) => (
+            <AppText
+              key={name}
+              variant="label"
+              color={getWeekdayColor(weekday, "textSecondary")}
+              align="center"
+              maxFontSizeMultiplier={maxFontScales.compact}
+              style={[styles.column, styles.weekdayName]}
+            >
+              {name}
+            </AppText>
+          ))}
+        </View>
+        {listWeeks(month).map((dates, weekIndex) => (
+          <View key={weekIndex} style={styles.week}>
+            {dates.map((date, weekday) => (
+              <View key={weekday} style={styles.column}>
+                {date && (
+                  <DayCell
+                    date={date}
+                    entries={entriesByDate.get(date)}
+                    isFuture={date > today}
+                    isSelected={date === selectedDate}
+                    onPress={() => onSelectDate(date)}
+                  />
+                )}
+              </View>
+            ))}
+          </View>
+        ))}
+      </Card>
+    </GestureDetector>
+  );
+}
+
+function DayCell({ date, entries, isFuture, ...cellProps }) {
+  return (
+    <PeriodCell
+      name={`${formatJapaneseDate(date)} ${formatDayName(date)}`}
+      caption={getDayOfMonth(date)}
+      captionVariant="numeralS"
+      captionColor={getDateColor(date, isFuture ? "textSecondary" : "textPrimary")}
+      entries={entries}
+      coverHeight={48}
+      disabled={isFuture && !entries}
+      accessibilityHint={entries || isFuture ? undefined : "この日のひとこまをのこします"}
+      {...cellProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.sm },
+  // Seven 44-point columns need 308 of a 320-point screen.
+  narrowCard: { marginHorizontal: -spacing.sm, paddingHorizontal: 2 },
+  week: { flexDirection: "row" },
+  column: { flex: 1 },
+  weekdayName: { paddingTop: spacing.xs, paddingBottom: spacing.sm }
+});

@@ -1,0 +1,54 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { StyleSheet, View } from "react-native";
+import { sizes, spacing } from "../../constants/theme";
+import { useToday } from "../../hooks/clock";
+import { getMonth } from "../../utils/calendar";
+import { formatJapaneseYearMonth, formatLatinMonth } from "../../utils/dateFormat";
+import { openRecap } from "../../utils/navigation";
+import AppText from "../common/AppText";
+import Chip from "../common/Chip";
+import FavoriteFilterButton from "../timeline/FavoriteFilterButton";
+
+export default function GridHeading({ month, isFirst }) {
+  const isPastMonth = month < getMonth(useToday());
+  const monthName = formatJapaneseYearMonth(month);
+
+  return (
+    <View style={[styles.heading, !isFirst && styles.followingHeading]}>
+      <View accessible role="heading" aria-label={monthName} style={styles.title}>
+        <AppText variant="numeralL">{formatLatinMonth(month)}</AppText>
+        <AppText variant="label" color="textSecondary">
+          {monthName}
+        </AppText>
+      </View>
+      {isPastMonth && (
+        <Chip
+          label="ふりかえり"
+          accessibilityLabel={`${monthName}のふりかえり`}
+          trailingIcon={ChevronRight}
+          size="large"
+          onPress={() => openRecap(month)}
+        />
+      )}
+      {isFirst && <FavoriteFilterButton />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+    paddingLeft: spacing.xs
+  },
+  followingHeading: { paddingTop: spacing.md },
+  title: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm
+  }
+});

@@ -1,0 +1,58 @@
+import { FlashList } from "@shopify/flash-list";
+import { useScrollToTop } from "expo-router";
+import Images from "lucide-react-native/icons/images";
+import { useMemo, useRef } from "react";
+import { StyleSheet } from "react-native";
+import { sizes } from "../../constants/theme";
+import { buildGridItems } from "../../utils/photoGrid";
+import { COMPOSE_BUTTON_CLEARANCE } from "../timeline/ComposeButton";
+import PhotoImportButton from "../timeline/PhotoImportButton";
+import SyncRefreshControl from "../timeline/SyncRefreshControl";
+import TimelineMessage from "../timeline/TimelineMessage";
+import GridHeading from "./GridHeading";
+import GridRow from "./GridRow";
+
+const getItemKey = (item) => item.key;
+const getItemType = (item) => item.type;
+const renderItem = ({ item, index }) =>
+  item.type === "heading" ? (
+    <GridHeading month={item.month} isFirst={index === 0} />
+  ) : (
+    <GridRow row={item} />
+  );
+
+export default function PhotoGrid({ entries }) {
+  const listRef = useRef(null);
+  const items = useMemo(() => buildGridItems(entries), [entries]);
+  useScrollToTop(listRef);
+
+  if (items.length === 0) {
+    return (
+      <TimelineMessage
+        pose="default"
+        badgeIcon={Images}
+        title="写真はまだありません"
+        message={"写真をつけたひとこまが、\nここにならびます。"}
+      >
+        <PhotoImportButton />
+      </TimelineMessage>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={<SyncRefreshControl />}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: sizes.screenMargin, paddingBottom: COMPOSE_BUTTON_CLEARANCE }
+});

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
+import { sizes, spacing } from "../../constants/theme";
+import { getYear, shiftDate } from "../../utils/calendar";
+import { formatDottedDate, formatDottedMonthDay, formatJapaneseDate } from "../../utils/dateFormat";
+import AppText from "../common/AppText";
+import DayName, { formatDayName } from "../entry/DayName";
+
+function getRelativeName(date, today) {
+  if (date === today) return "今日";
+  return date === shiftDate(today, { days: -1 }) ? "きのう" : undefined;
+}
+
+export default function DayHeader({ date, today, trailing }) {
+  const relativeName = getRelativeName(date, today);
+  const formatNumeral = getYear(date) === getYear(today) ? formatDottedMonthDay : formatDottedDate;
+
+  return (
+    <View style={styles.header}>
+      <View
+        accessible
+        role="heading"
+        aria-label={`${formatJapaneseDate(date)} ${formatDayName(date, relativeName)}`}
+        style={styles.title}
+      >
+        <AppText variant="numeralL">{formatNumeral(date)}</AppText>
+        <DayName date={date} relativeName={relativeName} />
+      </View>
+      <Divider bold style={styles.rule} />
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.xs
+  },
+  title: { flexDirection: "row", alignItems: "center", flexShrink: 1, gap: spacing.sm },
+  rule: { flex: 1, marginLeft: spacing.md }
+});

@@ -1,0 +1,73 @@
+import { FlashList } from "@shopify/flash-list";
+import { useScrollToTop } from "expo-router";
+import { useEffect, useEffectEvent, useMemo, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { sizes, spacing } from "../../constants/theme";
+import { useToday } from "../../hooks/clock";
+import { useEntriesWithRemoval, useTimelineParams } from "../../hooks/timeline";
+import { findOnThisDay, hasPhotos } from "../../utils/entryQueries";
+import { COMPOSE_BUTTON_CLEARANCE } from "./ComposeButton";
+import EntryListItem from "./EntryListItem";
+import OnThisDayCard from "./OnThisDayCard";
+import SyncRefreshControl from "./SyncRefreshControl";
+
+const getEntryKey = (entry) => entry.id;
+const getEntryType = (entry) => (hasPhotos(entry) ? "photo" : "note");
+
+export default function EntryList({ entries, savedEntry, isCelebrating }) {
+  const listRef = useRef(null);
+  const today = useToday();
+  const { filter, isFiltered, selectTag } = useTimelineParams();
+  const items = useEntriesWithRemoval(entries);
+  const hasFavorites = useMemo(() => entries.some((entry) => entry.isFavorite), [entries]);
+  const onThisDay = useMemo(
+    () => (isFiltered ? null : findOnThisDay(entries, today)),
+    [entries, isFiltered, today]
+  );
+  useScrollToTop(listRef);
+
+  const scrollToSavedEntry = useEffectEvent(() => {
+    const index = items.findIndex(({ id }) => id === savedEntry.id);
+    if (index > 0) listRef.current.scrollToIndex({ index, animated: false });
+    else listRef.current.scrollToTop();
+  });
+  useEffect(() => {
+    if (isCelebrating) scrollToSavedEntry();
+  }, [isCelebrating]);
+
+  const renderItem = ({ item: entry, index }) => (
+    <EntryListItem
+      entry={entry}
+      today={today}
+      activeTag={filter.tag}
+      hasDayHeader={entry.localDate !== items[index - 1]?.localDate}
+      hasFavoriteFilter={index === 0 && hasFavorites}
+      hasAnimatedTags={entry.id === savedEntry?.id}
+      isEntering={isCelebrating && entry.id === savedEntry.id}
+      onSelectTag={selectTag}
+    />
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="entry-list"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getEntryKey}
+      getItemType={getEntryType}
+      // Keeping the position would leave a new first entry above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={<SyncRefreshControl />}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>{onThisDay && <OnThisDayCard {...onThisDay} />}</View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: COMPOSE_BUTTON_CLEARANCE },
+  header: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.xs }
+});

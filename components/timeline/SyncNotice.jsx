@@ -1,0 +1,41 @@
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import { StyleSheet } from "react-native";
+import { radii, sizes, spacing } from "../../constants/theme";
+import { useIsOnline } from "../../hooks/network";
+import { useSyncStatus } from "../../hooks/sync";
+import Banner from "../common/Banner";
+import Card from "../common/Card";
+import Meter from "../common/Meter";
+
+/** The offline banner, or the progress of restoring the diary on a new phone. */
+export default function SyncNotice() {
+  const isOnline = useIsOnline();
+  const { restoreProgress } = useSyncStatus();
+
+  if (!isOnline) {
+    return (
+      <Banner
+        icon={CloudOff}
+        title="オフラインです"
+        message="記録はできます。つながったら同期します。"
+        style={styles.notice}
+      />
+    );
+  }
+  if (!restoreProgress?.totalCount) return null;
+
+  return (
+    <Card style={[styles.notice, styles.progress]}>
+      <Meter
+        label="日記を復元しています"
+        value={restoreProgress.loadedCount}
+        max={restoreProgress.totalCount}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: sizes.screenMargin, marginVertical: spacing.xs },
+  progress: { paddingTop: spacing.sm, borderRadius: radii.medium }
+});

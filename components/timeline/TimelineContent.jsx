@@ -1,0 +1,40 @@
+import { memo, useMemo } from "react";
+import { StyleSheet } from "react-native";
+import Animated from "react-native-reanimated";
+import { useFadeInStyle } from "../../hooks/motion";
+import { useTimelineParams } from "../../hooks/timeline";
+import { filterEntries } from "../../utils/entryQueries";
+import EntryCalendar from "../calendar/EntryCalendar";
+import PhotoGrid from "../grid/PhotoGrid";
+import EntryList from "./EntryList";
+import FilterBar from "./FilterBar";
+import NoFilterMatches from "./NoFilterMatches";
+
+const VIEWS_BY_MODE = { list: EntryList, calendar: EntryCalendar, grid: PhotoGrid };
+
+/** The entries that match the filter, in the selected mode. */
+function TimelineContent({ entries, savedEntry, isCelebrating }) {
+  const { mode, filter, isFiltered } = useTimelineParams();
+  const fadeIn = useFadeInStyle();
+  const matches = useMemo(() => filterEntries(entries, filter), [entries, filter]);
+  const ModeView = VIEWS_BY_MODE[mode];
+
+  return (
+    <>
+      {isFiltered && <FilterBar matchCount={matches.length} />}
+      <Animated.View key={JSON.stringify([mode, filter])} style={[styles.view, fadeIn]}>
+        {matches.length > 0 ? (
+          <ModeView entries={matches} savedEntry={savedEntry} isCelebrating={isCelebrating} />
+        ) : (
+          <NoFilterMatches />
+        )}
+      </Animated.View>
+    </>
+  );
+}
+
+export default memo(TimelineContent);
+
+const styles = StyleSheet.create({
+  view: { flex: 1 }
+});

@@ -1,0 +1,87 @@
+/** Selections from a list of entries that is ordered newest first. None parses a date per entry. */
+import { getDayOfMonth, getYear, shiftDate } from "./calendar";
+
+const RELATED_ENTRY_COUNT = 3;
+
+export const hasPhotos = (entry) => entry.photoIds.length > 0;
+
+/** period is a year ("2026"), a month ("2026-09") or a day ("2026-09-26"). */
+export function listEntriesInPeriod(entries, period) {
+  return entries.filter((entry) => entry.localDate.startsWith(period));
+}
+
+export function filterEntries(entries, { tag, month, isFavoriteOnly }) {
+  return entries.filter(
+    (entry) =>
+      (!tag || entry.tags.includes(tag)) &&
+      (!month || entry.localDate.startsWith(month)) &&
+      (!isFavoriteOnly || entry.isFavorite)
+  );
+}
+
+/** Returns a Map from each `getKey(entry)` to its entries, both in their original order. */
+export function groupEntries(entries, getKey) {
+  const groups = new Map();
+  for (const entry of entries) {
+    const key = getKey(entry);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(entry);
+  }
+  return groups;
+}
+
+/** Orders entries by how well they represent a period: photos first, then favorites. */
+export function rankCoverEntries(entries) {
+  return [...entries].sort(
+    (left, right) => hasPhotos(right) - hasPhotos(left) || right.isFavorite - left.isFavorite
+  );
+}
+
+export const findCoverEntry = (entries) => rankCoverEntries(entries)[0] ?? null;
+
+/**
+ * Returns `{ entry, label }` for the latest earlier year with an entry on today's date, or null.
+ * A diary younger than a year looks one month back, then one week back.
+ */
+export function findOnThisDay(entries, today) {
+  for (const { date, label } of listOnThisDayCandidates(entries, today)) {
+    const entry = findCoverEntry(listEntriesInPeriod(entries, date));
+    if (entry) return { entry, label };
+  }
+  return null;
+}
+
+function listOnThisDayCandidates(entries, today) {
+  const monthAndDay = today.slice(4);
+  const anniversary = entries.find(
+    ({ localDate }) => localDate < today && localDate.endsWith(monthAndDay)
+  );
+  if (anniversary) {
+    const date = anniversary.localDate;
+    return [{ date, label: `${getYear(today) - getYear(date)}年前の今日` }];
+  }
+
+  const isYoungDiary =
+    entries.length > 0 && entries.at(-1).localDate > shiftDate(today, { years: -1 });
+  if (!isYoungDiary) return [];
+
+  const monthAgo = { date: shiftDate(today, { months: -1 }), label: "1か月前の今日" };
+  const weekAgo = { date: shiftDate(today, { weeks: -1 }), label: "1週間前の今日" };
+  const hasSameDayLastMonth = getDayOfMonth(monthAgo.date) === getDayOfMonth(today);
+  return hasSameDayLastMonth ? [monthAgo, weekAgo] : [weekAgo];
+}
+
+/** Returns the entries just before and after entryId in time; either is undefined at an end. */
+export function findAdjacentEntries(entries, entryId) {
+  const index = entries.findIndex(({ id }) => id === entryId);
+  return { previousEntry: entries[index + 1], nextEntry: entries[index - 1] };
+}
+
+/** Returns `{ tag, entries }` for the first tag of entry that other entries share, or null. */
+export function findRelatedEntries(entries, entry) {
+  for (const tag of entry.tags) {
+    const matches = filterEntries(entries, { tag }).filter(({ id }) => id !== entry.id);
+    if (matches.length > 0) return { tag, entries: matches.slice(0, RELATED_ENTRY_COUNT) };
+  }
+  return null;
+}
