@@ -1,12 +1,11 @@
 """The application factory."""
 
-from collections.abc import Mapping
-from typing import TYPE_CHECKING, Any
-
 from flask import Flask, Response
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from hitokoma.blueprints import BLUEPRINTS
+from hitokoma.ai.provider import AiProvider
+from hitokoma.billing.receipts import ReceiptVerifiers
+from hitokoma.blueprints import BLUEPRINTS, PAGE_BLUEPRINTS
 from hitokoma.clock import Clock, read_system_clock
 from hitokoma.config import Config
 from hitokoma.dependencies import EXTENSION_NAME, Dependencies
@@ -15,9 +14,6 @@ from hitokoma.error_responses import register_error_handlers
 from hitokoma.extensions import build_engine_url, db, mail, migrate
 from hitokoma.object_store import ObjectStore
 from hitokoma.web import Api
-
-if TYPE_CHECKING:
-    from hitokoma.ai.provider import AiProvider
 
 MAX_JSON_BYTES = 256 * 1024
 
@@ -32,8 +28,8 @@ DEFAULT_RESPONSE_HEADERS = {
 def create_app(
     config: Config,
     *,
-    provider: "AiProvider",
-    receipt_verifiers: Mapping[str, Any],
+    provider: AiProvider,
+    receipt_verifiers: ReceiptVerifiers,
     clock: Clock = read_system_clock,
 ) -> Flask:
     app = Flask("hitokoma")
@@ -81,6 +77,8 @@ def _register_blueprints(app: Flask) -> None:
     api.spec.components.security_scheme("bearerAuth", {"type": "http", "scheme": "bearer"})
     for blueprint in BLUEPRINTS:
         api.register_blueprint(blueprint)
+    for page_blueprint in PAGE_BLUEPRINTS:
+        app.register_blueprint(page_blueprint)
 
 
 def _add_default_headers(response: Response) -> Response:

@@ -66,6 +66,7 @@ class GooglePlayConfig:
     # The service account that signs the Pub/Sub push requests.
     notification_email: str
     base_url: str = "https://androidpublisher.googleapis.com"
+    keys_url: str = "https://www.googleapis.com/oauth2/v3/certs"
 
 
 @dataclass(frozen=True, kw_only=True)

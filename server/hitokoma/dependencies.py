@@ -1,19 +1,16 @@
 """The collaborators that an entry point hands to `create_app`, read from the current app."""
 
-from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime
-from typing import TYPE_CHECKING, Any
 
 from flask import current_app
 
+from hitokoma.ai.provider import AiProvider
+from hitokoma.billing.receipts import ReceiptVerifiers
 from hitokoma.clock import Clock
 from hitokoma.config import Config
 from hitokoma.encryption import Cipher
 from hitokoma.object_store import ObjectStore
-
-if TYPE_CHECKING:
-    from hitokoma.ai.provider import AiProvider
 
 EXTENSION_NAME = "hitokoma"
 
@@ -22,8 +19,8 @@ EXTENSION_NAME = "hitokoma"
 class Dependencies:
     config: Config
     clock: Clock
-    provider: "AiProvider"
-    receipt_verifiers: Mapping[str, Any]
+    provider: AiProvider
+    receipt_verifiers: ReceiptVerifiers
     master_cipher: Cipher
     object_store: ObjectStore
 
@@ -41,11 +38,11 @@ def get_now() -> datetime:
     return _get_dependencies().clock()
 
 
-def get_provider() -> "AiProvider":
+def get_provider() -> AiProvider:
     return _get_dependencies().provider
 
 
-def get_receipt_verifiers() -> Mapping[str, Any]:
+def get_receipt_verifiers() -> ReceiptVerifiers:
     return _get_dependencies().receipt_verifiers
 
 

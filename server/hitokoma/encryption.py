@@ -1,4 +1,5 @@
 import hmac
+from base64 import urlsafe_b64encode
 from typing import Any
 
 import orjson
@@ -38,3 +39,8 @@ def generate_key() -> str:
 def compute_lookup_hash(lookup_key: str, value: str) -> bytes:
     """Return a keyed hash by which a row is found without storing value."""
     return hmac.digest(lookup_key.encode(), value.encode(), "sha256")
+
+
+def derive_cipher(key: str, purpose: str) -> Cipher:
+    """Return a cipher whose key is derived from key and is used only for purpose."""
+    return Cipher(urlsafe_b64encode(compute_lookup_hash(key, f"cipher:{purpose}")))

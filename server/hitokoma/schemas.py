@@ -5,11 +5,14 @@ from collections.abc import Iterator, Mapping
 from datetime import UTC, datetime
 from typing import Any
 
-from marshmallow import EXCLUDE, Schema, ValidationError, fields
+from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
 
 # PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate.
 _UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
 _MAX_DESCRIBED_ERRORS = 5
+# Leaves room for any conversion between offsets.
+_MIN_YEAR = 1900
+_MAX_YEAR = 9000
 
 
 class CamelCaseSchema(Schema):
@@ -55,13 +58,44 @@ class TrimmedText(Text):
         return text.strip()
 
 
+class Token(fields.String):
+    """An opaque value that another system issued: printable ASCII without spaces."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        is_token = validate.Regexp(r"^[!-~]+$", error="Must be printable ASCII without spaces.")
+        super().__init__(validate=is_token, **kwargs)
+
+
 class UtcDateTime(fields.AwareDateTime):
     """An ISO 8601 time, read with any offset and written in UTC."""
+
+    def _deserialize(
+        self, value: Any, attr: str | None, data: Mapping[str, Any] | None, **kwargs: Any
+    ) -> datetime:
+        time = super()._deserialize(value, attr, data, **kwargs)
+        if not _MIN_YEAR <= time.year <= _MAX_YEAR:
+            raise ValidationError(f"Year must be {_MIN_YEAR} to {_MAX_YEAR}, got {time.year}.")
+        return time.astimezone(UTC)
 
     def _serialize(
         self, value: datetime | None, attr: str | None, obj: Any, **kwargs: Any
     ) -> str | None:
         return None if value is None else format_utc_time(value)
+
+
+class BoundedList(fields.List[Any]):
+    """A list whose length is checked before any item is."""
+
+    def __init__(self, item_field: fields.Field[Any], *, max_length: int, **kwargs: Any) -> None:
+        super().__init__(item_field, metadata={"maxItems": max_length}, **kwargs)
+        self.max_length = max_length
+
+    def _deserialize(
+        self, value: Any, attr: str | None, data: Mapping[str, Any] | None, **kwargs: Any
+    ) -> list[Any]:
+        if isinstance(value, list) and len(value) > self.max_length:
+            raise ValidationError(f"Must have at most {self.max_length} items, got {len(value)}.")
+        return super()._deserialize(value, attr, data, **kwargs)
 
 
 def format_utc_time(time: datetime) -> str:

@@ -4,13 +4,26 @@ from datetime import timedelta
 
 from flask import Flask
 
+from hitokoma.accounts.authorization import delete_expired_authorization_codes
+from hitokoma.accounts.deletion import PURGE_ACCOUNT_JOB, purge_account
+from hitokoma.accounts.email_codes import delete_expired_email_codes
 from hitokoma.accounts.sessions import delete_expired_sessions
+from hitokoma.billing.entitlements import delete_expired_refunds
+from hitokoma.entries.purging import PURGE_ENTRY_JOB, purge_entry
 from hitokoma.jobs.queue import JobHandler
 from hitokoma.jobs.worker import PeriodicTask, Worker
+from hitokoma.photos.orphans import delete_orphaned_objects
 
-JOB_HANDLERS: dict[str, JobHandler] = {}
+JOB_HANDLERS: dict[str, JobHandler] = {
+    PURGE_ENTRY_JOB: purge_entry,
+    PURGE_ACCOUNT_JOB: purge_account,
+}
 
 PERIODIC_TASKS = [
+    PeriodicTask(delete_orphaned_objects, timedelta(hours=12)),
+    PeriodicTask(delete_expired_authorization_codes, timedelta(hours=1)),
+    PeriodicTask(delete_expired_email_codes, timedelta(hours=1)),
+    PeriodicTask(delete_expired_refunds, timedelta(hours=1)),
     PeriodicTask(delete_expired_sessions, timedelta(days=1)),
 ]
 

@@ -18,6 +18,8 @@ from tests.support.client import IsolatedClient
 from tests.support.clock import FakeClock
 from tests.support.factories import create_signed_in_client, create_user
 
+pytest_plugins = ["tests.support.external_services"]
+
 
 @pytest.fixture(scope="session")
 def shared_inbox():

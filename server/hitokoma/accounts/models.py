@@ -45,3 +45,45 @@ class Session(Model):
     last_used_at: Mapped[datetime]
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
+
+class EmailIdentity(Model):
+    __tablename__ = "email_identities"
+
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    email_hash: Mapped[bytes] = mapped_column(unique=True)
+    encrypted_email: Mapped[bytes]
+
+
+class AppleIdentity(Model):
+    __tablename__ = "apple_identities"
+
+    subject_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    user_id: Mapped[UserId] = mapped_column(index=True)
+    # Kept only so that account deletion can revoke it.
+    encrypted_refresh_token: Mapped[bytes]
+    signed_in_at: Mapped[datetime]
+
+
+class EmailCode(Model):
+    """A mailed code. The row outlives the code because the rate limits count rows."""
+
+    __tablename__ = "email_codes"
+
+    id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    request_hash: Mapped[bytes]
+    email_hash: Mapped[bytes] = mapped_column(index=True)
+    network_hash: Mapped[bytes] = mapped_column(index=True)
+    code_hash: Mapped[bytes]
+    remaining_attempt_count: Mapped[int]
+    created_at: Mapped[datetime]
+
+
+class AuthorizationCode(Model):
+    __tablename__ = "authorization_codes"
+
+    code_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    user_id: Mapped[UserId] = mapped_column(index=True)
+    code_challenge: Mapped[str]
+    redirect_uri: Mapped[str]
+    expires_at: Mapped[datetime]
