@@ -7,6 +7,7 @@ import { FONT_SOURCES } from "../constants/fonts";
 import { durations } from "../constants/theme";
 import { useSession } from "../contexts/SessionContext";
 import { useTheme } from "../contexts/ThemeContext";
+import { useAppLockPreference } from "../hooks/appLock";
 
 export { default as ErrorBoundary } from "../components/layout/RenderErrorScreen";
 
@@ -22,8 +23,10 @@ const REDUCED_MOTION = { animation: "fade", animationDuration: durations.reduced
 
 export default function RootLayout() {
   const { status } = useSession();
+  const appLock = useAppLockPreference();
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const isReady = status !== "loading" && (areFontsLoaded || Boolean(fontError));
+  const isReady =
+    status !== "loading" && !appLock.isLoading && (areFontsLoaded || Boolean(fontError));
 
   useEffect(() => {
     if (isReady) SplashScreen.hideAsync();

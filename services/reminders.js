@@ -8,6 +8,7 @@ import { trackSystemScreen } from "./systemScreen";
 // Both platforms replace a scheduled notification that has the same identifier.
 const NOTIFICATION_ID = "daily-reminder";
 const CHANNEL_ID = "daily-reminder";
+const REMINDER_URL = `hitokoma://${REMINDER_ROUTE}`;
 
 async function createChannel() {
   if (Platform.OS !== "android") return;
@@ -44,7 +45,7 @@ export function createReminders() {
           title: REMINDER_TITLE,
           body: REMINDER_BODY,
           sound: true,
-          data: { url: Linking.createURL(REMINDER_ROUTE, { isTripleSlashed: true }) }
+          data: { url: REMINDER_URL }
         },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DAILY,

@@ -3,6 +3,7 @@ import BookHeart from "lucide-react-native/icons/book-heart";
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import TabBar from "../../components/layout/TabBar";
+import ReminderObserver from "../../components/reminder/ReminderObserver";
 import { durations } from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 
@@ -11,17 +12,20 @@ export default function TabsLayout() {
   const duration = isMotionReduced ? durations.reducedMotion : durations.crossFade;
 
   return (
-    <Tabs
-      tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
-      screenOptions={{
-        headerShown: false,
-        animation: "fade",
-        transitionSpec: { animation: "timing", config: { duration } }
-      }}
-    >
-      <Tabs.Screen name="index" options={{ title: "タイムライン", tabBarIcon: BookHeart }} />
-      <Tabs.Screen name="search" options={{ title: "さがす", tabBarIcon: Search }} />
-      <Tabs.Screen name="settings" options={{ title: "設定", tabBarIcon: Settings }} />
-    </Tabs>
+    <>
+      <Tabs
+        tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+        screenOptions={{
+          headerShown: false,
+          animation: "fade",
+          transitionSpec: { animation: "timing", config: { duration } }
+        }}
+      >
+        <Tabs.Screen name="index" options={{ title: "タイムライン", tabBarIcon: BookHeart }} />
+        <Tabs.Screen name="search" options={{ title: "さがす", tabBarIcon: Search }} />
+        <Tabs.Screen name="settings" options={{ title: "設定", tabBarIcon: Settings }} />
+      </Tabs>
+      <ReminderObserver />
+    </>
   );
 }

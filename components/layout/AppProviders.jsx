@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { OverlayProvider } from "../../contexts/OverlayContext";
 import { ThemeProvider } from "../../contexts/ThemeContext";
 import { ToastProvider } from "../../contexts/ToastContext";
+import AppLockGate from "../lock/AppLockGate";
 import LibraryThemeProvider from "./LibraryThemeProvider";
 import ToastHost from "./ToastHost";
 
@@ -13,9 +14,11 @@ export default function AppProviders({ children }) {
       <ThemeProvider>
         <LibraryThemeProvider>
           <ToastProvider>
-            <ActionSheetProvider>
-              <OverlayProvider>{children}</OverlayProvider>
-            </ActionSheetProvider>
+            <AppLockGate>
+              <ActionSheetProvider>
+                <OverlayProvider>{children}</OverlayProvider>
+              </ActionSheetProvider>
+            </AppLockGate>
             <ToastHost />
           </ToastProvider>
         </LibraryThemeProvider>

@@ -1,11 +1,16 @@
 import { addDays, parse } from "date-fns";
 
-import { REMINDER_BODY, REMINDER_ROUTE, REMINDER_TITLE } from "../../constants/reminder";
+import {
+  REMINDER_BODY,
+  REMINDER_ROUTE,
+  REMINDER_TITLE,
+  TIME_PATTERN
+} from "../../constants/reminder";
 import { showSystemNotification } from "./systemUi";
 
 function getMillisecondsUntil(time) {
   const now = new Date();
-  const timeToday = parse(time, "HH:mm", now);
+  const timeToday = parse(time, TIME_PATTERN, now);
   return (timeToday > now ? timeToday : addDays(timeToday, 1)) - now;
 }
 

@@ -1,0 +1,63 @@
+import Bell from "lucide-react-native/icons/bell";
+import { StyleSheet, View } from "react-native";
+import { PERMISSION_DENIED_MESSAGE, SCHEDULING_FAILED_MESSAGE } from "../../constants/reminder";
+import { spacing } from "../../constants/theme";
+import { useToast } from "../../contexts/ToastContext";
+import { useReminder, useReminderOffer } from "../../hooks/reminder";
+import AppText from "../common/AppText";
+import Button from "../common/Button";
+import Card from "../common/Card";
+import IconTile from "../common/IconTile";
+
+/** Offers the daily reminder the first time it mounts on this phone, and is empty afterwards. */
+export default function ReminderOfferCard({ style }) {
+  const { showToast } = useToast();
+  const { time, enableReminder } = useReminder();
+  const { isOffered, dismissOffer } = useReminderOffer();
+
+  if (!isOffered) return null;
+
+  async function acceptOffer() {
+    try {
+      if (await enableReminder()) showToast(`毎日${time}にお知らせします`, "success");
+      else showToast(PERMISSION_DENIED_MESSAGE);
+      dismissOffer();
+    } catch {
+      showToast(SCHEDULING_FAILED_MESSAGE, "error");
+    }
+  }
+
+  return (
+    <Card style={[styles.card, style]}>
+      <View style={styles.heading}>
+        <IconTile icon={Bell} size={44} isRound />
+        <View style={styles.text}>
+          <AppText role="heading" variant="buttonSmall">
+            毎日{time}に、お知らせしますか？
+          </AppText>
+          <AppText variant="footnote" color="textSecondary">
+            時刻は、あとから変えられます。
+          </AppText>
+        </View>
+      </View>
+      <View style={styles.actions}>
+        <Button variant="text" label="今はしない" onPress={dismissOffer} />
+        <Button
+          variant="tonal"
+          size="small"
+          label="お知らせを受けとる"
+          style={styles.accept}
+          onPress={acceptOffer}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  heading: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  text: { flex: 1 },
+  actions: { flexDirection: "row", flexWrap: "wrap-reverse", justifyContent: "center" },
+  accept: { flexGrow: 1 }
+});
