@@ -1,0 +1,33 @@
+/** Resolves when the response headers arrive. byteStream then delivers the ZIP. */
+export async function openArchiveDownload(apiClient, { signal }) {
+  const { data, response } = await apiClient.fetchResponse("get", "/archive", {
+    parseAs: "stream",
+    signal
+  });
+  return {
+    byteStream: data,
+    estimatedByteCount: Number(response.headers.get("X-Estimated-Bytes"))
+  };
+}
+
+// A proxy's error page is not JSON.
+function parseErrorBody(body) {
+  try {
+    return JSON.parse(body);
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Imports a ZIP and resolves to the server's report. uploadFile({ url, headers }) sends the file
+ * from disk, which fetch cannot do, and resolves to { status, body }.
+ */
+export async function importArchive(apiClient, uploadFile) {
+  const { status, body } = await uploadFile({
+    url: `${apiClient.baseUrl}/archive`,
+    headers: { ...apiClient.authorizationHeaders, "Content-Type": "application/zip" }
+  });
+  if (status >= 300) apiClient.throwResponseError(status, parseErrorBody(body));
+  return JSON.parse(body);
+}

@@ -1,0 +1,48 @@
+import { router } from "expo-router";
+import Check from "lucide-react-native/icons/check";
+import Lock from "lucide-react-native/icons/lock";
+import Banner from "../common/Banner";
+import Button from "../common/Button";
+import MessageState from "../common/MessageState";
+import StatRow from "../common/StatRow";
+
+export default function ImportReport({ report, onClose }) {
+  const { addedEntryCount, skippedEntryCount, addedPhotoCount, overLimitPhotoCount } = report;
+  const hasAdditions = addedEntryCount + addedPhotoCount > 0;
+  const isOverLimit = overLimitPhotoCount > 0;
+
+  function openPaywall() {
+    onClose();
+    router.navigate({ pathname: "/paywall", params: { reason: "photos" } });
+  }
+
+  return (
+    <>
+      <MessageState
+        pose={hasAdditions ? "celebrating" : "default"}
+        badgeIcon={Check}
+        mascotSize={120}
+        title={hasAdditions ? "データを読み込みました" : "追加した記録はありません"}
+        message={skippedEntryCount > 0 && "すでにあるひとこまは、スキップしました。"}
+      />
+      <StatRow
+        stats={[
+          { label: "追加したひとこま", value: addedEntryCount },
+          { label: "追加した写真", value: addedPhotoCount },
+          { label: "スキップ", value: skippedEntryCount }
+        ]}
+      />
+      {isOverLimit && (
+        <>
+          <Banner
+            icon={Lock}
+            title={`写真${overLimitPhotoCount}枚は、無料プランの上限をこえました`}
+            message="プラスで同じファイルを読み込むと、追加できます。"
+          />
+          <Button label="ひとこま プラスを見る" onPress={openPaywall} />
+        </>
+      )}
+      <Button variant={isOverLimit ? "text" : "filled"} label="とじる" onPress={onClose} />
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import { Image } from "expo-image";
+import { StyleSheet } from "react-native";
+import PhotoFrame from "../common/PhotoFrame";
+
+export default function ScenePrint({ source, ...frameProps }) {
+  return (
+    <PhotoFrame {...frameProps}>
+      <Image source={source} style={StyleSheet.absoluteFill} />
+    </PhotoFrame>
+  );
+}

@@ -1,0 +1,65 @@
+import X from "lucide-react-native/icons/x";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
+import { sizes, spacing } from "../../constants/theme";
+import { closeScreen } from "../../utils/navigation";
+import AppText from "../common/AppText";
+import Mascot from "../common/Mascot";
+import RoundButton from "../common/RoundButton";
+import Screen from "../common/Screen";
+import BenefitList from "./BenefitList";
+import PurchasePanel from "./PurchasePanel";
+import ScenePrint from "./ScenePrint";
+import UsageCard from "./UsageCard";
+
+const LEFT_SCENE = require("../../assets/scenes/mount-fuji-at-dawn.jpg");
+const RIGHT_SCENE = require("../../assets/scenes/cherry-blossoms.jpg");
+
+/** reason is the limit that opened the paywall: "photos", "search" or undefined. */
+export default function SubscriptionOffer({ reason }) {
+  const closeButton = (
+    <View style={styles.header}>
+      <RoundButton icon={X} label="とじる" onPress={closeScreen} />
+    </View>
+  );
+
+  return (
+    <Screen hasGradient isScrollable header={closeButton} contentStyle={styles.content}>
+      <View>
+        <View style={styles.illustration}>
+          <ScenePrint source={LEFT_SCENE} caption="9.23" width={66} rotation={-12} />
+          <Mascot pose="default" size={128} />
+          <ScenePrint source={RIGHT_SCENE} caption="4.2" width={66} rotation={12} />
+        </View>
+        <AppText role="heading" variant="title1" align="center">
+          ひとこま プラス
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          思い出を、数えずにのこそう。
+        </AppText>
+      </View>
+      <UsageCard />
+      <BenefitList firstBenefit={reason} />
+      <Divider bold />
+      <PurchasePanel />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The button floats over the content, so it stays in reach however far that scrolls.
+  header: {
+    zIndex: 1,
+    alignSelf: "flex-start",
+    marginTop: spacing.sm,
+    marginBottom: -(spacing.sm + sizes.touchTarget),
+    marginLeft: sizes.screenMargin
+  },
+  content: { paddingTop: spacing.xxxl },
+  illustration: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    justifyContent: "center",
+    marginBottom: spacing.sm
+  }
+});

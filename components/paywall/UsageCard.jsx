@@ -1,0 +1,72 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { spacing } from "../../constants/theme";
+import { useAccountQuery } from "../../hooks/account";
+import { useSyncStatus } from "../../hooks/sync";
+import AccountPlaceholder from "../account/AccountPlaceholder";
+import AppText from "../common/AppText";
+import Card from "../common/Card";
+import Meter from "../common/Meter";
+
+const MIN_COLUMN_WIDTH = 132;
+
+function describePhotoUsage({ photoCount, photoLimit }, blockedPhotoCount) {
+  if (blockedPhotoCount > 0) return `${blockedPhotoCount}枚が上限で未同期です`;
+  return photoCount < photoLimit
+    ? `あと${photoLimit - photoCount}枚のこせます`
+    : "上限になりました";
+}
+
+export default function UsageCard() {
+  const { data: account } = useAccountQuery();
+  const { blockedPhotoCount } = useSyncStatus();
+
+  if (!account) {
+    return (
+      <Card>
+        <AccountPlaceholder height={54} />
+      </Card>
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <UsageColumn
+        label="写真"
+        value={account.photoCount}
+        max={account.photoLimit}
+        caption={describePhotoUsage(account, blockedPhotoCount)}
+      />
+      <UsageColumn
+        isSegmented
+        label="今日の検索"
+        value={account.dailySearchLimit - account.searchesLeftToday}
+        max={account.dailySearchLimit}
+        caption={`残り${account.searchesLeftToday}回・0時にリセット`}
+      />
+    </Card>
+  );
+}
+
+function UsageColumn({ caption, ...meterProps }) {
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <View style={[styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}>
+      <Meter {...meterProps} />
+      <AppText variant="caption" color="textSecondary">
+        {caption}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: spacing.sm,
+    columnGap: spacing.xxl,
+    paddingVertical: spacing.md
+  },
+  column: { flexGrow: 1, flexShrink: 1, gap: spacing.xs }
+});

@@ -1,0 +1,104 @@
+import { router } from "expo-router";
+import Check from "lucide-react-native/icons/check";
+import Sparkles from "lucide-react-native/icons/sparkles";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../constants/theme";
+import { useAccountQuery } from "../../hooks/account";
+import { formatDottedDate, formatJapaneseDate } from "../../utils/dateFormat";
+import AccountPlaceholder from "../account/AccountPlaceholder";
+import ManageSubscriptionButton from "../account/ManageSubscriptionButton";
+import AppText from "../common/AppText";
+import Button from "../common/Button";
+import Card from "../common/Card";
+import Chip from "../common/Chip";
+import Meter from "../common/Meter";
+
+const PHOTO_COUNT_LABEL = "保存している写真";
+
+export default function PlanCard() {
+  const { data: account } = useAccountQuery();
+
+  return (
+    <Card style={styles.card}>
+      {!account && <AccountPlaceholder height={128} />}
+      {account?.plan === "free" && <FreePlan account={account} />}
+      {account?.plan === "pro" && <ProPlan account={account} />}
+    </Card>
+  );
+}
+
+function FreePlan({ account }) {
+  const { photoCount, photoLimit, searchesLeftToday, dailySearchLimit } = account;
+  return (
+    <>
+      <View style={styles.row}>
+        <AppText role="heading" variant="headline">
+          無料プラン
+        </AppText>
+        <AppText variant="footnote" color="textSecondary">
+          今日の検索 残り {searchesLeftToday}/{dailySearchLimit}
+        </AppText>
+      </View>
+      <View>
+        <FigureRow label={PHOTO_COUNT_LABEL} figure={`${photoCount}/${photoLimit}`} />
+        <Meter value={photoCount} max={photoLimit} accessibilityLabel={PHOTO_COUNT_LABEL} />
+      </View>
+      <Button
+        variant="tonal"
+        size="small"
+        icon={Sparkles}
+        label="プラスで上限をなくす"
+        style={styles.upgradeButton}
+        onPress={() => router.navigate("/paywall")}
+      />
+    </>
+  );
+}
+
+function ProPlan({ account }) {
+  return (
+    <>
+      <View style={styles.row}>
+        <AppText role="heading" variant="headline">
+          ひとこま プラス
+        </AppText>
+        <Chip variant="success" icon={Check} label="利用中" />
+      </View>
+      <View style={styles.figures}>
+        <FigureRow label={PHOTO_COUNT_LABEL} figure={account.photoCount} />
+        <FigureRow
+          label="次回の更新日"
+          figure={formatDottedDate(account.proExpiresAt)}
+          figureLabel={formatJapaneseDate(account.proExpiresAt)}
+        />
+      </View>
+      <ManageSubscriptionButton variant="tonal" />
+    </>
+  );
+}
+
+function FigureRow({ label, figure, figureLabel }) {
+  return (
+    <View accessible style={styles.row}>
+      <AppText variant="footnote" color="textSecondary">
+        {label}
+      </AppText>
+      <AppText variant="numeralM" accessibilityLabel={figureLabel}>
+        {figure}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm
+  },
+  figures: { marginBottom: spacing.xs },
+  upgradeButton: { marginTop: spacing.sm }
+});
