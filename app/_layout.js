@@ -52,6 +52,7 @@ function RootStack({ isSignedIn }) {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="(stack)/entry/[entryId]" />
         <Stack.Screen name="(stack)/search-history" />
+        <Stack.Screen name="(stack)/answer/[queryId]" />
         <Stack.Screen name="(stack)/email" />
         <Stack.Screen name="(stack)/delete-account" />
         <Stack.Screen name="(stack)/compose" options={slideUpOptions} />

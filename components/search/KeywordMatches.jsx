@@ -1,0 +1,56 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, View } from "react-native";
+
+import { sizes, spacing } from "../../constants/theme";
+import { useIsOnline } from "../../hooks/network";
+import { findKeywordRanges } from "../../utils/keywordSearch";
+import Banner from "../common/Banner";
+import CompactEntryCard from "../common/CompactEntryCard";
+import SectionHeading from "../common/SectionHeading";
+import SearchOfflineBanner from "./SearchOfflineBanner";
+
+/** matches is the result of useKeywordMatches for text. */
+export default function KeywordMatches({ text, matches: { keywords, entries } }) {
+  const isOnline = useIsOnline();
+  const isQuestion = isOnline && entries.length === 0;
+
+  return (
+    <FlashList
+      data={entries}
+      extraData={keywords}
+      keyExtractor={(entry) => entry.id}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {!isOnline && <SearchOfflineBanner />}
+          {isQuestion ? (
+            <Banner
+              pose="searching"
+              tone="tonal"
+              title="AIにきいてみましょう"
+              message="同じことばの記録がなくても、意味の近いひとこまから答えます。"
+            />
+          ) : (
+            <SectionHeading>{`「${text.trim()}」をふくむひとこま　${entries.length}件`}</SectionHeading>
+          )}
+        </View>
+      }
+      renderItem={({ item: entry }) => (
+        <CompactEntryCard
+          entry={entry}
+          highlightRanges={findKeywordRanges(entry.note, keywords)}
+          style={styles.card}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: sizes.screenMargin, paddingTop: spacing.lg },
+  header: { gap: spacing.lg, marginBottom: spacing.sm },
+  card: { marginBottom: spacing.sm }
+});

@@ -1,0 +1,46 @@
+import CalendarRange from "lucide-react-native/icons/calendar-range";
+import Pencil from "lucide-react-native/icons/pencil";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../constants/theme";
+import AppText from "../common/AppText";
+import ListRow from "../common/ListRow";
+import ListSection from "../common/ListSection";
+import MessageState from "../common/MessageState";
+import AnswerCard from "./AnswerCard";
+import DateRangeBadge from "./DateRangeBadge";
+
+export default function NoMatchAnswer({ searchQuery, onRemoveDateRange, onRewrite }) {
+  const { dateRange, canRetryWithoutDateRange } = searchQuery;
+
+  return (
+    <>
+      <AnswerCard>
+        <View style={styles.message}>
+          <MessageState pose="searching" title={"該当する記録が\n見つかりませんでした"} />
+          <DateRangeBadge dateRange={dateRange} />
+          <AppText color="textSecondary" align="center">
+            時期やことばを変えてみてください。
+          </AppText>
+        </View>
+      </AnswerCard>
+      {(canRetryWithoutDateRange || onRewrite) && (
+        <ListSection title="こんなきき方はどうですか？">
+          {canRetryWithoutDateRange && (
+            <ListRow
+              icon={CalendarRange}
+              label="期間をしぼらずにさがす"
+              description="検索の回数には数えません"
+              onPress={onRemoveDateRange}
+            />
+          )}
+          {onRewrite && <ListRow icon={Pencil} label="質問を書きなおす" onPress={onRewrite} />}
+        </ListSection>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { alignItems: "center", gap: spacing.sm, paddingTop: spacing.sm }
+});

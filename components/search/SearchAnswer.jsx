@@ -1,0 +1,25 @@
+import { StyleSheet } from "react-native";
+import Animated from "react-native-reanimated";
+
+import { spacing } from "../../constants/theme";
+import { useAnnouncement } from "../../hooks/announcement";
+import { useFadeInStyle } from "../../hooks/motion";
+import CitedAnswer from "./CitedAnswer";
+import NoMatchAnswer from "./NoMatchAnswer";
+
+/** actions holds onRemoveDateRange and, beside a question field, onAskAnother and onRewrite. */
+export default function SearchAnswer({ searchQuery, ...actions }) {
+  const fadeInStyle = useFadeInStyle();
+  const Answer = searchQuery.citedEntryIds.length > 0 ? CitedAnswer : NoMatchAnswer;
+  useAnnouncement(searchQuery.answer);
+
+  return (
+    <Animated.View style={[styles.answer, fadeInStyle]}>
+      <Answer searchQuery={searchQuery} {...actions} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: { gap: spacing.lg }
+});

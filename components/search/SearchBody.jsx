@@ -1,0 +1,78 @@
+import { ScrollView, StyleSheet } from "react-native";
+
+import { sizes, spacing } from "../../constants/theme";
+import { useKeywordMatches } from "../../hooks/keywordSearch";
+import { useIsOnline } from "../../hooks/network";
+import AnswerFailure from "./AnswerFailure";
+import AnswerLoading from "./AnswerLoading";
+import ExampleQuestions from "./ExampleQuestions";
+import KeywordMatches from "./KeywordMatches";
+import RecentQuestions from "./RecentQuestions";
+import SearchAnswer from "./SearchAnswer";
+import SearchOfflineBanner from "./SearchOfflineBanner";
+
+/** Shows the state of form, the result of useQuestionForm. */
+export default function SearchBody({ form, onFocusField }) {
+  const isOnline = useIsOnline();
+  const matches = useKeywordMatches(form.text);
+
+  if (form.isPending) {
+    return (
+      <Page key="loading">
+        <AnswerLoading />
+      </Page>
+    );
+  }
+  if (form.error) {
+    return (
+      <Page key="failure">
+        <AnswerFailure
+          error={form.error}
+          onRetry={form.repeatRequest}
+          onShowKeywordMatches={form.dismissResult}
+        />
+      </Page>
+    );
+  }
+  if (form.searchQuery) {
+    return (
+      <Page key="answer">
+        <SearchAnswer
+          searchQuery={form.searchQuery}
+          onRemoveDateRange={form.removeDateRange}
+          onAskAnother={() => form.changeText("")}
+          onRewrite={onFocusField}
+        />
+      </Page>
+    );
+  }
+  if (matches.keywords.length > 0) return <KeywordMatches text={form.text} matches={matches} />;
+
+  return (
+    <Page key="idle">
+      {isOnline ? (
+        <ExampleQuestions onSubmit={form.submitQuestion} onFill={form.changeText} />
+      ) : (
+        <SearchOfflineBanner />
+      )}
+      <RecentQuestions />
+    </Page>
+  );
+}
+
+/** Each state gives its Page a key, so that it starts scrolled to the top. */
+function Page({ children }) {
+  return (
+    <ScrollView
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.page}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.lg }
+});

@@ -1,0 +1,78 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Sparkles from "lucide-react-native/icons/sparkles";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { MAX_QUESTION_LENGTH } from "../../constants/limits";
+import { radii, sizes, spacing } from "../../constants/theme";
+import { useThemedStyles } from "../../contexts/ThemeContext";
+import { useAccountQuery } from "../../hooks/account";
+import AppText from "../common/AppText";
+import IconLabel from "../common/IconLabel";
+
+const TEXT_ERROR_MESSAGES = {
+  tooLong: `質問は${MAX_QUESTION_LENGTH}文字までです`,
+  invalidCharacters: "使えない文字がふくまれています"
+};
+
+/** The title and the search counter above children, the question field. */
+export default function SearchHeader({ textError, children }) {
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const { data: account } = useAccountQuery();
+
+  return (
+    <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="title1">
+          さがす
+        </AppText>
+        {account?.plan === "free" && (
+          <IconLabel
+            icon={Sparkles}
+            label={`今日の検索 残り ${account.searchesLeftToday}/${account.dailySearchLimit}`}
+            variant="label"
+            color="textPrimary"
+            iconColor="primary"
+            style={styles.counter}
+          />
+        )}
+      </View>
+      {children}
+      {textError && (
+        <IconLabel
+          accessible
+          role="alert"
+          icon={CircleAlert}
+          label={TEXT_ERROR_MESSAGES[textError]}
+          variant="label"
+          color="onPrimaryContainer"
+        />
+      )}
+    </View>
+  );
+}
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    header: {
+      gap: spacing.md,
+      paddingHorizontal: sizes.screenMargin,
+      paddingBottom: spacing.xl,
+      borderBottomLeftRadius: radii.extraLarge,
+      borderBottomRightRadius: radii.extraLarge,
+      backgroundColor: colors.headerBackground
+    },
+    titleRow: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      alignItems: "center",
+      justifyContent: "space-between"
+    },
+    counter: {
+      minHeight: 34,
+      paddingHorizontal: spacing.md,
+      borderRadius: radii.full,
+      backgroundColor: colors.background
+    }
+  });

@@ -1,0 +1,17 @@
+import { useDeferredValue, useMemo } from "react";
+
+import { getSearchableText, matchesKeywords, parseKeywords } from "../utils/keywordSearch";
+import { useEntries } from "./entries";
+
+/** Returns the entries on this phone that contain every word of text, newest first. */
+export function useKeywordMatches(text) {
+  const entries = useDeferredValue(useEntries().entries);
+  // Computed before the first keystroke, so that typing only compares strings.
+  const searchableTexts = useMemo(() => entries.map(getSearchableText), [entries]);
+
+  return useMemo(() => {
+    const keywords = parseKeywords(text);
+    const isMatch = (_entry, index) => matchesKeywords(searchableTexts[index], keywords);
+    return { keywords, entries: keywords.length > 0 ? entries.filter(isMatch) : [] };
+  }, [entries, searchableTexts, text]);
+}

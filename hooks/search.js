@@ -1,0 +1,88 @@
+import { useMutation } from "@tanstack/react-query";
+import { getCalendars } from "expo-localization";
+import { router } from "expo-router";
+import { useEffect, useState } from "react";
+import { Keyboard } from "react-native";
+
+import { askQuestion, retryWithoutDateRange } from "../api/search";
+import { MAX_QUESTION_LENGTH } from "../constants/limits";
+import { useServices } from "../contexts/ServicesContext";
+import { useApiClient } from "../contexts/SessionContext";
+import { validateText } from "../utils/entryRules";
+import { useAccountQuery } from "./account";
+import { useIsOnline } from "./network";
+import { useSearchInvalidation } from "./searchHistory";
+import { useSyncStatus } from "./sync";
+
+// Entries are pushed before photos, so a question need not wait for the whole sync.
+const SYNC_TIMEOUT_MS = 3000;
+
+const isDailyLimitError = (error) => error?.code === "daily_search_limit_reached";
+
+/** Takes { question }, or { queryId } to repeat a no-match without its date range. */
+export function useSearchMutation() {
+  const apiClient = useApiClient();
+  const { haptics } = useServices();
+  const { unsyncedEntryCount, requestSync } = useSyncStatus();
+
+  return useMutation({
+    async mutationFn({ question, queryId }) {
+      if (unsyncedEntryCount > 0) {
+        const timeout = new Promise((resolve) => setTimeout(resolve, SYNC_TIMEOUT_MS));
+        await Promise.race([requestSync(), timeout]);
+      }
+      const { timeZone } = getCalendars()[0];
+      return queryId
+        ? retryWithoutDateRange(apiClient, { queryId, timeZone })
+        : askQuestion(apiClient, { question, timeZone });
+    },
+    onError(error) {
+      if (!isDailyLimitError(error)) return;
+      haptics.playWarning();
+      router.navigate({ pathname: "/paywall", params: { reason: "search" } });
+    },
+    onSettled: useSearchInvalidation()
+  });
+}
+
+/** The state of the Search tab: the typed question and its answer. */
+export function useQuestionForm() {
+  const [text, setText] = useState("");
+  const { data, error, variables, isPending, mutate, reset } = useSearchMutation();
+  const isOnline = useIsOnline();
+  const isPro = useAccountQuery().data?.plan === "pro";
+  const isBlocked = isDailyLimitError(error);
+  const question = text.trim();
+  const textError = validateText(question, MAX_QUESTION_LENGTH);
+  const canSubmit = question !== "" && !textError && isOnline && !isPending;
+
+  useEffect(() => {
+    if (isBlocked && isPro) mutate(variables);
+  }, [isBlocked, isPro, mutate, variables]);
+
+  function changeText(newText) {
+    setText(newText);
+    reset();
+  }
+
+  function submitQuestion(newQuestion) {
+    Keyboard.dismiss();
+    setText(newQuestion);
+    mutate({ question: newQuestion });
+  }
+
+  return {
+    text,
+    textError,
+    canSubmit,
+    isPending,
+    searchQuery: data,
+    error: isBlocked ? null : error,
+    changeText,
+    submitQuestion,
+    submitText: () => canSubmit && submitQuestion(question),
+    repeatRequest: () => mutate(variables),
+    removeDateRange: () => mutate({ queryId: data.id }),
+    dismissResult: reset
+  };
+}
