@@ -58,16 +58,14 @@ class ValueCount:
 class AnswerFacts:
     """Results computed over all matches, including those beyond the prompt's entries."""
 
-    # The question as a past-tense clause (ラーメンを食べた) or, without a verb, as a noun phrase.
-    event: str = ""
-    topic: str = ""
+    # The question as a noun phrase that は can follow: 最後にラーメンを食べたの.
+    subject: str = ""
     occurrence: Occurrence | None = None
     # The matches resemble the question but do not confirm all of it.
     is_approximate: bool = False
     match_count: int = 0
     # Several entries about one visit or trip are one occasion.
     occasion_count: int = 0
-    day_count: int = 0
     # The counter word of the question, such as 回, 本 or 日.
     counter: str = ""
     first_date: date | None = None

@@ -49,10 +49,11 @@ def embed_text(text: str) -> Vector:
     return total / np.float32(np.linalg.norm(total)) if known_rows else total
 
 
-def compute_similarities(vector: Vector, rows: list[int]) -> list[float]:
-    """Return the cosine similarity of the unit vector to each of rows."""
-    similarities: list[float] = (load_vector_table().unit_vectors[rows] @ vector).tolist()
-    return similarities
+def find_similar_rows(vector: Vector, min_similarity: float) -> list[tuple[int, float]]:
+    """Return each row and its cosine similarity to the unit vector, the most similar first."""
+    similarities = np.einsum("ij,j->i", load_vector_table().unit_vectors, vector)
+    rows = np.flatnonzero(similarities >= min_similarity)
+    return sorted(((int(row), float(similarities[row])) for row in rows), key=lambda pair: -pair[1])
 
 
 @cache

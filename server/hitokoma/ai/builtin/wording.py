@@ -1,0 +1,43 @@
+"""Japanese dates, lists and quotations, as they appear in answers."""
+
+import re
+from collections.abc import Iterable, Sequence
+from datetime import date
+
+_WEEKDAYS = "月火水木金土日"
+_NESTED_BRACKETS = str.maketrans("「」", "『』")
+_FULL_WIDTH_MARKS = str.maketrans("!?", "！？")
+_UP_TO_LAST_BREAK = re.compile(".{8,}(?=[、。！？ ])")
+
+
+def format_date(day: date, today: date) -> str:
+    """Return 1月7日（木）, with the year unless it is today's."""
+    return f"{format_dates([day], today)[0]}（{_WEEKDAYS[day.weekday()]}）"
+
+
+def format_dates(days: Iterable[date], today: date) -> list[str]:
+    """Return each day, with its year only where the year changes."""
+    texts = []
+    previous_year = today.year
+    for day in days:
+        year = "今年" if day.year == today.year else f"{day.year}年"
+        texts.append(f"{'' if day.year == previous_year else year}{day.month}月{day.day}日")
+        previous_year = day.year
+    return texts
+
+
+def join_words(words: Sequence[str], *, is_partial: bool = False) -> str:
+    """Return AとB, or A、B、C, followed by など if there are more."""
+    if is_partial:
+        return ("や" if len(words) == 2 else "、").join(words) + "など"
+    return ("と" if len(words) == 2 else "、").join(words)
+
+
+def quote_text(text: str, max_length: int) -> str:
+    """Return text in quotation brackets, cut at punctuation if it exceeds max_length."""
+    text = " ".join(text.split()).replace("...", "…").rstrip("。、")
+    text = text.translate(_NESTED_BRACKETS).translate(_FULL_WIDTH_MARKS)
+    if len(text) > max_length:
+        clauses = _UP_TO_LAST_BREAK.match(text[:max_length])
+        text = f"{clauses[0] if clauses else text[:max_length]}…"
+    return f"「{text}」"

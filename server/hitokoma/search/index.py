@@ -1,0 +1,78 @@
+"""An in-memory inverted index of one user's entries."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
+from hitokoma.ai.prompts import PromptEntry
+from hitokoma.text_analysis.entry_analysis import EntryAnalysis
+from hitokoma.text_analysis.index_keys import KeyKind, build_key
+from hitokoma.text_analysis.normalization import fold_text
+
+# Fitted to tracemalloc measurements of decoded analyses with their postings.
+BYTES_PER_ENTRY = 1500
+BYTES_PER_POSTING = 150
+
+
+@dataclass(slots=True, eq=False)
+class IndexedEntry:
+    entry: PromptEntry
+    analysis: EntryAnalysis
+    local_date: date
+    timestamp: float
+
+
+class DiaryIndex:
+    """Maps index keys to entries. Reads may run concurrently, but not during a write."""
+
+    def __init__(self) -> None:
+        self._entries: dict[UUID, IndexedEntry] = {}
+        self._postings: defaultdict[str, list[IndexedEntry]] = defaultdict(list)
+        self._posting_count = 0
+
+    def put_entry(self, entry: PromptEntry, analysis: EntryAnalysis) -> None:
+        """Add entry, or replace the entry with its id."""
+        self.remove_entry(entry.id)
+        occurred_at = entry.occurred_at
+        indexed = IndexedEntry(entry, analysis, occurred_at.date(), occurred_at.timestamp())
+        self._entries[entry.id] = indexed
+        keys = _collect_keys(indexed)
+        for key in keys:
+            self._postings[key].append(indexed)
+        self._posting_count += len(keys)
+
+    def remove_entry(self, entry_id: UUID) -> None:
+        """Remove the entry with entry_id, if there is one."""
+        indexed = self._entries.pop(entry_id, None)
+        if indexed is None:
+            return
+        for key in _collect_keys(indexed):
+            self._postings[key].remove(indexed)
+            self._posting_count -= 1
+            if not self._postings[key]:
+                del self._postings[key]
+
+    def estimate_byte_count(self) -> int:
+        return len(self._entries) * BYTES_PER_ENTRY + self._posting_count * BYTES_PER_POSTING
+
+    def get_entries(self) -> Iterable[IndexedEntry]:
+        return self._entries.values()
+
+    def find_entries(self, keys: Iterable[str]) -> set[IndexedEntry]:
+        """Return the entries that have any of keys."""
+        return set().union(*(self._postings.get(key, ()) for key in keys))
+
+    def find_keys(self, prefix: str) -> list[str]:
+        return [key for key in self._postings if key.startswith(prefix)]
+
+
+def build_tag_key(tag: str) -> str:
+    return build_key(KeyKind.TAG, fold_text(tag))
+
+
+def _collect_keys(indexed: IndexedEntry) -> set[str]:
+    keys = indexed.analysis.get_keys()
+    keys.update(map(build_tag_key, indexed.entry.tags))
+    return keys

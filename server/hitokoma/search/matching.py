@@ -1,0 +1,67 @@
+"""Finds the entries of a diary that match one term of a question."""
+
+from collections.abc import Collection, Iterable
+
+from hitokoma.search.index import DiaryIndex, IndexedEntry, build_tag_key
+from hitokoma.search.inference import find_inferred_entries
+from hitokoma.text_analysis.grammar import is_in_concept_group
+from hitokoma.text_analysis.index_keys import qualify_key
+from hitokoma.text_analysis.modality import Modality
+from hitokoma.text_analysis.normalization import fold_text
+from hitokoma.text_analysis.questions.parser import Question
+from hitokoma.text_analysis.questions.terms import Term, TermKind
+
+MIN_SUBSTRING_LENGTH = 4
+
+
+def match_term(index: DiaryIndex, question: Question, term: Term) -> set[IndexedEntry]:
+    """Return the entries that state term or a kind of it, in any period."""
+    modalities = get_accepted_modalities(question, term)
+    matches = index.find_entries(qualify_keys(term.keys, modalities))
+    if term.components:
+        matches |= set.intersection(
+            *(match_term(index, question, component) for component in term.components)
+        )
+    if term.concept:
+        matches |= find_inferred_entries(index, term.concept)
+    # Tags and substrings have no modality, so they cannot overrule a mention that has one.
+    if unqualified := _match_tags_and_substrings(index, term, has_matches=bool(matches)) - matches:
+        matches |= unqualified - find_unrealized_mentions(index, question, term)
+    return matches
+
+
+def find_unrealized_mentions(
+    index: DiaryIndex, question: Question, term: Term
+) -> set[IndexedEntry]:
+    """Return the entries that mention term under a modality that the question rules out."""
+    modalities = set(Modality) - get_accepted_modalities(question, term)
+    return index.find_entries(qualify_keys(term.keys, modalities))
+
+
+def get_accepted_modalities(question: Question, term: Term) -> frozenset[Modality]:
+    """Accept hearsay about another person, and broadcasts of what can be watched."""
+    is_about_another_person = any(
+        other.kind is TermKind.PERSON and other.particle in ("が", "は", "の")
+        for other in question.terms
+    )
+    is_broadcast = term.kind is not TermKind.PLACE and (
+        term.concept is None or is_in_concept_group(term.concept, "broadcast")
+    )
+    is_watched = all(action.name in ("see", "listen") for action in question.actions)
+    if is_about_another_person or question.has_action("receive") or (is_broadcast and is_watched):
+        return question.modalities | {Modality.REPORTED}
+    return question.modalities
+
+
+def qualify_keys(keys: Collection[str], modalities: Collection[Modality]) -> Iterable[str]:
+    return (qualify_key(key, modality) for modality in modalities for key in keys)
+
+
+def _match_tags_and_substrings(
+    index: DiaryIndex, term: Term, *, has_matches: bool
+) -> set[IndexedEntry]:
+    matches = index.find_entries([build_tag_key(term.text)])
+    text = fold_text(term.text)
+    if len(text) >= MIN_SUBSTRING_LENGTH and not (has_matches and (term.concept or term.place)):
+        matches.update(entry for entry in index.get_entries() if text in entry.analysis.folded_text)
+    return matches

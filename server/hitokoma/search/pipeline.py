@@ -1,0 +1,66 @@
+"""From a question to the prompt that a provider answers."""
+
+from collections.abc import Sequence
+from datetime import date
+
+from hitokoma.ai.prompts import AnswerFacts, AnswerPrompt, ValueCount
+from hitokoma.ai.provider import AiProvider
+from hitokoma.search.counting import count_occasions, group_by_value
+from hitokoma.search.evidence import EvidenceExtractor
+from hitokoma.search.index import DiaryIndex, IndexedEntry
+from hitokoma.search.ranking import rank_entries, select_answering_entries
+from hitokoma.search.retrieval import retrieve_entries
+from hitokoma.text_analysis.index_keys import KeyKind, build_key
+from hitokoma.text_analysis.intents import Intent
+from hitokoma.text_analysis.questions.parser import Question, parse_question
+
+MAX_PROMPT_ENTRY_COUNT = 40
+MAX_RANKED_VALUE_COUNT = 3
+
+
+def build_answer_prompt(
+    index: DiaryIndex, question: str, today: date, provider: AiProvider, use_date_range: bool = True
+) -> AnswerPrompt:
+    """Return the prompt for question. A prompt without entries means that nothing matches.
+
+    With use_date_range false, the question's date phrase is ignored.
+    """
+    parsed = parse_question(question, today, use_date_range=use_date_range)
+    extractor = EvidenceExtractor(parsed)
+    retrieval = retrieve_entries(index, parsed, provider)
+    matches = select_answering_entries(index, parsed, retrieval.entries, extractor)
+    if not matches:
+        return AnswerPrompt(question, parsed.intent, today, parsed.date_range, AnswerFacts(), ())
+
+    groups = group_by_value(parsed, matches, extractor) if parsed.asks_most_frequent else []
+    ranked = rank_entries(
+        index, parsed, groups[0][1] if groups else matches, MAX_PROMPT_ENTRY_COUNT
+    )
+    facts = AnswerFacts(
+        subject=parsed.subject,
+        occurrence=parsed.occurrence,
+        is_approximate=retrieval.is_approximate,
+        match_count=len(matches),
+        occasion_count=count_occasions(parsed, matches),
+        counter=parsed.get_counter(),
+        first_date=matches[0].local_date,
+        last_date=matches[-1].local_date,
+        most_frequent=tuple(
+            ValueCount(value, len(entries)) for value, entries in groups[:MAX_RANKED_VALUE_COUNT]
+        ),
+        evidence=tuple(extractor.extract_evidence(indexed) for indexed in ranked),
+    )
+    intent = Intent.MOST_FREQUENT if groups else _resolve_intent(index, parsed, matches)
+    entries = tuple(indexed.entry for indexed in ranked)
+    return AnswerPrompt(question, intent, today, parsed.date_range, facts, entries)
+
+
+def _resolve_intent(
+    index: DiaryIndex, question: Question, matches: Sequence[IndexedEntry]
+) -> Intent:
+    """何冊 asks for the amount that the entries state (5冊), or else for their number."""
+    dimension = question.dimension
+    if dimension is None or not dimension.can_count_occasions:
+        return question.intent
+    with_amount = index.find_entries([build_key(KeyKind.DIMENSION, dimension.name)])
+    return Intent.QUANTITY if with_amount.issuperset(matches) else Intent.COUNT

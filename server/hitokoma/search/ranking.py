@@ -1,0 +1,93 @@
+"""Chooses and orders the matching entries that can answer the question's intent."""
+
+from collections import deque
+from collections.abc import Sequence
+from operator import attrgetter
+
+from hitokoma.search.evidence import EvidenceExtractor
+from hitokoma.search.index import DiaryIndex, IndexedEntry
+from hitokoma.search.inference import find_trip_entries
+from hitokoma.text_analysis.grammar import get_concept_group, get_word_class
+from hitokoma.text_analysis.index_keys import KeyKind, build_key
+from hitokoma.text_analysis.intents import Intent, Occurrence
+from hitokoma.text_analysis.normalization import fold_text
+from hitokoma.text_analysis.questions.parser import Question
+from hitokoma.text_analysis.questions.terms import TermKind, get_concept_keys
+
+
+def select_answering_entries(
+    index: DiaryIndex, question: Question, matches: set[IndexedEntry], extractor: EvidenceExtractor
+) -> list[IndexedEntry]:
+    """Return the matches that hold the kind of value asked for, the oldest first."""
+    if _asks_for_outings(question):
+        matches = _select_outings(index, matches, extractor)
+    if question.occurrence is Occurrence.FIRST and _asks_for_milestone(question):
+        matches = matches & _find_first_time_entries(index) or matches
+    dimension = question.dimension
+    if dimension and not dimension.can_count_occasions:
+        matches = (
+            matches & index.find_entries([build_key(KeyKind.DIMENSION, dimension.name)]) or matches
+        )
+    if question.intent is Intent.WHO and not (question.occurrence and question.terms):
+        with_people = {entry for entry in matches if extractor.find_phrases(entry)}
+        matches = with_people or (matches if question.terms else set())
+    return sorted(matches, key=attrgetter("timestamp", "entry.id"))
+
+
+def rank_entries(
+    index: DiaryIndex, question: Question, matches: Sequence[IndexedEntry], limit: int
+) -> list[IndexedEntry]:
+    """Return up to limit of matches, which are in time order, with the most telling first."""
+    if question.occurrence:
+        return [matches[0] if question.occurrence is Occurrence.FIRST else matches[-1]]
+    if question.intent not in (Intent.SUMMARY, Intent.WHERE):
+        return list(reversed(matches[-limit:]))
+    # An overview covers the whole period, and names trips and events before everyday entries.
+    notable = find_trip_entries(index) | index.find_entries(
+        get_concept_keys(get_concept_group("notable"))
+    )
+    ranked = _sample_evenly([entry for entry in matches if entry in notable], limit)
+    ordinary = [entry for entry in matches if entry not in notable]
+    return ranked + _sample_evenly(ordinary, limit - len(ranked))
+
+
+def _asks_for_outings(question: Question) -> bool:
+    has_destination = any(term.kind is not TermKind.PERSON for term in question.terms)
+    return not has_destination and (question.intent is Intent.WHERE or question.has_action("go"))
+
+
+def _select_outings(
+    index: DiaryIndex, matches: set[IndexedEntry], extractor: EvidenceExtractor
+) -> set[IndexedEntry]:
+    located = {
+        indexed
+        for indexed in matches
+        if indexed.entry.place_name or extractor.find_phrases(indexed)
+    }
+    routine_keys = get_concept_keys(get_concept_group("routine_places"))
+    named_keys = [key for key in routine_keys if key.startswith(KeyKind.CONCEPT)]
+    return located - index.find_entries(named_keys) or located
+
+
+def _asks_for_milestone(question: Question) -> bool:
+    """初めて歩いたのは asks for the entry that says so, not for the diary's first walk."""
+    return any(term.particle == "が" for term in question.terms) or all(
+        term.kind is TermKind.PREDICATE for term in question.terms
+    )
+
+
+def _find_first_time_entries(index: DiaryIndex) -> set[IndexedEntry]:
+    words = get_word_class("first_time_words")
+    return index.find_entries(build_key(KeyKind.WORD, fold_text(word)) for word in words)
+
+
+def _sample_evenly(entries: Sequence[IndexedEntry], count: int) -> list[IndexedEntry]:
+    """Return up to count entries, ordered so that every prefix spreads over the sequence."""
+    sample: list[IndexedEntry] = []
+    segments = deque([range(len(entries))])
+    while segments and len(sample) < count:
+        if segment := segments.popleft():
+            middle = len(segment) // 2
+            sample.append(entries[segment[middle]])
+            segments += [segment[:middle], segment[middle + 1 :]]
+    return sample

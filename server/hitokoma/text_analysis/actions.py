@@ -1,0 +1,65 @@
+"""Classes of verbs that paraphrase each other (買う, 購入, ポチる) and their mentions in text."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from functools import cache
+
+from hitokoma.text_analysis.grammar import load_grammar
+from hitokoma.text_analysis.term_matcher import Span, TermMatcher
+from hitokoma.text_analysis.tokenizer import Token
+from hitokoma.text_analysis.words import is_auxiliary_verb, is_negated
+
+
+@dataclass(frozen=True, eq=False)
+class Action:
+    """One table of data/grammar/actions.toml, which describes the fields."""
+
+    name: str
+    object_concept_names: tuple[str, ...]
+    implying_concept_names: tuple[str, ...]
+    presumed_term_kinds: tuple[str, ...]
+    is_strict: bool
+    particle: str
+
+
+@dataclass(frozen=True)
+class ActionMention:
+    action: Action
+    span: Span
+    is_cue: bool
+
+
+@cache
+def load_actions() -> Mapping[str, Action]:
+    return {
+        name: Action(
+            name=name,
+            object_concept_names=tuple(table.get("objects", "").split()),
+            implying_concept_names=tuple(table.get("implied_by", "").split()),
+            presumed_term_kinds=tuple(table.get("presumed_for", "").split()),
+            is_strict=table.get("is_strict", False),
+            particle=table["particle"],
+        )
+        for name, table in load_grammar("actions").items()
+    }
+
+
+def find_action_mentions(tokens: Sequence[Token]) -> list[ActionMention]:
+    """Return the actions in tokens, in text order, except negated and auxiliary verbs."""
+    return [
+        ActionMention(action, match.span, is_cue)
+        for match in _build_matcher().find_matches(tokens)
+        if not is_auxiliary_verb(tokens, match.span.token_start)
+        and not is_negated(tokens, match.span.token_end - 1)
+        for action, is_cue in match.values
+    ]
+
+
+@cache
+def _build_matcher() -> TermMatcher[tuple[Action, bool]]:
+    return TermMatcher(
+        (term, (load_actions()[name], field == "cues"))
+        for field in ("verbs", "cues")
+        for name, table in load_grammar("actions").items()
+        for term in table.get(field, "").split()
+    )

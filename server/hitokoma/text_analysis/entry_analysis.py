@@ -1,0 +1,100 @@
+"""What the search needs from an entry's text. It is computed once per edit and stored."""
+
+import hashlib
+from collections.abc import Iterable, Sequence
+from functools import cache
+from importlib.metadata import version
+from pathlib import Path
+from typing import NamedTuple
+
+import orjson
+
+from hitokoma.text_analysis.clauses import split_sentences
+from hitokoma.text_analysis.entry_keys import build_token_keys
+from hitokoma.text_analysis.index_keys import KeyKind, build_key
+from hitokoma.text_analysis.normalization import fold_text
+from hitokoma.text_analysis.noun_phrases import NounPhrase, find_noun_phrases
+from hitokoma.text_analysis.parsed_text import ParsedText, parse_text
+from hitokoma.text_analysis.quantities import find_stated_dimensions
+from hitokoma.text_analysis.words import join_surfaces
+
+_MODEL_PACKAGES = ("SudachiPy", "SudachiDict-core", "ja-ginza")
+
+
+class Sentence(NamedTuple):
+    text: str
+    keys: Sequence[str]
+
+
+class EntryAnalysis(NamedTuple):
+    sentences: Sequence[Sentence]
+    phrases: Sequence[NounPhrase]
+    place_keys: Sequence[str]
+    # The note and the place name, for words that the tokenizer splits differently in a question.
+    folded_text: str
+
+    def get_keys(self) -> set[str]:
+        return set(self.place_keys).union(*(sentence.keys for sentence in self.sentences))
+
+
+def analyze_entry(note: str, place_name: str | None) -> EntryAnalysis:
+    parsed_note = parse_text(note)
+    parsed_place = parse_text(place_name or "")
+    token_keys = build_token_keys(parsed_note, [mention.place for mention in parsed_place.places])
+    return EntryAnalysis(
+        sentences=[
+            _create_sentence(
+                join_surfaces(parsed_note.tokens[sentence.start : sentence.stop]).strip(),
+                token_keys[sentence.start : sentence.stop],
+            )
+            for sentence in split_sentences(parsed_note.tokens)
+        ],
+        phrases=find_noun_phrases(parsed_note, token_keys),
+        place_keys=_build_place_keys(parsed_place),
+        folded_text=fold_text(f"{note} {place_name or ''}"),
+    )
+
+
+def encode_analysis(analysis: EntryAnalysis) -> bytes:
+    return orjson.dumps(analysis, default=list)
+
+
+def decode_analysis(data: bytes) -> EntryAnalysis:
+    sentences, phrases, place_keys, folded_text = orjson.loads(data)
+    return EntryAnalysis(
+        [Sentence(*fields) for fields in sentences],
+        [NounPhrase(*fields) for fields in phrases],
+        place_keys,
+        folded_text,
+    )
+
+
+@cache
+def get_analyzer_version() -> str:
+    """Return a digest of this package's code and data files and of the dictionaries' versions."""
+    digest = hashlib.sha256(" ".join(map(version, _MODEL_PACKAGES)).encode())
+    for path in sorted(Path(__file__).parent.rglob("*")):
+        if path.suffix in (".py", ".txt", ".toml"):
+            digest.update(path.read_bytes())
+    return digest.hexdigest()[:16]
+
+
+def _create_sentence(text: str, token_keys: Sequence[Sequence[str]]) -> Sentence:
+    dimension_keys = [
+        build_key(KeyKind.DIMENSION, dimension.name) for dimension in find_stated_dimensions(text)
+    ]
+    return Sentence(text, _merge_keys([*token_keys, dimension_keys]))
+
+
+def _build_place_keys(parsed_place: ParsedText) -> list[str]:
+    address_keys = [
+        build_key(KeyKind.ADDRESS, fold_text(word.surface))
+        for token in parsed_place.tokens
+        for word in (token, *token.parts[:1])
+        if word.is_noun
+    ]
+    return _merge_keys([*build_token_keys(parsed_place), address_keys])
+
+
+def _merge_keys(key_groups: Iterable[Sequence[str]]) -> list[str]:
+    return list(dict.fromkeys(key for keys in key_groups for key in keys))

@@ -1,0 +1,87 @@
+"""The keys of the inverted index. Entries and questions build them with the same functions."""
+
+import re
+from enum import StrEnum
+
+from hitokoma.text_analysis.modality import Modality
+from hitokoma.text_analysis.normalization import fold_text
+from hitokoma.text_analysis.people import NameMention
+from hitokoma.text_analysis.tokenizer import Token
+
+# Shorter readings have too many homophones (はし: 橋, 箸).
+MIN_READING_LENGTH = 3
+_KANA = re.compile("[ァ-ヶー]+")
+_SMALL_VOWELS = str.maketrans("ァィゥェォヂヅ", "アイウエオジズ")
+_LONG_VOWEL = re.compile(
+    "(?<=[オコゴソゾトドノホボポモヨョロユュ])ウ|(?<=[エケゲセゼテデネヘベペメレ])イ"
+)
+
+
+class KeyKind(StrEnum):
+    WORD = "word"
+    NEGATED_WORD = "not"
+    # The pronunciation of any noun, and of a noun that is written in kana.
+    READING = "reading"
+    KANA = "kana"
+    SYNONYM_GROUP = "synonym"
+    VECTOR_ROW = "vector"
+    CONCEPT = "concept"
+    IMPLIED_CONCEPT = "cue"
+    PLACE = "place"
+    # A word of the entry's place name.
+    ADDRESS = "address"
+    NAME = "name"
+    ACTION = "action"
+    DIMENSION = "amount"
+    MODALITY = "modality"
+    TAG = "tag"
+
+
+def build_key(kind: KeyKind, value: str | int) -> str:
+    return f"{kind}:{value}"
+
+
+def get_key_value(key: str) -> str:
+    return key.partition(":")[2]
+
+
+def qualify_key(key: str, modality: Modality) -> str:
+    """Keep what did not happen under keys of its own: intended/concept:温泉."""
+    return key if modality is Modality.FACTUAL else f"{modality}/{key}"
+
+
+def build_word_key(token: Token, *, is_negated: bool = False) -> str:
+    kind = KeyKind.NEGATED_WORD if is_negated and token.is_predicate else KeyKind.WORD
+    return build_key(kind, fold_text(token.normalized_form))
+
+
+def build_synonym_keys(token: Token) -> list[str]:
+    return [build_key(KeyKind.SYNONYM_GROUP, group_id) for group_id in token.synonym_group_ids]
+
+
+def build_name_keys(mention: NameMention) -> list[str]:
+    spellings = dict.fromkeys(fold_text(text) for text in (mention.name, mention.reading) if text)
+    return [build_key(KeyKind.NAME, spelling) for spelling in spellings]
+
+
+def build_entry_reading_keys(token: Token) -> list[str]:
+    kind = KeyKind.KANA if _is_written_in_kana(token) else KeyKind.READING
+    return _build_reading_keys(token, [kind])
+
+
+def build_question_reading_keys(token: Token) -> list[str]:
+    """Kana matches every spelling of its reading. Kanji matches only kana, not its homophones."""
+    kinds = [KeyKind.KANA, KeyKind.READING] if _is_written_in_kana(token) else [KeyKind.KANA]
+    return _build_reading_keys(token, kinds)
+
+
+def _build_reading_keys(token: Token, kinds: list[KeyKind]) -> list[str]:
+    reading = fold_text(token.surface) if _is_written_in_kana(token) else token.reading
+    if not token.is_noun or len(reading) < MIN_READING_LENGTH:
+        return []
+    pronunciation = _LONG_VOWEL.sub("ー", reading.translate(_SMALL_VOWELS)).rstrip("ー")
+    return [build_key(kind, pronunciation) for kind in kinds]
+
+
+def _is_written_in_kana(token: Token) -> bool:
+    return _KANA.fullmatch(fold_text(token.surface)) is not None

@@ -1,0 +1,135 @@
+"""Whether each word of a note describes something that happened to the diarist."""
+
+import re
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from enum import StrEnum
+from functools import cache
+
+from hitokoma.text_analysis.clauses import split_clauses, split_sentences
+from hitokoma.text_analysis.grammar import is_in_concept_group, is_in_word_class, load_grammar
+from hitokoma.text_analysis.mentions import Mentions
+from hitokoma.text_analysis.tokenizer import Token
+from hitokoma.text_analysis.words import (
+    get_surface,
+    get_token_range,
+    is_adverbial_noun,
+    is_content_word,
+    is_nominal,
+    is_separator,
+    is_verb,
+)
+
+
+class Modality(StrEnum):
+    FACTUAL = "factual"
+    # Wishes and plans.
+    INTENDED = "intended"
+    # Cancelled, missed and negated events.
+    CANCELLED = "cancelled"
+    # Hearsay, broadcasts, comparisons and places that someone else visited.
+    REPORTED = "reported"
+
+
+@dataclass(frozen=True)
+class Marker:
+    """Words such as たい or 中止. An opening marker precedes the words that it governs."""
+
+    modality: Modality
+    token_range: range
+    is_opening: bool = False
+
+
+def find_modalities(tokens: Sequence[Token], mentions: Mentions) -> list[Modality]:
+    """Return the modality of each token."""
+    modalities = [Modality.FACTUAL] * len(tokens)
+    cause_indexes = {
+        index
+        for mention in mentions.concepts
+        if is_in_concept_group(mention.concept, "causes")
+        for index in get_token_range(mention.span)
+    }
+    for marker in find_markers(tokens):
+        for index in _find_scope(tokens, marker, cause_indexes):
+            if marker.modality is Modality.INTENDED or index not in cause_indexes:
+                modalities[index] = marker.modality
+    return modalities
+
+
+def find_markers(tokens: Sequence[Token]) -> list[Marker]:
+    """Return the markers in tokens. Cancellations come last: they override a plan."""
+    markers = [
+        Marker(Modality.INTENDED, range(index, index + 1))
+        for index, token in enumerate(tokens)
+        if is_verb(token) and token.conjugation_form == "意志推量形"
+    ]
+    markers += _match_marker_patterns(tokens)
+    return sorted(markers, key=lambda marker: marker.modality is Modality.CANCELLED)
+
+
+def _match_marker_patterns(tokens: Sequence[Token]) -> Iterator[Marker]:
+    text = "".join(token.surface for token in tokens)
+    indexes = {token.start: index for index, token in enumerate(tokens)} | {len(text): len(tokens)}
+    for pattern, modality, is_opening in _load_marker_patterns():
+        for match in pattern.finditer(text):
+            if match.start() in indexes and match.end() in indexes:
+                token_range = range(indexes[match.start()], indexes[match.end()])
+                yield Marker(modality, token_range, is_opening)
+
+
+def _find_scope(tokens: Sequence[Token], marker: Marker, cause_indexes: set[int]) -> range:
+    clauses = split_clauses(tokens)
+    if marker.is_opening:
+        next_index = min(marker.token_range.stop, len(tokens) - 1)
+        return range(marker.token_range.start, _find_enclosing(clauses, next_index).stop)
+    start = _find_enclosing(clauses, marker.token_range.start).start
+    is_self_contained = any(
+        _is_topic(tokens, index) or is_in_word_class(tokens[index], "repetition_words")
+        for index in range(start, marker.token_range.start)
+        if index not in cause_indexes
+    )
+    if start > 0 and not is_self_contained:
+        start = _find_omitted_topic(tokens, _find_enclosing(clauses, start - 1), marker)
+    return range(start, marker.token_range.stop)
+
+
+def _find_omitted_topic(tokens: Sequence[Token], previous_clause: range, marker: Marker) -> int:
+    """Return where the scope starts when the marker's clause has no topic: 遠足、雨で中止."""
+    sentence = _find_enclosing(split_sentences(tokens), marker.token_range.start)
+    is_same_sentence = previous_clause.start in sentence
+    words = [tokens[index] for index in previous_clause if not is_separator(tokens[index])]
+    is_fragment = bool(words) and (is_nominal(words[-1]) or words[-1].surface in ("は", "に", "へ"))
+    if marker.modality is Modality.CANCELLED:
+        if is_same_sentence:
+            return sentence.start
+        return previous_clause.start if is_fragment else previous_clause.stop
+    return previous_clause.start if is_fragment and is_same_sentence else previous_clause.stop
+
+
+def _is_topic(tokens: Sequence[Token], index: int) -> bool:
+    """Return whether tokens[index] is a noun other than a time or a reason marked by で."""
+    token = tokens[index]
+    compound_end = next(
+        (end for end in range(index, len(tokens)) if not is_nominal(tokens[end])), len(tokens)
+    )
+    return (
+        token.is_noun
+        and is_content_word(tokens, index)
+        and not is_adverbial_noun(token)
+        and not is_in_word_class(token, "plan_nouns")
+        and get_surface(tokens, compound_end) != "で"
+    )
+
+
+def _find_enclosing(token_ranges: Sequence[range], index: int) -> range:
+    return next(token_range for token_range in token_ranges if index in token_range)
+
+
+@cache
+def _load_marker_patterns() -> list[tuple[re.Pattern[str], Modality, bool]]:
+    return [
+        (re.compile(pattern), Modality(name), position == "opening")
+        for name, table in load_grammar("modality").items()
+        for position, patterns in table.items()
+        for pattern in patterns
+    ]

@@ -1,0 +1,180 @@
+"""Turns the content words of a question into search terms."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import replace
+
+from hitokoma.text_analysis.concepts import ConceptMention
+from hitokoma.text_analysis.gazetteer import PlaceMention
+from hitokoma.text_analysis.grammar import get_word_class, is_in_concept_group, is_in_word_class
+from hitokoma.text_analysis.index_keys import (
+    KeyKind,
+    build_key,
+    build_name_keys,
+    build_question_reading_keys,
+    build_synonym_keys,
+    build_word_key,
+)
+from hitokoma.text_analysis.normalization import fold_text
+from hitokoma.text_analysis.parsed_text import ParsedText, parse_text
+from hitokoma.text_analysis.people import NameMention
+from hitokoma.text_analysis.questions.terms import (
+    Necessity,
+    Term,
+    TermKind,
+    get_concept_keys,
+    get_place_keys,
+)
+from hitokoma.text_analysis.term_matcher import Span
+from hitokoma.text_analysis.tokenizer import Token
+from hitokoma.text_analysis.words import (
+    create_span,
+    get_surface,
+    get_token_range,
+    is_adjective,
+    is_adverbial_noun,
+    is_content_word,
+    is_negated,
+    is_numeral,
+    is_particle,
+    is_verbal_noun,
+)
+
+
+def extract_terms(parsed: ParsedText, ignored_indexes: set[int]) -> list[Term]:
+    """Return the terms of parsed in text order, except words within ignored_indexes."""
+    tokens = parsed.tokens
+    ignored_indexes = ignored_indexes | {
+        index
+        for index, token in enumerate(tokens)
+        if is_in_word_class(token, "question_words") or is_in_word_class(token, "diary_words")
+    }
+    terms_by_index: dict[int, list[Term]] = {}
+    used_indexes: set[int] = set()
+    for span, term in _propose_terms(parsed):
+        indexes = set(get_token_range(span))
+        if indexes <= ignored_indexes or indexes & used_indexes:
+            continue
+        used_indexes |= indexes
+        has_particle = span.token_end < len(tokens) and is_particle(tokens[span.token_end])
+        particle = get_surface(tokens, span.token_end) if has_particle else ""
+        terms_by_index[span.token_start] = _split_compound(
+            replace(term, particle=particle), tokens[span.token_start : span.token_end]
+        )
+    terms = [term for index in sorted(terms_by_index) for term in terms_by_index[index]]
+    if any(term.place for term in terms):
+        return [term for term in terms if term.text not in get_word_class("trip_nouns")]
+    return terms
+
+
+def _propose_terms(parsed: ParsedText) -> Iterator[tuple[Span, Term]]:
+    """Yield every reading of every word, the most informative reading first."""
+    tokens = parsed.tokens
+    for name in parsed.names:
+        yield name.span, _create_name_term(name, tokens)
+    for place in parsed.places:
+        if _covers_whole_tokens(place.span, tokens):
+            yield place.span, _create_place_term(place)
+    for mention in parsed.concepts:
+        if not mention.is_implied and _covers_whole_tokens(mention.span, tokens):
+            yield mention.span, _create_concept_term(mention, parsed)
+    for index in range(len(tokens)):
+        if is_content_word(tokens, index):
+            yield create_span(tokens, index, index + 1), _create_word_term(index, parsed)
+
+
+def _create_name_term(name: NameMention, tokens: Sequence[Token]) -> Term:
+    keys = set(build_name_keys(name))
+    # Without its title, a name of one character is usually the common noun: 森くん, 森.
+    if len(name.name) > 1 or name.name == name.span.text:
+        keys.add(build_word_key(tokens[name.span.token_start]))
+    return Term(name.span.text, TermKind.PERSON, frozenset(keys), is_proper_noun=True)
+
+
+def _create_place_term(mention: PlaceMention) -> Term:
+    return Term(
+        mention.span.text,
+        TermKind.PLACE,
+        get_place_keys(mention.place),
+        related_keys=frozenset([build_key(KeyKind.ADDRESS, fold_text(mention.span.text))]),
+        place=mention.place,
+        is_proper_noun=True,
+    )
+
+
+def _create_concept_term(mention: ConceptMention, parsed: ParsedText) -> Term:
+    span, concept = mention.span, mention.concept
+    word_term = _create_word_term(span.token_end - 1, parsed)
+    keys = get_concept_keys(
+        other.concept.name
+        for other in parsed.concepts
+        if other.span == span and not other.is_implied
+    )
+    if is_in_concept_group(concept, "people"):
+        kind = TermKind.PERSON
+    elif is_in_concept_group(concept, "venues"):
+        kind = TermKind.PLACE
+    else:
+        kind = TermKind.THING
+    term = Term(span.text, kind, keys, concept=concept)
+    if span.text == word_term.text:
+        token = parsed.tokens[span.token_start]
+        term = replace(
+            term,
+            keys=keys | (word_term.keys - set(build_synonym_keys(token))),
+            related_keys=word_term.keys,
+            is_proper_noun=token.is_proper_noun,
+        )
+    if is_in_concept_group(concept, "feelings"):
+        return replace(term, kind=TermKind.PREDICATE, necessity=Necessity.EXPECTED)
+    if span.text in get_word_class("circumstances"):
+        return replace(term, necessity=Necessity.OPTIONAL)
+    return term
+
+
+def _create_word_term(index: int, parsed: ParsedText) -> Term:
+    tokens, token = parsed.tokens, parsed.tokens[index]
+    word_key = build_word_key(token, is_negated=is_negated(tokens, index))
+    implied_names = [
+        mention.concept.name
+        for mention in parsed.concepts
+        if mention.is_implied and index in get_token_range(mention.span)
+    ]
+    kind, necessity = _classify_word(tokens, index)
+    return Term(
+        token.surface,
+        kind,
+        frozenset([word_key, *build_question_reading_keys(token), *build_synonym_keys(token)]),
+        necessity,
+        related_keys=frozenset() if token.is_proper_noun else get_concept_keys(implied_names),
+        is_proper_noun=token.is_proper_noun,
+    )
+
+
+def _classify_word(tokens: Sequence[Token], index: int) -> tuple[TermKind, Necessity]:
+    token = tokens[index]
+    is_amount = is_numeral(token) or (index > 0 and is_numeral(tokens[index - 1]))
+    if is_amount or is_adverbial_noun(token) or is_in_word_class(token, "circumstances"):
+        return TermKind.THING, Necessity.OPTIONAL
+    takes_suru = any(following.dictionary_form == "する" for following in tokens[index + 1 :][:1])
+    if token.is_predicate or is_adjective(token) or (is_verbal_noun(token) and takes_suru):
+        return TermKind.PREDICATE, Necessity.EXPECTED
+    return TermKind.PLACE if token.is_place_name else TermKind.THING, Necessity.REQUIRED
+
+
+def _split_compound(term: Term, tokens: Sequence[Token]) -> list[Term]:
+    """Attach the words of a compound noun as components. 海外旅行 is reduced to its place."""
+    words = tokens if len(tokens) > 1 else tokens[0].parts
+    if term.is_proper_noun or not words:
+        return [term]
+    if not all(word.is_noun and len(word.surface) > 1 for word in words):
+        return [term]
+    components = [
+        component for word in words for component in extract_terms(parse_text(word.surface), set())
+    ]
+    if components and components[0].place:
+        return components[:1] if is_in_word_class(words[-1], "trip_nouns") else [term]
+    return [replace(term, components=tuple(components))]
+
+
+def _covers_whole_tokens(span: Span, tokens: Sequence[Token]) -> bool:
+    return span == create_span(tokens, span.token_start, span.token_end)

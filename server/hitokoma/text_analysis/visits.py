@@ -1,0 +1,57 @@
+"""Whether the diarist was at a place that a note names."""
+
+import re
+from collections.abc import Sequence
+from functools import cache
+
+from hitokoma.text_analysis.gazetteer import Place, PlaceMention, load_places
+from hitokoma.text_analysis.grammar import compile_alternatives, load_grammar
+from hitokoma.text_analysis.modality import Modality
+from hitokoma.text_analysis.parsed_text import ParsedText
+from hitokoma.text_analysis.words import join_surfaces
+
+# A prefecture lies in a region of 国内, and a country in an area of 海外.
+PREFECTURE_DEPTH = 2
+
+
+def get_place_modality(
+    note: ParsedText, mention: PlaceMention, entry_places: Sequence[Place]
+) -> Modality:
+    """Return the modality of mention. entry_places come from the entry's place name."""
+    modality = note.modalities[mention.span.token_start]
+    if modality is not Modality.FACTUAL:
+        return modality
+    text = join_surfaces(note.tokens)
+    is_only_mentioned = (
+        not mention.is_location
+        or _compile_pattern("origin").match(text, mention.span.end)
+        or _is_visited_by_another_person(note, text[: mention.span.start])
+        or _is_far_from(mention.place, entry_places)
+    )
+    return Modality.REPORTED if is_only_mentioned else Modality.FACTUAL
+
+
+def _is_visited_by_another_person(note: ParsedText, preceding_text: str) -> bool:
+    pattern = _compile_pattern("other_subject")
+    return any(pattern.fullmatch(preceding_text[span.end :]) for span in note.get_person_spans())
+
+
+def _is_far_from(place: Place, entry_places: Sequence[Place]) -> bool:
+    """Sights are exempt: a mountain or a bridge is seen from more than one prefecture."""
+    if place.concept_names or not entry_places:
+        return False
+    enclosing_names = [
+        name
+        for name in place.ancestor_names
+        if len(load_places()[name].ancestor_names) >= PREFECTURE_DEPTH
+    ]
+    return not any(
+        entry_place.is_within(name)
+        for entry_place in entry_places
+        for name in (place.name, *enclosing_names)
+    )
+
+
+@cache
+def _compile_pattern(name: str) -> re.Pattern[str]:
+    return compile_alternatives(load_grammar("visits")[name])
