@@ -1,10 +1,10 @@
 import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
+import { MAX_PHOTO_EDGE_PIXELS } from "../constants/limits";
 import { InvalidPhotoError } from "../utils/captureErrors";
 import { isTruncatedJpeg } from "../utils/jpeg";
 
-const MAX_LONG_EDGE = 2048;
 const JPEG_QUALITY = 0.82;
 // Decoding takes 4 bytes a pixel. This admits 108-megapixel cameras.
 const MAX_SOURCE_PIXEL_COUNT = 120_000_000;
@@ -27,8 +27,11 @@ async function renderImage(context) {
 // The size is measured after decoding, when the EXIF orientation has been applied.
 async function renderUprightImage(uri) {
   const image = await renderImage(ImageManipulator.manipulate(uri));
-  if (Math.max(image.width, image.height) <= MAX_LONG_EDGE) return image;
-  const size = image.width >= image.height ? { width: MAX_LONG_EDGE } : { height: MAX_LONG_EDGE };
+  if (Math.max(image.width, image.height) <= MAX_PHOTO_EDGE_PIXELS) return image;
+  const size =
+    image.width >= image.height
+      ? { width: MAX_PHOTO_EDGE_PIXELS }
+      : { height: MAX_PHOTO_EDGE_PIXELS };
   try {
     return await renderImage(ImageManipulator.manipulate(image).resize(size));
   } finally {

@@ -1,3 +1,4 @@
+const MAX_RECENT_PLACE_COUNT = 6;
 const BLOCK_NUMBER_PATTERN = /[\d一二三四五六七八九十]+丁目.*$/;
 // House numbers, postal codes and plus codes, which geocoders give as the name of an unnamed spot.
 const ADDRESS_PATTERN = /^[\d\s\-−‐番地号]+$|\d[-−‐]\d|丁目|^〒|^\w{4,}\+\w{2,}/;
@@ -22,4 +23,14 @@ export function formatPlaceName(address) {
   const area = address.isoCountryCode === "JP" ? address.region : address.country;
   const parts = [area, address.city ?? address.subregion, getSpotName(address)].filter(Boolean);
   return [...new Set(parts)].join(" ") || null;
+}
+
+/** Returns the distinct place names of the newest entries. `entries` is sorted newest first. */
+export function listRecentPlaceNames(entries) {
+  const placeNames = new Set();
+  for (const { placeName } of entries) {
+    if (placeName) placeNames.add(placeName);
+    if (placeNames.size === MAX_RECENT_PLACE_COUNT) break;
+  }
+  return [...placeNames];
 }

@@ -4,12 +4,15 @@ import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import TabBar from "../../components/layout/TabBar";
 import ReminderObserver from "../../components/reminder/ReminderObserver";
+import PhotoLimitOffer from "../../components/sync/PhotoLimitOffer";
 import { durations } from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
+import { useDraftRestoration } from "../../hooks/drafts";
 
 export default function TabsLayout() {
   const { isMotionReduced } = useTheme();
   const duration = isMotionReduced ? durations.reducedMotion : durations.crossFade;
+  useDraftRestoration();
 
   return (
     <>
@@ -26,6 +29,7 @@ export default function TabsLayout() {
         <Tabs.Screen name="settings" options={{ title: "設定", tabBarIcon: Settings }} />
       </Tabs>
       <ReminderObserver />
+      <PhotoLimitOffer />
     </>
   );
 }

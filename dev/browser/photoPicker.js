@@ -4,7 +4,7 @@ import * as ImagePicker from "expo-image-picker";
 import { createPhotoPicker } from "../../services/photoPicker";
 
 // A file input needs no permission. Set this localStorage key to "denied" to preview a refusal.
-const PERMISSION_KEY = "dev.photoPermission";
+const PERMISSION_KEY = "hitokoma.dev.photoPermission";
 
 async function requestPermission() {
   return { granted: localStorage.getItem(PERMISSION_KEY) !== "denied" };

@@ -1,0 +1,114 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+
+import { MAX_PHOTOS_PER_ENTRY } from "../constants/limits";
+import { useServices } from "../contexts/ServicesContext";
+import { useToast } from "../contexts/ToastContext";
+import {
+  addDraftPhoto,
+  getDraftFields,
+  removeDraftPhoto,
+  setDraftPhotoPlace
+} from "../utils/draft";
+import { getPhotoErrorMessage } from "../utils/inputMessages";
+import {
+  useExtraPhotoRefusal,
+  usePhotoPicker,
+  usePhotoPreparation,
+  usePhotoQuota
+} from "./photoCapture";
+
+const NO_REFUSAL = { isVisible: false, addedPhotoIds: [], refusedPhotos: [] };
+
+/** Adds photos to an entry draft within the limits of the entry and of the plan. */
+export function useDraftPhotos(draft, updateDraft) {
+  const { haptics, photoPicker } = useServices();
+  const { showToast } = useToast();
+  const refuseExtraPhoto = useExtraPhotoRefusal();
+  const quota = usePhotoQuota();
+  const { isPicking, pickPhotos, permissionSheet } = usePhotoPicker();
+  const { preparePhoto, discardPhotos, findPlaceName } = usePhotoPreparation();
+  const [processingCount, setProcessingCount] = useState(0);
+  const [refusal, setRefusal] = useState(NO_REFUSAL);
+  const unmountSignal = useRef(null);
+
+  const photoCount = getDraftFields(draft).photoIds.length + processingCount;
+  const addedCount = photoCount - draft.baseFields.photoIds.length;
+  const freeSlotCount = MAX_PHOTOS_PER_ENTRY - photoCount;
+
+  async function addPhoto(pickedPhoto) {
+    const placeLookup = findPlaceName(pickedPhoto);
+    try {
+      const photo = await preparePhoto(pickedPhoto, unmountSignal.current);
+      if (!photo) return null;
+      updateDraft((current) => addDraftPhoto(current, photo));
+      placeLookup.then((name) =>
+        updateDraft((current) => setDraftPhotoPlace(current, photo.id, name))
+      );
+      return photo.id;
+    } catch (error) {
+      showToast(getPhotoErrorMessage(error), "error");
+      return null;
+    } finally {
+      setProcessingCount((count) => count - 1);
+    }
+  }
+
+  async function addPickedPhotos(pickedPhotos) {
+    if (pickedPhotos.length > freeSlotCount) refuseExtraPhoto();
+    const candidates = pickedPhotos.slice(0, freeSlotCount);
+    const acceptedPhotos = candidates.slice(0, Math.max(quota.remainingCount - addedCount, 0));
+    const refusedPhotos = candidates.slice(acceptedPhotos.length);
+
+    setProcessingCount((count) => count + acceptedPhotos.length);
+    const photoIds = [];
+    // One decoded original in memory at a time.
+    for (const pickedPhoto of acceptedPhotos) photoIds.push(await addPhoto(pickedPhoto));
+
+    const isRefused = refusedPhotos.length > 0;
+    if (isRefused) haptics.playWarning();
+    setRefusal({ isVisible: isRefused, addedPhotoIds: photoIds.filter(Boolean), refusedPhotos });
+  }
+
+  async function addPhotosFrom(source) {
+    await addPickedPhotos(await pickPhotos(source, freeSlotCount));
+  }
+
+  function removePhoto(photoId) {
+    updateDraft((current) => removeDraftPhoto(current, photoId));
+    discardPhotos(draft.newPhotos.filter(({ id }) => id === photoId));
+  }
+
+  const addPendingPhotos = useEffectEvent(async () => {
+    const pendingPhotos = await photoPicker.getPendingPhotos().catch(() => []);
+    if (pendingPhotos.length > 0) await addPickedPhotos(pendingPhotos);
+  });
+  useEffect(() => {
+    const controller = new AbortController();
+    unmountSignal.current = controller.signal;
+    addPendingPhotos();
+    return () => controller.abort();
+  }, []);
+
+  const addRefusedPhotos = useEffectEvent(async () => {
+    if (refusal.refusedPhotos.length > 0) await addPickedPhotos(refusal.refusedPhotos);
+  });
+  useEffect(() => {
+    if (quota.photoLimit === null) addRefusedPhotos();
+  }, [quota.photoLimit]);
+
+  return {
+    loadingCount: processingCount + Number(isPicking),
+    freeSlotCount,
+    addPhotosFrom,
+    refuseExtraPhoto,
+    removePhoto,
+    permissionSheet,
+    limitSheet: {
+      ...refusal,
+      draftPhotoCount: photoCount,
+      photoLimit: quota.photoLimit,
+      usedCount: quota.usedCount + addedCount,
+      onClose: () => setRefusal({ ...refusal, isVisible: false })
+    }
+  };
+}

@@ -1,0 +1,89 @@
+import { router, useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useEffect, useEffectEvent, useState } from "react";
+
+import { useUserStorage } from "../contexts/SessionContext";
+import { useToast } from "../contexts/ToastContext";
+import { loadDraft, storeDraft } from "../storage/drafts";
+import { usePhotoPreparation } from "./photoCapture";
+
+/** Reads the draft of `kind` that an earlier process left behind. */
+export function useStoredDraft(kind) {
+  const userStorage = useUserStorage();
+  const [result, setResult] = useState(null);
+
+  useEffect(() => {
+    loadDraft(userStorage, kind).then((draft) => setResult({ kind, draft }));
+  }, [userStorage, kind]);
+
+  return { storedDraft: result?.draft, isLoading: result?.kind !== kind };
+}
+
+/**
+ * Keeps `draft` in storage while it has changes, and holds any navigation away from it until the
+ * user answers the dialog that `discardDialog` configures.
+ *
+ * @param {{id: string}[]} options.photos Deleted on closing, except those that a saved entry lists.
+ */
+export function useDraftProtection({ kind, draft, hasChanges, photos }) {
+  const userStorage = useUserStorage();
+  const { discardPhotos } = usePhotoPreparation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+  const [exit, setExit] = useState(null);
+  const [hasStorageError, setHasStorageError] = useState(false);
+  const unsavedDraft = hasChanges && !exit ? draft : null;
+
+  usePreventRemove(unsavedDraft !== null, ({ data }) => setBlockedAction(data.action));
+
+  useEffect(() => {
+    storeDraft(userStorage, kind, unsavedDraft).then(
+      () => setHasStorageError(false),
+      () => setHasStorageError(true)
+    );
+  }, [userStorage, kind, unsavedDraft]);
+
+  // Navigation waits for the render in which usePreventRemove has released the screen.
+  const leaveScreen = useEffectEvent(() => {
+    discardPhotos(photos);
+    if (exit.action) navigation.dispatch(exit.action);
+    else router.dismissTo("/");
+  });
+  useEffect(() => {
+    if (exit) leaveScreen();
+  }, [exit]);
+
+  return {
+    hasStorageError,
+    isComplete: exit?.action === null,
+    returnToTimeline: () => setExit((current) => current ?? { action: null }),
+    discardDialog: {
+      isVisible: blockedAction !== null && !exit,
+      onClose: () => setBlockedAction(null),
+      onDiscard: () => setExit((current) => current ?? { action: blockedAction })
+    }
+  };
+}
+
+async function findDraftRoute(userStorage) {
+  const editDraft = await loadDraft(userStorage, "edit");
+  if (editDraft) return { pathname: "/compose", params: { entryId: editDraft.entryId } };
+  if (await loadDraft(userStorage, "new")) return "/compose";
+  return (await loadDraft(userStorage, "import")) ? "/photo-import" : null;
+}
+
+/** Reopens the editor of a stored draft, unless a link or a reminder has opened another screen. */
+export function useDraftRestoration() {
+  const userStorage = useUserStorage();
+  const navigation = useNavigation();
+  const { showToast } = useToast();
+
+  const openDraft = useEffectEvent((route) => {
+    if (!route || !navigation.isFocused()) return;
+    router.navigate(route);
+    showToast("書きかけのひとこまをひらきました");
+  });
+  useEffect(() => {
+    findDraftRoute(userStorage).then((route) => openDraft(route));
+  }, [userStorage]);
+}
