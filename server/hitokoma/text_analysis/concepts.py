@@ -8,10 +8,13 @@ from hitokoma.text_analysis.hierarchy import (
     DATA_DIRECTORY,
     HierarchyNode,
     merge_ancestor_names,
+    read_excluded_phrases,
     read_hierarchy,
 )
-from hitokoma.text_analysis.term_matcher import Span, TermMatcher
+from hitokoma.text_analysis.term_matcher import Span, TermMatch, TermMatcher
 from hitokoma.text_analysis.tokenizer import Token
+
+_AMBIGUOUS_AFFIXES = frozenset("本家人米空熱星親島川森港庭器")
 
 
 @dataclass(frozen=True, slots=True, eq=False)
@@ -54,8 +57,11 @@ def find_concept_mentions(tokens: Sequence[Token]) -> list[ConceptMention]:
     return [
         mention
         for match in _build_matcher().find_matches(tokens)
+        if not _is_homograph(match, tokens)
         for concept, is_cue in match.values
-        for mention in create_concept_mentions(concept, match.span, is_implied=is_cue)
+        for mention in create_concept_mentions(
+            concept, match.span, is_implied=is_cue or match.is_modifier
+        )
     ]
 
 
@@ -66,6 +72,18 @@ def create_concept_mentions(
     yield ConceptMention(concept, span, is_implied)
     for name in concept.implied_names:
         yield ConceptMention(load_concepts()[name], span, is_implied=True)
+
+
+def _is_homograph(match: TermMatch[tuple[Concept, bool]], tokens: Sequence[Token]) -> bool:
+    """Return whether a one-character match is a counter (3本) or an affix (本日, 専門家)."""
+    span = match.span
+    if len(span.text) > 1 or not span.text.isalpha():
+        return False
+    is_counter = any(
+        token.end == span.start and token.part_of_speech[1] == "数詞" for token in tokens
+    )
+    is_affix = not match.tokens[0].is_noun or tokens[span.token_start].surface != span.text
+    return is_counter or (is_affix and span.text in _AMBIGUOUS_AFFIXES)
 
 
 def _create_concept(node: HierarchyNode, parents: Sequence[Concept]) -> Concept:
@@ -93,4 +111,4 @@ def _build_matcher() -> TermMatcher[tuple[Concept, bool]]:
         for term in (concept.name, *concept.variants)
     ]
     cues = [(cue, (concept, True)) for concept in concepts for cue in concept.cues]
-    return TermMatcher([*names, *cues])
+    return TermMatcher([*names, *cues], read_excluded_phrases())

@@ -40,6 +40,12 @@ def read_hierarchy(directory: Path, attribute_names: Collection[str]) -> list[Hi
     return [nodes[name] for name in sorted_names]
 
 
+def read_excluded_phrases() -> list[str]:
+    """Return the idioms and compounds in which a term of a hierarchy has another meaning."""
+    lines = (DATA_DIRECTORY / "excluded_phrases.txt").read_text(encoding="utf-8").splitlines()
+    return [phrase for line in lines if not line.startswith("#") for phrase in _split_values(line)]
+
+
 def merge_ancestor_names(
     parent_names: Sequence[str], ancestor_names_by_parent: Sequence[Sequence[str]]
 ) -> tuple[str, ...]:

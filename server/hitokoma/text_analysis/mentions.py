@@ -29,7 +29,10 @@ def find_mentions(tokens: Sequence[Token]) -> Mentions:
     places = [
         mention
         for mention in find_place_mentions(tokens)
-        if not any(candidate.span.contains(mention.span) for candidate in candidates)
+        if not any(
+            candidate.span != mention.span and candidate.span.contains(mention.span)
+            for candidate in candidates
+        )
     ]
     concepts = [
         candidate
