@@ -17,6 +17,8 @@ function getPartitionName(entry) {
 export async function openEntryCache(userStorage) {
   const entriesById = new Map();
   const partitions = new Map();
+  // Partitions that are unreadable or hold a superseded copy. The next write replaces them.
+  const outdatedNames = new Set();
 
   const storedNames = await userStorage.listNames(PARTITION_PREFIX);
   const checkpoint = await userStorage.getValue(CHECKPOINT_NAME).catch(() => null);
@@ -30,9 +32,17 @@ export async function openEntryCache(userStorage) {
     } catch (error) {
       console.warn(`Downloading all entries: unreadable partition name=${name}: ${error.name}`);
       cursor = null;
-      await userStorage.removeValue(CHECKPOINT_NAME);
+      outdatedNames.add(name);
       return [];
     }
+  }
+
+  /** An interrupted move between partitions leaves two copies of an entry. */
+  function indexEntry(entry) {
+    const otherCopy = entriesById.get(entry.id);
+    const isLatest = !otherCopy || otherCopy.revision < entry.revision;
+    if (isLatest) entriesById.set(entry.id, entry);
+    if (otherCopy) outdatedNames.add(getPartitionName(isLatest ? otherCopy : entry));
   }
 
   /** Reads the partitions newest first and passes the entry ids of each to onPartitionLoaded. */
@@ -40,11 +50,7 @@ export async function openEntryCache(userStorage) {
     for (const name of storedNames.sort().reverse()) {
       const entries = (await readPartition(name)) ?? [];
       partitions.set(name, entries);
-      for (const entry of entries) {
-        // An interrupted move between partitions leaves two copies of an entry.
-        const otherCopy = entriesById.get(entry.id);
-        if (!otherCopy || otherCopy.revision < entry.revision) entriesById.set(entry.id, entry);
-      }
+      entries.forEach(indexEntry);
       onPartitionLoaded(entries.map((entry) => entry.id));
     }
   }
@@ -55,15 +61,17 @@ export async function openEntryCache(userStorage) {
     const isKept = (entry) => !changedIds.has(entry.id) && entriesById.get(entry.id) === entry;
 
     // Destinations precede sources, so that an interrupted move duplicates rather than drops.
-    const names = new Set([...entries, ...previousEntries].map(getPartitionName));
+    const names = [...[...entries, ...previousEntries].map(getPartitionName), ...outdatedNames];
     const changedPartitions = new Map(
-      [...names].map((name) => [name, (partitions.get(name) ?? []).filter(isKept)])
+      [...new Set(names)].map((name) => [name, (partitions.get(name) ?? []).filter(isKept)])
     );
     entries.forEach((entry) => changedPartitions.get(getPartitionName(entry)).push(entry));
 
+    if (cursor === null) await userStorage.removeValue(CHECKPOINT_NAME);
     for (const [name, partition] of changedPartitions) await userStorage.setValue(name, partition);
     changedPartitions.forEach((partition, name) => partitions.set(name, partition));
     entries.forEach((entry) => entriesById.set(entry.id, entry));
+    outdatedNames.clear();
   }
 
   /** Call after the entries of the page are stored. */

@@ -1,7 +1,9 @@
 import { getLocalDate } from "../utils/entryTime";
 import { createObservableState } from "../utils/observableState";
 
+/** The local date comes first, so that a day stays contiguous when the user crosses time zones. */
 function compareNewestFirst(first, second) {
+  if (first.localDate !== second.localDate) return first.localDate > second.localDate ? -1 : 1;
   if (first.occurredAt !== second.occurredAt) return first.occurredAt > second.occurredAt ? -1 : 1;
   return first.id < second.id ? -1 : 1;
 }

@@ -18,7 +18,7 @@ export function validateText(text, maxLength) {
   return hasInvalidCharacters(text) ? "invalidCharacters" : null;
 }
 
-function validateTags(tags) {
+export function validateTags(tags) {
   if (tags.length > MAX_TAGS_PER_ENTRY) return "tooMany";
   return tags.map((tag) => validateText(tag, MAX_TAG_LENGTH)).find(Boolean) ?? null;
 }

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
+import { LEGAL_PAGES } from "../../constants/legalPages";
 import { sizes } from "../../constants/theme";
-import { useServices } from "../../contexts/ServicesContext";
+import { useLinks } from "../../hooks/links";
 import AppText from "../common/AppText";
 import PressableScale from "../common/PressableScale";
 
@@ -9,9 +10,9 @@ export default function ConsentNotice() {
   return (
     <View style={styles.notice}>
       <NoticeText>続けると</NoticeText>
-      <LegalLink path="/legal/terms" label="利用規約" />
+      <LegalLink page={LEGAL_PAGES.terms} />
       <NoticeText>と</NoticeText>
-      <LegalLink path="/legal/privacy" label="プライバシーポリシー" />
+      <LegalLink page={LEGAL_PAGES.privacy} />
       <NoticeText>に同意します</NoticeText>
     </View>
   );
@@ -21,18 +22,18 @@ function NoticeText(textProps) {
   return <AppText variant="caption" color="textSecondary" {...textProps} />;
 }
 
-function LegalLink({ path, label }) {
-  const { config, links } = useServices();
+function LegalLink({ page }) {
+  const { openLegalPage } = useLinks();
 
   return (
     <PressableScale
       role="link"
-      accessibilityLabel={label}
+      accessibilityLabel={page.title}
       style={styles.link}
-      onPress={() => links.openWebPage(config.apiBaseUrl + path)}
+      onPress={() => openLegalPage(page)}
     >
       <NoticeText color="primary" style={styles.linkText}>
-        {label}
+        {page.title}
       </NoticeText>
     </PressableScale>
   );
