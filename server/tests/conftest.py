@@ -17,6 +17,7 @@ from hitokoma.worker import create_worker
 from tests.support.client import IsolatedClient
 from tests.support.clock import FakeClock
 from tests.support.factories import create_signed_in_client, create_user
+from tests.support.fake_provider import FakeAiProvider
 
 pytest_plugins = ["tests.support.external_services"]
 
@@ -43,7 +44,7 @@ def config(tmp_path_factory, shared_inbox):
 @pytest.fixture(scope="session")
 def shared_app(config):
     """One application for the whole run, because building its routes and engine is slow."""
-    app = create_app(config, provider=None, receipt_verifiers={})
+    app = create_app(config, provider=FakeAiProvider(), receipt_verifiers={})
     app.test_client_class = IsolatedClient
     migrate_database(app)
     return app
@@ -62,7 +63,7 @@ def clock():
 
 @pytest.fixture
 def provider():
-    return None
+    return FakeAiProvider()
 
 
 @pytest.fixture

@@ -106,7 +106,9 @@ _PERIODS_ACROSS_YEARS = [word for word, (first, last) in ANNUAL_PERIODS.items() 
 _FULL_YEAR = "(?:19|20)[0-9]{2}|(?:一九|二〇|二千|千九百)[〇一二三四五六七八九十]{0,3}"
 _RESOLVERS_BY_PATTERN: dict[str, AnchorResolver] = {
     build_alternation(RELATIVE_PERIODS): _resolve_relative_period,
-    f"({build_alternation(YEAR_OFFSETS)})[ の]*({build_alternation(_PERIODS_ACROSS_YEARS)})": _resolve_period_across_years,
+    f"({build_alternation(YEAR_OFFSETS)})[ の]*({build_alternation(_PERIODS_ACROSS_YEARS)})": (
+        _resolve_period_across_years
+    ),
     build_alternation(FISCAL_YEAR_OFFSETS): _resolve_relative_fiscal_year,
     f"({_FULL_YEAR}) ?年度?": _resolve_year,
     f"([0-9]{{2}})年(?=の?(?:{NUMBER}月|[春夏秋冬]))": _resolve_year,
@@ -118,7 +120,9 @@ _RESOLVERS_BY_PATTERN: dict[str, AnchorResolver] = {
     ),
     f"(?:(?P<nearest_count>{NUMBER})[、,~〜])?(?P<duration>{DURATION})"
     "(?:ほど|くらい|ぐらい)? ?(?:前|まえ)": _resolve_time_ago,
-    f"(?:ここ|この|過去|直近|最近)の? ?(?:{NUMBER}[、,~〜])?({DURATION})": _resolve_trailing_duration,
+    f"(?:ここ|この|過去|直近|最近)の? ?(?:{NUMBER}[、,~〜])?({DURATION})": (
+        _resolve_trailing_duration
+    ),
     f"({DURATION})以内": _resolve_trailing_duration,
     "(?:ここ)?(?:最近|さいきん)|近頃|近ごろ|この頃|このごろ|こ?このところ": _resolve_recent_days,
 }
