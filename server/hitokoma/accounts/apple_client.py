@@ -46,6 +46,7 @@ class AppleClient:
 
     def __init__(self, config: AppleSignInConfig, bundle_id: str | None) -> None:
         self._config = config
+        self._signing_key = jwt.Key.load(config.private_key, "ES256")
         self._http_client = httpx.Client(base_url=config.base_url, timeout=REQUEST_TIMEOUT_SECONDS)
         self._token_verifier = IdentityTokenVerifier(
             f"{config.base_url}/auth/keys",
@@ -110,8 +111,7 @@ class AppleClient:
             "iat": now,
             "exp": now + CLIENT_SECRET_LIFETIME,
         }
-        headers = {"kid": self._config.key_id}
-        return jwt.encode(claims, self._config.private_key, "ES256", headers)
+        return jwt.encode(claims, self._signing_key, headers={"kid": self._config.key_id})
 
 
 def get_apple_client() -> AppleClient:

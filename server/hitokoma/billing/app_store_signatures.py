@@ -38,7 +38,7 @@ def verify_signed_data(signed_data: str, trusted_roots: verification.Store) -> d
         unverified = jwt.decode_complete(signed_data, options={"verify_signature": False})
         signed_at = parse_timestamp(unverified["payload"]["signedDate"])
         public_key = _verify_chain(unverified["header"]["x5c"], trusted_roots, signed_at)
-        return jwt.decode(signed_data, public_key, algorithms=["ES256"])
+        return jwt.decode(signed_data, jwt.Key.load(public_key, "ES256"))
     except MALFORMED_DATA_ERRORS + SIGNATURE_ERRORS as error:
         raise InvalidReceiptError(
             f"App Store signature check failed with {type(error).__name__}"

@@ -31,6 +31,7 @@ class GooglePlayApi:
             base_url=f"{application_url}/purchases", timeout=REQUEST_TIMEOUT_SECONDS
         )
         self._service_account: dict[str, str] = json.loads(config.service_account_json)
+        self._signing_key = jwt.Key.load(self._service_account["private_key"], "RS256")
         self._access_token = ""
         self._access_token_expires_at: datetime | None = None
 
@@ -68,8 +69,9 @@ class GooglePlayApi:
             "iat": now,
             "exp": now + ASSERTION_LIFETIME,
         }
-        headers = {"kid": account["private_key_id"]}
-        assertion = jwt.encode(claims, account["private_key"], "RS256", headers)
+        assertion = jwt.encode(
+            claims, self._signing_key, headers={"kid": account["private_key_id"]}
+        )
         fields = {"grant_type": ASSERTION_GRANT_TYPE, "assertion": assertion}
         grant = self._http_client.post(account["token_uri"], data=fields).raise_for_status().json()
         self._access_token = grant["access_token"]

@@ -13,7 +13,7 @@ from hitokoma.billing.entitlements import (
 from hitokoma.billing.errors import InvalidReceiptError, PurchasePendingError, ReceiptOwnershipError
 from hitokoma.billing.receipts import ReceiptVerifier, Store, Subscription, SubscriptionStatus
 from hitokoma.dependencies import get_receipt_verifiers
-from hitokoma.extensions import db
+from hitokoma.extensions import db, release_connection
 
 
 def redeem_receipt(user: User, store: Store, receipt: str, now: datetime) -> None:
@@ -24,8 +24,7 @@ def redeem_receipt(user: User, store: Store, receipt: str, now: datetime) -> Non
     :raises ReceiptOwnershipError: The subscription belongs to another existing account.
     :raises StoreUnavailableError: store did not respond; the call can be repeated.
     """
-    # Returns the database connection to the pool while the store responds.
-    db.session.commit()
+    release_connection()
     subscription = _get_verifier(store).verify_receipt(receipt, now)
     if subscription.status is SubscriptionStatus.PENDING:
         raise PurchasePendingError("The payment for receipt has not completed")

@@ -68,6 +68,7 @@ body {
     500 0.9375rem/1.67 "Zen Maru Gothic",
     "Hiragino Maru Gothic ProN",
     sans-serif;
+  line-break: strict;
   overflow-wrap: anywhere;
   -webkit-text-size-adjust: 100%;
 }
@@ -129,6 +130,7 @@ footer a {
 
 .panel {
   max-width: 400px;
+  word-break: auto-phrase;
 }
 
 .card,

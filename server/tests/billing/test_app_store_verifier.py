@@ -96,7 +96,7 @@ def test_unsigned_transaction_is_rejected(verifier, app_store):
 
 @pytest.mark.parametrize("chain", [None, 3, "abc", [1, 2, 3], ["YWJj"] * 3, {"a": 1}])
 def test_malformed_chain_is_rejected(verifier, app_store, chain):
-    receipt = jwt.encode({"signedDate": 0}, app_store.signing_key, "ES256", {"x5c": chain})
+    receipt = jwt.encode({"signedDate": 0}, app_store.signing_key, headers={"x5c": chain})
 
     assert_rejected(verifier, receipt)
 

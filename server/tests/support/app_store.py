@@ -71,7 +71,7 @@ class AppStoreSigner:
             "Intermediate", is_authority=True, issuer=root, marker=intermediate_marker
         )
         leaf = CertifiedKey("Leaf", is_authority=False, issuer=intermediate, marker=leaf_marker)
-        self.signing_key = leaf.private_key
+        self.signing_key = jwt.Key.load(leaf.private_key, "ES256")
         self.chain = [leaf.certificate, intermediate.certificate, root.certificate]
         self.config = AppStoreConfig(
             bundle_id=BUNDLE_ID,
@@ -83,7 +83,7 @@ class AppStoreSigner:
     def sign_payload(self, payload, signed_at):
         claims = {"signedDate": convert_to_milliseconds(signed_at), **payload}
         headers = {"x5c": [b64encode(certificate).decode() for certificate in self.chain]}
-        return jwt.encode(claims, self.signing_key, "ES256", headers)
+        return jwt.encode(claims, self.signing_key, headers=headers)
 
     def sign_transaction(self, buyer_id=None, purchased_at=NOW, signed_at=None, **fields):
         transaction = {

@@ -63,8 +63,7 @@ class AppleStandIn:
             abort(HTTPStatus.SERVICE_UNAVAILABLE)
         secret = jwt.decode_complete(
             request.form["client_secret"],
-            self._client_key.public_key(),
-            algorithms=["ES256"],
+            jwt.Key.load(self._client_key.public_key(), "ES256"),
             audience=ISSUER,
             issuer=TEAM_ID,
             subject=CLIENT_ID,

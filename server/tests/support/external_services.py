@@ -5,6 +5,7 @@ from dataclasses import replace
 import pytest
 
 from hitokoma.billing.verifiers import create_receipt_verifiers
+from hitokoma.worker import create_worker
 from tests.support.app_store import AppStoreSigner
 from tests.support.apple import AppleStandIn
 from tests.support.browser import Browser
@@ -66,3 +67,8 @@ def apple_app(start_app, apple):
 @pytest.fixture
 def apple_browser(apple_app, inbox):
     return Browser(apple_app, inbox)
+
+
+@pytest.fixture
+def apple_worker(apple_app):
+    return create_worker(apple_app)

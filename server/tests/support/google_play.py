@@ -80,8 +80,7 @@ class GooglePlayStandIn:
         assert request.form["grant_type"] == "urn:ietf:params:oauth:grant-type:jwt-bearer"
         claims = jwt.decode(
             request.form["assertion"],
-            self._service_account_key.public_key(),
-            algorithms=["RS256"],
+            jwt.Key.load(self._service_account_key.public_key(), "RS256"),
             audience=request.base_url,
             issuer=API_ACCOUNT_EMAIL,
             options={"require": ["exp", "iat"], "verify_exp": False, "verify_iat": False},

@@ -23,7 +23,9 @@ class TokenIssuer:
         self._private_key = generate_rsa_key()
 
     def sign_token(self, claims):
-        return jwt.encode(claims, self._private_key, "RS256", {"kid": self.KEY_ID})
+        return jwt.encode(
+            claims, jwt.Key.load(self._private_key, "RS256"), headers={"kid": self.KEY_ID}
+        )
 
     def get_key_set(self):
         key = RSAAlgorithm.to_jwk(self._private_key.public_key(), as_dict=True)

@@ -6,6 +6,6 @@
 <dt>所在地</dt>
 <dd>{{ operator.address or on_request }}</dd>
 <dt>電話番号</dt>
-<dd>{{ operator.phone or on_request }}</dd>
+<dd>{{ operator.phone_number or on_request }}</dd>
 <dt>お問い合わせ先</dt>
 <dd><a href="mailto:{{ operator.email }}">{{ operator.email }}</a></dd>

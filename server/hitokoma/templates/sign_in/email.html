@@ -8,7 +8,7 @@
     <img class="app-icon" src="{{ url_for('static', filename='images/app-icon.svg') }}" alt="">
     {% if flow.is_deletion %}
       <h1>アカウントを削除</h1>
-      <p>ひとこまのアカウントを削除します。<br>はじめに、ご本人であることを確認します。</p>
+      <p>ひとこまのアカウントを削除します。<br>はじめに、ご本人の確認をします。</p>
     {% else %}
       <h1>ひとこまにサインイン</h1>
       <p>はじめての方も、こちらからどうぞ。</p>
