@@ -22,7 +22,7 @@ def get_database_url() -> str:
 
 def create_database_if_absent(database_url: str) -> None:
     name = str(make_url(database_url).database)
-    with _connect_to_server(database_url) as connection:
+    with connect_to_server(database_url) as connection:
         if connection.scalar(select(_DATABASES).filter_by(datname=name)) is None:
             # SQLAlchemy has no construct for CREATE DATABASE or DROP DATABASE.
             quoted_name = connection.dialect.identifier_preparer.quote(name)
@@ -38,7 +38,7 @@ def create_temporary_database() -> Iterator[str]:
     try:
         yield url
     finally:
-        with _connect_to_server(url) as connection:
+        with connect_to_server(url) as connection:
             connection.exec_driver_sql(f"DROP DATABASE {name} WITH (FORCE)")
 
 
@@ -47,6 +47,6 @@ def migrate_database(app: Flask) -> None:
         flask_migrate.upgrade()
 
 
-def _connect_to_server(database_url: str) -> Connection:
+def connect_to_server(database_url: str) -> Connection:
     url = build_engine_url(database_url).set(database="postgres")
     return create_engine(url, isolation_level="AUTOCOMMIT", poolclass=NullPool).connect()

@@ -7,6 +7,7 @@ from flask import Flask
 
 from dev.config import build_local_config, generate_keys
 from dev.database import DEFAULT_DATABASE_URL
+from hitokoma.ai.builtin import BuiltinProvider
 from hitokoma.app import create_app
 
 OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
@@ -20,7 +21,7 @@ def render_openapi_document(app: Flask) -> str:
 def main() -> None:
     # The document depends only on the views: neither the database nor the directory is opened.
     config = build_local_config(DEFAULT_DATABASE_URL, Path(), generate_keys())
-    app = create_app(config, provider=None, receipt_verifiers={})
+    app = create_app(config, provider=BuiltinProvider(), receipt_verifiers={})
     OPENAPI_PATH.write_text(render_openapi_document(app), encoding="utf-8")
 
 

@@ -7,11 +7,13 @@ from hitokoma.billing import views as billing_views
 from hitokoma.entries import views as entry_views
 from hitokoma.pages import account_deletion, apple, legal, sign_in
 from hitokoma.photos import views as photo_views
+from hitokoma.search import views as search_views
 
 BLUEPRINTS = [
     health.blueprint,
     entry_views.blueprint,
     photo_views.blueprint,
+    search_views.blueprint,
     session_views.blueprint,
     account_views.blueprint,
     billing_views.blueprint,

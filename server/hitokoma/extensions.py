@@ -3,6 +3,7 @@
 from datetime import datetime
 from pathlib import Path
 
+import orjson
 from flask_mail import Mail
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
@@ -32,6 +33,7 @@ db = SQLAlchemy(
         "hide_parameters": True,
         # Replaces connections that a database restart closed.
         "pool_pre_ping": True,
+        "json_deserializer": orjson.loads,
         "pool_size": 10,
         "max_overflow": 10,
     },
@@ -44,3 +46,8 @@ migrate = Migrate(db=db, directory=str(Path(__file__).with_name("migrations")))
 
 def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def release_connection() -> None:
+    """End a read-only transaction, so that slow work does not hold a pooled connection."""
+    db.session.commit()

@@ -10,11 +10,15 @@ from hitokoma.accounts.email_codes import delete_expired_email_codes
 from hitokoma.accounts.sessions import delete_expired_sessions
 from hitokoma.billing.entitlements import delete_expired_refunds
 from hitokoma.entries.purging import PURGE_ENTRY_JOB, purge_entry
+from hitokoma.entries.tagging import TAG_ENTRY_JOB
 from hitokoma.jobs.queue import JobHandler
 from hitokoma.jobs.worker import PeriodicTask, Worker
 from hitokoma.photos.orphans import delete_orphaned_objects
+from hitokoma.search.quota import delete_old_usages
+from hitokoma.tagging.service import tag_entry
 
 JOB_HANDLERS: dict[str, JobHandler] = {
+    TAG_ENTRY_JOB: tag_entry,
     PURGE_ENTRY_JOB: purge_entry,
     PURGE_ACCOUNT_JOB: purge_account,
 }
@@ -24,6 +28,7 @@ PERIODIC_TASKS = [
     PeriodicTask(delete_expired_authorization_codes, timedelta(hours=1)),
     PeriodicTask(delete_expired_email_codes, timedelta(hours=1)),
     PeriodicTask(delete_expired_refunds, timedelta(hours=1)),
+    PeriodicTask(delete_old_usages, timedelta(hours=1)),
     PeriodicTask(delete_expired_sessions, timedelta(days=1)),
 ]
 

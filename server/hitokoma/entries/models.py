@@ -8,8 +8,9 @@ from sqlalchemy import ARRAY, BigInteger, Enum, UniqueConstraint, Uuid
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from hitokoma.accounts.models import UserId
+from hitokoma.accounts.models import User, UserId
 from hitokoma.encryption import Cipher
+from hitokoma.entries.merging import EntryCopy, Stamp
 from hitokoma.extensions import Model
 
 
@@ -62,3 +63,36 @@ class Entry(Model):
 
     def write_text(self, cipher: Cipher, text: EntryText) -> None:
         self.encrypted_text = cipher.encrypt_json(text)
+
+    def read_copy(self, cipher: Cipher) -> EntryCopy:
+        text = self.read_text(cipher)
+        return EntryCopy(
+            note=text.note,
+            occurred_at=self.occurred_at,
+            utc_offset_minutes=self.utc_offset_minutes,
+            place_name=text.place_name,
+            photo_ids=tuple(self.photo_ids),
+            tags=text.tags,
+            is_favorite=self.is_favorite,
+            stamps={
+                name: Stamp(stamp["updatedAt"], UUID(stamp["mutationId"]))
+                for name, stamp in self.stamps.items()
+            },
+        )
+
+    def write_copy(self, cipher: Cipher, copy: EntryCopy) -> None:
+        self.write_text(cipher, EntryText(copy.note, copy.place_name, copy.tags))
+        self.occurred_at = copy.occurred_at
+        self.utc_offset_minutes = copy.utc_offset_minutes
+        self.photo_ids = list(copy.photo_ids)
+        self.is_favorite = copy.is_favorite
+        self.stamps = {
+            name: {"updatedAt": stamp.updated_at, "mutationId": str(stamp.mutation_id)}
+            for name, stamp in copy.stamps.items()
+        }
+
+    def assign_next_revision(self, locked_user: User, now: datetime) -> None:
+        """Make phones pull the entry again. The user's lock keeps revisions in commit order."""
+        locked_user.revision += 1
+        self.revision = locked_user.revision
+        self.updated_at = now

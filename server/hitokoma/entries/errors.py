@@ -1,0 +1,9 @@
+from hitokoma.errors import InvalidRequestError
+
+
+class FutureDateError(InvalidRequestError):
+    code = "future_date"
+
+
+class EmptyEntryError(InvalidRequestError):
+    code = "empty_entry"

@@ -1,0 +1,7 @@
+"""Limits of an entry. Lengths are in code points."""
+
+MAX_NOTE_LENGTH = 200
+MAX_PLACE_NAME_LENGTH = 100
+MAX_TAG_LENGTH = 30
+MAX_TAGS_PER_ENTRY = 8
+MAX_PHOTOS_PER_ENTRY = 4

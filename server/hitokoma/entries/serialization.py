@@ -1,0 +1,53 @@
+"""Builds the JSON form of entries by hand, which is many times faster than a schema dump."""
+
+from collections.abc import Mapping, Sequence
+from typing import Any
+from uuid import UUID
+
+from hitokoma.accounts.models import User
+from hitokoma.accounts.users import get_user_cipher
+from hitokoma.encryption import Cipher
+from hitokoma.entries.merging import REQUIRED_STAMP_NAMES
+from hitokoma.entries.models import Entry, EntryText
+from hitokoma.photos.service import get_photo_dimensions
+from hitokoma.schemas import format_utc_time
+
+# Shown for the fields of a tombstone that were purged or never saved.
+_ZERO_STAMPS = {name: {"updatedAt": 0, "mutationId": UUID(int=0)} for name in REQUIRED_STAMP_NAMES}
+
+
+def serialize_entries(user: User, entries: Sequence[Entry]) -> list[dict[str, Any]]:
+    cipher = get_user_cipher(user)
+    photo_ids = [photo_id for entry in entries for photo_id in entry.photo_ids]
+    dimensions = get_photo_dimensions(user, photo_ids)
+    return [_serialize_entry(entry, cipher, dimensions) for entry in entries]
+
+
+def _serialize_entry(
+    entry: Entry, cipher: Cipher, dimensions: Mapping[UUID, tuple[int, int]]
+) -> dict[str, Any]:
+    deleted_at = entry.deleted_at
+    text = EntryText() if deleted_at else entry.read_text(cipher)
+    photo_ids = [] if deleted_at else entry.photo_ids
+    return {
+        "id": entry.id,
+        "revision": entry.revision,
+        "note": text.note,
+        "occurredAt": format_utc_time(entry.occurred_at),
+        "utcOffsetMinutes": entry.utc_offset_minutes,
+        "placeName": text.place_name,
+        "photoIds": photo_ids,
+        "uploadedPhotos": [
+            {"id": photo_id, "width": size[0], "height": size[1]}
+            for photo_id in photo_ids
+            if (size := dimensions.get(photo_id))
+        ],
+        "tags": text.tags,
+        "tagSource": entry.tag_source,
+        "isTaggingPending": entry.is_tagging_pending,
+        "isFavorite": entry.is_favorite,
+        "stamps": _ZERO_STAMPS | entry.stamps,
+        "createdAt": format_utc_time(entry.created_at),
+        "updatedAt": format_utc_time(entry.updated_at),
+        "deletedAt": format_utc_time(deleted_at) if deleted_at else None,
+    }

@@ -1,0 +1,79 @@
+"""How AI tags and the user's tags combine. Tagging never changes a stamp."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from datetime import datetime
+from uuid import UUID
+
+from hitokoma.accounts.models import User
+from hitokoma.accounts.users import get_user_cipher, lock_user
+from hitokoma.entries.limits import MAX_TAGS_PER_ENTRY
+from hitokoma.entries.models import Entry, EntryText, TagSource
+from hitokoma.extensions import db
+from hitokoma.jobs.queue import enqueue_job
+from hitokoma.live.events import LiveEvent, publish_event
+
+TAG_ENTRY_JOB = "tag_entry"
+
+
+def schedule_tagging(entry: Entry, now: datetime) -> None:
+    """Enqueue the tagging job. The caller commits."""
+    entry.is_tagging_pending = True
+    enqueue_job(TAG_ENTRY_JOB, entry.user_id, now, entry_id=str(entry.id))
+
+
+def get_edited_tag_source(tag_source: TagSource, previous_tags: Sequence[str]) -> TagSource:
+    """Return the source of tags with which the user replaced previous_tags."""
+    if tag_source is TagSource.AI:
+        return TagSource.MIXED if previous_tags else TagSource.USER
+    return tag_source
+
+
+def apply_ai_tags(
+    user: User, entry_id: UUID, tagged_text: EntryText, tags: Sequence[str], now: datetime
+) -> None:
+    """Store the tags that a provider chose for tagged_text, unless the text has changed since.
+
+    They replace `ai` tags, are appended once to `user` tags, and never touch `mixed` tags.
+    """
+    entry = _lock_active_entry(user, entry_id)
+    cipher = get_user_cipher(user)
+    if entry is not None:
+        text = entry.read_text(cipher)
+        if (text.note, text.place_name) == (tagged_text.note, tagged_text.place_name):
+            new_tags, entry.tag_source = _combine_tags(entry.tag_source, text.tags, tuple(tags))
+            entry.write_text(cipher, replace(text, tags=new_tags))
+            _publish_tagging_result(user, entry, now)
+    db.session.commit()
+
+
+def end_pending_tagging(user: User, entry_id: UUID, now: datetime) -> None:
+    """Stop phones from waiting for tags after a failed attempt."""
+    entry = _lock_active_entry(user, entry_id)
+    if entry is not None and entry.is_tagging_pending:
+        _publish_tagging_result(user, entry, now)
+    db.session.commit()
+
+
+def _combine_tags(
+    tag_source: TagSource, stored_tags: tuple[str, ...], ai_tags: tuple[str, ...]
+) -> tuple[tuple[str, ...], TagSource]:
+    match tag_source:
+        case TagSource.AI:
+            return ai_tags, TagSource.AI
+        case TagSource.USER:
+            return tuple(dict.fromkeys(stored_tags + ai_tags))[:MAX_TAGS_PER_ENTRY], TagSource.MIXED
+        case TagSource.MIXED:
+            return stored_tags, TagSource.MIXED
+
+
+def _lock_active_entry(user: User, entry_id: UUID) -> Entry | None:
+    lock_user(user)
+    entry = db.session.get(Entry, (user.id, entry_id), populate_existing=True)
+    return entry if entry is not None and entry.deleted_at is None else None
+
+
+def _publish_tagging_result(user: User, entry: Entry, now: datetime) -> None:
+    entry.is_tagging_pending = False
+    entry.assign_next_revision(user, now)
+    publish_event(user.id, LiveEvent.ENTRIES_CHANGED)

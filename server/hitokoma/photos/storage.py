@@ -1,0 +1,62 @@
+"""Moves photos into and out of the object store, encrypted with their owner's key."""
+
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from hitokoma.accounts.models import User
+from hitokoma.accounts.users import get_user_cipher
+from hitokoma.dependencies import get_object_store
+from hitokoma.photos.images import process_jpeg
+from hitokoma.photos.models import Photo
+
+
+class PhotoSize(StrEnum):
+    FULL = "full"
+    THUMBNAIL = "thumbnail"
+
+
+def create_photo_objects(
+    user: User,
+    jpeg: bytes,
+    *,
+    photo_id: UUID,
+    entry_id: UUID,
+    taken_at: datetime | None,
+    now: datetime,
+) -> Photo:
+    """Store jpeg and its thumbnail, and return the row that the caller may insert.
+
+    :raises InvalidPhotoError: jpeg is not a complete JPEG within the size limits.
+    """
+    image = process_jpeg(jpeg)
+    cipher = get_user_cipher(user)
+    store = get_object_store()
+    object_key = store.create_object(user.id, cipher.encrypt_bytes(image.jpeg))
+    try:
+        thumbnail_key = store.create_object(user.id, cipher.encrypt_bytes(image.thumbnail_jpeg))
+    except OSError:
+        store.delete_object(object_key)
+        raise
+    return Photo(
+        user_id=user.id,
+        id=photo_id,
+        entry_id=entry_id,
+        object_key=object_key,
+        thumbnail_key=thumbnail_key,
+        width=image.width,
+        height=image.height,
+        byte_count=len(image.jpeg),
+        taken_at=taken_at,
+        created_at=now,
+    )
+
+
+def read_photo_object(user: User, photo: Photo, size: PhotoSize) -> bytes:
+    key = photo.object_key if size is PhotoSize.FULL else photo.thumbnail_key
+    return get_user_cipher(user).decrypt_bytes(get_object_store().read_object(key))
+
+
+def delete_photo_objects(photo: Photo) -> None:
+    for key in (photo.object_key, photo.thumbnail_key):
+        get_object_store().delete_object(key)
