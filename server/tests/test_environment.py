@@ -1,0 +1,70 @@
+import pytest
+
+from hitokoma.encryption import generate_key
+from hitokoma.environment import ConfigError, load_config
+
+REQUIRED_VARIABLES = {
+    "DATABASE_URL": "postgresql://hitokoma:database-password@db.example/hitokoma",
+    "OBJECT_DIRECTORY": ".",
+    "PUBLIC_URL": "https://hitokoma.example/",
+    "MASTER_KEYS": generate_key(),
+    "LOOKUP_KEY": generate_key(),
+    "SIGNING_KEY": generate_key(),
+    "SMTP_HOST": "smtp.example",
+    "SMTP_SENDER": "no-reply@hitokoma.example",
+    "OPERATOR_NAME": "ひとこま運営",
+    "OPERATOR_EMAIL": "support@hitokoma.example",
+}
+
+
+def test_required_variables_suffice_and_enable_no_external_service():
+    config = load_config(REQUIRED_VARIABLES)
+
+    assert config.public_url == "https://hitokoma.example"
+    assert not any(
+        [config.apple_sign_in, config.app_store, config.google_play, config.model_server]
+    )
+
+
+@pytest.mark.parametrize("name", REQUIRED_VARIABLES)
+def test_blank_required_variable_is_named(name):
+    with pytest.raises(ConfigError, match=f"{name} is not set"):
+        load_config({**REQUIRED_VARIABLES, name: " "})
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("PUBLIC_URL", "http://hitokoma.example"),
+        ("PUBLIC_URL", "https://hitokoma.example/api"),
+        ("DATABASE_URL", "sqlite:///hitokoma.db"),
+        ("OBJECT_DIRECTORY", "absent-directory"),
+        ("MASTER_KEYS", "secret"),
+        ("LOOKUP_KEY", "secret"),
+        ("SIGNING_KEY", "secret"),
+        ("SMTP_SECURITY", "ssl"),
+        ("TRUSTED_PROXY_COUNT", "-1"),
+    ],
+)
+def test_invalid_or_unsafe_value_is_refused(name, value):
+    with pytest.raises(ConfigError, match=name):
+        load_config({**REQUIRED_VARIABLES, name: value})
+
+
+def test_partly_configured_service_names_the_missing_variable():
+    with pytest.raises(ConfigError, match="MODEL_NAME"):
+        load_config({**REQUIRED_VARIABLES, "MODEL_BASE_URL": "http://model.example/v1"})
+
+
+@pytest.mark.parametrize(
+    "redirect_uri", ["exp://192.168.0.2:8081", "http://localhost:8081", "hitokoma://sign-in/other"]
+)
+def test_production_allows_only_the_exact_app_redirect(redirect_uri):
+    assert not load_config(REQUIRED_VARIABLES).is_redirect_uri_allowed(redirect_uri)
+
+
+def test_printed_configuration_contains_no_secret():
+    printed_config = repr(load_config(REQUIRED_VARIABLES))
+
+    for name in ("DATABASE_URL", "MASTER_KEYS", "LOOKUP_KEY", "SIGNING_KEY"):
+        assert REQUIRED_VARIABLES[name] not in printed_config
