@@ -28,7 +28,8 @@ _ANSWER_INSTRUCTION = (
     "該当する記録がなければ citedEntryIds を空にします。"
 )
 _TAG_INSTRUCTION = (
-    "日記の記録 entry に、絞り込みに役立つ短い話題のタグ（例: カフェ、旅行）を5個までつけてください。"
+    "日記の記録 entry に、絞り込みに役立つ短い話題のタグ（例: カフェ、旅行）を"
+    "5個までつけてください。"
     "existingTags に合うものがあれば、それを優先します。"
     f"{_DATA_NOTICE}"
     '出力はJSONだけ: {"tags": ["タグ"]}'
