@@ -12,6 +12,7 @@ from hitokoma.accounts.users import add_user, get_user, get_user_cipher, lock_us
 from hitokoma.advisory_locks import lock_hash
 from hitokoma.extensions import db
 from hitokoma.identifiers import hash_identifier
+from hitokoma.live.events import LiveEvent, publish_event
 
 CONSENT_REVOKED_EVENT = "consent-revoked"
 
@@ -58,6 +59,7 @@ def apply_apple_event(event: AppleEvent) -> None:
         return
     if identity.signed_in_at <= event.issued_at:
         delete_user_sessions(get_user(identity.user_id))
+        publish_event(identity.user_id, LiveEvent.ACCOUNT_CHANGED)
         db.session.commit()
 
 

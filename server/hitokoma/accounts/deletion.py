@@ -3,14 +3,13 @@
 import logging
 from datetime import datetime
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 
 from hitokoma.accounts.apple_client import get_apple_client
 from hitokoma.accounts.apple_identities import list_refresh_tokens
 from hitokoma.accounts.models import (
     AppleIdentity,
     AuthorizationCode,
-    EmailCode,
     EmailIdentity,
     User,
 )
@@ -33,10 +32,6 @@ logger = logging.getLogger(__name__)
 
 
 def delete_account(user: User, now: datetime) -> None:
-    # Sign-in locks a code before its user, so the codes go first here too.
-    email_hash = select(EmailIdentity.email_hash).filter_by(user_id=user.id).scalar_subquery()
-    db.session.execute(delete(EmailCode).where(EmailCode.email_hash == email_hash))
-
     lock_user(user)
     apple_tokens = _get_revocation_cipher().encrypt_json(list_refresh_tokens(user)).decode()
     for model in (AppleIdentity, AuthorizationCode, EmailIdentity, Entitlement):

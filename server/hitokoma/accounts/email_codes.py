@@ -13,9 +13,9 @@ from flask import render_template
 from sqlalchemy import ColumnElement, delete, func, select
 
 from hitokoma.accounts.errors import InvalidCodeError, MailUnavailableError, MalformedCodeError
-from hitokoma.accounts.identities import hash_email
+from hitokoma.accounts.identities import find_email_user, hash_email
 from hitokoma.accounts.mailer import send_mail
-from hitokoma.accounts.models import EmailCode
+from hitokoma.accounts.models import EmailCode, User
 from hitokoma.advisory_locks import lock_hash
 from hitokoma.errors import RateLimitedError
 from hitokoma.extensions import db
@@ -57,7 +57,12 @@ class CodeRequest:
         return hash_identifier("email_code", self.requester_id, code)
 
 
-def send_code(code_request: CodeRequest, ip_address: str | None, now: datetime) -> None:
+def send_code(
+    code_request: CodeRequest,
+    ip_address: str | None,
+    now: datetime,
+    signed_in_user: User | None = None,
+) -> None:
     """Mail a new code, which replaces any earlier code of code_request.
 
     :raises RateLimitedError: The address or ip_address has reached its hourly limit.
@@ -65,7 +70,9 @@ def send_code(code_request: CodeRequest, ip_address: str | None, now: datetime) 
     :raises MailUnavailableError: Nothing was sent. The request does not count toward a limit.
     """
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
+    user = signed_in_user or find_email_user(code_request.email)
     email_code = EmailCode(
+        user_id=user.id if user else None,
         request_hash=code_request.compute_hash(),
         email_hash=hash_email(code_request.email),
         network_hash=hash_identifier("network", _get_network(ip_address or "")),
@@ -94,16 +101,17 @@ def redeem_code(code_request: CodeRequest, typed_code: str, now: datetime) -> No
     :raises InvalidCodeError: typed_code is wrong, expired, used, or has no attempt left.
     """
     code_hash = code_request.compute_code_hash(_normalize_code(typed_code))
+    email_hash = hash_email(code_request.email)
+    lock_hash(email_hash)
     email_code = db.session.scalar(
         select(EmailCode)
         .where(
-            EmailCode.email_hash == hash_email(code_request.email),
+            EmailCode.email_hash == email_hash,
             EmailCode.request_hash == code_request.compute_hash(),
             EmailCode.created_at > now - timedelta(minutes=CODE_LIFETIME_MINUTES),
         )
         .order_by(EmailCode.id.desc())
         .limit(1)
-        .with_for_update()
     )
     if email_code is None or email_code.remaining_attempt_count == 0:
         raise InvalidCodeError("No valid code exists for email; request a new one")

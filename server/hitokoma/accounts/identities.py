@@ -2,10 +2,10 @@
 
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from hitokoma.accounts.errors import EmailInUseError
-from hitokoma.accounts.models import EmailIdentity, User
+from hitokoma.accounts.models import EmailCode, EmailIdentity, User
 from hitokoma.accounts.users import add_user, get_user_cipher, lock_user
 from hitokoma.advisory_locks import lock_hash
 from hitokoma.extensions import db
@@ -50,9 +50,11 @@ def set_user_email(user: User, email: str) -> None:
 
 
 def _store_email(user: User, email: str) -> None:
+    email_hash = hash_email(email)
     encrypted_email = get_user_cipher(user).encrypt_text(email)
     db.session.merge(
-        EmailIdentity(
-            user_id=user.id, email_hash=hash_email(email), encrypted_email=encrypted_email
-        )
+        EmailIdentity(user_id=user.id, email_hash=email_hash, encrypted_email=encrypted_email)
+    )
+    db.session.execute(
+        update(EmailCode).filter_by(email_hash=email_hash, user_id=None).values(user_id=user.id)
     )

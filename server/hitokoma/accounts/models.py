@@ -71,6 +71,8 @@ class EmailCode(Model):
     __tablename__ = "email_codes"
 
     id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    # The account whose deletion removes the row. None while the address has no account.
+    user_id: Mapped[UserId | None] = mapped_column(index=True)
     request_hash: Mapped[bytes]
     email_hash: Mapped[bytes] = mapped_column(index=True)
     network_hash: Mapped[bytes] = mapped_column(index=True)

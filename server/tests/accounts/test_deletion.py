@@ -1,15 +1,9 @@
 from http import HTTPStatus
 
-from sqlalchemy import func, select
-
 from hitokoma.accounts.deletion import MAX_REVOCATION_ATTEMPT_COUNT
 from hitokoma.accounts.models import User
-from hitokoma.extensions import db
 from tests.support.factories import create_entry_with_photos, create_signed_in_client, create_user
-
-
-def count_users():
-    return db.session.scalar(select(func.count(User.id)))
+from tests.support.inspection import count_rows
 
 
 def test_deletion_signs_out_every_phone(signed_in_client, user):
@@ -91,4 +85,4 @@ def test_account_is_purged_even_if_apple_stays_unavailable(
         apple_worker.run_due_jobs()
         clock.advance_time(hours=1)
 
-    assert count_users() == 0
+    assert count_rows(User) == 0

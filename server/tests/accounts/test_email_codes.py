@@ -1,13 +1,14 @@
 from http import HTTPStatus
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from hitokoma.accounts.email_codes import delete_expired_email_codes
 from hitokoma.accounts.models import EmailCode, User
 from hitokoma.extensions import db
 from tests.support.browser import EMAIL, Browser, build_wrong_code, read_mailed_code
 from tests.support.concurrency import run_concurrently
+from tests.support.inspection import count_rows
 
 FULL_WIDTH_DIGITS = str.maketrans("0123456789", "０１２３４５６７８９")
 
@@ -39,7 +40,7 @@ def test_code_goes_to_the_normalized_address(browser, inbox):
 
 
 def test_requesting_a_code_creates_no_account(code):
-    assert db.session.scalar(select(func.count(User.id))) == 0
+    assert count_rows(User) == 0
 
 
 @pytest.mark.parametrize("template", [" {} {}\n", "{}-{}", "\u3000{}\u3000{}"])
@@ -134,7 +135,7 @@ def test_concurrent_first_sign_ins_create_one_account(app, inbox):
     responses = run_concurrently(lambda browser: browser.submit_form(code=codes[browser]), codes)
 
     assert {response.status_code for response in responses} == {HTTPStatus.SEE_OTHER}
-    assert db.session.scalar(select(func.count(User.id))) == 1
+    assert count_rows(User) == 1
 
 
 def test_cleanup_keeps_only_codes_that_count_toward_a_limit(browser, code, clock):

@@ -2,11 +2,9 @@ from datetime import timedelta
 from http import HTTPStatus
 
 import pytest
-from sqlalchemy import select
 
 from hitokoma.billing.entitlements import delete_expired_refunds
 from hitokoma.billing.models import Refund
-from hitokoma.extensions import db
 from tests.support.app_store import (
     BILLING_PERIOD,
     BILLING_RETRY,
@@ -19,6 +17,7 @@ from tests.support.app_store import (
 from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import create_signed_in_client, create_user
+from tests.support.inspection import count_rows
 
 RENEWED_AT = NOW + BILLING_PERIOD
 REFUNDED_AT = NOW + timedelta(days=2)
@@ -235,7 +234,7 @@ def test_refund_is_stored_until_its_period_ends(refund_first_period, now, expect
 
     delete_expired_refunds(now)
 
-    assert len(db.session.scalars(select(Refund)).all()) == expected_count
+    assert count_rows(Refund) == expected_count
 
 
 def test_notification_without_a_transaction_is_acknowledged(client, app_store):

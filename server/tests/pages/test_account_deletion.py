@@ -1,11 +1,10 @@
 from http import HTTPStatus
 
 import pytest
-from sqlalchemy import select
 
 from hitokoma.accounts.models import User
-from hitokoma.extensions import db
 from tests.support.browser import EMAIL, parse_query
+from tests.support.inspection import count_rows
 
 
 def confirm_address(browser):
@@ -83,7 +82,7 @@ def test_address_without_an_account_does_not_get_one(browser):
     response = confirm_address(browser)
 
     assert "アカウントが見つかりません" in response.text
-    assert db.session.scalar(select(User)) is None
+    assert count_rows(User) == 0
 
 
 def test_apple_user_can_delete_the_account(apple_browser, apple):
@@ -102,4 +101,4 @@ def test_unknown_apple_account_does_not_get_an_account(apple_browser, apple):
     response = apple_browser.continue_with_apple(apple, email=EMAIL, email_verified=True)
 
     assert "アカウントが見つかりません" in response.text
-    assert db.session.scalar(select(User)) is None
+    assert count_rows(User) == 0

@@ -10,21 +10,6 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
-        "email_codes",
-        sa.Column("id", sa.BigInteger(), nullable=False),
-        sa.Column("request_hash", sa.LargeBinary(), nullable=False),
-        sa.Column("email_hash", sa.LargeBinary(), nullable=False),
-        sa.Column("network_hash", sa.LargeBinary(), nullable=False),
-        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
-        sa.Column("remaining_attempt_count", sa.Integer(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_codes")),
-    )
-    op.create_index(op.f("ix_email_codes_email_hash"), "email_codes", ["email_hash"], unique=False)
-    op.create_index(
-        op.f("ix_email_codes_network_hash"), "email_codes", ["network_hash"], unique=False
-    )
-    op.create_table(
         "refunds",
         sa.Column("purchase_hash", sa.LargeBinary(), nullable=False),
         sa.Column("purchased_at", sa.DateTime(timezone=True), nullable=False),
@@ -75,6 +60,26 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_authorization_codes_user_id"), "authorization_codes", ["user_id"], unique=False
     )
+    op.create_table(
+        "email_codes",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("request_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("email_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("network_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("remaining_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_email_codes_users"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_codes")),
+    )
+    op.create_index(op.f("ix_email_codes_email_hash"), "email_codes", ["email_hash"], unique=False)
+    op.create_index(
+        op.f("ix_email_codes_network_hash"), "email_codes", ["network_hash"], unique=False
+    )
+    op.create_index(op.f("ix_email_codes_user_id"), "email_codes", ["user_id"], unique=False)
     op.create_table(
         "email_identities",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -242,12 +247,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_entitlements_user_id"), table_name="entitlements")
     op.drop_table("entitlements")
     op.drop_table("email_identities")
+    op.drop_index(op.f("ix_email_codes_user_id"), table_name="email_codes")
+    op.drop_index(op.f("ix_email_codes_network_hash"), table_name="email_codes")
+    op.drop_index(op.f("ix_email_codes_email_hash"), table_name="email_codes")
+    op.drop_table("email_codes")
     op.drop_index(op.f("ix_authorization_codes_user_id"), table_name="authorization_codes")
     op.drop_table("authorization_codes")
     op.drop_index(op.f("ix_apple_identities_user_id"), table_name="apple_identities")
     op.drop_table("apple_identities")
     op.drop_table("users")
     op.drop_table("refunds")
-    op.drop_index(op.f("ix_email_codes_network_hash"), table_name="email_codes")
-    op.drop_index(op.f("ix_email_codes_email_hash"), table_name="email_codes")
-    op.drop_table("email_codes")
