@@ -14,7 +14,7 @@ def send_email_change_code(
     user: User, typed_email: str, ip_address: str | None, now: datetime
 ) -> None:
     """Mail a code whether or not the address is in use, which only its owner may learn."""
-    send_code(_build_code_request(user, typed_email), ip_address, now)
+    send_code(_build_code_request(user, typed_email), ip_address, now, signed_in_user=user)
 
 
 def change_email(user: User, typed_email: str, typed_code: str, now: datetime) -> None:
