@@ -7,17 +7,14 @@ import TimelineContent from "../../components/timeline/TimelineContent";
 import TimelineHeader from "../../components/timeline/TimelineHeader";
 import TimelineSkeleton from "../../components/timeline/TimelineSkeleton";
 import { useEntries } from "../../hooks/entries";
-import { useSyncStatus } from "../../hooks/sync";
 import { useSavedEntry, useTimelineParams } from "../../hooks/timeline";
 
 export default function TimelineScreen() {
   const { entries, isLoading } = useEntries();
-  const { restoreProgress } = useSyncStatus();
   const { clearFilter } = useTimelineParams();
   const { savedEntry, isCelebrating } = useSavedEntry(entries);
   const hasEntries = entries.length > 0;
-  const isPending = !hasEntries && (isLoading || restoreProgress !== null);
-  const isEmpty = !hasEntries && !isPending;
+  const isEmpty = !hasEntries && !isLoading;
 
   // An active filter would hide the entry that the user has just saved.
   useEffect(() => {
@@ -30,7 +27,7 @@ export default function TimelineScreen() {
       header={<TimelineHeader hasModeControl={!isEmpty} isCelebrating={isCelebrating} />}
     >
       <SyncNotice />
-      {isPending && <TimelineSkeleton />}
+      {isLoading && <TimelineSkeleton />}
       {hasEntries && (
         <TimelineContent entries={entries} savedEntry={savedEntry} isCelebrating={isCelebrating} />
       )}

@@ -6,6 +6,7 @@ import { sizes, spacing } from "../../constants/theme";
 import { useToday } from "../../hooks/clock";
 import { useEntriesWithRemoval, useTimelineParams } from "../../hooks/timeline";
 import { findOnThisDay, hasPhotos } from "../../utils/entryQueries";
+import ReminderOfferCard from "../reminder/ReminderOfferCard";
 import { COMPOSE_BUTTON_CLEARANCE } from "./ComposeButton";
 import EntryListItem from "./EntryListItem";
 import OnThisDayCard from "./OnThisDayCard";
@@ -61,7 +62,10 @@ export default function EntryList({ entries, savedEntry, isCelebrating }) {
       refreshControl={<SyncRefreshControl />}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <View style={styles.header}>{onThisDay && <OnThisDayCard {...onThisDay} />}</View>
+        <View style={styles.header}>
+          {savedEntry && <ReminderOfferCard />}
+          {onThisDay && <OnThisDayCard {...onThisDay} />}
+        </View>
       }
     />
   );

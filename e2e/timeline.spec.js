@@ -1,0 +1,143 @@
+const { setSampleClock } = require("./support/clock");
+const { test, expect } = require("./support/fixtures");
+const { createSampleEntries } = require("./support/sampleEntries");
+
+test.beforeEach(({ page }) => setSampleClock(page));
+
+async function dragPointer(page, from, to) {
+  await page.mouse.move(from.x, from.y);
+  await page.mouse.down();
+  await page.mouse.move(to.x, to.y, { steps: 12 });
+  await page.mouse.up();
+}
+
+test(
+  "a new account sees the empty state with a Compose button",
+  { tag: "@acceptance" },
+  async ({ page, openApp }) => {
+    await openApp();
+
+    await expect(page.getByRole("heading", { name: /最初のひとこまを/ })).toBeVisible();
+    await page.getByRole("button", { name: "ひとこまをのこす" }).click();
+    await expect(page.getByRole("heading", { name: "新しいひとこま" })).toBeVisible();
+  }
+);
+
+test(
+  "Timeline shows the diary as a list, a calendar and a photo grid",
+  { tag: "@retrospective" },
+  async ({ page, account, openApp }) => {
+    await createSampleEntries(account, ["cat", "fuji", "fireworks"]);
+    await openApp();
+    await expect(page.getByRole("article").first()).toContainText("ひなたぼっこ");
+
+    await page.getByRole("radio", { name: "カレンダー" }).click();
+    await page.getByRole("button", { name: /秋分の日/ }).click();
+    await expect(page.getByRole("button", { name: /逆さ富士/ })).toBeVisible();
+
+    await page.getByRole("radio", { name: "写真" }).click();
+    await page.getByRole("switch", { name: "お気に入りだけ見る" }).click();
+    await expect(page.getByRole("button", { name: /最後の大玉/ }).locator("img")).toBeVisible();
+    await expect(page.getByRole("button", { name: /逆さ富士/ })).toBeHidden();
+  }
+);
+
+test("the list mounts only the cards near the visible area", async ({ page, account, openApp }) => {
+  await createSampleEntries(account, Array(60).fill("osmanthus"));
+  await openApp("/?tag=秋");
+
+  await expect(page.getByText("60件")).toBeVisible();
+  await expect(page.getByRole("article").nth(3)).toBeVisible();
+  expect(await page.getByRole("article").count()).toBeLessThan(20);
+});
+
+test("a swipe moves the calendar to the previous month", async ({ page, account, openApp }) => {
+  await createSampleEntries(account, ["shavedIce"]);
+  await openApp("/?mode=calendar");
+  await expect(page.getByText("この月のひとこまはありません")).toBeVisible();
+
+  await dragPointer(page, { x: 100, y: 280 }, { x: 300, y: 280 });
+
+  await expect(page.getByRole("button", { name: /海でかき氷/ })).toBeVisible();
+});
+
+test(
+  "On this day opens the entry from a year ago",
+  { tag: "@retrospective" },
+  async ({ page, account, openApp }) => {
+    const [entry] = await createSampleEntries(account, ["yearAgo", "osmanthus"]);
+    await openApp();
+
+    await page.getByRole("button", { name: /1年前の今日/ }).click();
+
+    await expect(page).toHaveURL(`/entry/${entry.id}`);
+  }
+);
+
+test(
+  "Entry detail leads to adjacent and related entries",
+  { tag: "@retrospective" },
+  async ({ page, account, openApp }) => {
+    await createSampleEntries(account, ["osmanthus", "fuji", "yearAgo"]);
+    await openApp();
+    await page.getByRole("button", { name: /金木犀/ }).click();
+
+    await page.getByRole("button", { name: /帰りたくなくて/ }).click();
+    await expect(page.getByRole("heading", { name: "2025年9月26日" })).toBeVisible();
+
+    await page.getByRole("button", { name: /次のひとこま/ }).click();
+    await expect(page.getByRole("heading", { name: "2026年9月23日" })).toBeVisible();
+  }
+);
+
+test(
+  "the recap summarizes a past month and lists its entries",
+  { tag: "@retrospective" },
+  async ({ page, account, openApp }) => {
+    await createSampleEntries(account, ["osmanthus", "fireworks", "shavedIce"]);
+    await openApp("/?mode=grid");
+
+    await page.getByRole("button", { name: "2026年8月のふりかえり" }).click();
+    await expect(page.getByRole("group", { name: "写真 3" })).toBeVisible();
+    await expect(page.getByRole("button", { name: /8月のお気に入り/ })).toContainText("最後の大玉");
+
+    await page.getByRole("button", { name: "8月のひとこまをすべて見る" }).click();
+    await expect(page.getByRole("article")).toHaveCount(2);
+  }
+);
+
+test.describe("the photo viewer", () => {
+  test.beforeEach(async ({ page, account, openApp }) => {
+    const [entry] = await createSampleEntries(account, ["ramen"]);
+    await openApp(`/entry/${entry.id}`);
+    await page.getByRole("button", { name: "1枚目の写真を拡大する" }).click();
+    await expect(page.getByRole("img", { name: "1枚目の写真" })).toBeVisible();
+  });
+
+  test("zooms with a pinch", async ({ page, context }) => {
+    const devTools = await context.newCDPSession(page);
+    const touchAt = (type, distance) =>
+      devTools.send("Input.dispatchTouchEvent", {
+        type,
+        touchPoints: [-1, 1].map((side) => ({ x: 195 + side * distance, y: 420 }))
+      });
+
+    await touchAt("touchStart", 20);
+    for (let distance = 30; distance <= 150; distance += 10) await touchAt("touchMove", distance);
+
+    const photo = page.getByRole("img", { name: "1枚目の写真" });
+    await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(700);
+  });
+
+  test("pages with a swipe", async ({ page }) => {
+    await dragPointer(page, { x: 370, y: 420 }, { x: 20, y: 420 });
+
+    await expect(page.getByRole("dialog")).toContainText("2/2");
+  });
+
+  test("closes with a downward pull", async ({ page }) => {
+    await dragPointer(page, { x: 195, y: 400 }, { x: 195, y: 700 });
+
+    await expect(page.getByRole("dialog")).toBeHidden();
+  });
+});
