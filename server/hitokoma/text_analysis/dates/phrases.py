@@ -15,7 +15,8 @@ from hitokoma.text_analysis.tokenizer import tokenize_text
 _APPROXIMATELY = "(?:の?(?:頃|ごろ|ころ|あたり)|くらい|ぐらい)?"
 _RANGE_CONNECTOR = re.compile(f"{_APPROXIMATELY} ?(?:から|より|[~〜ー−–-]|[とやか・、])[、 ]?")
 _RANGE_SUFFIX = re.compile(
-    f"{_APPROXIMATELY}(?:までの間|まで|にかけて|にわたって|の間|のあいだ|中(?=[にはの、]))?"
+    f"{_APPROXIMATELY}(?:までの間|まで|にかけて|にわたって|の間|のあいだ"
+    "|の?[1一](?:年間?|週間|[かヶ]月)(?![生前後目])|中(?=[にはの、]))?"
 )
 _OPEN_RANGE_SUFFIX = re.compile(
     f"{_APPROXIMATELY}(?:"
@@ -24,10 +25,18 @@ _OPEN_RANGE_SUFFIX = re.compile(
 )
 # 毎週土曜日 is a habit and 一番最近 asks for the last occurrence.
 _EXCLUDING_PREFIX = re.compile(f"(?:毎[年月週]の?|(?:一番|いちばん|最も|もっとも)|{DIGIT}泊)$")
-_NOT_DATES = frozenset({"一日"})
+# 一日 and 1日に何回 speak of the length of a day.
+_DAY_AS_DURATION = re.compile("一日(?!前)|1日に(?:何[回度杯本個]|[0-9])")
+# Sudachi can join these with the last word of a phrase into one token.
+_JOINED_SUFFIXES = (*"-~〜ーにのは頃中", "ごろ", "以降", "以来", "以前")
+_KANA_UNITS = {"ねん": "年", "がつ": "月", "にち": "日", "かげつ": "か月", "しゅうかん": "週間"}
+_KANA_UNIT = re.compile(f"(?<=[0-9])(?:{'|'.join(_KANA_UNITS)})")
 _NAME_SUFFIXES = frozenset({"町", "市", "村", "駅", "堂", "さん", "ちゃん", "くん", "君", "先生"})
-# Alone, these are also the first half of compounds and names: 春キャベツ, 秋ちゃん.
-_COMPOUNDING_WORD = re.compile("[春夏秋冬]|はる|なつ|あき|ふゆ|梅雨|クリスマス|お?正月|年末|きょう")
+# Alone, these are also the first half of compounds and names: 春キャベツ, 秋ちゃん, 二日酔い.
+_COMPOUNDING_WORD = re.compile(
+    "[春夏秋冬]|はる|なつ|あき|ふゆ|梅雨|クリスマス|お?正月|年末|きょう"
+    f"|{DIGIT}+日|[一二三四五六七八九十]+月"
+)
 _KANA_SEASON_AS_NAME = re.compile("(?:はる|なつ|あき|ふゆ)(?![にの])")
 
 
@@ -47,7 +56,7 @@ class _Match:
 
 def find_date_phrase(text: str, today: date) -> DatePhrase | None:
     """Return the longest date phrase in text, or None if there is none."""
-    text = normalize_text(text)
+    text = _KANA_UNIT.sub(lambda unit: _KANA_UNITS[unit[0]], normalize_text(text))
     matches = list(_PhraseScanner(text, today).iterate_matches())
     if not matches:
         return None
@@ -102,20 +111,22 @@ class _PhraseScanner:
 
     def _is_whole_phrase(self, start_index: int, end_index: int) -> bool:
         phrase = self._text[start_index:end_index]
-        if phrase in _NOT_DATES or _KANA_SEASON_AS_NAME.match(self._text, start_index):
+        if any(
+            pattern.match(self._text, start_index)
+            for pattern in (_DAY_AS_DURATION, _KANA_SEASON_AS_NAME)
+        ):
             return False
         if end_index == len(self._text):
             return True
         next_token = self._tokens_by_start.get(end_index)
         if _COMPOUNDING_WORD.fullmatch(phrase):
             return next_token is not None and (
-                next_token.surface.startswith("何")
+                next_token.surface.startswith(("何", "一番", "いちばん"))
                 or next_token.part_of_speech[0] not in ("名詞", "接尾辞")
             )
         if next_token and next_token.surface in _NAME_SUFFIXES:
             return False
-        # Sudachi joins the last word of a phrase with a following symbol or particle at times.
-        return next_token is not None or self._text[end_index] in "-~〜ーにのは"
+        return next_token is not None or self._text.startswith(_JOINED_SUFFIXES, end_index)
 
     def _extend_to_range(self, first: _Match) -> _Match:
         match = self._join_following_expression(first)
