@@ -173,6 +173,7 @@ export async function openEntryStore({ userStorage, photoStorage, generateId, ge
   function blockPhoto(entryId, photoId) {
     return outboxMutex.runExclusive(async () => {
       const item = outbox.getItem(entryId);
+      if (!item) return;
       const photos = item.photos.map((photo) =>
         photo.id === photoId ? { ...photo, isBlocked: true } : photo
       );

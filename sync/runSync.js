@@ -4,7 +4,7 @@ import { deleteEntry, listEntryChanges, putEntry } from "../api/entries";
 import { uploadPhoto } from "../api/photos";
 
 const CHANGES_PER_ROUND = 8;
-const PHOTOS_PER_ROUND = 3;
+const MAX_CONCURRENT_UPLOADS = 3;
 
 // The timeout grows with each failure, so that a throttled connection completes an upload too.
 export const UPLOAD_TIMEOUT_MS = 60_000;
@@ -18,15 +18,16 @@ function getFailureStatus(error) {
 }
 
 /**
- * Sends the outbox and downloads the server's changes, in rounds of a few changes, a few photos and
- * one page. Rounds keep a long upload or restore from delaying a new entry. Each change and photo
- * is attempted at most once per call, so a failing one never blocks another.
+ * Sends the outbox and downloads the server's changes, in rounds of a few changes and one page,
+ * while photos upload in the background. A long upload or restore therefore delays no new entry.
+ * Each change and photo is attempted at most once per call, so a failing one never blocks another.
  *
  * Rejects when something failed that a retry can fix.
  */
 export async function runSync(context) {
-  const { apiClient, entryStore, photoStorage, signal, onPagePulled, onPhotoLimitReached } =
-    context;
+  const { apiClient, entryStore, photoStorage, signal } = context;
+  const { waitForNextRequest, onPagePulled, onPhotoLimitReached } = context;
+  const uploadsInFlight = new Set();
   const attemptedIds = new Set();
   const retryableErrors = [];
 
@@ -45,8 +46,6 @@ export async function runSync(context) {
       .listOutboxItems()
       .filter((item) => !item.change)
       .flatMap(({ entryId, photos }) => photos.map((photo) => ({ entryId, photo })));
-
-  const listDueUploads = () => listUploads().filter(({ photo }) => isDue(photo.id));
 
   /** sendTransfer resolves the transfer's next status. */
   async function attemptTransfer(entryId, transferId, sendTransfer) {
@@ -87,11 +86,17 @@ export async function runSync(context) {
     });
   }
 
+  function startUpload(upload) {
+    const promise = pushPhoto(upload).then(() => uploadsInFlight.delete(promise));
+    uploadsInFlight.add(promise);
+  }
+
   /** Blocked photos follow the others, and only as many as the account has room for. */
   async function selectUploads() {
-    const uploads = listDueUploads();
+    const uploads = listUploads().filter(({ photo }) => isDue(photo.id));
     const unblockedUploads = uploads.filter(({ photo }) => !photo.isBlocked);
-    if (unblockedUploads.length > 0 || uploads.length === 0) return unblockedUploads;
+    if (unblockedUploads.length > 0) return unblockedUploads;
+    if (uploads.length === 0 || uploadsInFlight.size > 0) return [];
     const { photoCount, photoLimit } = await getAccount(apiClient, { signal });
     return photoLimit === null ? uploads : uploads.slice(0, Math.max(photoLimit - photoCount, 0));
   }
@@ -112,14 +117,27 @@ export async function runSync(context) {
     }
   }
 
-  let hasMoreWork = true;
-  while (hasMoreWork) {
+  /** Resolves whether another round is needed. */
+  async function runRound() {
+    const nextRequest = waitForNextRequest();
     await Promise.all(listDueChanges().slice(0, CHANGES_PER_ROUND).map(pushChange));
     const uploads = await selectUploads();
-    await Promise.all(uploads.slice(0, PHOTOS_PER_ROUND).map(pushPhoto));
+    uploads.slice(0, MAX_CONCURRENT_UPLOADS - uploadsInFlight.size).forEach(startUpload);
+
+    // Listed before the pull, so that another pull follows the end of every upload.
+    const unconfirmedUploads = [...uploadsInFlight];
     const { remainingCount } = await pullPage();
-    const hasMoreUploads = uploads.length > 0 && listDueUploads().length > 0;
-    hasMoreWork = remainingCount > 0 || hasMoreUploads || listDueChanges().length > 0;
+    if (remainingCount > 0 || listDueChanges().length > 0) return true;
+    if (unconfirmedUploads.length === 0) return false;
+    await Promise.race([...unconfirmedUploads, nextRequest]);
+    return true;
+  }
+
+  try {
+    let hasMoreWork = true;
+    while (hasMoreWork) hasMoreWork = await runRound();
+  } finally {
+    await Promise.all(uploadsInFlight);
   }
   requeueSentPhotos();
   if (retryableErrors.length > 0) throw retryableErrors[0];

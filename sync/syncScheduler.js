@@ -24,6 +24,7 @@ export function createSyncScheduler({ queryClient, onServerChanged, ...syncConte
   const mutex = new Mutex();
   /** The resolve functions of the requestSync calls that no run has started for. */
   let waitingRequests = [];
+  let notifyRunningSync = () => {};
   let isStopped = false;
   const { getState, updateState, subscribe } = createObservableState({
     isSyncing: false,
@@ -45,6 +46,12 @@ export function createSyncScheduler({ queryClient, onServerChanged, ...syncConte
     onServerChanged();
   }
 
+  function waitForNextRequest() {
+    return new Promise((resolve) => {
+      notifyRunningSync = resolve;
+    });
+  }
+
   /** Resolves the error of the run, or null. */
   async function runOnce(signal) {
     const requests = waitingRequests;
@@ -54,7 +61,7 @@ export function createSyncScheduler({ queryClient, onServerChanged, ...syncConte
     let syncError = null;
     try {
       await entryStore.waitUntilLoaded();
-      await runSync({ ...syncContext, ...listeners, signal });
+      await runSync({ ...syncContext, ...listeners, waitForNextRequest, signal });
     } catch (error) {
       syncError = error;
     }
@@ -87,7 +94,8 @@ export function createSyncScheduler({ queryClient, onServerChanged, ...syncConte
     if (isStopped || !onlineManager.isOnline()) return Promise.resolve(false);
     return new Promise((resolve) => {
       waitingRequests.push(resolve);
-      if (!mutex.isLocked()) observer.refetch();
+      if (mutex.isLocked()) notifyRunningSync();
+      else observer.refetch();
     });
   }
 

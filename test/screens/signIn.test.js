@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { API_BASE_URL, buildErrorResponse } from "../fakes/api";
 import { buildEntry } from "../support/factories";
@@ -56,7 +56,7 @@ test("a 401 returns to Sign-in with a toast", async () => {
   const { api, services } = await renderRoute("/");
   api.setRoute("GET /entries", () => buildErrorResponse(401, "unauthorized"));
 
-  services.liveUpdates.emitEntriesChanged();
+  act(() => services.liveUpdates.emitEntriesChanged());
   await advanceTime();
 
   expect(await screen.findByText("もう一度サインインしてください")).toBeOnTheScreen();

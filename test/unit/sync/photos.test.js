@@ -40,6 +40,16 @@ test("an upload that never responds does not block the others, and is retried", 
   expect([countBeforeTimeout, phone.api.account.photoCount]).toEqual([2, 3]);
 });
 
+test("an upload that never responds does not delay a later entry", async () => {
+  const phone = await startSync();
+  replaceNextResponse(phone.api, UPLOAD_ROUTE, () => new Promise(() => {}));
+  await phone.saveEntry({ photoCount: 1 });
+
+  const laterEntry = await phone.saveEntry({ note: "雨の鎌倉", photoCount: 4 });
+
+  expect(laterEntry.syncState).toBe("synced");
+});
+
 test("a rejected photo puts its entry in the error state and keeps the file", async () => {
   const phone = await startSync();
   phone.api.setRoute(UPLOAD_ROUTE, () => buildErrorResponse(422, "invalid_photo"));
