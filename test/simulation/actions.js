@@ -1,0 +1,127 @@
+import { SimulatedWriteError } from "./phone";
+
+const FIRST_DAY = Date.parse("2024-01-01T00:00:00Z");
+const SECONDS_IN_FOUR_MONTHS = 120 * 24 * 60 * 60;
+const CLOCK_OFFSETS_MS = [0, 0, 3_000, -3_000, 20_000, -20_000, 86_400_000, -86_400_000];
+const NOTES = ["海でかき氷", "雨の鎌倉", "ランチは蕎麦", "スタバで新作ラテ", "𠮷野家で牛丼🍚"];
+
+const drawNote = (random) => `${random.drawItem(NOTES)} ${random.drawUuid().slice(0, 8)}`;
+const drawTime = (random) =>
+  new Date(FIRST_DAY + random.drawInteger(SECONDS_IN_FOUR_MONTHS) * 1000).toISOString();
+
+function listEditableEntries({ phone, fixedEntryIds }) {
+  return phone.listEntries().filter((entry) => !fixedEntryIds.has(entry.id));
+}
+
+/** Runs changeEntry and describes it for the oracle, with what the phone showed just before it. */
+async function observeAction({ phone }, entryId, changeEntry) {
+  const { entryStore } = phone.diary;
+  const shownStamps = entryStore.getEntry(entryId)?.stamps ?? {};
+  await changeEntry(entryStore);
+  const { change } = entryStore.listOutboxItems().find((item) => item.entryId === entryId);
+  const { mutationId } = change;
+  return { phoneName: phone.name, entryId, mutationId, clockTime: phone.getNow(), shownStamps };
+}
+
+async function saveEntry(context, entryId, changedValues, newPhotos) {
+  const action = await observeAction(context, entryId, (entryStore) =>
+    entryStore.saveEntry({ id: entryId, ...changedValues }, newPhotos)
+  );
+  context.oracle.recordSave(action, changedValues);
+}
+
+function takePhotos({ phone, random }, photoCount) {
+  return Promise.all(Array.from({ length: photoCount }, () => phone.takePhoto(random.drawUuid())));
+}
+
+export async function createEntry(context, photoCount = context.random.drawInteger(4)) {
+  const { random } = context;
+  const entryId = random.drawUuid();
+  const photos = await takePhotos(context, photoCount);
+  const values = {
+    note: drawNote(random),
+    occurredAt: drawTime(random),
+    placeName: null,
+    photoIds: photos.map((photo) => photo.id),
+    isFavorite: false
+  };
+  await saveEntry(context, entryId, values, photos);
+  return entryId;
+}
+
+async function editEntry(context, entry) {
+  const { random } = context;
+  const canClearNote = entry.note !== "" && entry.photoIds.length > 0;
+  const changedValues = random.drawItem([
+    { note: drawNote(random) },
+    { note: canClearNote ? "" : drawNote(random) },
+    { note: drawNote(random), occurredAt: drawTime(random) },
+    { occurredAt: drawTime(random) },
+    { placeName: `鎌倉市 ${random.drawUuid().slice(0, 8)}` },
+    { tags: [random.drawUuid().slice(0, 8)] },
+    { isFavorite: !entry.isFavorite }
+  ]);
+  await saveEntry(context, entry.id, changedValues);
+}
+
+/** Reverses the photos, removes one at random, and adds one at random or if nothing else changes. */
+async function changePhotos(context, entry) {
+  const { random } = context;
+  const keptIds = [...entry.photoIds].reverse().slice(random.drawInteger(2));
+  const shouldAddPhoto =
+    keptIds.join() === entry.photoIds.join() ||
+    (keptIds.length === 0 && entry.note === "") ||
+    (keptIds.length < 4 && random.drawBoolean(0.4));
+  const photos = await takePhotos(context, shouldAddPhoto ? 1 : 0);
+  const photoIds = [...keptIds, ...photos.map((photo) => photo.id)];
+  await saveEntry(context, entry.id, { photoIds }, photos);
+}
+
+async function deleteEntry(context, { id }) {
+  const action = await observeAction(context, id, (entryStore) => entryStore.deleteEntry(id));
+  context.oracle.recordDeletion(action);
+}
+
+function withRandomEntry(changeEntry) {
+  return (context) => {
+    const entries = listEditableEntries(context);
+    if (entries.length === 0) return createEntry(context);
+    return changeEntry(context, context.random.drawItem(entries));
+  };
+}
+
+/** The next steps then run while this sync's requests are in flight. */
+async function startSync({ phone }) {
+  phone.requestSync();
+  await new Promise(setImmediate);
+}
+
+function changeConnection({ phone, random }) {
+  phone.network.isConnected = random.drawBoolean(0.6);
+}
+
+function changeClock({ phone, random }) {
+  phone.clockOffsetMs = random.drawItem(CLOCK_OFFSETS_MS);
+}
+
+const WEIGHTED_ACTIONS = [
+  [3, createEntry],
+  [12, withRandomEntry(editEntry)],
+  [6, withRandomEntry(changePhotos)],
+  [2, withRandomEntry(deleteEntry)],
+  [12, ({ phone }) => phone.requestSync()],
+  [5, startSync],
+  [4, ({ phone, random }) => phone.restartApp(random.drawInteger(8))],
+  [2, ({ phone }) => phone.network.deliverDelayedRequests()],
+  [2, changeConnection],
+  [2, changeClock]
+].flatMap(([weight, action]) => Array(weight).fill(action));
+
+export async function runRandomAction(context) {
+  try {
+    await context.random.drawItem(WEIGHTED_ACTIONS)(context);
+  } catch (error) {
+    // The user saw the save fail, so the oracle expects no trace of it.
+    if (!(error instanceof SimulatedWriteError)) throw error;
+  }
+}
