@@ -3,6 +3,7 @@
 from hitokoma import health
 from hitokoma.accounts import session_views
 from hitokoma.accounts import views as account_views
+from hitokoma.archives import views as archive_views
 from hitokoma.billing import views as billing_views
 from hitokoma.entries import views as entry_views
 from hitokoma.pages import account_deletion, apple, legal, sign_in
@@ -17,6 +18,7 @@ BLUEPRINTS = [
     session_views.blueprint,
     account_views.blueprint,
     billing_views.blueprint,
+    archive_views.blueprint,
 ]
 
 # HTML pages, which openapi.json does not describe.

@@ -113,4 +113,5 @@ def _flatten_messages(messages: Any, path: tuple[str, ...]) -> Iterator[str]:
         for key, nested_messages in messages.items():
             yield from _flatten_messages(nested_messages, (*path, str(key)))
     else:
-        yield f"{'.'.join(path)}: {' '.join(map(str, messages))}"
+        prefix = f"{'.'.join(path)}: " if path else ""
+        yield prefix + " ".join(map(str, messages))

@@ -14,6 +14,10 @@ from hitokoma.entries.merging import EntryCopy, Stamp
 from hitokoma.extensions import Model
 
 
+def convert_to_local_time(time: datetime, utc_offset_minutes: int) -> datetime:
+    return time.astimezone(timezone(timedelta(minutes=utc_offset_minutes)))
+
+
 class TagSource(StrEnum):
     AI = "ai"
     USER = "user"
@@ -55,7 +59,7 @@ class Entry(Model):
     @property
     def local_occurred_at(self) -> datetime:
         """occurred_at in the UTC offset at which the entry happened."""
-        return self.occurred_at.astimezone(timezone(timedelta(minutes=self.utc_offset_minutes)))
+        return convert_to_local_time(self.occurred_at, self.utc_offset_minutes)
 
     def read_text(self, cipher: Cipher) -> EntryText:
         text = cipher.decrypt_json(self.encrypted_text)

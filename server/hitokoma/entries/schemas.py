@@ -1,4 +1,5 @@
 import unicodedata
+from collections import Counter
 from typing import Any
 from uuid import UUID
 
@@ -34,8 +35,9 @@ class Tag(Text):
 
 
 def check_unique_ids(ids: list[UUID]) -> None:
-    if len(set(ids)) < len(ids):
-        raise ValidationError("Must not list an id twice.")
+    for listed_id, count in Counter(ids).items():
+        if count > 1:
+            raise ValidationError(f"Must not list an id twice, got {listed_id}.")
 
 
 class StampSchema(CamelCaseSchema):
@@ -115,7 +117,7 @@ class EntrySchema(EntryContentSchema):
     id = fields.UUID(required=True)
     revision = fields.Integer(required=True)
     uploaded_photos = fields.List(fields.Nested(UploadedPhotoSchema), required=True)
-    tags = fields.List(Tag(), required=True)
+    tags = BoundedList(Tag(), required=True, max_length=MAX_TAGS_PER_ENTRY)
     tag_source = fields.Enum(TagSource, by_value=fields.String, required=True)
     is_tagging_pending = fields.Boolean(required=True)
     stamps = fields.Nested(EntryStampsSchema, required=True)

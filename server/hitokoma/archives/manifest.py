@@ -1,0 +1,168 @@
+"""Writes and reads entries.json, which docs/archive-format.md describes."""
+
+import json
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+import orjson
+from marshmallow import ValidationError, fields, post_load
+
+from hitokoma.archives.errors import (
+    ArchiveEntriesInvalidError,
+    ArchiveTooLargeError,
+    ArchiveVersionUnsupportedError,
+)
+from hitokoma.archives.limits import MAX_ENTRY_COUNT
+from hitokoma.entries.errors import FutureDateError
+from hitokoma.entries.limits import MAX_PHOTOS_PER_ENTRY, MAX_TAGS_PER_ENTRY
+from hitokoma.entries.merging import EntryCopy
+from hitokoma.entries.models import TagSource
+from hitokoma.entries.schemas import EntryContentSchema, Tag, build_entry_copy, check_unique_ids
+from hitokoma.entries.service import check_occurred_at
+from hitokoma.schemas import (
+    BoundedList,
+    CamelCaseSchema,
+    UtcDateTime,
+    describe_validation_error,
+    format_utc_time,
+)
+
+MANIFEST_NAME = "entries.json"
+FORMAT_VERSION = 1
+
+
+@dataclass(frozen=True)
+class ArchivedPhoto:
+    id: UUID
+    # Relative to the directory of entries.json.
+    path: str
+    taken_at: datetime | None
+
+
+@dataclass(frozen=True, kw_only=True)
+class ArchivedEntry:
+    id: UUID
+    content: EntryCopy
+    tag_source: TagSource
+    created_at: datetime
+    photos: Sequence[ArchivedPhoto]
+
+
+class ArchivedPhotoSchema(CamelCaseSchema):
+    id = fields.UUID(required=True)
+    path = fields.String(required=True)
+    taken_at = UtcDateTime(required=True, allow_none=True)
+
+    @post_load
+    def build_photo(self, values: dict[str, Any], **_: Any) -> ArchivedPhoto:
+        return ArchivedPhoto(**values)
+
+
+class ArchivedEntrySchema(EntryContentSchema):
+    class Meta(EntryContentSchema.Meta):
+        exclude = ("photo_ids",)
+
+    id = fields.UUID(required=True)
+    tags = BoundedList(Tag(), required=True, max_length=MAX_TAGS_PER_ENTRY)
+    tag_source = fields.Enum(TagSource, by_value=fields.String, required=True)
+    created_at = UtcDateTime(required=True)
+    photos = BoundedList(
+        fields.Nested(ArchivedPhotoSchema), required=True, max_length=MAX_PHOTOS_PER_ENTRY
+    )
+
+    @post_load
+    def build_entry(self, values: dict[str, Any], **_: Any) -> ArchivedEntry:
+        photo_ids = [photo.id for photo in values["photos"]]
+        return ArchivedEntry(
+            id=values["id"],
+            content=build_entry_copy({**values, "photo_ids": photo_ids}),
+            tag_source=values["tag_source"],
+            created_at=values["created_at"],
+            photos=values["photos"],
+        )
+
+
+def encode_manifest(entries: Sequence[ArchivedEntry], exported_at: datetime) -> bytes:
+    manifest = {
+        "version": FORMAT_VERSION,
+        "exportedAt": format_utc_time(exported_at),
+        "entries": [_serialize_entry(entry) for entry in entries],
+    }
+    return orjson.dumps(manifest, option=orjson.OPT_INDENT_2 | orjson.OPT_APPEND_NEWLINE)
+
+
+def parse_manifest(content: bytes, now: datetime) -> list[ArchivedEntry]:
+    """Return the entries in content, validated by the same rules as a phone's.
+
+    :raises ArchiveEntriesInvalidError: content is not JSON or has an invalid value.
+    :raises ArchiveVersionUnsupportedError: the version is not FORMAT_VERSION.
+    :raises ArchiveTooLargeError: there are more than MAX_ENTRY_COUNT entries.
+    """
+    schema = ArchivedEntrySchema()
+    entries: list[ArchivedEntry] = []
+    for index, item in enumerate(_parse_items(content)):
+        with _report_invalid_value(f"entries[{index}]"):
+            entries.append(schema.load(item))
+            check_occurred_at(entries[-1].content.occurred_at, now)
+    with _report_invalid_value("entries"):
+        check_unique_ids([entry.id for entry in entries])
+        check_unique_ids([photo.id for entry in entries for photo in entry.photos])
+    return entries
+
+
+def _parse_items(content: bytes) -> list[Any]:
+    try:
+        manifest = json.loads(content)
+    except (RecursionError, ValueError) as error:
+        raise ArchiveEntriesInvalidError(f"{MANIFEST_NAME} is not valid JSON: {error}") from error
+    match manifest:
+        case {"version": version} if version != FORMAT_VERSION:
+            raise ArchiveVersionUnsupportedError(
+                f"{MANIFEST_NAME} has version={version!r}; the supported one is {FORMAT_VERSION}"
+            )
+        case {"version": _, "entries": list(items)}:
+            if len(items) > MAX_ENTRY_COUNT:
+                raise ArchiveTooLargeError(
+                    f"{MANIFEST_NAME} has {len(items)} entries; the limit is {MAX_ENTRY_COUNT}"
+                )
+            return items
+    raise ArchiveEntriesInvalidError(
+        f"{MANIFEST_NAME} must be an object with the keys version and entries"
+    )
+
+
+@contextmanager
+def _report_invalid_value(location: str) -> Iterator[None]:
+    try:
+        yield
+    except ValidationError as error:
+        description = describe_validation_error(error)
+        raise ArchiveEntriesInvalidError(f"{MANIFEST_NAME}, {location}: {description}") from error
+    except FutureDateError as error:
+        raise ArchiveEntriesInvalidError(f"{MANIFEST_NAME}, {location}: {error}") from error
+
+
+def _serialize_entry(entry: ArchivedEntry) -> dict[str, object]:
+    return {
+        "id": entry.id,
+        "note": entry.content.note,
+        "occurredAt": format_utc_time(entry.content.occurred_at),
+        "utcOffsetMinutes": entry.content.utc_offset_minutes,
+        "placeName": entry.content.place_name,
+        "tags": entry.content.tags,
+        "tagSource": entry.tag_source,
+        "isFavorite": entry.content.is_favorite,
+        "createdAt": format_utc_time(entry.created_at),
+        "photos": [
+            {
+                "id": photo.id,
+                "path": photo.path,
+                "takenAt": photo.taken_at and format_utc_time(photo.taken_at),
+            }
+            for photo in entry.photos
+        ],
+    }

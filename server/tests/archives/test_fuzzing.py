@@ -1,0 +1,57 @@
+"""The parsers either return the right value or raise a DomainError, whatever the input."""
+
+import json
+from contextlib import suppress
+from io import BytesIO
+from uuid import UUID
+
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from hitokoma.archives.manifest import encode_manifest, parse_manifest
+from hitokoma.archives.reader import open_archive
+from hitokoma.errors import DomainError
+from tests.support.archives import build_zip
+from tests.support.clock import NOW
+
+seeded = settings(derandomize=True, deadline=None, max_examples=300)
+
+VALID_ENTRY = {
+    "id": str(UUID(int=1)),
+    "note": "海でかき氷",
+    "occurredAt": "2026-08-15T05:30:00.000Z",
+    "utcOffsetMinutes": 540,
+    "placeName": None,
+    "tags": [],
+    "tagSource": "ai",
+    "isFavorite": False,
+    "createdAt": "2026-08-15T05:30:00.000Z",
+    "photos": [],
+}
+EMPTY_MANIFEST = encode_manifest([], NOW)
+VALID_ZIP = build_zip({"entries.json": EMPTY_MANIFEST})
+
+json_values = st.recursive(
+    st.none() | st.booleans() | st.integers() | st.floats() | st.text(st.characters()),
+    lambda values: st.lists(values) | st.dictionaries(st.sampled_from(["id", "path"]), values),
+    max_leaves=4,
+)
+
+
+@seeded
+@given(st.dictionaries(st.integers(0, len(VALID_ZIP) - 1), st.integers(0, 255), max_size=3))
+def test_corrupted_zip_is_refused_or_read_correctly(corrupted_bytes):
+    content = bytes(corrupted_bytes.get(index, byte) for index, byte in enumerate(VALID_ZIP))
+
+    with suppress(DomainError), open_archive(BytesIO(content)) as archive:
+        assert archive.read_file("entries.json", max_bytes=1000) == EMPTY_MANIFEST
+
+
+@seeded
+@given(st.sampled_from(list(VALID_ENTRY)), json_values)
+def test_entry_with_any_value_is_refused_or_exportable(key, value):
+    manifest = json.dumps({"version": 1, "entries": [VALID_ENTRY | {key: value}]}).encode()
+
+    with suppress(DomainError):
+        entries = parse_manifest(manifest, NOW)
+        assert len(json.loads(encode_manifest(entries, NOW))["entries"]) == 1
