@@ -16,6 +16,7 @@ MIN_READING_LENGTH = 5
 _KANJI = re.compile("[一-龥]")
 _HIRAGANA = re.compile("[ぁ-ゖー]+")
 _SEPARATORS = re.compile("[ ・]")
+_LEMMA_CATEGORIES = frozenset(["名詞", "接尾辞", "動詞", "形容詞", "形状詞", "助動詞"])
 _OMISSIBLE_PARTICLES = frozenset("をがはもにへ")
 
 
@@ -123,9 +124,12 @@ def _is_grammatical(text: str, tokens: Sequence[Token]) -> bool:
 
 
 def _has_reliable_lemma(token: Token) -> bool:
-    """Out of context, Sudachi reads some nouns as verb stems or as numbers (七五三 as 753)."""
-    is_inflected = token.surface.lower() != token.dictionary_form.lower()
-    return not is_inflected and not token.normalized_form.isdigit()
+    """Out of context, Sudachi misreads some nouns: ナン as 何, 七五三 as 753, つくね as 付く."""
+    return (
+        token.part_of_speech[0] in _LEMMA_CATEGORIES
+        and token.surface.lower() == token.dictionary_form.lower()
+        and not token.normalized_form.isdigit()
+    )
 
 
 def _build_lemma_key(tokens: Sequence[Token]) -> tuple[str, ...]:

@@ -1,7 +1,7 @@
 """Tag selection of the built-in provider."""
 
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 
 from hitokoma.ai.builtin.topics import EntryFacts, extract_facts, find_topic_tags, is_factual
 from hitokoma.text_analysis.concepts import Concept
@@ -14,6 +14,9 @@ from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.term_matcher import TermMatcher, build_spelling_key
 from hitokoma.text_analysis.tokenizer import tokenize_text
 from hitokoma.text_analysis.words import is_content_word
+
+# What a tag stands for; a string is the spelling key of a tag that names nothing known.
+Meaning = Concept | Place | str
 
 MAX_TAG_COUNT = 5
 
@@ -29,19 +32,14 @@ def select_tags(note: str, place_name: str | None, existing_tags: Sequence[str])
     the entry names it. Those tags come first.
     """
     facts = extract_facts(note, place_name or "")
-    existing_tags_by_meaning = {_resolve_meaning(tag): tag for tag in reversed(existing_tags)}
-    tags = [
-        *(
-            existing_tags_by_meaning.get(_resolve_meaning(tag), tag)
-            for tag in find_topic_tags(facts)
-        ),
-        *_find_named_tags(facts, existing_tags),
-    ] or _find_fallback_tags(facts)
+    tags_by_meaning = {_resolve_meaning(tag): tag for tag in reversed(existing_tags)}
+    topic_tags = [tags_by_meaning.get(_resolve_meaning(tag), tag) for tag in find_topic_tags(facts)]
+    tags = [*topic_tags, *_find_named_tags(facts, tags_by_meaning)] or _find_fallback_tags(facts)
     ranked_tags = sorted(tags, key=lambda tag: tag not in existing_tags)
     return list(dict.fromkeys(tag.lower() for tag in ranked_tags))[:MAX_TAG_COUNT]
 
 
-def _resolve_meaning(tag: str) -> Concept | Place | str:
+def _resolve_meaning(tag: str) -> Meaning:
     """Return the place or concept that the whole of `tag` names, or else its spelling key."""
     text = normalize_text(tag)
     mentions = find_mentions(tokenize_text(text))
@@ -56,9 +54,15 @@ def _resolve_meaning(tag: str) -> Concept | Place | str:
     return meanings[0] if meanings else build_spelling_key(text)
 
 
-def _find_named_tags(facts: EntryFacts, tags: Sequence[str]) -> Iterator[str]:
-    """Yield those of `tags` that occur in the entry as whole words."""
-    matcher = TermMatcher((tag, tag) for tag in tags if normalize_text(tag))
+def _find_named_tags(facts: EntryFacts, tags_by_meaning: Mapping[Meaning, str]) -> Iterator[str]:
+    """Yield the tags whose concept or place the entry mentions, or that occur in it as words."""
+    meanings: list[Meaning] = [*facts.concepts, *facts.note_places, *facts.entry_places]
+    yield from (tags_by_meaning[meaning] for meaning in meanings if meaning in tags_by_meaning)
+    matcher = TermMatcher(
+        (tag, tag)
+        for meaning, tag in tags_by_meaning.items()
+        if meaning and isinstance(meaning, str)
+    )
     for text in (facts.note, facts.place_name):
         for match in matcher.find_matches(text.tokens):
             if is_factual(text, match.span):
@@ -68,7 +72,7 @@ def _find_named_tags(facts: EntryFacts, tags: Sequence[str]) -> Iterator[str]:
 def _find_fallback_tags(facts: EntryFacts) -> list[str]:
     """Return tags for an entry that mentions no known topic."""
     rules = load_grammar("tagging")
-    place_tags = [place.short_name for place in facts.places[-1:]]
+    place_tags = [place.short_name for place in facts.entry_places[-1:]]
     if not facts.note.tokens:
         return [rules["outing_tag"], *place_tags] if place_tags else []
     verb_tags = [

@@ -11,6 +11,7 @@ from hitokoma.text_analysis.grammar import is_in_concept_group, load_grammar
 from hitokoma.text_analysis.modality import Modality
 from hitokoma.text_analysis.parsed_text import ParsedText, parse_text
 from hitokoma.text_analysis.term_matcher import Span
+from hitokoma.text_analysis.visits import get_place_modality
 
 
 @dataclass(frozen=True)
@@ -20,7 +21,9 @@ class EntryFacts:
     note: ParsedText
     place_name: ParsedText
     concepts: list[Concept]
-    places: list[Place]
+    # Visited places that the note names, and those that the place name does.
+    note_places: list[Place]
+    entry_places: list[Place]
     actions: list[ActionMention]
 
     def has_concept(self, name: str) -> bool:
@@ -30,27 +33,23 @@ class EntryFacts:
 def extract_facts(note: str, place_name: str) -> EntryFacts:
     parsed_note, parsed_place_name = parse_text(note), parse_text(place_name)
     concepts = [item.concept for item in parsed_note.concepts if is_factual(parsed_note, item.span)]
-    venue_spans = {
-        item.span
-        for item in parsed_place_name.concepts
-        if is_in_concept_group(item.concept, "venues")
-    } | {item.span for item in parsed_place_name.places}
-    concepts += [item.concept for item in parsed_place_name.concepts if item.span in venue_spans]
+    entry_places = [item.place for item in parsed_place_name.places if item.is_location]
     return EntryFacts(
         note=parsed_note,
         place_name=parsed_place_name,
-        concepts=concepts,
-        places=[*find_visited_places(parsed_note), *find_visited_places(parsed_place_name)],
+        concepts=[*concepts, *_find_venue_concepts(parsed_place_name)],
+        note_places=[
+            item.place
+            for item in parsed_note.places
+            if get_place_modality(parsed_note, item, entry_places) is Modality.FACTUAL
+        ],
+        entry_places=entry_places,
         actions=[item for item in parsed_note.actions if _is_performed(parsed_note, item)],
     )
 
 
 def is_factual(text: ParsedText, span: Span) -> bool:
     return text.modalities[span.token_start] is Modality.FACTUAL
-
-
-def find_visited_places(text: ParsedText) -> list[Place]:
-    return [item.place for item in text.places if item.is_location and is_factual(text, item.span)]
 
 
 def find_topic_tags(facts: EntryFacts) -> list[str]:
@@ -69,6 +68,14 @@ def find_topic_tags(facts: EntryFacts) -> list[str]:
     if any(incidental_tags.isdisjoint(group) for group in tag_groups):
         dropped_tags |= incidental_tags
     return [tag for tag in tags if tag not in dropped_tags]
+
+
+def _find_venue_concepts(place_name: ParsedText) -> list[Concept]:
+    """Return what the venue is and implies. Other words are only its name: 桜 in 桜の森公園."""
+    venue_spans = {item.span for item in place_name.places} | {
+        item.span for item in place_name.concepts if is_in_concept_group(item.concept, "venues")
+    }
+    return [item.concept for item in place_name.concepts if item.span in venue_spans]
 
 
 def _is_performed(text: ParsedText, mention: ActionMention) -> bool:
@@ -92,11 +99,10 @@ def _find_action_tags(facts: EntryFacts) -> Iterator[str]:
 def _find_place_tag_groups(facts: EntryFacts) -> Iterator[tuple[str, ...]]:
     """An ordinary area counts in the note only: the place name is usually the diarist's town."""
     travel_rule = load_grammar("tagging")["travel"]
-    note_places = find_visited_places(facts.note)
-    for place in facts.places:
+    for place in (*facts.note_places, *facts.entry_places):
         if place.tags:
             yield place.tags
         elif any(name in place.concept_names for name in travel_rule["concepts"].split()):
             yield travel_rule["tag"], place.short_name
-        elif place in note_places:
+        elif place in facts.note_places:
             yield (place.short_name,)
