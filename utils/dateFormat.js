@@ -45,3 +45,8 @@ export const formatLatinWeekday = (date) => formatDate(date, "EEEE");
 
 /** 5:34, 19:30 */
 export const formatTime = (date) => formatDate(date, "H:mm");
+
+/** 9.26 in the year of today, otherwise 2025.9.26. Both parameters are calendar days. */
+export function formatDayNumeral(date, today) {
+  return date.startsWith(today.slice(0, 4)) ? formatDottedMonthDay(date) : formatDottedDate(date);
+}

@@ -85,3 +85,14 @@ export function findRelatedEntries(entries, entry) {
   }
   return null;
 }
+
+/** Returns `{ tag, count }` for every tag in entries, most frequent first. */
+export function countTags(entries) {
+  const counts = new Map();
+  for (const tag of entries.flatMap((entry) => entry.tags)) {
+    counts.set(tag, (counts.get(tag) ?? 0) + 1);
+  }
+  return Array.from(counts, ([tag, count]) => ({ tag, count })).sort(
+    (left, right) => right.count - left.count
+  );
+}

@@ -23,3 +23,8 @@ export function openRecap(month) {
 export function openFilteredTimeline(filter) {
   router.dismissTo({ pathname: "/", params: filter });
 }
+
+/** reason is the limit that was reached, "photos" or "search", if any. */
+export function openPaywall(reason) {
+  router.navigate({ pathname: "/paywall", params: { reason } });
+}

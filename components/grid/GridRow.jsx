@@ -19,7 +19,13 @@ export default function GridRow({ row: { entries, isFirst, isLast, isFeatured } 
   const [firstEntry, ...otherEntries] = entries;
 
   return (
-    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+    <View
+      style={[
+        styles.row,
+        isFirst ? styles.firstRow : styles.followingRow,
+        isLast && styles.lastRow
+      ]}
+    >
       <GridTile entry={firstEntry} size={isFeatured ? 2 * tileSize + GAP : tileSize} />
       {otherEntries.length > 0 && (
         <View style={isFeatured ? styles.column : styles.row}>
@@ -53,6 +59,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignSelf: "flex-start", gap: GAP, overflow: "hidden" },
   column: { gap: GAP },
   firstRow: { borderTopLeftRadius: radii.large, borderTopRightRadius: radii.large },
+  followingRow: { marginTop: GAP },
   lastRow: { borderBottomLeftRadius: radii.large, borderBottomRightRadius: radii.large },
   count: { position: "absolute", top: spacing.sm, right: spacing.sm },
   favorite: { position: "absolute", bottom: spacing.sm, left: spacing.sm }

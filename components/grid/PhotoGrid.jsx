@@ -54,5 +54,9 @@ export default function PhotoGrid({ entries }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: sizes.screenMargin, paddingBottom: COMPOSE_BUTTON_CLEARANCE }
+  content: {
+    paddingTop: spacing.xs,
+    paddingHorizontal: sizes.screenMargin,
+    paddingBottom: COMPOSE_BUTTON_CLEARANCE
+  }
 });

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 import { sizes, spacing } from "../../constants/theme";
-import { getYear, shiftDate } from "../../utils/calendar";
-import { formatDottedDate, formatDottedMonthDay, formatJapaneseDate } from "../../utils/dateFormat";
+import { shiftDate } from "../../utils/calendar";
+import { formatDayNumeral, formatJapaneseDate } from "../../utils/dateFormat";
 import AppText from "../common/AppText";
 import DayName, { formatDayName } from "../entry/DayName";
 
@@ -13,7 +13,6 @@ function getRelativeName(date, today) {
 
 export default function DayHeader({ date, today, trailing }) {
   const relativeName = getRelativeName(date, today);
-  const formatNumeral = getYear(date) === getYear(today) ? formatDottedMonthDay : formatDottedDate;
 
   return (
     <View style={styles.header}>
@@ -23,7 +22,7 @@ export default function DayHeader({ date, today, trailing }) {
         aria-label={`${formatJapaneseDate(date)} ${formatDayName(date, relativeName)}`}
         style={styles.title}
       >
-        <AppText variant="numeralL">{formatNumeral(date)}</AppText>
+        <AppText variant="numeralL">{formatDayNumeral(date, today)}</AppText>
         <DayName date={date} relativeName={relativeName} />
       </View>
       <Divider bold style={styles.rule} />
