@@ -40,12 +40,14 @@ class Evidence:
     """What one entry says about the question.
 
     values are the places, people, things or amounts that were asked for, in the entry's own
-    words. excerpt is the sentence of the note that matches the question best.
+    words. excerpt is the note from the sentence that matches the question best, and place is the
+    place name as it reads in a sentence.
     """
 
     entry_id: UUID
     values: tuple[str, ...]
     excerpt: str
+    place: str
 
 
 @dataclass(frozen=True)

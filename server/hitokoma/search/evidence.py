@@ -1,20 +1,21 @@
 """Extracts from a matching entry the values that a question asks for."""
 
 import re
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 
 from hitokoma.ai.prompts import Evidence
 from hitokoma.search.index import IndexedEntry
 from hitokoma.search.matching import get_accepted_modalities, qualify_keys
 from hitokoma.text_analysis.entry_analysis import Sentence
-from hitokoma.text_analysis.index_keys import KeyKind, build_key
+from hitokoma.text_analysis.index_keys import KeyKind, build_key, get_concept_keys
 from hitokoma.text_analysis.intents import Intent
 from hitokoma.text_analysis.modality import Modality
 from hitokoma.text_analysis.normalization import normalize_text
 from hitokoma.text_analysis.noun_phrases import NounPhrase, PhraseKind
 from hitokoma.text_analysis.questions.parser import Question
-from hitokoma.text_analysis.questions.terms import Term, TermKind, get_concept_keys
+from hitokoma.text_analysis.questions.terms import Term, TermKind
 
+_PHRASE_KINDS = {Intent.WHO: PhraseKind.PERSON, Intent.WHAT: PhraseKind.THING}
 _SPACE_IN_ADDRESS = re.compile("(?<=[都道府県市郡]) (?=[^ ]+[市区町村郡]( |$))")
 _SPACE_AFTER_ADDRESS = re.compile("(?<=[都道府県市区町村]) ")
 
@@ -26,69 +27,87 @@ class EvidenceExtractor:
         self._excluded_keys = {
             build_key(KeyKind.MODALITY, modality)
             for modality in set(Modality) - question.modalities
-        }
+        }.union(
+            *(
+                term.keys
+                for term in question.terms
+                if term.kind is TermKind.PERSON and not term.concept
+            )
+        )
         object_names = [name for action in question.actions for name in action.object_concept_names]
         self._object_keys = get_concept_keys(object_names)
+        self._names_object_category = any(
+            term.concept.is_kind_of(name)
+            for term in question.terms
+            for name in object_names
+            if term.concept and term.kind is TermKind.THING
+        )
+        self._term_texts = {term.text for term in question.terms}
 
     def extract_evidence(self, indexed: IndexedEntry) -> Evidence:
+        note = normalize_text(indexed.entry.note)
         sentences = self._rank_sentences(indexed)
-        excerpt = sentences[0].text if sentences else ""
-        return Evidence(indexed.entry.id, tuple(self.extract_values(indexed)), excerpt)
+        return Evidence(
+            entry_id=indexed.entry.id,
+            values=tuple(self.extract_values(indexed)),
+            excerpt=note[note.find(sentences[0].text) :] if sentences else "",
+            place=_format_place_name(indexed.entry.place_name or ""),
+        )
 
     def extract_values(self, indexed: IndexedEntry) -> list[str]:
         if dimension := self._question.dimension:
             amounts = (dimension.find_amounts(item.text) for item in self._rank_sentences(indexed))
-            return next(filter(None, amounts), [])[:1]
+            return next((found for found in amounts if found), [])
+        phrases = self.find_phrases(indexed)
         place_name = indexed.entry.place_name
         if place_name and self._question.intent not in (Intent.WHO, Intent.WHAT):
-            return [_format_place_name(place_name)]
-        texts = [phrase.text for phrase in self.find_phrases(indexed)]
+            place = _format_place_name(place_name)
+            venues = [item.text for item in self._select_instances(phrases, TermKind.PLACE)]
+            return [f"{venue}（{place}）" for venue in venues[:1] if venue not in place] or [place]
+        texts = [phrase.text for phrase in phrases]
         return [text for text in dict.fromkeys(texts) if not _is_modifier_of_any(text, texts)]
 
     def find_phrases(self, indexed: IndexedEntry) -> list[NounPhrase]:
         """Return the people for who, the things for what, and otherwise the places."""
+        kind = _PHRASE_KINDS.get(self._question.intent, PhraseKind.PLACE)
         phrases = [
             phrase
             for phrase in indexed.analysis.phrases
-            if self._excluded_keys.isdisjoint(phrase.keys)
+            if phrase.kind == kind
+            and self._excluded_keys.isdisjoint(phrase.keys)
+            and phrase.text not in self._term_texts
         ]
-        if self._question.intent is Intent.WHAT:
-            return self._select_things(phrases)
-        if self._question.intent is Intent.WHO:
-            people = [phrase for phrase in phrases if phrase.kind == PhraseKind.PERSON]
-            return [person for person in people if not self._is_named_in_question(person)]
-        return [phrase for phrase in phrases if phrase.kind == PhraseKind.PLACE]
+        return self._select_things(phrases) if kind is PhraseKind.THING else phrases
 
-    def _select_things(self, phrases: Iterable[NounPhrase]) -> list[NounPhrase]:
-        """Prefer instances of the category asked for, then objects of the verb asked about."""
-        things = [
-            phrase
-            for phrase in phrases
-            if phrase.kind == PhraseKind.THING and not self._is_named_in_question(phrase)
-        ]
-        typical_objects = [
-            thing for thing in things if not self._object_keys.isdisjoint(thing.keys)
-        ]
-        category_keys = [
-            keys
-            for term, keys in self._keys_by_term.items()
-            if term.kind is TermKind.THING and term.particle not in ("で", "に", "と", "から")
-        ]
-        if category_keys and (
-            not self._object_keys or not self._object_keys.isdisjoint(category_keys[-1])
+    def _select_things(self, things: Sequence[NounPhrase]) -> list[NounPhrase]:
+        """Return instances of the category asked for (どんな鍋), or else objects of the verb."""
+        instances = self._select_instances(things, TermKind.THING)
+        typical_objects = [item for item in things if not self._object_keys.isdisjoint(item.keys)]
+        stated_objects = [item for item in things if self._question.has_action(*item.action_names)]
+        if self._object_keys:
+            instances = [item for item in instances if item in typical_objects + stated_objects]
+        if instances:
+            return instances
+        if self._names_object_category:
+            return [item for item in stated_objects if item not in typical_objects]
+        # Any dish in a note was eaten, but not every article in a note was bought.
+        if any(
+            action.implying_concept_names
+            for action in self._question.actions
+            if not action.is_strict
         ):
-            return [thing for thing in things if not category_keys[-1].isdisjoint(thing.keys)]
-        stated_objects = [
-            thing for thing in things if self._question.has_action(*thing.action_names)
-        ]
-        if any(action.implying_concept_names for action in self._question.actions):
-            return [
-                thing for thing in things if thing in typical_objects or thing in stated_objects
-            ]
+            return [item for item in things if item in typical_objects + stated_objects]
         return stated_objects or typical_objects
 
-    def _is_named_in_question(self, phrase: NounPhrase) -> bool:
-        return any(phrase.text == term.text for term in self._question.terms)
+    def _select_instances(self, phrases: Sequence[NounPhrase], kind: TermKind) -> list[NounPhrase]:
+        """Return the phrases that name a kind of the question's last term of kind."""
+        terms = [term for term in self._question.terms if term.kind is kind and not term.place]
+        keys = self._keys_by_term[terms[-1]] if terms else frozenset()
+        return [
+            phrase
+            for phrase in phrases
+            if any(key in keys and KeyKind.IMPLIED_CONCEPT not in key for key in phrase.keys)
+        ]
 
     def _rank_sentences(self, indexed: IndexedEntry) -> list[Sentence]:
         def count_missing_terms(sentence: Sentence) -> int:

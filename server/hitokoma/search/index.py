@@ -7,6 +7,8 @@ from datetime import date
 from uuid import UUID
 
 from hitokoma.ai.prompts import PromptEntry
+from hitokoma.text_analysis.aliases import Alias
+from hitokoma.text_analysis.dates import DateRange
 from hitokoma.text_analysis.entry_analysis import EntryAnalysis
 from hitokoma.text_analysis.index_keys import KeyKind, build_key
 from hitokoma.text_analysis.normalization import fold_text
@@ -31,6 +33,7 @@ class DiaryIndex:
         self._entries: dict[UUID, IndexedEntry] = {}
         self._postings: defaultdict[str, list[IndexedEntry]] = defaultdict(list)
         self._posting_count = 0
+        self._aliases: list[Alias] = []
 
     def put_entry(self, entry: PromptEntry, analysis: EntryAnalysis) -> None:
         """Add entry, or replace the entry with its id."""
@@ -42,12 +45,15 @@ class DiaryIndex:
         for key in keys:
             self._postings[key].append(indexed)
         self._posting_count += len(keys)
+        self._aliases += analysis.aliases
 
     def remove_entry(self, entry_id: UUID) -> None:
         """Remove the entry with entry_id, if there is one."""
         indexed = self._entries.pop(entry_id, None)
         if indexed is None:
             return
+        for alias in indexed.analysis.aliases:
+            self._aliases.remove(alias)
         for key in _collect_keys(indexed):
             self._postings[key].remove(indexed)
             self._posting_count -= 1
@@ -60,9 +66,21 @@ class DiaryIndex:
     def get_entries(self) -> Iterable[IndexedEntry]:
         return self._entries.values()
 
+    def get_aliases(self) -> set[Alias]:
+        return set(self._aliases)
+
     def find_entries(self, keys: Iterable[str]) -> set[IndexedEntry]:
         """Return the entries that have any of keys."""
         return set().union(*(self._postings.get(key, ()) for key in keys))
+
+    def find_entries_in_range(self, date_range: DateRange | None) -> set[IndexedEntry]:
+        """Return the entries whose own local date is in date_range, or all entries for None."""
+        if date_range is None:
+            return set(self._entries.values())
+        start_date, end_date = date_range.start_date, date_range.end_date
+        return {
+            item for item in self._entries.values() if start_date <= item.local_date <= end_date
+        }
 
     def find_keys(self, prefix: str) -> list[str]:
         return [key for key in self._postings if key.startswith(prefix)]

@@ -1,39 +1,54 @@
-"""Concepts that an entry shows by its time or place instead of its words."""
+"""Concepts that an entry shows through its date, its place or what other entries have said."""
 
 from functools import cache
+from typing import Any
 
 from hitokoma.search.index import DiaryIndex, IndexedEntry
-from hitokoma.text_analysis.concepts import Concept
 from hitokoma.text_analysis.gazetteer import Place, load_places
 from hitokoma.text_analysis.grammar import get_concept_group, load_grammar
-from hitokoma.text_analysis.index_keys import KeyKind, build_key
-from hitokoma.text_analysis.questions.terms import get_concept_keys, get_place_keys
+from hitokoma.text_analysis.index_keys import KeyKind, build_key, get_concept_keys, get_place_keys
+from hitokoma.text_analysis.questions.terms import Term
 
 
-def find_inferred_entries(index: DiaryIndex, concept: Concept) -> set[IndexedEntry]:
-    if concept.name in get_concept_group("travel"):
+def find_inferred_entries(index: DiaryIndex, term: Term) -> set[IndexedEntry]:
+    if term.concept is None:
+        return set()
+    if term.concept.name in get_concept_group("travel"):
         return find_trip_entries(index)
-    if concept.name in load_grammar("concept_groups")["meal_hours"]:
-        return _find_meal_entries(index, concept)
-    return set()
+    if rule := load_grammar("calendar").get(term.concept.name):
+        return _apply_calendar_rule(index, rule)
+    return index.find_entries(
+        build_key(kind, alias.folded_name)
+        for alias in index.get_aliases()
+        if build_key(KeyKind.CONCEPT, alias.concept_name) in term.keys
+        for kind in (KeyKind.NAME, KeyKind.WORD, KeyKind.KANA)
+    )
 
 
 def find_trip_entries(index: DiaryIndex) -> set[IndexedEntry]:
-    """Return the entries outside the home region, which is the one with entries on most days."""
+    """Return the entries outside the home region, which is the one with the most entries."""
     entries_by_region = [index.find_entries(get_place_keys(region)) for region in _list_regions()]
-    home_entries = max(
-        entries_by_region, key=lambda entries: len({entry.local_date for entry in entries})
-    )
-    return set().union(*entries_by_region) - home_entries
+    *away_entries, home_entries = sorted(entries_by_region, key=len)
+    return set().union(*away_entries) - home_entries
 
 
-def _find_meal_entries(index: DiaryIndex, meal: Concept) -> set[IndexedEntry]:
-    """Return the entries that mention food in the hours of meal and name no meal."""
-    meal_hours = load_grammar("concept_groups")["meal_hours"]
-    hours = range(*meal_hours[meal.name])
-    food_entries = index.find_entries([build_key(KeyKind.ACTION, "eat")])
-    unnamed_meals = food_entries - index.find_entries(get_concept_keys(meal_hours))
-    return {indexed for indexed in unnamed_meals if indexed.entry.occurred_at.hour in hours}
+def _apply_calendar_rule(index: DiaryIndex, rule: dict[str, Any]) -> set[IndexedEntry]:
+    """Return the entries that satisfy one rule of data/grammar/calendar.toml."""
+    if "concepts" in rule:
+        entries = index.find_entries(get_concept_keys(rule["concepts"].split()))
+    else:
+        entries = set(index.get_entries())
+    entries -= index.find_entries(get_concept_keys(rule.get("unless", "").split()))
+    if "hours" in rule:
+        first_hour, last_hour = rule["hours"]
+        return {item for item in entries if first_hour <= item.entry.occurred_at.hour <= last_hour}
+    first_day, last_day = rule["days"]
+    return {
+        item
+        for item in entries
+        if first_day <= [item.local_date.month, item.local_date.day] <= last_day
+        and rule.get("weekday") in (None, item.local_date.weekday())
+    }
 
 
 @cache

@@ -7,7 +7,6 @@ from hitokoma.search.inference import find_inferred_entries
 from hitokoma.text_analysis.grammar import is_in_concept_group
 from hitokoma.text_analysis.index_keys import qualify_key
 from hitokoma.text_analysis.modality import Modality
-from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.questions.parser import Question
 from hitokoma.text_analysis.questions.terms import Term, TermKind
 
@@ -22,8 +21,10 @@ def match_term(index: DiaryIndex, question: Question, term: Term) -> set[Indexed
         matches |= set.intersection(
             *(match_term(index, question, component) for component in term.components)
         )
-    if term.concept:
-        matches |= find_inferred_entries(index, term.concept)
+    matches |= find_inferred_entries(index, term)
+    if term.is_in_concept_group("all_day"):
+        days = {entry.local_date for entry in matches}
+        matches = {entry for entry in index.get_entries() if entry.local_date in days}
     # Tags and substrings have no modality, so they cannot overrule a mention that has one.
     if unqualified := _match_tags_and_substrings(index, term, has_matches=bool(matches)) - matches:
         matches |= unqualified - find_unrealized_mentions(index, question, term)
@@ -61,7 +62,12 @@ def _match_tags_and_substrings(
     index: DiaryIndex, term: Term, *, has_matches: bool
 ) -> set[IndexedEntry]:
     matches = index.find_entries([build_tag_key(term.text)])
-    text = fold_text(term.text)
-    if len(text) >= MIN_SUBSTRING_LENGTH and not (has_matches and (term.concept or term.place)):
-        matches.update(entry for entry in index.get_entries() if text in entry.analysis.folded_text)
-    return matches
+    if has_matches and (term.concept or term.place):
+        return matches
+    spellings = [text for text in term.spellings if len(text) >= MIN_SUBSTRING_LENGTH]
+    return matches.union(
+        entry
+        for text in spellings
+        for entry in index.get_entries()
+        if text in entry.analysis.folded_text
+    )

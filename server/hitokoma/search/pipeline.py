@@ -26,6 +26,8 @@ def build_answer_prompt(
     With use_date_range false, the question's date phrase is ignored.
     """
     parsed = parse_question(question, today, use_date_range=use_date_range)
+    if parsed is None:
+        return AnswerPrompt(question, Intent.SUMMARY, today, None, AnswerFacts(), ())
     extractor = EvidenceExtractor(parsed)
     retrieval = retrieve_entries(index, parsed, provider)
     matches = select_answering_entries(index, parsed, retrieval.entries, extractor)

@@ -1,6 +1,6 @@
 """Chooses and orders the matching entries that can answer the question's intent."""
 
-from collections import deque
+from collections import Counter, deque
 from collections.abc import Sequence
 from operator import attrgetter
 
@@ -8,11 +8,11 @@ from hitokoma.search.evidence import EvidenceExtractor
 from hitokoma.search.index import DiaryIndex, IndexedEntry
 from hitokoma.search.inference import find_trip_entries
 from hitokoma.text_analysis.grammar import get_concept_group, get_word_class
-from hitokoma.text_analysis.index_keys import KeyKind, build_key
+from hitokoma.text_analysis.index_keys import KeyKind, build_key, get_concept_keys
 from hitokoma.text_analysis.intents import Intent, Occurrence
 from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.questions.parser import Question
-from hitokoma.text_analysis.questions.terms import TermKind, get_concept_keys
+from hitokoma.text_analysis.questions.terms import TermKind
 
 
 def select_answering_entries(
@@ -48,7 +48,7 @@ def rank_entries(
     )
     ranked = _sample_evenly([entry for entry in matches if entry in notable], limit)
     ordinary = [entry for entry in matches if entry not in notable]
-    return ranked + _sample_evenly(ordinary, limit - len(ranked))
+    return _prefer_distinct_weeks(ranked) + _sample_evenly(ordinary, limit - len(ranked))
 
 
 def _asks_for_outings(question: Question) -> bool:
@@ -91,3 +91,14 @@ def _sample_evenly(entries: Sequence[IndexedEntry], count: int) -> list[IndexedE
             sample.append(entries[segment[middle]])
             segments += [segment[:middle], segment[middle + 1 :]]
     return sample
+
+
+def _prefer_distinct_weeks(entries: Sequence[IndexedEntry]) -> list[IndexedEntry]:
+    """Put one entry of each week first, so that one long trip does not fill an answer."""
+    entry_counts: Counter[tuple[int, ...]] = Counter()
+    ranks = {}
+    for entry in entries:
+        week = entry.local_date.isocalendar()[:2]
+        ranks[entry] = entry_counts[week]
+        entry_counts[week] += 1
+    return sorted(entries, key=ranks.__getitem__)

@@ -1,20 +1,21 @@
-"""Finds entries that paraphrase a term which no entry states."""
+"""Finds entries that paraphrase a term which they do not state."""
 
-from functools import cache
+import re
 
 from hitokoma.ai.provider import AiProvider
 from hitokoma.search.index import DiaryIndex, IndexedEntry
-from hitokoma.text_analysis.concepts import load_concepts
 from hitokoma.text_analysis.index_keys import KeyKind, build_key, get_key_value
 from hitokoma.text_analysis.questions.terms import Term, TermKind
-from hitokoma.text_analysis.vectors import find_similar_rows, find_vector_row
+from hitokoma.text_analysis.vectors import find_similar_rows
 
-MIN_SIMILARITY = 0.68
+MIN_SIMILARITY = 0.7
 # Other terms have already narrowed the candidates, so a chance resemblance is less likely.
-MIN_SIMILARITY_IN_CONTEXT = 0.55
+MIN_SIMILARITY_IN_CONTEXT = 0.58
 # Words this close to the most similar word match as well.
 SIMILARITY_MARGIN = 0.03
 MIN_NICKNAME_LENGTH = 2
+_DISTINCTIVE_SPELLING = re.compile("[一-龥].|[a-z0-9]{3}")
+_DISTINCTIVE_SPELLING_IN_CONTEXT = re.compile("[一-龥]|.{3}")
 
 
 def find_similar_entries(
@@ -25,38 +26,51 @@ def find_similar_entries(
     *,
     has_context: bool,
 ) -> set[IndexedEntry]:
-    """Return the candidates with a related word, a nickname or the most similar word vector."""
+    """Return the candidates with a related word, a nickname, the spelling or a similar vector."""
     if related_entries := index.find_entries(term.related_keys) & candidates:
         return related_entries
     if term.kind is TermKind.PERSON:
         return index.find_entries(_find_nickname_keys(index, term)) & candidates
-    if term.is_proper_noun or not term.text:
+    if term.place or not term.text:
         return set()
-
+    spelled_entries = _match_spellings(term, candidates, has_context=has_context)
+    if spelled_entries or term.is_proper_noun:
+        return spelled_entries
     min_similarity = MIN_SIMILARITY_IN_CONTEXT if has_context else MIN_SIMILARITY
+    similar_rows = find_similar_rows(provider.embed_text(term.text), min_similarity)
+    return _match_vector_rows(index, term, candidates, similar_rows)
+
+
+def _match_spellings(
+    term: Term, candidates: set[IndexedEntry], *, has_context: bool
+) -> set[IndexedEntry]:
+    """A concept is exempt, because the hierarchy lists the longer words that are kinds of it."""
+    pattern = _DISTINCTIVE_SPELLING_IN_CONTEXT if has_context else _DISTINCTIVE_SPELLING
+    spellings = [] if term.concept else list(filter(pattern.search, term.spellings))
+    return {
+        entry for text in spellings for entry in candidates if text in entry.analysis.folded_text
+    }
+
+
+def _match_vector_rows(
+    index: DiaryIndex,
+    term: Term,
+    candidates: set[IndexedEntry],
+    similar_rows: list[tuple[int, float]],
+) -> set[IndexedEntry]:
+    """Vectors rate 犬 and 猫 as alike, so they never link two words that the hierarchy knows."""
+    kinds = (
+        [KeyKind.VECTOR_ROW] if term.concept else [KeyKind.VECTOR_ROW, KeyKind.CONCEPT_VECTOR_ROW]
+    )
     matches: set[IndexedEntry] = set()
-    for row, similarity in find_similar_rows(provider.embed_text(term.text), min_similarity):
+    min_similarity = 0.0
+    for row, similarity in similar_rows:
         if similarity < min_similarity:
             break
-        entries = index.find_entries([build_key(KeyKind.VECTOR_ROW, row)]) & candidates
-        if entries and not _is_sibling(term, row):
+        if entries := index.find_entries(build_key(kind, row) for kind in kinds) & candidates:
             matches |= entries
             min_similarity = max(min_similarity, similarity - SIMILARITY_MARGIN)
     return matches
-
-
-def _is_sibling(term: Term, row: int) -> bool:
-    """Vectors rate 犬 and 猫 as alike, but the hierarchy knows that they are different things."""
-    return term.concept is not None and row in _list_concept_rows()
-
-
-@cache
-def _list_concept_rows() -> frozenset[int | None]:
-    return frozenset(
-        find_vector_row(word)
-        for concept in load_concepts().values()
-        for word in (concept.name, *concept.variants)
-    )
 
 
 def _find_nickname_keys(index: DiaryIndex, term: Term) -> list[str]:
@@ -65,9 +79,9 @@ def _find_nickname_keys(index: DiaryIndex, term: Term) -> list[str]:
     asked_keys = [key for key in term.keys if key.startswith(prefix)]
     keys = [
         key
-        for key in index.find_keys(prefix)
         for asked_key in asked_keys
+        for key in index.find_keys(prefix)
         if key == asked_key[:-1] or asked_key == key[:-1]
-        if min(len(get_key_value(key)), len(get_key_value(asked_key))) >= MIN_NICKNAME_LENGTH
+        if len(get_key_value(min(key, asked_key))) >= MIN_NICKNAME_LENGTH
     ]
     return keys if len(keys) == 1 else []

@@ -9,12 +9,14 @@ from typing import NamedTuple
 
 import orjson
 
+from hitokoma.text_analysis.aliases import Alias, find_aliases
 from hitokoma.text_analysis.clauses import split_sentences
 from hitokoma.text_analysis.entry_keys import build_token_keys
+from hitokoma.text_analysis.implications import find_implied_keys
 from hitokoma.text_analysis.index_keys import KeyKind, build_key
 from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.noun_phrases import NounPhrase, find_noun_phrases
-from hitokoma.text_analysis.parsed_text import ParsedText, parse_text
+from hitokoma.text_analysis.parsed_text import ParsedText, parse_place_name, parse_text
 from hitokoma.text_analysis.quantities import find_stated_dimensions
 from hitokoma.text_analysis.words import join_surfaces
 
@@ -29,18 +31,22 @@ class Sentence(NamedTuple):
 class EntryAnalysis(NamedTuple):
     sentences: Sequence[Sentence]
     phrases: Sequence[NounPhrase]
-    place_keys: Sequence[str]
+    aliases: Sequence[Alias]
+    # The keys of the place name, and those that the entry implies as a whole.
+    context_keys: Sequence[str]
     # The note and the place name, for words that the tokenizer splits differently in a question.
     folded_text: str
 
     def get_keys(self) -> set[str]:
-        return set(self.place_keys).union(*(sentence.keys for sentence in self.sentences))
+        return set(self.context_keys).union(*(sentence.keys for sentence in self.sentences))
 
 
 def analyze_entry(note: str, place_name: str | None) -> EntryAnalysis:
     parsed_note = parse_text(note)
-    parsed_place = parse_text(place_name or "")
+    parsed_place = parse_place_name(place_name or "")
     token_keys = build_token_keys(parsed_note, [mention.place for mention in parsed_place.places])
+    place_keys = _build_place_keys(parsed_place)
+    stated_keys = _merge_keys([*token_keys, place_keys])
     return EntryAnalysis(
         sentences=[
             _create_sentence(
@@ -50,7 +56,8 @@ def analyze_entry(note: str, place_name: str | None) -> EntryAnalysis:
             for sentence in split_sentences(parsed_note.tokens)
         ],
         phrases=find_noun_phrases(parsed_note, token_keys),
-        place_keys=_build_place_keys(parsed_place),
+        aliases=find_aliases(parsed_note),
+        context_keys=place_keys + find_implied_keys(parsed_note, parsed_place, stated_keys),
         folded_text=fold_text(f"{note} {place_name or ''}"),
     )
 
@@ -60,11 +67,12 @@ def encode_analysis(analysis: EntryAnalysis) -> bytes:
 
 
 def decode_analysis(data: bytes) -> EntryAnalysis:
-    sentences, phrases, place_keys, folded_text = orjson.loads(data)
+    sentences, phrases, aliases, context_keys, folded_text = orjson.loads(data)
     return EntryAnalysis(
         [Sentence(*fields) for fields in sentences],
         [NounPhrase(*fields) for fields in phrases],
-        place_keys,
+        [Alias(*fields) for fields in aliases],
+        context_keys,
         folded_text,
     )
 

@@ -3,11 +3,12 @@
 from collections.abc import Iterator, Sequence
 from functools import cache
 
-from hitokoma.text_analysis.actions import load_actions
-from hitokoma.text_analysis.concepts import Concept
+from hitokoma.text_analysis.concepts import load_concepts
 from hitokoma.text_analysis.gazetteer import Place
+from hitokoma.text_analysis.grammar import get_concept_group
 from hitokoma.text_analysis.index_keys import (
     KeyKind,
+    build_concept_keys,
     build_entry_reading_keys,
     build_key,
     build_name_keys,
@@ -17,6 +18,7 @@ from hitokoma.text_analysis.index_keys import (
 )
 from hitokoma.text_analysis.modality import Modality
 from hitokoma.text_analysis.parsed_text import ParsedText
+from hitokoma.text_analysis.tokenizer import Token
 from hitokoma.text_analysis.vectors import find_vector_row
 from hitokoma.text_analysis.visits import get_place_modality
 from hitokoma.text_analysis.words import (
@@ -25,6 +27,8 @@ from hitokoma.text_analysis.words import (
     is_negated,
     is_numeral,
 )
+
+MIN_CATEGORIZED_LENGTH = 3
 
 
 def build_token_keys(parsed: ParsedText, entry_places: Sequence[Place] = ()) -> list[list[str]]:
@@ -48,8 +52,7 @@ def _find_mention_keys(parsed: ParsedText) -> Iterator[tuple[int, str]]:
     for place in parsed.places:
         yield place.span.token_start, build_key(KeyKind.PLACE, place.place.name)
     for mention in parsed.concepts:
-        kind = KeyKind.IMPLIED_CONCEPT if mention.is_implied else KeyKind.CONCEPT
-        for key in (build_key(kind, mention.concept.name), *_get_action_keys(mention.concept)):
+        for key in build_concept_keys(mention.concept, is_implied=mention.is_implied):
             yield mention.span.token_start, key
     for name in parsed.names:
         for key in build_name_keys(name):
@@ -60,24 +63,42 @@ def _find_mention_keys(parsed: ParsedText) -> Iterator[tuple[int, str]]:
 
 def _find_word_keys(parsed: ParsedText) -> Iterator[tuple[int, str]]:
     tokens = parsed.tokens
+    known_indexes = {index for item in parsed.concepts for index in get_token_range(item.span)}
     for index, token in enumerate(tokens):
         if token.part_of_speech[0] in ("副詞", "接頭辞"):
             yield index, build_word_key(token)
         if not is_content_word(tokens, index):
             continue
-        word_key = build_word_key(token, is_negated=is_negated(tokens, index))
-        keys = [word_key, *build_entry_reading_keys(token), *build_synonym_keys(token)]
-        keys += [build_word_key(part) for part in token.parts if len(part.surface) > 1]
-        if not is_numeral(token) and (row := find_vector_row(token.normalized_form)) is not None:
-            keys.append(build_key(KeyKind.VECTOR_ROW, row))
+        keys = [
+            build_word_key(token, is_negated=is_negated(tokens, index)),
+            *(build_word_key(part) for part in token.parts if len(part.surface) > 1),
+            *build_entry_reading_keys(token),
+            *build_synonym_keys(token),
+            *_build_vector_keys(token, is_known=index in known_indexes),
+        ]
         for key in keys:
             yield index, key
 
 
+def _build_vector_keys(token: Token, *, is_known: bool) -> list[str]:
+    row = find_vector_row(token.normalized_form)
+    if row is None or is_numeral(token) or token.is_person_name or token.is_place_name:
+        return []
+    if is_known:
+        return [build_key(KeyKind.CONCEPT_VECTOR_ROW, row)]
+    keys = [build_key(KeyKind.VECTOR_ROW, row)]
+    category_name = _index_categories_by_row().get(row)
+    if category_name and token.is_noun and len(token.surface) >= MIN_CATEGORIZED_LENGTH:
+        keys += build_concept_keys(load_concepts()[category_name], is_implied=False)
+    return keys
+
+
 @cache
-def _get_action_keys(concept: Concept) -> list[str]:
-    return [
-        build_key(KeyKind.ACTION, action.name)
-        for action in load_actions().values()
-        if any(concept.is_kind_of(name) for name in action.implying_concept_names)
-    ]
+def _index_categories_by_row() -> dict[int | None, str]:
+    """A rare dish or plant shares the vector table row of a common one that the hierarchy has."""
+    return {
+        find_vector_row(concept.name): category_name
+        for category_name in get_concept_group("open_categories")
+        for concept in load_concepts().values()
+        if category_name in concept.ancestor_names
+    }

@@ -1,8 +1,14 @@
 """The keys of the inverted index. Entries and questions build them with the same functions."""
 
 import re
+from collections import defaultdict
+from collections.abc import Iterable, Mapping, Sequence
 from enum import StrEnum
+from functools import cache
 
+from hitokoma.text_analysis.actions import load_actions
+from hitokoma.text_analysis.concepts import Concept, load_concepts
+from hitokoma.text_analysis.gazetteer import Place, load_places
 from hitokoma.text_analysis.modality import Modality
 from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.people import NameMention
@@ -24,7 +30,9 @@ class KeyKind(StrEnum):
     READING = "reading"
     KANA = "kana"
     SYNONYM_GROUP = "synonym"
+    # The word vector of a word that names no concept, and of one that does.
     VECTOR_ROW = "vector"
+    CONCEPT_VECTOR_ROW = "known"
     CONCEPT = "concept"
     IMPLIED_CONCEPT = "cue"
     PLACE = "place"
@@ -55,6 +63,18 @@ def build_word_key(token: Token, *, is_negated: bool = False) -> str:
     return build_key(kind, fold_text(token.normalized_form))
 
 
+@cache
+def build_concept_keys(concept: Concept, *, is_implied: bool) -> tuple[str, ...]:
+    """Return the key of a mention of concept, and those of the actions that the mention shows."""
+    action_keys = [
+        build_key(KeyKind.ACTION, action.name)
+        for action in load_actions().values()
+        if any(map(concept.is_kind_of, action.implying_concept_names))
+    ]
+    kind = KeyKind.IMPLIED_CONCEPT if is_implied else KeyKind.CONCEPT
+    return build_key(kind, concept.name), *action_keys
+
+
 def build_synonym_keys(token: Token) -> list[str]:
     return [build_key(KeyKind.SYNONYM_GROUP, group_id) for group_id in token.synonym_group_ids]
 
@@ -73,6 +93,43 @@ def build_question_reading_keys(token: Token) -> list[str]:
     """Kana matches every spelling of its reading. Kanji matches only kana, not its homophones."""
     kinds = [KeyKind.KANA, KeyKind.READING] if _is_written_in_kana(token) else [KeyKind.KANA]
     return _build_reading_keys(token, kinds)
+
+
+def get_concept_keys(concept_names: Iterable[str]) -> frozenset[str]:
+    """Return the keys of the named concepts, of their descendants and of the cues of both."""
+    return _merge_concept_keys(tuple(concept_names))
+
+
+def get_place_keys(place: Place) -> frozenset[str]:
+    """Return the keys of place and of every place within it."""
+    return _index_place_keys()[place.name]
+
+
+@cache
+def _merge_concept_keys(concept_names: tuple[str, ...]) -> frozenset[str]:
+    keys_by_name = _index_concept_keys()
+    return frozenset(key for name in concept_names for key in keys_by_name.get(name, ()))
+
+
+@cache
+def _index_concept_keys() -> dict[str, frozenset[str]]:
+    return _index_descendant_keys(load_concepts(), [KeyKind.CONCEPT, KeyKind.IMPLIED_CONCEPT])
+
+
+@cache
+def _index_place_keys() -> dict[str, frozenset[str]]:
+    return _index_descendant_keys(load_places(), [KeyKind.PLACE])
+
+
+def _index_descendant_keys(
+    nodes: Mapping[str, Concept | Place], kinds: Sequence[KeyKind]
+) -> dict[str, frozenset[str]]:
+    keys_by_name = defaultdict(list)
+    for node in nodes.values():
+        node_keys = [build_key(kind, node.name) for kind in kinds]
+        for name in (node.name, *node.ancestor_names):
+            keys_by_name[name].extend(node_keys)
+    return {name: frozenset(keys) for name, keys in keys_by_name.items()}
 
 
 def _build_reading_keys(token: Token, kinds: list[KeyKind]) -> list[str]:

@@ -1,5 +1,6 @@
 """The people, places and things that an entry names, from which answers take their values."""
 
+import re
 from collections.abc import Iterator, Sequence
 from enum import StrEnum
 from itertools import groupby
@@ -11,6 +12,7 @@ from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.words import (
     get_surface,
     get_token_range,
+    is_adjective,
     is_adverbial_noun,
     is_content_word,
     is_nominal,
@@ -19,6 +21,7 @@ from hitokoma.text_analysis.words import (
     join_surfaces,
 )
 
+_QUOTED_TITLE = re.compile("[「『][^「『」』、。!?]{1,25}[」』](?!と|って)")
 _COORDINATORS = frozenset(["と", "や", "・", "とか"])
 _OBJECT_PARTICLES = frozenset("をもがは")
 
@@ -101,6 +104,8 @@ def _find_nominal_indexes(parsed: ParsedText) -> set[int]:
         is_comment = is_in_word_class(tokens[mention.span.token_start], "comment_nouns")
         if not mention.is_implied and not is_comment and (is_noun or is_title):
             indexes.update(get_token_range(mention.span))
+    for title in _QUOTED_TITLE.finditer(join_surfaces(tokens)):
+        indexes.update(i for i, token in enumerate(tokens) if token.start in range(*title.span()))
     return indexes.union(*(get_token_range(place.span) for place in parsed.places))
 
 
@@ -142,7 +147,11 @@ def _find_governing_actions(parsed: ParsedText, compound: range) -> list[str]:
     """Return the actions that follow compound with only objects and adverbs in between."""
     for index in range(compound.stop, len(parsed.tokens)):
         token = parsed.tokens[index]
-        names = [item.action.name for item in parsed.actions if item.span.token_start == index]
+        names = [
+            item.action.name
+            for item in parsed.actions
+            if item.span.token_start == index and not is_adjective(token)
+        ]
         is_barrier = (
             token.is_predicate
             or token.part_of_speech[1] == "句点"

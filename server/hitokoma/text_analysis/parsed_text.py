@@ -1,6 +1,6 @@
 """One text with every kind of mention found in it. Notes and questions share this step."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from hitokoma.text_analysis.actions import ActionMention, find_action_mentions
 from hitokoma.text_analysis.concepts import ConceptMention
@@ -44,5 +44,27 @@ def parse_text(text: str) -> ParsedText:
         concepts=[item for item in mentions.concepts if item.span.token_start not in name_indexes],
         places=[item for item in mentions.places if item.span.token_start not in name_indexes],
         names=names,
-        actions=find_action_mentions(tokens),
+        actions=[
+            item
+            for item in find_action_mentions(tokens)
+            if not _is_inside_term(item.span, mentions.concepts)
+        ],
     )
+
+
+def parse_place_name(place_name: str) -> ParsedText:
+    """Keep what the venue is and implies. Other words are only its name: 桜 in 桜の森公園."""
+    parsed = parse_text(place_name)
+    venue_spans = {item.span for item in parsed.places} | {
+        item.span
+        for item in parsed.concepts
+        if is_in_concept_group(item.concept, "venues") or item.span.end == parsed.tokens[-1].end
+    }
+    concepts = [item for item in parsed.concepts if item.span in venue_spans]
+    modalities = [Modality.FACTUAL] * len(parsed.tokens)
+    return replace(parsed, modalities=modalities, concepts=concepts, names=[], actions=[])
+
+
+def _is_inside_term(span: Span, concepts: list[ConceptMention]) -> bool:
+    """A verb that begins the name of a thing is no action: 焼き in 焼き鳥."""
+    return any(item.span.contains(span) and span.end < item.span.end for item in concepts)

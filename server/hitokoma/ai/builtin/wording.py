@@ -3,7 +3,9 @@
 import re
 from collections.abc import Iterable, Sequence
 from datetime import date
+from itertools import accumulate
 
+MAX_LIST_LENGTH = 100
 _WEEKDAYS = "月火水木金土日"
 _NESTED_BRACKETS = str.maketrans("「」", "『』")
 _FULL_WIDTH_MARKS = str.maketrans("!?", "！？")
@@ -26,11 +28,18 @@ def format_dates(days: Iterable[date], today: date) -> list[str]:
     return texts
 
 
-def join_words(words: Sequence[str], *, is_partial: bool = False) -> str:
-    """Return AとB, or A、B、C, followed by など if there are more."""
-    if is_partial:
-        return ("や" if len(words) == 2 else "、").join(words) + "など"
+def join_words(words: Sequence[str]) -> str:
+    """Return AとB, or A、B、C."""
     return ("と" if len(words) == 2 else "、").join(words)
+
+
+def list_words(words: Sequence[str], *, is_partial: bool = False) -> str:
+    """Join as many of words as fit one sentence, with など if there are or may be more."""
+    lengths = accumulate(map(len, words))
+    listed = words[: max(1, sum(length <= MAX_LIST_LENGTH for length in lengths))]
+    if is_partial or len(listed) < len(words):
+        return ("や" if len(listed) == 2 else "、").join(listed) + "など"
+    return join_words(listed)
 
 
 def quote_text(text: str, max_length: int) -> str:

@@ -42,6 +42,7 @@ def parse_frame(text: str) -> QuestionFrame:
         return content != previous_content.rstrip()
 
     remove_matches(grammar["fillers"])
+    includes_mentions = remove_matches(grammar["mentions"])
     asks_most_frequent = remove_matches(grammar["most_frequent"])
     occurrences = [
         Occurrence(name) for name, rule in grammar["occurrences"].items() if remove_matches(rule)
@@ -53,6 +54,7 @@ def parse_frame(text: str) -> QuestionFrame:
         if remove_matches([pattern.replace("{units}", _join_units()) for pattern in rule])
     ]
     asks_experience = remove_matches(grammar["experience"])
+    remove_matches(grammar["copulas"])
     person_particle = _PERSON_PARTICLE.search(text)
     return QuestionFrame(
         content=content,
@@ -63,7 +65,7 @@ def parse_frame(text: str) -> QuestionFrame:
         asks_most_frequent=asks_most_frequent,
         asks_experience=asks_experience,
         asks_confirmation=not _compile_patterns(tuple(grammar["topic_endings"])).search(content),
-        includes_mentions=bool(_compile_patterns(tuple(grammar["mentions"])).search(text)),
+        includes_mentions=includes_mentions,
     )
 
 

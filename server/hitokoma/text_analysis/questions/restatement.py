@@ -3,7 +3,7 @@
 import re
 from collections.abc import Sequence
 
-from hitokoma.text_analysis.grammar import is_in_word_class
+from hitokoma.text_analysis.grammar import get_word_class, is_in_word_class
 from hitokoma.text_analysis.intents import Intent, Occurrence
 from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.questions.frames import QuestionFrame
@@ -45,11 +45,13 @@ _NOUN_SUFFIXES = {
 
 def restate_question(parsed: ParsedText, frame: QuestionFrame, intent: Intent, period: str) -> str:
     """Return a noun phrase that は can follow, or period alone if the question has no content."""
-    indexes = _find_content_indexes(parsed.tokens)
+    indexes = _find_content_indexes(parsed)
     if not indexes:
         return period
     text = "".join(_render_token(parsed, indexes, position) for position in range(len(indexes)))
-    has_predicate = any(parsed.tokens[index].is_predicate for index in indexes)
+    has_predicate = ends_with_predicate(parsed) or any(
+        is_verb(parsed.tokens[index]) for index in indexes
+    )
     if not has_predicate:
         modifier = "いちばん多い" if frame.asks_most_frequent else _NOUN_MODIFIERS[frame.occurrence]
         return f"{period}{'の' if period else ''}{modifier}{text}{_NOUN_SUFFIXES.get(intent, '')}"
@@ -67,18 +69,24 @@ def restate_question(parsed: ParsedText, frame: QuestionFrame, intent: Intent, p
     return f"{period}{period_particle}{adverb}{text}{head}"
 
 
-def ends_with_predicate(tokens: Sequence[Token]) -> bool:
-    indexes = _find_content_indexes(tokens)
-    return bool(indexes) and not is_nominal(tokens[indexes[-1]])
+def ends_with_predicate(parsed: ParsedText) -> bool:
+    indexes = _find_content_indexes(parsed)
+    return bool(indexes) and not is_nominal(parsed.tokens[indexes[-1]])
 
 
-def _find_content_indexes(tokens: Sequence[Token]) -> list[int]:
+def _find_content_indexes(parsed: ParsedText) -> list[int]:
     """Return the indexes from the first word through the last content word and its inflection."""
+    tokens = parsed.tokens
     content_indexes = [
         index
         for index, token in enumerate(tokens)
-        if (is_content_word(tokens, index) or token.normalized_form == "成る")
+        if (is_content_word(tokens, index) or is_in_word_class(token, "restated_words"))
         and not is_in_word_class(token, "diary_words")
+    ]
+    content_indexes += [
+        item.span.token_end - 1
+        for item in parsed.concepts
+        if not item.is_implied and item.span.text not in get_word_class("diary_words")
     ]
     if not content_indexes:
         return []
@@ -87,7 +95,7 @@ def _find_content_indexes(tokens: Sequence[Token]) -> list[int]:
         for index, token in enumerate(tokens)
         if not (is_particle(token) or is_separator(token) or token.part_of_speech[0] == "助動詞")
     )
-    end = content_indexes[-1] + 1
+    end = max(content_indexes) + 1
     is_continuation = _is_inflection if tokens[end - 1].is_predicate else is_nominal
     while end < len(tokens) and is_continuation(tokens[end]):
         end += 1
@@ -137,12 +145,19 @@ def _choose_particle(parsed: ParsedText, indexes: Sequence[int], position: int, 
     if is_adjective(next_word):
         return "が"
     is_person = any(span.token_end - 1 == noun_index for span in parsed.get_person_spans())
-    actions = [item.action for item in parsed.actions if item.span.token_start == next_index]
+    actions = [
+        item.action
+        for item in parsed.actions
+        if item.span.token_start == next_index and not item.is_cue
+    ]
     if actions and not is_person:
         return actions[0].particle
     if actions:
         return "に" if "person" in actions[0].presumed_term_kinds else "が"
-    return "" if is_verb(next_word) else "の"
+    if is_verb(next_word):
+        # Verbs that end in す are transitive. For the others, no particle is better than a wrong one.
+        return "を" if next_word.dictionary_form.endswith("す") and not is_person else ""
+    return "の"
 
 
 def _conjugate_past(verb: Token) -> str:

@@ -1,6 +1,6 @@
 """Turns the content words of a question into search terms."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator, Sequence, Set
 from dataclasses import replace
 
 from hitokoma.text_analysis.concepts import ConceptMention
@@ -13,17 +13,13 @@ from hitokoma.text_analysis.index_keys import (
     build_question_reading_keys,
     build_synonym_keys,
     build_word_key,
+    get_concept_keys,
+    get_place_keys,
 )
 from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.parsed_text import ParsedText, parse_text
 from hitokoma.text_analysis.people import NameMention
-from hitokoma.text_analysis.questions.terms import (
-    Necessity,
-    Term,
-    TermKind,
-    get_concept_keys,
-    get_place_keys,
-)
+from hitokoma.text_analysis.questions.terms import Necessity, Term, TermKind
 from hitokoma.text_analysis.term_matcher import Span
 from hitokoma.text_analysis.tokenizer import Token
 from hitokoma.text_analysis.words import (
@@ -36,19 +32,15 @@ from hitokoma.text_analysis.words import (
     is_negated,
     is_numeral,
     is_particle,
+    is_verb,
     is_verbal_noun,
 )
 
 
-def extract_terms(parsed: ParsedText, ignored_indexes: set[int]) -> list[Term]:
+def extract_terms(parsed: ParsedText, ignored_indexes: Set[int] = frozenset()) -> list[Term]:
     """Return the terms of parsed in text order, except words within ignored_indexes."""
     tokens = parsed.tokens
-    ignored_indexes = ignored_indexes | {
-        index
-        for index, token in enumerate(tokens)
-        if is_in_word_class(token, "question_words") or is_in_word_class(token, "diary_words")
-    }
-    terms_by_index: dict[int, list[Term]] = {}
+    terms: list[Term] = []
     used_indexes: set[int] = set()
     for span, term in _propose_terms(parsed):
         indexes = set(get_token_range(span))
@@ -56,14 +48,14 @@ def extract_terms(parsed: ParsedText, ignored_indexes: set[int]) -> list[Term]:
             continue
         used_indexes |= indexes
         has_particle = span.token_end < len(tokens) and is_particle(tokens[span.token_end])
-        particle = get_surface(tokens, span.token_end) if has_particle else ""
-        terms_by_index[span.token_start] = _split_compound(
-            replace(term, particle=particle), tokens[span.token_start : span.token_end]
+        terms.append(
+            replace(
+                _attach_components(term, tokens[span.token_start : span.token_end]),
+                token_range=get_token_range(span),
+                particle=get_surface(tokens, span.token_end) if has_particle else "",
+            )
         )
-    terms = [term for index in sorted(terms_by_index) for term in terms_by_index[index]]
-    if any(term.place for term in terms):
-        return [term for term in terms if term.text not in get_word_class("trip_nouns")]
-    return terms
+    return sorted(terms, key=lambda term: term.token_range.start)
 
 
 def _propose_terms(parsed: ParsedText) -> Iterator[tuple[Span, Term]]:
@@ -87,7 +79,13 @@ def _create_name_term(name: NameMention, tokens: Sequence[Token]) -> Term:
     # Without its title, a name of one character is usually the common noun: 森くん, 森.
     if len(name.name) > 1 or name.name == name.span.text:
         keys.add(build_word_key(tokens[name.span.token_start]))
-    return Term(name.span.text, TermKind.PERSON, frozenset(keys), is_proper_noun=True)
+    return Term(
+        name.span.text,
+        TermKind.PERSON,
+        frozenset(keys),
+        spellings=(fold_text(name.span.text),),
+        is_proper_noun=True,
+    )
 
 
 def _create_place_term(mention: PlaceMention) -> Term:
@@ -96,6 +94,7 @@ def _create_place_term(mention: PlaceMention) -> Term:
         TermKind.PLACE,
         get_place_keys(mention.place),
         related_keys=frozenset([build_key(KeyKind.ADDRESS, fold_text(mention.span.text))]),
+        spellings=(fold_text(mention.span.text),),
         place=mention.place,
         is_proper_noun=True,
     )
@@ -111,11 +110,11 @@ def _create_concept_term(mention: ConceptMention, parsed: ParsedText) -> Term:
     )
     if is_in_concept_group(concept, "people"):
         kind = TermKind.PERSON
-    elif is_in_concept_group(concept, "venues"):
+    elif is_in_concept_group(concept, "venues") and word_term.kind is not TermKind.PREDICATE:
         kind = TermKind.PLACE
     else:
         kind = TermKind.THING
-    term = Term(span.text, kind, keys, concept=concept)
+    term = Term(span.text, kind, keys, spellings=(fold_text(span.text),), concept=concept)
     if span.text == word_term.text:
         token = parsed.tokens[span.token_start]
         term = replace(
@@ -124,7 +123,10 @@ def _create_concept_term(mention: ConceptMention, parsed: ParsedText) -> Term:
             related_keys=word_term.keys,
             is_proper_noun=token.is_proper_noun,
         )
-    if is_in_concept_group(concept, "feelings"):
+    is_single_predicate = (
+        span.text == word_term.text and parsed.tokens[span.token_start].is_predicate
+    )
+    if is_single_predicate or is_in_concept_group(concept, "feelings"):
         return replace(term, kind=TermKind.PREDICATE, necessity=Necessity.EXPECTED)
     if span.text in get_word_class("circumstances"):
         return replace(term, necessity=Necessity.OPTIONAL)
@@ -146,8 +148,16 @@ def _create_word_term(index: int, parsed: ParsedText) -> Term:
         frozenset([word_key, *build_question_reading_keys(token), *build_synonym_keys(token)]),
         necessity,
         related_keys=frozenset() if token.is_proper_noun else get_concept_keys(implied_names),
+        spellings=_list_spellings(token),
         is_proper_noun=token.is_proper_noun,
     )
+
+
+def _list_spellings(token: Token) -> tuple[str, ...]:
+    """A note may spell a verb in kana that Sudachi misreads: 吐いた as はいて."""
+    if is_verb(token):
+        return tuple(token.reading + ending for ending in "タテダデ")
+    return (fold_text(token.surface),)
 
 
 def _classify_word(tokens: Sequence[Token], index: int) -> tuple[TermKind, Necessity]:
@@ -161,19 +171,15 @@ def _classify_word(tokens: Sequence[Token], index: int) -> tuple[TermKind, Neces
     return TermKind.PLACE if token.is_place_name else TermKind.THING, Necessity.REQUIRED
 
 
-def _split_compound(term: Term, tokens: Sequence[Token]) -> list[Term]:
-    """Attach the words of a compound noun as components. 海外旅行 is reduced to its place."""
+def _attach_components(term: Term, tokens: Sequence[Token]) -> Term:
+    """Add the words of a compound noun to term. 海外旅行 is reduced to its place."""
     words = tokens if len(tokens) > 1 else tokens[0].parts
-    if term.is_proper_noun or not words:
-        return [term]
-    if not all(word.is_noun and len(word.surface) > 1 for word in words):
-        return [term]
-    components = [
-        component for word in words for component in extract_terms(parse_text(word.surface), set())
-    ]
+    if term.is_proper_noun or not all(word.is_noun and len(word.surface) > 1 for word in words):
+        return term
+    components = [part for word in words for part in extract_terms(parse_text(word.surface))]
     if components and components[0].place:
-        return components[:1] if is_in_word_class(words[-1], "trip_nouns") else [term]
-    return [replace(term, components=tuple(components))]
+        return components[0] if is_in_word_class(words[-1], "trip_nouns") else term
+    return replace(term, components=tuple(components))
 
 
 def _covers_whole_tokens(span: Span, tokens: Sequence[Token]) -> bool:

@@ -1,0 +1,117 @@
+"""Decides which words of a question an entry has to match."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import replace
+
+from hitokoma.text_analysis.actions import Action, ActionMention
+from hitokoma.text_analysis.grammar import get_word_class, is_in_word_class
+from hitokoma.text_analysis.index_keys import KeyKind, build_key
+from hitokoma.text_analysis.intents import Intent
+from hitokoma.text_analysis.modality import Marker
+from hitokoma.text_analysis.parsed_text import ParsedText
+from hitokoma.text_analysis.quantities import Dimension
+from hitokoma.text_analysis.questions.term_extraction import extract_terms
+from hitokoma.text_analysis.questions.terms import Necessity, Term, TermKind
+from hitokoma.text_analysis.words import get_token_range
+
+_DISJUNCTIVE_PARTICLES = ("や", "か", "とか")
+_ASKED_TERM_KINDS = {Intent.WHO: TermKind.PERSON, Intent.WHERE: TermKind.PLACE}
+
+
+def select_action_mentions(parsed: ParsedText) -> list[ActionMention]:
+    """Return the verbs that name an action, unless they end a longer concept (熱が出る)."""
+    longer_spans = [item.span for item in parsed.concepts if not item.is_implied]
+    return [
+        mention
+        for mention in parsed.actions
+        if not mention.is_cue
+        and len(mention.span.text) >= len(parsed.tokens[mention.span.token_start].surface)
+        and not any(span.contains(mention.span) and span != mention.span for span in longer_spans)
+    ]
+
+
+def select_content_terms(
+    parsed: ParsedText, markers: Sequence[Marker], dimension: Dimension | None
+) -> list[Term]:
+    """Return the terms for every word but the actions and those that only frame the question."""
+    ignored_indexes = {
+        index for item in select_action_mentions(parsed) for index in get_token_range(item.span)
+    }
+    attribute_indexes = set()
+    for index, token in enumerate(parsed.tokens):
+        if is_in_word_class(token, "diary_words") or is_in_word_class(token, "question_words"):
+            ignored_indexes.add(index)
+        elif is_in_word_class(token, "attribute_nouns") or (
+            dimension and dimension.question_pattern.fullmatch(token.surface)
+        ):
+            attribute_indexes.add(index)
+    # An attribute is searched for only when it is the whole topic: 体重は?
+    terms = extract_terms(parsed, ignored_indexes | attribute_indexes)
+    if not terms and not parsed.actions:
+        terms = extract_terms(parsed, ignored_indexes)
+
+    marker_indexes = {index for marker in markers for index in marker.token_range}
+    terms = [
+        replace(term, necessity=Necessity.OPTIONAL)
+        if marker_indexes.issuperset(term.token_range)
+        else term
+        for term in terms
+        if not _is_redundant(term, terms)
+    ]
+    return [*_merge_alternatives(terms), *map(_create_modality_term, markers[-1:])]
+
+
+def create_action_terms(
+    actions: Sequence[Action], terms: Sequence[Term], intent: Intent
+) -> Iterator[Term]:
+    """Yield a term for each action that the mention of the other terms does not already show."""
+    term_kinds = {term.kind for term in terms if term.necessity is Necessity.REQUIRED}
+    if intent in _ASKED_TERM_KINDS:
+        term_kinds.add(_ASKED_TERM_KINDS[intent])
+    for action in actions:
+        is_presumed = not term_kinds.isdisjoint(action.presumed_term_kinds)
+        # Going somewhere shows in an entry's place, and doing something in any entry.
+        if action.name in ("do", "go") or (is_presumed and intent is not Intent.WHAT):
+            continue
+        necessity = Necessity.REQUIRED if action.is_strict else Necessity.EXPECTED
+        yield Term(
+            text="",
+            kind=TermKind.PREDICATE,
+            keys=frozenset([build_key(KeyKind.ACTION, action.name)]),
+            necessity=Necessity.OPTIONAL if is_presumed else necessity,
+        )
+
+
+def _is_redundant(term: Term, terms: Sequence[Term]) -> bool:
+    """Return whether the other terms imply term: 九州(旅行), (娘の)ゆい, マラソンを(走る)."""
+    if term.text in get_word_class("trip_nouns"):
+        return any(other.place for other in terms)
+    if term.kind is TermKind.PERSON and term.concept and term.particle in ("", "の"):
+        next_index = term.token_range.stop + len(term.particle)
+        return any(
+            other.kind is TermKind.PERSON
+            and not other.concept
+            and other.token_range.start == next_index
+            for other in terms
+        )
+    return term.kind is TermKind.PREDICATE and any(
+        build_key(KeyKind.CONCEPT, other.concept.name) in term.keys | term.related_keys
+        for other in terms
+        if other.concept and other.kind is not TermKind.PREDICATE
+    )
+
+
+def _merge_alternatives(terms: Sequence[Term]) -> list[Term]:
+    """Join 神社やお寺 into one term that either word satisfies."""
+    merged: list[Term] = []
+    for term in terms:
+        if merged and merged[-1].particle in _DISJUNCTIVE_PARTICLES:
+            merged[-1] = replace(term, keys=merged[-1].keys | term.keys)
+        else:
+            merged.append(term)
+    return merged
+
+
+def _create_modality_term(marker: Marker) -> Term:
+    keys = frozenset([build_key(KeyKind.MODALITY, marker.modality)])
+    return Term("", TermKind.PREDICATE, keys, Necessity.EXPECTED)
