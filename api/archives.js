@@ -1,3 +1,8 @@
+import { ApiError } from "./client";
+
+export const CONTENT_TOO_LARGE_STATUS = 413;
+const MAX_ARCHIVE_BYTES = 4 * 1024 ** 3;
+
 /** Resolves when the response headers arrive. byteStream then delivers the ZIP. */
 export async function openArchiveDownload(apiClient, { signal }) {
   const { data, response } = await apiClient.fetchResponse("get", "/archive", {
@@ -23,7 +28,15 @@ function parseErrorBody(body) {
  * Imports a ZIP and resolves to the server's report. uploadFile({ url, headers }) sends the file
  * from disk, which fetch cannot do, and resolves to { status, body }.
  */
-export async function importArchive(apiClient, uploadFile) {
+export async function importArchive(apiClient, byteCount, uploadFile) {
+  // The server would close the connection mid-upload, which looks like a network failure.
+  if (byteCount > MAX_ARCHIVE_BYTES) {
+    throw new ApiError({
+      status: CONTENT_TOO_LARGE_STATUS,
+      code: "archive_too_large",
+      message: `byteCount=${byteCount} exceeds ${MAX_ARCHIVE_BYTES}`
+    });
+  }
   const { status, body } = await uploadFile({
     url: `${apiClient.baseUrl}/archive`,
     headers: { ...apiClient.authorizationHeaders, "Content-Type": "application/zip" }

@@ -82,7 +82,7 @@ export function useImportMutation() {
 
   function uploadArchive({ signal, reportProgress }, archive) {
     const onProgress = (byteCount) => reportProgress(byteCount / Math.max(archive.size, 1));
-    return importArchive(apiClient, (request) =>
+    return importArchive(apiClient, archive.size, (request) =>
       archiveFiles.uploadArchive(archive, { ...request, signal, onProgress })
     );
   }

@@ -33,7 +33,7 @@ export default function EmailAddressForm({ currentEmail, email, onChangeEmail, o
         </ListSection>
       )}
       <AppText color="textSecondary">
-        サインインに使うアドレスです。確認のため、6けたのコードを送ります。
+        {"サインインに使うアドレスです。\n確認のため、6けたのコードを送ります。"}
       </AppText>
       <TextField
         label="新しいメールアドレス"

@@ -4,6 +4,7 @@ import Download from "lucide-react-native/icons/download";
 import Info from "lucide-react-native/icons/info";
 import { useToast } from "../../contexts/ToastContext";
 import { useAccountQuery } from "../../hooks/account";
+import { useAnnouncement } from "../../hooks/announcement";
 import { InsufficientStorageError, useSaveArchiveMutation } from "../../hooks/archives";
 import { useSyncStatus } from "../../hooks/sync";
 import Banner from "../common/Banner";
@@ -11,6 +12,8 @@ import Button from "../common/Button";
 import MessageState from "../common/MessageState";
 import TransferFailure from "./TransferFailure";
 import TransferProgress from "./TransferProgress";
+
+const RESULT_TITLE = "データがまとまりました";
 
 export default function ExportStatus({ exportMutation, onClose }) {
   const { data: archive, error, percentage, mutate } = exportMutation;
@@ -60,6 +63,7 @@ function ExportResult({ archive, onClose }) {
   const { showToast } = useToast();
   const { unsyncedEntryCount } = useSyncStatus();
   const saveMutation = useSaveArchiveMutation();
+  useAnnouncement(RESULT_TITLE);
 
   function saveArchive() {
     saveMutation.mutate(archive, {
@@ -78,7 +82,7 @@ function ExportResult({ archive, onClose }) {
         pose="celebrating"
         badgeIcon={Check}
         mascotSize={120}
-        title="データがまとまりました"
+        title={RESULT_TITLE}
         message={"ファイルの中の index.html をひらくと、\nアプリがなくても日記を読めます。"}
       />
       {unsyncedEntryCount > 0 && (

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import Lock from "lucide-react-native/icons/lock";
+import { useAnnouncement } from "../../hooks/announcement";
 import Banner from "../common/Banner";
 import Button from "../common/Button";
 import MessageState from "../common/MessageState";
@@ -10,6 +11,8 @@ export default function ImportReport({ report, onClose }) {
   const { addedEntryCount, skippedEntryCount, addedPhotoCount, overLimitPhotoCount } = report;
   const hasAdditions = addedEntryCount + addedPhotoCount > 0;
   const isOverLimit = overLimitPhotoCount > 0;
+  const title = hasAdditions ? "データを読み込みました" : "追加した記録はありません";
+  useAnnouncement(title);
 
   function openPaywall() {
     onClose();
@@ -22,7 +25,7 @@ export default function ImportReport({ report, onClose }) {
         pose={hasAdditions ? "celebrating" : "default"}
         badgeIcon={Check}
         mascotSize={120}
-        title={hasAdditions ? "データを読み込みました" : "追加した記録はありません"}
+        title={title}
         message={skippedEntryCount > 0 && "すでにあるひとこまは、スキップしました。"}
       />
       <StatRow

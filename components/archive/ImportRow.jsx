@@ -15,20 +15,16 @@ export default function ImportRow() {
     importMutation.cancelTransfer();
   }
 
-  // Once the server has the whole file, cancelling no longer stops the import.
-  const isCancellable = !importMutation.isPending || importMutation.percentage < 100;
-  const onClose = isCancellable ? closeSheet : undefined;
-
   return (
     <>
       <ListRow icon={Upload} label="データを読み込む" onPress={() => setIsSheetVisible(true)} />
       <BottomSheet
         label="データの読み込み"
         isVisible={isSheetVisible}
-        onClose={onClose}
+        onClose={importMutation.isPending ? undefined : closeSheet}
         onHidden={importMutation.reset}
       >
-        <ImportStatus importMutation={importMutation} onClose={onClose} />
+        <ImportStatus importMutation={importMutation} onClose={closeSheet} />
       </BottomSheet>
     </>
   );

@@ -4,18 +4,17 @@ import { useIsOnline } from "../../hooks/network";
 import OfflineNotice from "../account/OfflineNotice";
 import Button from "../common/Button";
 import MessageState from "../common/MessageState";
-import { getArchiveRejectionMessage } from "./importErrors";
+import { getImportErrorMessage } from "./importErrors";
 import ImportReport from "./ImportReport";
 import TransferFailure from "./TransferFailure";
 import TransferProgress from "./TransferProgress";
 
 const ILLUSTRATION = { pose: "default", badgeIcon: Upload, mascotSize: 120 };
 
-/** onClose is undefined while the import cannot be cancelled. */
 export default function ImportStatus({ importMutation, onClose }) {
   const { archiveFiles } = useServices();
   const isOnline = useIsOnline();
-  const { data: report, error, isPending, percentage, mutate, variables } = importMutation;
+  const { data: report, error, isPending, percentage, mutate } = importMutation;
 
   async function pickArchive() {
     const archive = await archiveFiles.pickArchive();
@@ -25,21 +24,20 @@ export default function ImportStatus({ importMutation, onClose }) {
   if (report) return <ImportReport report={report} onClose={onClose} />;
 
   if (error) {
-    const rejectionMessage = getArchiveRejectionMessage(error);
-    const failure = rejectionMessage
-      ? {
-          message: `${rejectionMessage}\nいまの日記は、そのままです。`,
-          retryLabel: "ほかのファイルをえらぶ",
-          onRetry: pickArchive
-        }
-      : {
-          message: "通信状況をたしかめて、おためしください。\nやりなおしても、記録は重複しません。",
-          onRetry: () => mutate(variables)
-        };
-    return <TransferFailure title="読み込めませんでした" {...failure} onClose={onClose} />;
+    return (
+      <TransferFailure
+        title="読み込めませんでした"
+        message={getImportErrorMessage(error)}
+        retryLabel="もう一度ファイルをえらぶ"
+        onRetry={pickArchive}
+        onClose={onClose}
+      />
+    );
   }
 
   if (isPending) {
+    // Once the server has the whole file, cancelling no longer stops the import.
+    const isUploading = percentage < 100;
     return (
       <>
         <MessageState
@@ -48,10 +46,10 @@ export default function ImportStatus({ importMutation, onClose }) {
           message={"おわるまで、\nアプリをひらいたままお待ちください。"}
         />
         <TransferProgress
-          label={percentage < 100 ? "ファイルを送っています" : "日記に追加しています"}
+          label={isUploading ? "ファイルを送っています" : "日記に追加しています"}
           percentage={percentage}
         />
-        <Button variant="neutral" label="キャンセル" disabled={!onClose} onPress={onClose} />
+        <Button variant="neutral" label="キャンセル" disabled={!isUploading} onPress={onClose} />
       </>
     );
   }

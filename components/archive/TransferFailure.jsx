@@ -1,3 +1,4 @@
+import { useAnnouncement } from "../../hooks/announcement";
 import { useIsOnline } from "../../hooks/network";
 import Button from "../common/Button";
 import MessageState from "../common/MessageState";
@@ -15,6 +16,7 @@ export default function TransferFailure({
   onClose
 }) {
   const isOnline = useIsOnline();
+  useAnnouncement(title);
 
   return (
     <MessageState

@@ -1,20 +1,21 @@
-const CONTENT_TOO_LARGE_STATUS = 413;
+import { CONTENT_TOO_LARGE_STATUS } from "../../api/archives";
 
-const MESSAGES_BY_CODE = {
+const CAUSES_BY_CODE = {
+  storage_full: "サーバーの空き容量がたりません。\n時間をおいて、おためしください。",
   archive_damaged: "ファイルがこわれているか、\nZIP形式ではありません。",
   archive_entries_missing:
-    "entries.json が見つかりません。\nひとこまで書き出したファイルをえらんでください。",
+    "entries.json が見つかりません。\n書き出したファイルをえらんでください。",
   archive_entries_invalid:
     "entries.json の内容が正しくありません。\n編集する前のファイルをえらんでください。",
   archive_version_unsupported:
     "対応していないバージョンのファイルです。\nもう一度書き出してください。",
   archive_photo_invalid: "こわれた写真か、たりない写真があります。\nもう一度書き出してください。",
-  archive_too_large: "ファイルの大きさか件数が、\n読み込める上限をこえています。"
+  archive_too_large: "読み込める大きさ（4GB・5万件）の\n上限をこえています。"
 };
 
-/** Returns why the server rejected the archive, or undefined when the file is not at fault. */
-export function getArchiveRejectionMessage(error) {
+export function getImportErrorMessage(error) {
   // A proxy rejects a large body without the server's error code.
   const code = error.status === CONTENT_TOO_LARGE_STATUS ? "archive_too_large" : error.code;
-  return MESSAGES_BY_CODE[code];
+  if (code in CAUSES_BY_CODE) return `${CAUSES_BY_CODE[code]}\nいまの日記は、そのままです。`;
+  return "通信状況をたしかめて、おためしください。\nやりなおしても、記録は重複しません。";
 }

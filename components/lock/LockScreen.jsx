@@ -89,7 +89,7 @@ export default function LockScreen({ onUnlock }) {
             role="alert"
             tone="danger"
             title="ロックを解除できませんでした"
-            message="端末のパスコードを使うか、サインインしなおしてください。"
+            message="パスコードを使うか、サインインしなおしてください。"
           />
         )}
         {biometricButton && (

@@ -1,6 +1,6 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
+import { useAnnouncement } from "../../hooks/announcement";
 import { useStoreStatusQuery, useSubscriptionMutation } from "../../hooks/billing";
 import { useIsOnline } from "../../hooks/network";
 import OfflineNotice from "../account/OfflineNotice";
@@ -26,11 +26,7 @@ export default function PurchasePanel() {
   const isStoreUnavailable = !storeStatus.isPending && !isStoreAvailable;
   const canUseStore = isOnline && isStoreAvailable;
   const notice = isStoreUnavailable ? STORE_UNAVAILABLE_NOTICE : getPurchaseNotice(subscription);
-  const noticeTitle = notice?.title;
-
-  useEffect(() => {
-    if (noticeTitle) AccessibilityInfo.announceForAccessibility(noticeTitle);
-  }, [noticeTitle]);
+  useAnnouncement(notice?.title);
 
   return (
     <View style={styles.panel}>

@@ -1,0 +1,168 @@
+import { router } from "expo-router";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+
+import { createFakeReminders } from "../fakes/reminders";
+import { pressControl } from "../support/pressControl";
+import { advanceTime, renderRoute } from "../support/renderRoute";
+
+const SWITCH_LABEL = "毎日のお知らせ";
+
+async function pickTime(hour, minute) {
+  await pressControl(/^時刻/);
+  fireEvent(screen.getByTestId("date-time-picker"), "change", new Date(2026, 0, 1, hour, minute));
+  await pressControl("この時刻にする");
+}
+
+function setPermission(reminders, isGranted) {
+  reminders.hasPermission.mockResolvedValue(isGranted);
+  reminders.requestPermission.mockResolvedValue(isGranted);
+}
+
+describe("settings", () => {
+  test("schedules 21:00 when switched on", async () => {
+    const { services } = await renderRoute("/settings");
+
+    await pressControl(SWITCH_LABEL, "switch");
+
+    expect(services.reminders.getScheduledTimes()).toEqual(["21:00"]);
+  });
+
+  test("cancels the reminder when switched off", async () => {
+    const { services } = await renderRoute("/settings");
+    await pressControl(SWITCH_LABEL, "switch");
+
+    await pressControl(SWITCH_LABEL, "switch");
+
+    expect(services.reminders.getScheduledTimes()).toEqual([]);
+  });
+
+  test("keeps one reminder after three relaunches and a time change", async () => {
+    let app = await renderRoute("/settings");
+    await pressControl(SWITCH_LABEL, "switch");
+
+    for (let count = 0; count < 3; count += 1) app = await app.relaunchApp("/settings");
+    await pickTime(22, 30);
+
+    expect(app.services.reminders.getScheduledTimes()).toEqual(["22:30"]);
+  });
+
+  test("schedules nothing when the time changes while switched off", async () => {
+    const { services } = await renderRoute("/settings");
+
+    await pickTime(7, 5);
+
+    expect(screen.getByText("07:05")).toBeOnTheScreen();
+    expect(services.reminders.getScheduledTimes()).toEqual([]);
+  });
+
+  test("links to the system settings when notifications are denied", async () => {
+    const { services } = await renderRoute("/settings");
+    setPermission(services.reminders, false);
+
+    await pressControl(SWITCH_LABEL, "switch");
+    await pressControl("設定で通知を許可してください");
+
+    expect(services.links.openSystemSettings).toHaveBeenCalled();
+  });
+
+  test("starts a denied reminder once notifications are allowed", async () => {
+    const { services, relaunchApp } = await renderRoute("/settings");
+    setPermission(services.reminders, false);
+    await pressControl(SWITCH_LABEL, "switch");
+
+    setPermission(services.reminders, true);
+    await relaunchApp();
+    await advanceTime();
+
+    expect(services.reminders.getScheduledTimes()).toEqual(["21:00"]);
+  });
+
+  test("stays off and says so when scheduling fails", async () => {
+    const { services } = await renderRoute("/settings");
+    services.reminders.scheduleReminder.mockRejectedValue(new Error("Scheduler unavailable"));
+
+    await pressControl(SWITCH_LABEL, "switch");
+
+    expect(screen.getByRole("switch", { name: SWITCH_LABEL })).not.toBeChecked();
+    expect(screen.getByText(/お知らせを設定できませんでした/)).toBeOnTheScreen();
+  });
+});
+
+describe("tap", () => {
+  async function launchByTap() {
+    const reminders = createFakeReminders();
+    reminders.tapReminder();
+    return renderRoute("/", { services: { reminders } });
+  }
+
+  test("opens Compose from a cold start", async () => {
+    await launchByTap();
+
+    expect(screen).toHavePathname("/compose");
+  });
+
+  test("is not replayed by the next launch", async () => {
+    const { relaunchApp } = await launchByTap();
+
+    await relaunchApp();
+
+    expect(screen).toHavePathname("/");
+  });
+
+  test("does not open a second Compose", async () => {
+    const { services } = await launchByTap();
+    act(() => router.push("/paywall"));
+
+    act(() => services.reminders.tapReminder());
+    await advanceTime();
+
+    expect(screen).toHavePathname("/paywall");
+  });
+});
+
+describe("offer", () => {
+  const OFFER_TITLE = "毎日21:00に、お知らせしますか？";
+
+  async function saveEntry() {
+    act(() => router.navigate("/compose"));
+    fireEvent.changeText(await screen.findByLabelText("ひとこと"), "海でかき氷");
+    await advanceTime(1);
+    await pressControl("保存");
+    await advanceTime();
+  }
+
+  test("is absent before a save", async () => {
+    await renderRoute("/");
+
+    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+  });
+
+  test("schedules the reminder when accepted", async () => {
+    const { services } = await renderRoute("/");
+    await saveEntry();
+
+    await pressControl("お知らせを受けとる");
+
+    expect(services.reminders.getScheduledTimes()).toEqual(["21:00"]);
+  });
+
+  test("disappears when dismissed", async () => {
+    await renderRoute("/");
+    await saveEntry();
+
+    await pressControl("今はしない");
+
+    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+  });
+
+  test("appears once per phone", async () => {
+    const { relaunchApp } = await renderRoute("/");
+    await saveEntry();
+    await screen.findByText(OFFER_TITLE);
+
+    await relaunchApp();
+    await saveEntry();
+
+    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+  });
+});
