@@ -18,7 +18,7 @@ from hitokoma.archives.errors import (
 )
 from hitokoma.archives.limits import MAX_ENTRY_COUNT
 from hitokoma.entries.errors import FutureDateError
-from hitokoma.entries.limits import MAX_PHOTOS_PER_ENTRY, MAX_TAGS_PER_ENTRY
+from hitokoma.entries.limits import MAX_PHOTOS_PER_ENTRY, MAX_PLACE_NAME_LENGTH, MAX_TAGS_PER_ENTRY
 from hitokoma.entries.merging import EntryCopy
 from hitokoma.entries.models import TagSource
 from hitokoma.entries.schemas import EntryContentSchema, Tag, build_entry_copy, check_unique_ids
@@ -26,6 +26,7 @@ from hitokoma.entries.service import check_occurred_at
 from hitokoma.schemas import (
     BoundedList,
     CamelCaseSchema,
+    TrimmedText,
     UtcDateTime,
     describe_validation_error,
     format_utc_time,
@@ -55,7 +56,7 @@ class ArchivedEntry:
 class ArchivedPhotoSchema(CamelCaseSchema):
     id = fields.UUID(required=True)
     path = fields.String(required=True)
-    taken_at = UtcDateTime(required=True, allow_none=True)
+    taken_at = UtcDateTime(load_default=None)
 
     @post_load
     def build_photo(self, values: dict[str, Any], **_: Any) -> ArchivedPhoto:
@@ -67,6 +68,7 @@ class ArchivedEntrySchema(EntryContentSchema):
         exclude = ("photo_ids",)
 
     id = fields.UUID(required=True)
+    place_name = TrimmedText(load_default=None, max_length=MAX_PLACE_NAME_LENGTH)
     tags = BoundedList(Tag(), required=True, max_length=MAX_TAGS_PER_ENTRY)
     tag_source = fields.Enum(TagSource, by_value=fields.String, required=True)
     created_at = UtcDateTime(required=True)
@@ -120,7 +122,7 @@ def _parse_items(content: bytes) -> list[Any]:
     except (RecursionError, ValueError) as error:
         raise ArchiveEntriesInvalidError(f"{MANIFEST_NAME} is not valid JSON: {error}") from error
     match manifest:
-        case {"version": version} if version != FORMAT_VERSION:
+        case {"version": version} if version not in (FORMAT_VERSION, str(FORMAT_VERSION)):
             raise ArchiveVersionUnsupportedError(
                 f"{MANIFEST_NAME} has version={version!r}; the supported one is {FORMAT_VERSION}"
             )

@@ -68,7 +68,7 @@ class EntryContentSchema(CamelCaseSchema):
     note = Text(required=True, max_length=MAX_NOTE_LENGTH)
     occurred_at = UtcDateTime(required=True)
     utc_offset_minutes = fields.Integer(
-        required=True, strict=True, validate=Range(-MAX_UTC_OFFSET_MINUTES, MAX_UTC_OFFSET_MINUTES)
+        required=True, validate=Range(-MAX_UTC_OFFSET_MINUTES, MAX_UTC_OFFSET_MINUTES)
     )
     place_name = TrimmedText(required=True, allow_none=True, max_length=MAX_PLACE_NAME_LENGTH)
     photo_ids = BoundedList(

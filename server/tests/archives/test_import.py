@@ -1,3 +1,4 @@
+import json
 from datetime import timedelta
 
 import pytest
@@ -52,8 +53,18 @@ def resave_like_notepad(files):
     return files | {"entries.json": manifest}
 
 
+def resave_like_a_json_tool(files):
+    manifest = json.loads(
+        files["entries.json"],
+        parse_int=float,
+        object_hook=lambda item: {key: value for key, value in item.items() if value is not None},
+    )
+    return files | {"entries.json": json.dumps(manifest, sort_keys=True)}
+
+
 @pytest.mark.parametrize(
-    "repack", [dict, repack_like_macos, repack_like_windows, resave_like_notepad]
+    "repack",
+    [dict, repack_like_macos, repack_like_windows, resave_like_notepad, resave_like_a_json_tool],
 )
 def test_import_into_a_new_account_reproduces_the_archive(signed_in_client, exported_files, repack):
     response = import_files(signed_in_client, repack(exported_files))

@@ -13,7 +13,9 @@
   <p>記録 {{ entry_count }}件・写真 {{ photo_count }}枚</p>
   <p>{{ export_date.year }}年{{ export_date.month }}月{{ export_date.day }}日に書き出しました</p>
 </header>
-<nav aria-label="月をえらぶ">
+<nav>
+<details>
+  <summary>月をえらぶ</summary>
   {%- for year, months in years.items() %}
   <div>
     <b>{{ year }}年</b>
@@ -22,6 +24,7 @@
     </ul>
   </div>
   {%- endfor %}
+</details>
 </nav>
 <main>
 {%- for year, months in years.items() %}
