@@ -3,7 +3,7 @@ import { useScrollToTop } from "expo-router";
 import Images from "lucide-react-native/icons/images";
 import { useMemo, useRef } from "react";
 import { StyleSheet } from "react-native";
-import { sizes } from "../../constants/theme";
+import { sizes, spacing } from "../../constants/theme";
 import { buildGridItems } from "../../utils/photoGrid";
 import { COMPOSE_BUTTON_CLEARANCE } from "../timeline/ComposeButton";
 import PhotoImportButton from "../timeline/PhotoImportButton";
