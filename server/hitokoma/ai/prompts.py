@@ -10,6 +10,8 @@ from uuid import UUID
 from hitokoma.text_analysis.dates import DateRange
 from hitokoma.text_analysis.intents import Intent, Occurrence
 
+MAX_AI_TAG_COUNT = 5
+
 
 @dataclass(frozen=True, slots=True)
 class PromptEntry:

@@ -10,7 +10,7 @@ from sqlalchemy.orm import load_only
 
 from hitokoma.accounts.models import User
 from hitokoma.accounts.users import get_user, get_user_cipher
-from hitokoma.ai.prompts import PromptEntry, TagPrompt
+from hitokoma.ai.prompts import MAX_AI_TAG_COUNT, PromptEntry, TagPrompt
 from hitokoma.dependencies import get_provider
 from hitokoma.encryption import Cipher
 from hitokoma.entries.limits import MAX_TAG_LENGTH
@@ -23,7 +23,6 @@ from hitokoma.search.analyses import encrypt_analysis, store_analyses
 from hitokoma.search.prompt_entries import build_prompt_entry
 from hitokoma.text_analysis.entry_analysis import analyze_entry
 
-MAX_AI_TAG_COUNT = 5
 # Existing tags come from this many recently changed entries, so a job's cost is constant.
 TAG_SAMPLE_ENTRY_COUNT = 200
 

@@ -2,7 +2,8 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from hitokoma.ai.builtin.tags import MAX_TAG_COUNT, select_tags
+from hitokoma.ai.builtin.tags import select_tags
+from hitokoma.ai.prompts import MAX_AI_TAG_COUNT
 
 
 @pytest.mark.parametrize(
@@ -88,5 +89,5 @@ texts = st.lists(st.sampled_from(WORDS), max_size=15).map("".join) | st.text(max
 def test_tags_are_unique_lowercase_and_limited(note, place_name, existing_tags):
     tags = select_tags(note, place_name, existing_tags)
 
-    assert len(set(tags)) == len(tags) <= MAX_TAG_COUNT
+    assert len(set(tags)) == len(tags) <= MAX_AI_TAG_COUNT
     assert all(tag and tag == tag.lower() for tag in tags)

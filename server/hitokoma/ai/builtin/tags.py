@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterator, Mapping, Sequence
 
 from hitokoma.ai.builtin.topics import EntryFacts, extract_facts, find_topic_tags, is_factual
+from hitokoma.ai.prompts import MAX_AI_TAG_COUNT
 from hitokoma.text_analysis.concepts import Concept
 from hitokoma.text_analysis.gazetteer import Place
 from hitokoma.text_analysis.grammar import is_in_concept_group, load_grammar
@@ -18,7 +19,6 @@ from hitokoma.text_analysis.words import is_content_word
 # What a tag stands for; a string is the spelling key of a tag that names nothing known.
 Meaning = Concept | Place | str
 
-MAX_TAG_COUNT = 5
 
 _TOPIC_NOUN_CLASSES = ("一般", "サ変可能")
 # Nouns in hiragana and single kanji are mostly too vague to filter by: うそ, 感じ, 日.
@@ -26,7 +26,7 @@ _TOPIC_NOUN_SPELLING = re.compile("[一-龥ァ-ヶーA-Za-z]{2,12}")
 
 
 def select_tags(note: str, place_name: str | None, existing_tags: Sequence[str]) -> list[str]:
-    """Return up to `MAX_TAG_COUNT` lowercase topics of an entry.
+    """Return up to `MAX_AI_TAG_COUNT` lowercase topics of an entry.
 
     One of `existing_tags` replaces a topic with the same meaning (ねこ for 猫), and is added when
     the entry names it. Those tags come first.
@@ -36,7 +36,7 @@ def select_tags(note: str, place_name: str | None, existing_tags: Sequence[str])
     topic_tags = [tags_by_meaning.get(_resolve_meaning(tag), tag) for tag in find_topic_tags(facts)]
     tags = [*topic_tags, *_find_named_tags(facts, tags_by_meaning)] or _find_fallback_tags(facts)
     ranked_tags = sorted(tags, key=lambda tag: tag not in existing_tags)
-    return list(dict.fromkeys(tag.lower() for tag in ranked_tags))[:MAX_TAG_COUNT]
+    return list(dict.fromkeys(tag.lower() for tag in ranked_tags))[:MAX_AI_TAG_COUNT]
 
 
 def _resolve_meaning(tag: str) -> Meaning:
