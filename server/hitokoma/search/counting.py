@@ -7,7 +7,7 @@ from itertools import pairwise
 from hitokoma.search.evidence import EvidenceExtractor
 from hitokoma.search.index import IndexedEntry
 from hitokoma.text_analysis.grammar import is_in_concept_group
-from hitokoma.text_analysis.index_keys import KeyKind, build_key, get_key_value
+from hitokoma.text_analysis.index_keys import KeyKind, build_key, get_key_value, select_keys
 from hitokoma.text_analysis.intents import Intent
 from hitokoma.text_analysis.questions.parser import Question
 from hitokoma.text_analysis.questions.terms import TermKind
@@ -65,5 +65,8 @@ def _list_labels(
         keys = {key for phrase in extractor.find_phrases(indexed) for key in phrase.keys}
     else:
         keys = set()
-    concept_names = sorted(get_key_value(key) for key in keys if key.startswith(KeyKind.CONCEPT))
+    concept_names = sorted(map(get_key_value, select_keys(keys, KeyKind.CONCEPT)))
+    if not concept_names and question.intent is Intent.WHERE and indexed.entry.place_name:
+        # The spot identifies a place, whether or not the user kept the address before it.
+        return indexed.entry.place_name.split()[-1:]
     return concept_names or extractor.extract_values(indexed)

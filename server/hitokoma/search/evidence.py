@@ -7,10 +7,16 @@ from hitokoma.ai.prompts import Evidence
 from hitokoma.search.index import IndexedEntry
 from hitokoma.search.matching import get_accepted_modalities, qualify_keys
 from hitokoma.text_analysis.entry_analysis import Sentence
-from hitokoma.text_analysis.index_keys import KeyKind, build_key, get_concept_keys
+from hitokoma.text_analysis.index_keys import (
+    OUTING_KEY,
+    KeyKind,
+    build_key,
+    get_concept_keys,
+    select_keys,
+)
 from hitokoma.text_analysis.intents import Intent
 from hitokoma.text_analysis.modality import Modality
-from hitokoma.text_analysis.normalization import normalize_text
+from hitokoma.text_analysis.normalization import fold_text, normalize_text
 from hitokoma.text_analysis.noun_phrases import NounPhrase, PhraseKind
 from hitokoma.text_analysis.questions.parser import Question
 from hitokoma.text_analysis.questions.terms import Term, TermKind
@@ -58,6 +64,11 @@ class EvidenceExtractor:
         if dimension := self._question.dimension:
             amounts = (dimension.find_amounts(item.text) for item in self._rank_sentences(indexed))
             return next((found for found in amounts if found), [])
+        if (
+            self._question.intent is Intent.SUMMARY
+            and OUTING_KEY not in indexed.analysis.context_keys
+        ):
+            return []
         phrases = self.find_phrases(indexed)
         place_name = indexed.entry.place_name
         if place_name and self._question.intent not in (Intent.WHO, Intent.WHAT):
@@ -100,13 +111,16 @@ class EvidenceExtractor:
         return stated_objects or typical_objects
 
     def _select_instances(self, phrases: Sequence[NounPhrase], kind: TermKind) -> list[NounPhrase]:
-        """Return the phrases that name a kind of the question's last term of kind."""
+        """Return the phrases that extend, or name a kind of, the question's last term of kind."""
         terms = [term for term in self._question.terms if term.kind is kind and not term.place]
-        keys = self._keys_by_term[terms[-1]] if terms else frozenset()
+        if not terms:
+            return []
+        keys, folded_text = self._keys_by_term[terms[-1]], fold_text(terms[-1].text)
         return [
             phrase
             for phrase in phrases
-            if any(key in keys and KeyKind.IMPLIED_CONCEPT not in key for key in phrase.keys)
+            if folded_text in fold_text(phrase.text)
+            or (not keys.isdisjoint(phrase.keys) and select_keys(phrase.keys, KeyKind.CONCEPT))
         ]
 
     def _rank_sentences(self, indexed: IndexedEntry) -> list[Sentence]:

@@ -10,12 +10,13 @@ from hitokoma.ai.prompts import PromptEntry
 from hitokoma.text_analysis.aliases import Alias
 from hitokoma.text_analysis.dates import DateRange
 from hitokoma.text_analysis.entry_analysis import EntryAnalysis
-from hitokoma.text_analysis.index_keys import KeyKind, build_key
+from hitokoma.text_analysis.index_keys import KeyKind, build_key, select_keys
 from hitokoma.text_analysis.normalization import fold_text
 
 # Fitted to tracemalloc measurements of decoded analyses with their postings.
 BYTES_PER_ENTRY = 1500
 BYTES_PER_POSTING = 150
+UUID_BIT_COUNT = 128
 
 
 @dataclass(slots=True, eq=False)
@@ -23,7 +24,8 @@ class IndexedEntry:
     entry: PromptEntry
     analysis: EntryAnalysis
     local_date: date
-    timestamp: float
+    # Orders by time, then by id. One integer sorts several times faster than a tuple.
+    sort_key: int
 
 
 class DiaryIndex:
@@ -39,7 +41,8 @@ class DiaryIndex:
         """Add entry, or replace the entry with its id."""
         self.remove_entry(entry.id)
         occurred_at = entry.occurred_at
-        indexed = IndexedEntry(entry, analysis, occurred_at.date(), occurred_at.timestamp())
+        sort_key = int(occurred_at.timestamp()) << UUID_BIT_COUNT | entry.id.int
+        indexed = IndexedEntry(entry, analysis, occurred_at.date(), sort_key)
         self._entries[entry.id] = indexed
         keys = _collect_keys(indexed)
         for key in keys:
@@ -82,8 +85,8 @@ class DiaryIndex:
             item for item in self._entries.values() if start_date <= item.local_date <= end_date
         }
 
-    def find_keys(self, prefix: str) -> list[str]:
-        return [key for key in self._postings if key.startswith(prefix)]
+    def find_keys(self, kind: KeyKind) -> list[str]:
+        return select_keys(self._postings, kind)
 
 
 def build_tag_key(tag: str) -> str:

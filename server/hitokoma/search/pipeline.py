@@ -30,7 +30,7 @@ def build_answer_prompt(
         return AnswerPrompt(question, Intent.SUMMARY, today, None, AnswerFacts(), ())
     extractor = EvidenceExtractor(parsed)
     retrieval = retrieve_entries(index, parsed, provider)
-    matches = select_answering_entries(index, parsed, retrieval.entries, extractor)
+    matches = select_answering_entries(index, parsed, retrieval.entries)
     if not matches:
         return AnswerPrompt(question, parsed.intent, today, parsed.date_range, AnswerFacts(), ())
 

@@ -1,14 +1,20 @@
 """Chooses and orders the matching entries that can answer the question's intent."""
 
 from collections import Counter, deque
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from operator import attrgetter
 
-from hitokoma.search.evidence import EvidenceExtractor
 from hitokoma.search.index import DiaryIndex, IndexedEntry
 from hitokoma.search.inference import find_trip_entries
 from hitokoma.text_analysis.grammar import get_concept_group, get_word_class
-from hitokoma.text_analysis.index_keys import KeyKind, build_key, get_concept_keys
+from hitokoma.text_analysis.index_keys import (
+    OUTING_KEY,
+    PERSON_KEY,
+    PLACE_KEY,
+    KeyKind,
+    build_key,
+    get_concept_keys,
+)
 from hitokoma.text_analysis.intents import Intent, Occurrence
 from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.questions.parser import Question
@@ -16,22 +22,30 @@ from hitokoma.text_analysis.questions.terms import TermKind
 
 
 def select_answering_entries(
-    index: DiaryIndex, question: Question, matches: set[IndexedEntry], extractor: EvidenceExtractor
+    index: DiaryIndex, question: Question, matches: set[IndexedEntry]
 ) -> list[IndexedEntry]:
     """Return the matches that hold the kind of value asked for, the oldest first."""
     if _asks_for_outings(question):
-        matches = _select_outings(index, matches, extractor)
+        matches = matches & index.find_entries([PLACE_KEY])
+    if question.intent is Intent.WHO and not question.terms:
+        matches = matches & index.find_entries([PERSON_KEY])
+    for keys in _list_preferred_keys(question):
+        matches = matches & index.find_entries(keys) or matches
+    return sorted(matches, key=attrgetter("sort_key"))
+
+
+def _list_preferred_keys(question: Question) -> Iterator[list[str]]:
+    """Yield groups of keys of which a good answer has one, where any match does."""
+    if _asks_for_outings(question):
+        yield [OUTING_KEY]
     if question.occurrence is Occurrence.FIRST and _asks_for_milestone(question):
-        matches = matches & _find_first_time_entries(index) or matches
-    dimension = question.dimension
-    if dimension and not dimension.can_count_occasions:
-        matches = (
-            matches & index.find_entries([build_key(KeyKind.DIMENSION, dimension.name)]) or matches
-        )
-    if question.intent is Intent.WHO and not (question.occurrence and question.terms):
-        with_people = {entry for entry in matches if extractor.find_phrases(entry)}
-        matches = with_people or (matches if question.terms else set())
-    return sorted(matches, key=attrgetter("timestamp", "entry.id"))
+        yield [
+            build_key(KeyKind.WORD, fold_text(word)) for word in get_word_class("first_time_words")
+        ]
+    if question.dimension and not question.dimension.can_count_occasions:
+        yield [build_key(KeyKind.DIMENSION, question.dimension.name)]
+    if question.intent is Intent.WHO and not question.occurrence:
+        yield [PERSON_KEY]
 
 
 def rank_entries(
@@ -56,29 +70,11 @@ def _asks_for_outings(question: Question) -> bool:
     return not has_destination and (question.intent is Intent.WHERE or question.has_action("go"))
 
 
-def _select_outings(
-    index: DiaryIndex, matches: set[IndexedEntry], extractor: EvidenceExtractor
-) -> set[IndexedEntry]:
-    located = {
-        indexed
-        for indexed in matches
-        if indexed.entry.place_name or extractor.find_phrases(indexed)
-    }
-    routine_keys = get_concept_keys(get_concept_group("routine_places"))
-    named_keys = [key for key in routine_keys if key.startswith(KeyKind.CONCEPT)]
-    return located - index.find_entries(named_keys) or located
-
-
 def _asks_for_milestone(question: Question) -> bool:
     """初めて歩いたのは asks for the entry that says so, not for the diary's first walk."""
     return any(term.particle == "が" for term in question.terms) or all(
         term.kind is TermKind.PREDICATE for term in question.terms
     )
-
-
-def _find_first_time_entries(index: DiaryIndex) -> set[IndexedEntry]:
-    words = get_word_class("first_time_words")
-    return index.find_entries(build_key(KeyKind.WORD, fold_text(word)) for word in words)
 
 
 def _sample_evenly(entries: Sequence[IndexedEntry], count: int) -> list[IndexedEntry]:

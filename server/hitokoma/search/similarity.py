@@ -4,7 +4,7 @@ import re
 
 from hitokoma.ai.provider import AiProvider
 from hitokoma.search.index import DiaryIndex, IndexedEntry
-from hitokoma.text_analysis.index_keys import KeyKind, build_key, get_key_value
+from hitokoma.text_analysis.index_keys import KeyKind, build_key, get_key_value, select_keys
 from hitokoma.text_analysis.questions.terms import Term, TermKind
 from hitokoma.text_analysis.vectors import find_similar_rows
 
@@ -75,12 +75,10 @@ def _match_vector_rows(
 
 def _find_nickname_keys(index: DiaryIndex, term: Term) -> list[str]:
     """Return the diary's one name that shortens or extends the term's: ゆうちゃん for ゆうこ."""
-    prefix = build_key(KeyKind.NAME, "")
-    asked_keys = [key for key in term.keys if key.startswith(prefix)]
     keys = [
         key
-        for asked_key in asked_keys
-        for key in index.find_keys(prefix)
+        for asked_key in select_keys(term.keys, KeyKind.NAME)
+        for key in index.find_keys(KeyKind.NAME)
         if key == asked_key[:-1] or asked_key == key[:-1]
         if len(get_key_value(min(key, asked_key))) >= MIN_NICKNAME_LENGTH
     ]

@@ -1,7 +1,7 @@
 """What the search needs from an entry's text. It is computed once per edit and stored."""
 
 import hashlib
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from functools import cache
 from importlib.metadata import version
 from pathlib import Path
@@ -12,10 +12,19 @@ import orjson
 from hitokoma.text_analysis.aliases import Alias, find_aliases
 from hitokoma.text_analysis.clauses import split_sentences
 from hitokoma.text_analysis.entry_keys import build_token_keys
+from hitokoma.text_analysis.grammar import get_concept_group
 from hitokoma.text_analysis.implications import find_implied_keys
-from hitokoma.text_analysis.index_keys import KeyKind, build_key
+from hitokoma.text_analysis.index_keys import (
+    OUTING_KEY,
+    PERSON_KEY,
+    PLACE_KEY,
+    KeyKind,
+    build_key,
+    get_concept_keys,
+    select_keys,
+)
 from hitokoma.text_analysis.normalization import fold_text
-from hitokoma.text_analysis.noun_phrases import NounPhrase, find_noun_phrases
+from hitokoma.text_analysis.noun_phrases import NounPhrase, PhraseKind, find_noun_phrases
 from hitokoma.text_analysis.parsed_text import ParsedText, parse_place_name, parse_text
 from hitokoma.text_analysis.quantities import find_stated_dimensions
 from hitokoma.text_analysis.words import join_surfaces
@@ -47,6 +56,7 @@ def analyze_entry(note: str, place_name: str | None) -> EntryAnalysis:
     token_keys = build_token_keys(parsed_note, [mention.place for mention in parsed_place.places])
     place_keys = _build_place_keys(parsed_place)
     stated_keys = _merge_keys([*token_keys, place_keys])
+    phrases = find_noun_phrases(parsed_note, token_keys)
     return EntryAnalysis(
         sentences=[
             _create_sentence(
@@ -55,9 +65,13 @@ def analyze_entry(note: str, place_name: str | None) -> EntryAnalysis:
             )
             for sentence in split_sentences(parsed_note.tokens)
         ],
-        phrases=find_noun_phrases(parsed_note, token_keys),
+        phrases=phrases,
         aliases=find_aliases(parsed_note),
-        context_keys=place_keys + find_implied_keys(parsed_note, parsed_place, stated_keys),
+        context_keys=[
+            *place_keys,
+            *find_implied_keys(parsed_note, place_name or "", stated_keys),
+            *_find_trait_keys(phrases, place_keys),
+        ],
         folded_text=fold_text(f"{note} {place_name or ''}"),
     )
 
@@ -102,6 +116,19 @@ def _build_place_keys(parsed_place: ParsedText) -> list[str]:
         if word.is_noun
     ]
     return _merge_keys([*build_token_keys(parsed_place), address_keys])
+
+
+def _find_trait_keys(phrases: Sequence[NounPhrase], place_keys: Sequence[str]) -> Iterator[str]:
+    factual_phrases = [item for item in phrases if not select_keys(item.keys, KeyKind.MODALITY)]
+    if any(phrase.kind == PhraseKind.PERSON for phrase in factual_phrases):
+        yield PERSON_KEY
+    note_places = [phrase.keys for phrase in factual_phrases if phrase.kind == PhraseKind.PLACE]
+    keys_by_place = [place_keys] if place_keys else note_places
+    if keys_by_place:
+        yield PLACE_KEY
+    routine_keys = get_concept_keys(get_concept_group("routine_places"))
+    if any(routine_keys.isdisjoint(keys) for keys in keys_by_place):
+        yield OUTING_KEY
 
 
 def _merge_keys(key_groups: Iterable[Sequence[str]]) -> list[str]:

@@ -14,8 +14,8 @@ from hitokoma.text_analysis.index_keys import (
     get_concept_keys,
 )
 from hitokoma.text_analysis.modality import Modality
+from hitokoma.text_analysis.normalization import normalize_text
 from hitokoma.text_analysis.parsed_text import ParsedText
-from hitokoma.text_analysis.words import join_surfaces
 
 
 @dataclass(frozen=True)
@@ -35,13 +35,15 @@ class _Rule:
         )
 
 
-def find_implied_keys(note: ParsedText, place_name: ParsedText, keys: Iterable[str]) -> list[str]:
+def find_implied_keys(
+    note: ParsedText, place_name: str = "", keys: Iterable[str] = ()
+) -> list[str]:
     """Return the keys that follow from an entry's text and keys. Rules apply in file order."""
     factual_text = "".join(
         token.surface if modality is Modality.FACTUAL else " "
         for token, modality in zip(note.tokens, note.modalities, strict=True)
     )
-    text = f"{factual_text}。{join_surfaces(place_name.tokens)}"
+    text = f"{factual_text}。{normalize_text(place_name)}"
     stated_keys = set(keys)
     known_keys = set(stated_keys)
     for rule in _load_rules():

@@ -4,7 +4,7 @@ import re
 from collections import defaultdict
 from collections.abc import Iterable, Mapping, Sequence
 from enum import StrEnum
-from functools import cache
+from functools import cache, lru_cache
 
 from hitokoma.text_analysis.actions import load_actions
 from hitokoma.text_analysis.concepts import Concept, load_concepts
@@ -43,14 +43,26 @@ class KeyKind(StrEnum):
     DIMENSION = "amount"
     MODALITY = "modality"
     TAG = "tag"
+    # The entry names a person, names a place, or is away from the places of the daily routine.
+    TRAIT = "has"
 
 
 def build_key(kind: KeyKind, value: str | int) -> str:
     return f"{kind}:{value}"
 
 
+PERSON_KEY = build_key(KeyKind.TRAIT, "person")
+PLACE_KEY = build_key(KeyKind.TRAIT, "place")
+OUTING_KEY = build_key(KeyKind.TRAIT, "outing")
+
+
 def get_key_value(key: str) -> str:
     return key.partition(":")[2]
+
+
+def select_keys(keys: Iterable[str], kind: KeyKind) -> list[str]:
+    prefix = build_key(kind, "")
+    return [key for key in keys if key.startswith(prefix)]
 
 
 def qualify_key(key: str, modality: Modality) -> str:
@@ -105,7 +117,7 @@ def get_place_keys(place: Place) -> frozenset[str]:
     return _index_place_keys()[place.name]
 
 
-@cache
+@lru_cache(maxsize=1024)
 def _merge_concept_keys(concept_names: tuple[str, ...]) -> frozenset[str]:
     keys_by_name = _index_concept_keys()
     return frozenset(key for name in concept_names for key in keys_by_name.get(name, ()))

@@ -3,12 +3,13 @@
 import re
 from collections.abc import Iterator, Sequence
 from enum import StrEnum
-from itertools import groupby
+from itertools import groupby, pairwise
 from typing import NamedTuple
 
 from hitokoma.text_analysis.concepts import Concept
 from hitokoma.text_analysis.grammar import is_in_concept_group, is_in_word_class
 from hitokoma.text_analysis.parsed_text import ParsedText
+from hitokoma.text_analysis.tokenizer import Token
 from hitokoma.text_analysis.words import (
     get_surface,
     get_token_range,
@@ -54,7 +55,7 @@ def find_noun_phrases(parsed: ParsedText, token_keys: Sequence[Sequence[str]]) -
             and join_surfaces(parsed.tokens[previous.stop : compound.start]) == "の"
         )
         is_modifier = get_surface(parsed.tokens, compound.stop) == "の"
-        if is_modifier and kind is PhraseKind.THING:
+        if is_modifier and kind is PhraseKind.THING and not _list_concepts(parsed, compound):
             continue
         start = previous.start if previous and is_modified else compound.start
         phrases.append(
@@ -89,24 +90,41 @@ def _find_compounds(parsed: ParsedText) -> Iterator[range]:
 
 def _find_nominal_indexes(parsed: ParsedText) -> set[int]:
     tokens = parsed.tokens
-    indexes = {
-        index
-        for index, token in enumerate(tokens)
-        if (is_nominal(token) and not is_adverbial_noun(token))
-        or (token.surface == " " and join_surfaces(tokens[index - 1 : index + 2]).isascii())
-        if not is_in_word_class(token, "comment_nouns")
-    }
-    for action in parsed.actions:
-        indexes -= set(get_token_range(action.span))
+    indexes = {index for index in range(len(tokens)) if _can_join_compound(tokens, index)}
     for mention in parsed.concepts:
-        is_noun = is_nominal(tokens[mention.span.token_end - 1])
-        is_title = is_in_concept_group(mention.concept, "works") and len(mention.span.text) > 4
-        is_comment = is_in_word_class(tokens[mention.span.token_start], "comment_nouns")
-        if not mention.is_implied and not is_comment and (is_noun or is_title):
+        last_token = tokens[mention.span.token_end - 1]
+        is_name = is_nominal(last_token) or is_in_concept_group(mention.concept, "open_categories")
+        is_title = is_in_concept_group(mention.concept, "works")
+        if not mention.is_implied and (is_name or is_title):
             indexes.update(get_token_range(mention.span))
+    # A verbal noun or a comment that ends a compound is a predicate: 靴購入, 餃子最高.
+    predicate_ranges = [get_token_range(action.span) for action in parsed.actions] + [
+        range(index, index + 1)
+        for index, token in enumerate(tokens)
+        if is_in_word_class(token, "comment_nouns")
+    ]
+    for token_range in predicate_ranges:
+        names_venue = any(
+            is_in_concept_group(concept, "venues")
+            for concept in _list_concepts(parsed, token_range)
+        )
+        if token_range.stop not in indexes and not names_venue:
+            indexes.difference_update(token_range)
     for title in _QUOTED_TITLE.finditer(join_surfaces(tokens)):
         indexes.update(i for i, token in enumerate(tokens) if token.start in range(*title.span()))
     return indexes.union(*(get_token_range(place.span) for place in parsed.places))
+
+
+def _can_join_compound(tokens: Sequence[Token], index: int) -> bool:
+    """Amounts (2400円) and times (今朝) are not part of a name. A sequel's number is."""
+    token = tokens[index]
+    if token.surface == " ":
+        return join_surfaces(tokens[index - 1 : index + 2]).isascii()
+    is_amount = any(
+        is_numeral(number) and is_nominal(counter)
+        for number, counter in pairwise(tokens[max(index - 1, 0) : index + 2])
+    )
+    return is_nominal(token) and not is_adverbial_noun(token) and not is_amount
 
 
 def _classify_compound(parsed: ParsedText, compound: range) -> PhraseKind:

@@ -3,11 +3,18 @@
 from collections.abc import Callable, Sequence
 
 from hitokoma.ai.builtin.quotations import Source, quote_dated_sources, quote_sources, sort_by_time
-from hitokoma.ai.builtin.wording import format_date, format_dates, join_words, list_words
+from hitokoma.ai.builtin.wording import (
+    format_date,
+    format_date_range,
+    format_dates,
+    join_words,
+    list_words,
+)
 from hitokoma.ai.prompts import AnswerPrompt
 from hitokoma.text_analysis.intents import Intent
 
 MAX_LISTED_COUNT = 6
+MAX_DATE_COUNT = 8
 MAX_PLACE_COUNT_IN_SUMMARY = 3
 MAX_VALUES_PER_ENTRY = 3
 # With more entries than this, a list of dates or values stands without quotations.
@@ -23,13 +30,16 @@ def compose_answer(prompt: AnswerPrompt) -> str:
 
 def _compose_when(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     days = sorted({source.local_date for source in sources})
-    if len(days) == 1:
-        return _state_fact(prompt, format_date(days[0], prompt.today)) + quote_sources(sources)
-    dates = join_words(format_dates(days[-MAX_LISTED_COUNT:], prompt.today))
-    if len(days) > MAX_LISTED_COUNT:
-        return _state_fact(prompt, f"最近では{dates}") + _state_match_count(prompt)
+    if (days[-1] - days[0]).days < len(days) and not _has_unlisted_matches(prompt):
+        dates = format_date_range(days[0], days[-1], prompt.today)
+        return _state_fact(prompt, dates) + quote_sources(sources)
+    date_texts = format_dates(days[-MAX_DATE_COUNT:], prompt.today)
+    if len(days) > MAX_DATE_COUNT or _has_unlisted_matches(prompt):
+        return _state_fact(prompt, list_words(date_texts, is_partial=True)) + _state_match_count(
+            prompt
+        )
     details = quote_sources(sources) if len(days) <= MAX_DETAILED_COUNT else ""
-    return _state_fact(prompt, dates) + details
+    return _state_fact(prompt, join_words(date_texts)) + details
 
 
 def _compose_yes_no(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
@@ -42,7 +52,7 @@ def _compose_count(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     facts = prompt.facts
     statement = _state_fact(prompt, f"{facts.occasion_count}{facts.counter}")
     days = sorted({source.local_date for source in sources})
-    if len(days) > MAX_LISTED_COUNT or facts.match_count > len(sources):
+    if len(days) > MAX_DATE_COUNT or _has_unlisted_matches(prompt):
         return f"{statement}最後は{format_date(days[-1], prompt.today)}でした。"
     return f"{statement}{join_words(format_dates(days, prompt.today))}に記録があります。"
 
@@ -100,14 +110,15 @@ def _compose_things(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
 
 
 def _compose_summary(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
-    quotation = quote_dated_sources(sources, prompt.today, includes_place=len(sources) == 1)
-    if len(sources) == 1:
+    is_one_day = prompt.facts.first_date == prompt.facts.last_date
+    quotation = quote_dated_sources(sources, prompt.today, includes_place=is_one_day)
+    if len(sources) == 1 or (is_one_day and len(sources) <= MAX_DETAILED_COUNT):
         return quotation
     subject = prompt.facts.subject or "これまで"
-    count = f"{prompt.facts.match_count}件の記録があります。"
-    if places := _join_values(sources, MAX_PLACE_COUNT_IN_SUMMARY):
-        count = f"{places}で過ごした{count}"
-    return f"{subject}は、{count}{quotation}"
+    topic = subject.removesuffix("の") if subject.endswith("の") else f"{subject}の"
+    places = _join_values(sources, MAX_PLACE_COUNT_IN_SUMMARY)
+    ending = f"あり、{places}に出かけています。" if places else "あります。"
+    return f"{topic}記録は{prompt.facts.match_count}件{ending}{quotation}"
 
 
 def _compose_approximate(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
@@ -119,6 +130,10 @@ def _compose_approximate(prompt: AnswerPrompt, sources: Sequence[Source]) -> str
         sources, prompt.today, includes_place=prompt.intent is Intent.WHERE
     )
     return f"関係がありそうな記録が{prompt.facts.match_count}件あります。{quotation}"
+
+
+def _has_unlisted_matches(prompt: AnswerPrompt) -> bool:
+    return prompt.facts.occurrence is None and prompt.facts.match_count > len(prompt.entries)
 
 
 def _state_fact(prompt: AnswerPrompt, fact: str) -> str:

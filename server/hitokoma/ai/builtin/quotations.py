@@ -46,8 +46,11 @@ def quote_dated_sources(sources: Sequence[Source], today: date, *, includes_plac
     days = [list(group) for _, group in groupby(quoted, lambda source: source.local_date)]
     date_texts = format_dates((day[0].local_date for day in days), today)
     clauses = [
-        f"{date_text}に{_format_place(day[0]) if includes_place else ''}"
-        + "".join(_quote_source(source, len(quoted)) for source in day)
+        f"{date_text}に"
+        + ("、" if includes_place else "").join(
+            (_format_place(source) if includes_place else "") + _quote_source(source, len(quoted))
+            for source in day
+        )
         for date_text, day in zip(date_texts, days, strict=True)
     ]
     return f"{'、'.join(clauses)}と書いています。"

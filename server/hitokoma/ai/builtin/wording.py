@@ -17,6 +17,12 @@ def format_date(day: date, today: date) -> str:
     return f"{format_dates([day], today)[0]}（{_WEEKDAYS[day.weekday()]}）"
 
 
+def format_date_range(first_day: date, last_day: date, today: date) -> str:
+    if first_day == last_day:
+        return format_date(first_day, today)
+    return "から".join(format_dates([first_day, last_day], today)) + "にかけて"
+
+
 def format_dates(days: Iterable[date], today: date) -> list[str]:
     """Return each day, with its year only where the year changes."""
     texts = []

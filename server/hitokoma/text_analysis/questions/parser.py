@@ -12,7 +12,8 @@ from hitokoma.text_analysis.modality import Modality, find_markers
 from hitokoma.text_analysis.parsed_text import ParsedText, parse_text
 from hitokoma.text_analysis.quantities import Dimension
 from hitokoma.text_analysis.questions.frames import QuestionFrame, parse_frame
-from hitokoma.text_analysis.questions.restatement import ends_with_predicate, restate_question
+from hitokoma.text_analysis.questions.restatement import restate_question
+from hitokoma.text_analysis.questions.segments import split_segments
 from hitokoma.text_analysis.questions.spelling import standardize_spelling
 from hitokoma.text_analysis.questions.term_selection import (
     create_action_terms,
@@ -96,14 +97,17 @@ def _resolve_intent(frame: QuestionFrame, parsed: ParsedText, terms: Sequence[Te
     if frame.intent and frame.intent is not Intent.WHAT:
         return frame.intent
     topics = [term for term in terms if term.kind is not TermKind.PREDICATE]
-    if ends_with_predicate(parsed):
+    segments = split_segments(parsed)
+    if segments and not segments[-1].is_noun:
         if frame.intent is None and (frame.asks_experience or frame.asks_confirmation):
             return Intent.YES_NO
         return frame.intent or _infer_omitted_interrogative(parsed, topics)
-    is_modified = frame.asks_most_frequent or any(token.is_predicate for token in parsed.tokens)
+    is_modified = frame.asks_most_frequent or not all(segment.is_noun for segment in segments)
     if not is_modified:
         names_meal = any(term.is_in_concept_group("meals") for term in topics)
-        return frame.intent or (Intent.WHAT if names_meal else Intent.SUMMARY)
+        if frame.intent or names_meal:
+            return Intent.WHAT
+        return Intent.WHEN if frame.occurrence else Intent.SUMMARY
     head_kind = (
         topics[-1].kind
         if topics and topics[-1].particle in ("", "は", "って", "を", "の")

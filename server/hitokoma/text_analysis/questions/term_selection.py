@@ -5,7 +5,14 @@ from dataclasses import replace
 
 from hitokoma.text_analysis.actions import Action, ActionMention
 from hitokoma.text_analysis.grammar import get_word_class, is_in_word_class
-from hitokoma.text_analysis.index_keys import KeyKind, build_key
+from hitokoma.text_analysis.implications import find_implied_keys
+from hitokoma.text_analysis.index_keys import (
+    KeyKind,
+    build_key,
+    get_concept_keys,
+    get_key_value,
+    select_keys,
+)
 from hitokoma.text_analysis.intents import Intent
 from hitokoma.text_analysis.modality import Marker
 from hitokoma.text_analysis.parsed_text import ParsedText
@@ -50,6 +57,15 @@ def select_content_terms(
     if not terms and not parsed.actions:
         terms = extract_terms(parsed, ignored_indexes)
 
+    # The rules that find a concept in a note also find it in a paraphrase: 腰を痛めた is 腰痛.
+    implied_keys = select_keys(find_implied_keys(parsed), KeyKind.IMPLIED_CONCEPT)
+    related_keys = get_concept_keys(map(get_key_value, implied_keys))
+    terms = [
+        term
+        if term.concept or term.is_proper_noun
+        else replace(term, related_keys=term.related_keys | related_keys)
+        for term in terms
+    ]
     marker_indexes = {index for marker in markers for index in marker.token_range}
     terms = [
         replace(term, necessity=Necessity.OPTIONAL)
