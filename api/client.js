@@ -9,6 +9,7 @@ export const HTTP_STATUS = {
   notFound: 404,
   requestTimeout: 408,
   conflict: 409,
+  contentTooLarge: 413,
   tooManyRequests: 429,
   internalServerError: 500
 };

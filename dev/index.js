@@ -18,7 +18,7 @@ const deviceServices = createDeviceServices(apiBaseUrl);
 const services = {
   ...deviceServices,
   billing: createFakeBilling(),
-  signInMethods: [...deviceServices.signInMethods, createDemoSignIn(apiBaseUrl)],
+  signInMethods: [createDemoSignIn(apiBaseUrl), ...deviceServices.signInMethods],
   ...(isBrowser && createBrowserServices())
 };
 

@@ -5,16 +5,17 @@ import { useSignIn } from "../../hooks/signIn";
 import Button from "../common/Button";
 import ConsentNotice from "./ConsentNotice";
 
+/** The last sign-in method is the main one. */
 export default function SignInActions() {
   const { signInMethods, pendingMethod, startSignIn } = useSignIn();
 
   return (
     <View style={styles.actions}>
-      {signInMethods.map((method, index) => (
+      {signInMethods.map((method) => (
         <Button
           key={method.label}
           label={method.label}
-          variant={index === 0 ? "filled" : "text"}
+          variant={method === signInMethods.at(-1) ? "filled" : "text"}
           isLoading={pendingMethod === method}
           onPress={() => startSignIn(method)}
         />

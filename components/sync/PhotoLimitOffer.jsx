@@ -1,7 +1,8 @@
-import { router, useFocusEffect } from "expo-router";
+import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 
 import { usePaywallOffer } from "../../hooks/sync";
+import { openPaywall } from "../../utils/navigation";
 
 /** Opens the paywall once after the photo limit blocks an upload, when no other screen is on top. */
 export default function PhotoLimitOffer() {
@@ -11,7 +12,7 @@ export default function PhotoLimitOffer() {
     useCallback(() => {
       if (!shouldOfferPaywall) return;
       dismissPaywallOffer();
-      router.push({ pathname: "/paywall", params: { reason: "photos" } });
+      openPaywall("photos");
     }, [shouldOfferPaywall, dismissPaywallOffer])
   );
 

@@ -18,9 +18,18 @@ async function importInitialSession(services) {
   localStorage.setItem(IMPORTED_SESSION_KEY, json);
 }
 
+/** A phone has its bundled images offline. A browser has only those that the page has loaded. */
+function preloadMascots() {
+  const mascots = require.context("../../assets/mascot");
+  for (const fileName of mascots.keys()) {
+    document.head.append(Object.assign(new Image(), { src: mascots(fileName).uri }));
+  }
+}
+
 export async function startInBrowser(services, RootComponent) {
   // The sign-in popup returns to this page only to pass its URL to the opener.
   if (window.opener && maybeCompleteAuthSession().type === "success") return;
+  preloadMascots();
   await importInitialSession(services);
   registerRootComponent(RootComponent);
 }
