@@ -58,7 +58,7 @@ def import_archive(user: User, stream: IO[bytes], now: datetime) -> ImportReport
     lock_user(user)
     missing = _find_missing_items(user, entries)
     _add_entries(user, missing.entries, now)
-    added_photo_count = _add_photos(user, photos, missing, now)
+    added_photo_count = _add_photos(user, photos, missing.photo_ids, now)
     for event in LiveEvent:
         publish_event(user.id, event)
     db.session.commit()
@@ -145,12 +145,14 @@ def _add_entries(locked_user: User, entries: Sequence[ArchivedEntry], now: datet
         stamps = _build_stamps(archived.tag_source, previous_stamps, now)
         entry = tombstone or Entry(user_id=locked_user.id, id=archived.id)
         entry.write_copy(cipher, replace(archived.content, stamps=stamps))
+        entry.photo_dimensions = {}
         entry.tag_source = archived.tag_source
         entry.is_tagging_pending = False
         entry.created_at = archived.created_at
         entry.deleted_at = None
         entry.assign_next_revision(locked_user, now)
         db.session.add(entry)
+    db.session.flush()
 
 
 def _build_stamps(
@@ -164,11 +166,11 @@ def _build_stamps(
 
 
 def _add_photos(
-    locked_user: User, photos: Sequence[Photo], missing: _MissingItems, now: datetime
+    locked_user: User, photos: Sequence[Photo], missing_photo_ids: frozenset[UUID], now: datetime
 ) -> int:
     added_photos = []
     for photo in photos:
-        if photo.id in missing.photo_ids and can_add_photos(locked_user, 1, now):
+        if photo.id in missing_photo_ids and can_add_photos(locked_user, 1, now):
             added_photos.append(photo)
             locked_user.photo_count += 1
         else:
@@ -179,7 +181,9 @@ def _add_photos(
         delete(Photo).where(Photo.user_id == locked_user.id, Photo.id == any_(added_ids))
     )
     db.session.add_all(added_photos)
-    added_entry_ids = {entry.id for entry in missing.entries}
-    for entry_id in {photo.entry_id for photo in added_photos} - added_entry_ids:
-        get_entry(locked_user, entry_id).assign_next_revision(locked_user, now)
+    with db.session.no_autoflush:
+        for photo in added_photos:
+            entry = get_entry(locked_user, photo.entry_id)
+            entry.record_uploaded_photo(photo)
+            entry.assign_next_revision(locked_user, now)
     return len(added_photos)

@@ -12,6 +12,7 @@ from hitokoma.accounts.models import User, UserId
 from hitokoma.encryption import Cipher
 from hitokoma.entries.merging import EntryCopy, Stamp
 from hitokoma.extensions import Model
+from hitokoma.photos.models import Photo
 
 
 def convert_to_local_time(time: datetime, utc_offset_minutes: int) -> datetime:
@@ -47,6 +48,8 @@ class Entry(Model):
     occurred_at: Mapped[datetime]
     utc_offset_minutes: Mapped[int]
     photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    # The width and height of each uploaded photo by id, so that a response needs no photo query.
+    photo_dimensions: Mapped[dict[str, dict[str, int]]] = mapped_column(JSONB, default=dict)
     is_favorite: Mapped[bool]
     tag_source: Mapped[TagSource] = mapped_column(Enum(TagSource, native_enum=False))
     is_tagging_pending: Mapped[bool]
@@ -94,6 +97,10 @@ class Entry(Model):
             name: {"updatedAt": stamp.updated_at, "mutationId": str(stamp.mutation_id)}
             for name, stamp in copy.stamps.items()
         }
+
+    def record_uploaded_photo(self, photo: Photo) -> None:
+        dimensions = {"width": photo.width, "height": photo.height}
+        self.photo_dimensions = {**self.photo_dimensions, str(photo.id): dimensions}
 
     def assign_next_revision(self, locked_user: User, now: datetime) -> None:
         """Make phones pull the entry again. The user's lock keeps revisions in commit order."""

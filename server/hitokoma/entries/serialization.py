@@ -1,6 +1,6 @@
 """Builds the JSON form of entries by hand, which is many times faster than a schema dump."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
@@ -9,7 +9,6 @@ from hitokoma.accounts.users import get_user_cipher
 from hitokoma.encryption import Cipher
 from hitokoma.entries.merging import REQUIRED_STAMP_NAMES
 from hitokoma.entries.models import Entry, EntryText
-from hitokoma.photos.service import get_photo_dimensions
 from hitokoma.schemas import format_utc_time
 
 # Shown for the fields of a tombstone that were purged or never saved.
@@ -18,14 +17,10 @@ _ZERO_STAMPS = {name: {"updatedAt": 0, "mutationId": UUID(int=0)} for name in RE
 
 def serialize_entries(user: User, entries: Sequence[Entry]) -> list[dict[str, Any]]:
     cipher = get_user_cipher(user)
-    photo_ids = [photo_id for entry in entries for photo_id in entry.photo_ids]
-    dimensions = get_photo_dimensions(user, photo_ids)
-    return [_serialize_entry(entry, cipher, dimensions) for entry in entries]
+    return [_serialize_entry(entry, cipher) for entry in entries]
 
 
-def _serialize_entry(
-    entry: Entry, cipher: Cipher, dimensions: Mapping[UUID, tuple[int, int]]
-) -> dict[str, Any]:
+def _serialize_entry(entry: Entry, cipher: Cipher) -> dict[str, Any]:
     deleted_at = entry.deleted_at
     text = EntryText() if deleted_at else entry.read_text(cipher)
     photo_ids = [] if deleted_at else entry.photo_ids
@@ -38,9 +33,9 @@ def _serialize_entry(
         "placeName": text.place_name,
         "photoIds": photo_ids,
         "uploadedPhotos": [
-            {"id": photo_id, "width": size[0], "height": size[1]}
+            {"id": photo_id, **dimensions}
             for photo_id in photo_ids
-            if (size := dimensions.get(photo_id))
+            if (dimensions := entry.photo_dimensions.get(str(photo_id)))
         ],
         "tags": text.tags,
         "tagSource": entry.tag_source,

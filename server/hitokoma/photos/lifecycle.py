@@ -30,6 +30,7 @@ def reconcile_entry_photos(locked_user: User, entry: Entry, now: datetime) -> bo
         if not photo.is_purged and can_add_photos(locked_user, 1, now):
             photo.deleted_at = None
             locked_user.photo_count += 1
+            entry.record_uploaded_photo(photo)
         else:
             entry.photo_ids = [photo_id for photo_id in entry.photo_ids if photo_id != photo.id]
     if removed or relisted:

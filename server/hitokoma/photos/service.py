@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, literal, select
+from sqlalchemy import select
 
 from hitokoma.accounts.models import User
 from hitokoma.accounts.users import lock_user
@@ -77,18 +77,11 @@ def get_photo(user: User, photo_id: UUID) -> Photo:
     return photo
 
 
-def get_photo_dimensions(user: User, photo_ids: Sequence[UUID]) -> dict[UUID, tuple[int, int]]:
-    """Return the width and height of each of photo_ids that is uploaded and not deleted."""
-    if not photo_ids:
-        return {}
-    rows = db.session.execute(
-        select(Photo.id, Photo.width, Photo.height).where(
-            Photo.user_id == user.id,
-            Photo.id == any_(literal(photo_ids, ARRAY(Uuid))),
-            Photo.deleted_at.is_(None),
-        )
-    )
-    return {photo_id: (width, height) for photo_id, width, height in rows}
+def list_stored_photo_ids(user: User, photo_ids: Sequence[UUID]) -> Sequence[UUID]:
+    """Return those of photo_ids that are the user's, uploaded and not deleted."""
+    return db.session.scalars(
+        select(Photo.id).filter_by(user_id=user.id, deleted_at=None).where(Photo.id.in_(photo_ids))
+    ).all()
 
 
 def _insert_photo(user: User, photo: Photo, now: datetime) -> Photo:
@@ -107,6 +100,7 @@ def _insert_photo(user: User, photo: Photo, now: datetime) -> Photo:
         )
     db.session.add(photo)
     user.photo_count += 1
+    entry.record_uploaded_photo(photo)
     entry.assign_next_revision(user, now)
     publish_event(user.id, LiveEvent.ENTRIES_CHANGED)
     publish_event(user.id, LiveEvent.ACCOUNT_CHANGED)

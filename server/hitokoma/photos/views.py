@@ -54,7 +54,7 @@ def get_photo_urls(photo_id: UUID) -> Response:
 @blueprint.response(HTTPStatus.OK, PhotoUrlsListSchema)
 def list_photo_urls(photo_ids: list[UUID]) -> Response:
     """Get short-lived URLs of several photos, omitting those that are not stored."""
-    stored_ids = service.get_photo_dimensions(g.user, photo_ids).keys()
+    stored_ids = service.list_stored_photo_ids(g.user, photo_ids)
     return build_json_response({"photos": [_build_photo_urls(photo_id) for photo_id in stored_ids]})
 
 

@@ -116,6 +116,7 @@ def upgrade() -> None:
         sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("utc_offset_minutes", sa.Integer(), nullable=False),
         sa.Column("photo_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("photo_dimensions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("is_favorite", sa.Boolean(), nullable=False),
         sa.Column(
             "tag_source",
