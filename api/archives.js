@@ -1,7 +1,5 @@
-import { ApiError } from "./client";
-
-export const CONTENT_TOO_LARGE_STATUS = 413;
-const MAX_ARCHIVE_BYTES = 4 * 1024 ** 3;
+import { MAX_ARCHIVE_BYTES } from "../constants/limits";
+import { ApiError, HTTP_STATUS } from "./client";
 
 /** Resolves when the response headers arrive. byteStream then delivers the ZIP. */
 export async function openArchiveDownload(apiClient, { signal }) {
@@ -32,7 +30,7 @@ export async function importArchive(apiClient, byteCount, uploadFile) {
   // The server would close the connection mid-upload, which looks like a network failure.
   if (byteCount > MAX_ARCHIVE_BYTES) {
     throw new ApiError({
-      status: CONTENT_TOO_LARGE_STATUS,
+      status: HTTP_STATUS.contentTooLarge,
       code: "archive_too_large",
       message: `byteCount=${byteCount} exceeds ${MAX_ARCHIVE_BYTES}`
     });

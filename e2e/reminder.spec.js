@@ -8,6 +8,7 @@ test(
     await page.clock.install({ time: new Date("2026-09-26T18:00:00+09:00") });
     await openApp("/settings");
     await page.getByRole("switch", { name: "毎日のお知らせ" }).click();
+    await page.getByRole("button", { name: "許可する" }).click();
     await page.getByRole("button", { name: "時刻 21:00" }).click();
     await page.getByRole("combobox", { name: "時", exact: true }).selectOption("18");
     await page.getByRole("combobox", { name: "分", exact: true }).selectOption("2");

@@ -15,15 +15,19 @@ export default function EmailScreen() {
   const currentEmail = useAccountQuery().data?.email;
   const [email, setEmail] = useState("");
   const [isCodeSent, setIsCodeSent] = useState(false);
-  const title = currentEmail === null ? "メールアドレスを追加" : "メールアドレスを変更";
 
   function finishChange() {
-    showToast(`${title}しました`, "success");
+    const verb = currentEmail === null ? "追加" : "変更";
+    showToast(`メールアドレスを${verb}しました`, "success");
     closeScreen();
   }
 
   return (
-    <Screen header={<ScreenHeader title={title} />} isScrollable contentStyle={styles.content}>
+    <Screen
+      header={<ScreenHeader title="メールアドレス" />}
+      isScrollable
+      contentStyle={styles.content}
+    >
       <OfflineNotice message="つながると、つづけられます。" />
       {isCodeSent ? (
         <EmailCodeForm

@@ -28,7 +28,7 @@ export default function SignOutRow() {
     : {
         badgeIcon: LogOut,
         title: "サインアウトしますか？",
-        message: "日記はこの端末から消えますが、\nサインインすれば、もとに戻ります。"
+        message: "日記はこの端末から消えますが、\nサインインすれば戻ります。"
       };
 
   return (

@@ -1,7 +1,7 @@
-import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import Lock from "lucide-react-native/icons/lock";
 import { useAnnouncement } from "../../hooks/announcement";
+import { openPaywall } from "../../utils/navigation";
 import Banner from "../common/Banner";
 import Button from "../common/Button";
 import MessageState from "../common/MessageState";
@@ -14,9 +14,9 @@ export default function ImportReport({ report, onClose }) {
   const title = hasAdditions ? "データを読み込みました" : "追加した記録はありません";
   useAnnouncement(title);
 
-  function openPaywall() {
+  function offerPaidPlan() {
     onClose();
-    router.navigate({ pathname: "/paywall", params: { reason: "photos" } });
+    openPaywall("photos");
   }
 
   return (
@@ -30,7 +30,7 @@ export default function ImportReport({ report, onClose }) {
       />
       <StatRow
         stats={[
-          { label: "追加したひとこま", value: addedEntryCount },
+          { label: "追加した記録", value: addedEntryCount },
           { label: "追加した写真", value: addedPhotoCount },
           { label: "スキップ", value: skippedEntryCount }
         ]}
@@ -42,7 +42,7 @@ export default function ImportReport({ report, onClose }) {
             title={`写真${overLimitPhotoCount}枚は、無料プランの上限をこえました`}
             message="プラスで同じファイルを読み込むと、追加できます。"
           />
-          <Button label="ひとこま プラスを見る" onPress={openPaywall} />
+          <Button label="ひとこま プラスを見る" onPress={offerPaidPlan} />
         </>
       )}
       <Button variant={isOverLimit ? "text" : "filled"} label="とじる" onPress={onClose} />

@@ -1,4 +1,4 @@
-import { CONTENT_TOO_LARGE_STATUS } from "../../api/archives";
+import { HTTP_STATUS } from "../../api/client";
 
 const CAUSES_BY_CODE = {
   storage_full: "サーバーの空き容量がたりません。\n時間をおいて、おためしください。",
@@ -15,7 +15,7 @@ const CAUSES_BY_CODE = {
 
 export function getImportErrorMessage(error) {
   // A proxy rejects a large body without the server's error code.
-  const code = error.status === CONTENT_TOO_LARGE_STATUS ? "archive_too_large" : error.code;
+  const code = error.status === HTTP_STATUS.contentTooLarge ? "archive_too_large" : error.code;
   if (code in CAUSES_BY_CODE) return `${CAUSES_BY_CODE[code]}\nいまの日記は、そのままです。`;
   return "通信状況をたしかめて、おためしください。\nやりなおしても、記録は重複しません。";
 }

@@ -1,7 +1,7 @@
 import InfinityIcon from "lucide-react-native/icons/infinity";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated from "react-native-reanimated";
-import { durations, spacing } from "../../constants/theme";
+import { durations, sizes, spacing } from "../../constants/theme";
 import { useFadeInStyle } from "../../hooks/motion";
 import { formatJapaneseDate } from "../../utils/dateFormat";
 import { closeScreen } from "../../utils/navigation";
@@ -25,8 +25,17 @@ export default function PurchaseComplete({ expiresAt }) {
   const fadeInStyle = useFadeInStyle({ duration: durations.cardEnter, distance: spacing.lg });
   const width = windowHeight * PRINT_TO_WINDOW_HEIGHT_RATIO;
 
+  const footer = (
+    <View style={styles.footer}>
+      <AppText variant="footnote" color="textSecondary" align="center">
+        次回の更新日は {formatJapaneseDate(expiresAt)} です
+      </AppText>
+      <Button label="つづける" onPress={closeScreen} />
+    </View>
+  );
+
   return (
-    <Screen hasGradient isScrollable>
+    <Screen hasGradient isScrollable footer={footer}>
       <Animated.View style={[styles.message, fadeInStyle]}>
         <View style={styles.prints}>
           <ScenePrint source={LEFT_SCENE} caption="1.1" width={width} rotation={-12} />
@@ -38,17 +47,13 @@ export default function PurchaseComplete({ expiresAt }) {
           プラスへようこそ
         </AppText>
         <AppText color="textSecondary" align="center">
-          {"ありがとうございます。\nこれからは、上限を気にせずのこせます。"}
+          {"ありがとうございます。\nこれからは上限を気にせずのこせます。"}
         </AppText>
         <ChipGroup isCentered style={styles.chips}>
           <Chip size="large" icon={InfinityIcon} label="AI検索" />
           <Chip size="large" icon={InfinityIcon} label="写真の保存" />
         </ChipGroup>
       </Animated.View>
-      <AppText variant="footnote" color="textSecondary" align="center">
-        次回の更新日は {formatJapaneseDate(expiresAt)} です
-      </AppText>
-      <Button label="つづける" onPress={closeScreen} />
     </Screen>
   );
 }
@@ -62,5 +67,6 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.md
   },
   raised: { marginBottom: 44 },
-  chips: { marginTop: spacing.sm, rowGap: spacing.sm }
+  chips: { marginTop: spacing.sm, rowGap: spacing.sm },
+  footer: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md }
 });

@@ -26,12 +26,11 @@ export default function PurchasePanel() {
   const isStoreUnavailable = !storeStatus.isPending && !isStoreAvailable;
   const canUseStore = isOnline && isStoreAvailable;
   const notice = isStoreUnavailable ? STORE_UNAVAILABLE_NOTICE : getPurchaseNotice(subscription);
-  useAnnouncement(notice?.title);
 
   return (
     <View style={styles.panel}>
       <OfflineNotice message="つながると、購入や復元ができます。" />
-      {isOnline && notice && <Banner role="alert" aria-live="off" {...notice} />}
+      {isOnline && notice && <PurchaseNotice notice={notice} />}
       {(isStoreAvailable || storeStatus.isLoading) && (
         <PriceRow price={storeStatus.data?.monthlyPrice} />
       )}
@@ -52,6 +51,11 @@ export default function PurchasePanel() {
       </View>
     </View>
   );
+}
+
+function PurchaseNotice({ notice }) {
+  useAnnouncement(notice.title);
+  return <Banner aria-live="off" {...notice} />;
 }
 
 function PriceRow({ price }) {

@@ -17,14 +17,9 @@ const RIGHT_SCENE = require("../../assets/scenes/cherry-blossoms.jpg");
 
 /** reason is the limit that opened the paywall: "photos", "search" or undefined. */
 export default function SubscriptionOffer({ reason }) {
-  const closeButton = (
-    <View style={styles.header}>
-      <RoundButton icon={X} label="とじる" onPress={closeScreen} />
-    </View>
-  );
-
   return (
-    <Screen hasGradient isScrollable header={closeButton} contentStyle={styles.content}>
+    <Screen hasGradient isScrollable contentStyle={styles.content}>
+      <RoundButton icon={X} label="とじる" style={styles.closeButton} onPress={closeScreen} />
       <View>
         <View style={styles.illustration}>
           <ScenePrint source={LEFT_SCENE} caption="9.23" width={66} rotation={-12} />
@@ -47,14 +42,7 @@ export default function SubscriptionOffer({ reason }) {
 }
 
 const styles = StyleSheet.create({
-  // The button floats over the content, so it stays in reach however far that scrolls.
-  header: {
-    zIndex: 1,
-    alignSelf: "flex-start",
-    marginTop: spacing.sm,
-    marginBottom: -(spacing.sm + sizes.touchTarget),
-    marginLeft: sizes.screenMargin
-  },
+  closeButton: { position: "absolute", top: spacing.sm, left: sizes.screenMargin, zIndex: 1 },
   content: { paddingTop: spacing.xxxl },
   illustration: {
     flexDirection: "row",

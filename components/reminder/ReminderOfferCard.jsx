@@ -33,10 +33,10 @@ export default function ReminderOfferCard({ style }) {
         <IconTile icon={Bell} size={44} isRound />
         <View style={styles.text}>
           <AppText role="heading" variant="buttonSmall">
-            毎日{time}に、お知らせしますか？
+            毎日、お知らせしますか？
           </AppText>
           <AppText variant="footnote" color="textSecondary">
-            時刻は、あとから変えられます。
+            {time}に、1回だけとどきます。
           </AppText>
         </View>
       </View>
@@ -45,7 +45,7 @@ export default function ReminderOfferCard({ style }) {
         <Button
           variant="tonal"
           size="small"
-          label="お知らせを受けとる"
+          label="受けとる"
           style={styles.accept}
           onPress={acceptOffer}
         />

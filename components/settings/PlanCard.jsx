@@ -1,10 +1,10 @@
-import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import { useAccountQuery } from "../../hooks/account";
 import { formatDottedDate, formatJapaneseDate } from "../../utils/dateFormat";
+import { openPaywall } from "../../utils/navigation";
 import AccountPlaceholder from "../account/AccountPlaceholder";
 import ManageSubscriptionButton from "../account/ManageSubscriptionButton";
 import AppText from "../common/AppText";
@@ -49,7 +49,7 @@ function FreePlan({ account }) {
         icon={Sparkles}
         label="プラスで上限をなくす"
         style={styles.upgradeButton}
-        onPress={() => router.navigate("/paywall")}
+        onPress={() => openPaywall()}
       />
     </>
   );

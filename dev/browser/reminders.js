@@ -6,7 +6,28 @@ import {
   REMINDER_TITLE,
   TIME_PATTERN
 } from "../../constants/reminder";
-import { showSystemNotification } from "./systemUi";
+import { showSystemDialog, showSystemNotification } from "./systemUi";
+
+const PERMISSION_KEY = "hitokoma.dev.notificationPermission";
+
+async function hasPermission() {
+  return localStorage.getItem(PERMISSION_KEY) === "granted";
+}
+
+/** Unlike a phone, this asks again after a denial, because a browser has no system settings. */
+async function requestPermission() {
+  if (await hasPermission()) return true;
+  const outcome = await showSystemDialog({
+    title: "通知を許可しますか？",
+    message: "このページをひらいているあいだ、表示します。",
+    choices: [
+      { outcome: "granted", label: "許可する" },
+      { outcome: "denied", label: "許可しない" }
+    ]
+  });
+  localStorage.setItem(PERMISSION_KEY, outcome);
+  return hasPermission();
+}
 
 function getMillisecondsUntil(time) {
   const now = new Date();
@@ -34,8 +55,8 @@ export function createBrowserReminders() {
   }
 
   return {
-    hasPermission: async () => true,
-    requestPermission: async () => true,
+    hasPermission,
+    requestPermission,
     async scheduleReminder(time) {
       startTimer(time);
       return "browser-reminder";

@@ -1,5 +1,6 @@
 const { createAccount } = require("../support/account");
 const { downloadArchive, pickArchive } = require("../support/archive");
+const { setSampleClock } = require("../support/clock");
 const { answerStoreDialog } = require("../support/paywall");
 const { test, expect } = require("../support/screenshotFixtures");
 
@@ -16,6 +17,7 @@ test.beforeEach(async ({ account }) => {
 test("settings", async ({ page, openApp, captureScreen }) => {
   await openApp("/settings");
   await page.getByRole("switch", { name: "毎日のお知らせ" }).click();
+  await clickButton(page, "許可する");
   await expect(page.getByText("4/100")).toBeVisible();
   await captureScreen("settings");
 
@@ -52,10 +54,27 @@ test("paywall", async ({ page, context, account, openApp, captureScreen }) => {
   await captureScreen("paywall-complete");
 
   await clickButton(page, "つづける");
-  await captureScreen("settings-paid-plan");
+  await page.getByRole("switch", { name: "毎日のお知らせ" }).click();
+  await clickButton(page, "許可しない");
+  await captureScreen("settings-paid-notifications-denied");
+});
+
+test("reminder offer and unsynced sign-out", async ({ page, context, openApp, captureScreen }) => {
+  await openApp();
+  await clickButton(page, "ひとこまをのこす");
+  await page.getByRole("textbox", { name: "ひとこと" }).fill("雨の鎌倉をさんぽ。");
+  await context.route("**/entries/*", (route) => route.abort());
+  await page.getByRole("button", { name: "保存", exact: true }).click();
+  await expect(page.getByText("お知らせしますか？")).toBeVisible();
+  await captureScreen("reminder-offer");
+
+  await page.getByRole("tab", { name: "設定" }).click();
+  await clickButton(page, "サインアウト");
+  await captureScreen("settings-sign-out-unsynced");
 });
 
 test("app lock", async ({ page, openApp, captureScreen }) => {
+  await setSampleClock(page);
   await openApp("/settings");
   await page.getByRole("switch", { name: "アプリロック" }).click();
   await clickButton(page, "認証する");

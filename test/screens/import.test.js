@@ -53,7 +53,7 @@ test("uploads the picked file with the session token", async () => {
 test("reports what was added and skipped", async () => {
   await importArchive(() => buildReportResult());
 
-  for (const label of ["追加したひとこま 50", "追加した写真 68", "スキップ 2"]) {
+  for (const label of ["追加した記録 50", "追加した写真 68", "スキップ 2"]) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   }
 });

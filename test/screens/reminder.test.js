@@ -121,7 +121,7 @@ describe("tap", () => {
 });
 
 describe("offer", () => {
-  const OFFER_TITLE = "毎日21:00に、お知らせしますか？";
+  const OFFER_TITLE = "毎日、お知らせしますか？";
 
   async function saveEntry() {
     act(() => router.navigate("/compose"));
@@ -141,7 +141,7 @@ describe("offer", () => {
     const { services } = await renderRoute("/");
     await saveEntry();
 
-    await pressControl("お知らせを受けとる");
+    await pressControl("受けとる");
 
     expect(services.reminders.getScheduledTimes()).toEqual(["21:00"]);
   });
