@@ -1,3 +1,4 @@
+import { useMutation } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { MAX_PHOTOS_PER_ENTRY } from "../constants/limits";
@@ -12,6 +13,7 @@ import {
 import { getPhotoErrorMessage } from "../utils/inputMessages";
 import {
   useExtraPhotoRefusal,
+  usePendingPhotos,
   usePhotoPicker,
   usePhotoPreparation,
   usePhotoQuota
@@ -53,7 +55,7 @@ export function useDraftPhotos(draft, updateDraft) {
     }
   }
 
-  async function addPickedPhotos(pickedPhotos) {
+  async function addWithinLimits(pickedPhotos) {
     if (pickedPhotos.length > freeSlotCount) refuseExtraPhoto();
     const candidates = pickedPhotos.slice(0, freeSlotCount);
     const acceptedPhotos = candidates.slice(0, Math.max(quota.remainingCount - addedCount, 0));
@@ -69,8 +71,11 @@ export function useDraftPhotos(draft, updateDraft) {
     setRefusal({ isVisible: isRefused, addedPhotoIds: photoIds.filter(Boolean), refusedPhotos });
   }
 
-  async function addPhotosFrom(source) {
-    await addPickedPhotos(await pickPhotos(source, freeSlotCount));
+  // The mutation runs the latest render's function, so the limits are those after picking.
+  const addition = useMutation({ mutationFn: addWithinLimits });
+
+  function addPickedPhotos(pickedPhotos) {
+    if (pickedPhotos.length > 0) addition.mutate(pickedPhotos);
   }
 
   function removePhoto(photoId) {
@@ -78,20 +83,15 @@ export function useDraftPhotos(draft, updateDraft) {
     discardPhotos(draft.newPhotos.filter(({ id }) => id === photoId));
   }
 
-  const addPendingPhotos = useEffectEvent(async () => {
-    const pendingPhotos = await photoPicker.getPendingPhotos().catch(() => []);
-    if (pendingPhotos.length > 0) await addPickedPhotos(pendingPhotos);
-  });
+  usePendingPhotos(addPickedPhotos);
+
   useEffect(() => {
     const controller = new AbortController();
     unmountSignal.current = controller.signal;
-    addPendingPhotos();
     return () => controller.abort();
   }, []);
 
-  const addRefusedPhotos = useEffectEvent(async () => {
-    if (refusal.refusedPhotos.length > 0) await addPickedPhotos(refusal.refusedPhotos);
-  });
+  const addRefusedPhotos = useEffectEvent(() => addPickedPhotos(refusal.refusedPhotos));
   useEffect(() => {
     if (quota.photoLimit === null) addRefusedPhotos();
   }, [quota.photoLimit]);
@@ -99,7 +99,7 @@ export function useDraftPhotos(draft, updateDraft) {
   return {
     loadingCount: processingCount + Number(isPicking),
     freeSlotCount,
-    addPhotosFrom,
+    addPhotosFrom: (source) => pickPhotos(source, freeSlotCount).then(addPickedPhotos),
     refuseExtraPhoto,
     removePhoto,
     permissionSheet,

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import { useServices } from "../contexts/ServicesContext";
 import { useToast } from "../contexts/ToastContext";
@@ -47,6 +47,20 @@ export function usePhotoPicker() {
     pickPhotos,
     permissionSheet: { ...denial, onClose: () => setDenial({ ...denial, isVisible: false }) }
   };
+}
+
+/** Calls onRecovered with the photos that were picked while Android had ended the process. */
+export function usePendingPhotos(onRecovered) {
+  const { photoPicker } = useServices();
+  const { showToast } = useToast();
+  const handleRecovered = useEffectEvent(onRecovered);
+
+  useEffect(() => {
+    photoPicker.getPendingPhotos().then(
+      (pickedPhotos) => pickedPhotos.length > 0 && handleRecovered(pickedPhotos),
+      () => showToast(PICKER_ERROR_MESSAGES.library, "error")
+    );
+  }, [photoPicker, showToast]);
 }
 
 /** Returns a function that tells the user that an entry has no free photo slot. */

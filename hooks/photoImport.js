@@ -28,7 +28,12 @@ import {
 import { useBatch } from "./batch";
 import { useDraftProtection } from "./drafts";
 import { useEntries, useEntryActions } from "./entries";
-import { usePhotoPicker, usePhotoPreparation, usePhotoQuota } from "./photoCapture";
+import {
+  usePendingPhotos,
+  usePhotoPicker,
+  usePhotoPreparation,
+  usePhotoQuota
+} from "./photoCapture";
 
 /** The state and actions of 写真からふりかえる. */
 export function usePhotoImport(storedDraft) {
@@ -46,7 +51,7 @@ export function usePhotoImport(storedDraft) {
   const { returnToTimeline, ...protection } = useDraftProtection({
     kind: "import",
     draft,
-    hasChanges: photos.length > 0,
+    hasChanges: photos.length > 0 || isPicking,
     photos
   });
 
@@ -69,8 +74,7 @@ export function usePhotoImport(storedDraft) {
     };
   }
 
-  async function readPhotos() {
-    const pickedPhotos = await pickPhotos("library", MAX_IMPORT_PHOTO_COUNT);
+  async function readPhotos(pickedPhotos) {
     if (pickedPhotos.length > MAX_IMPORT_PHOTO_COUNT) {
       showToast(`一度にえらべる写真は${MAX_IMPORT_PHOTO_COUNT}枚までです`);
     }
@@ -101,6 +105,8 @@ export function usePhotoImport(storedDraft) {
       await discardPhotos(preparedPhotos);
     }
   }
+
+  usePendingPhotos(readPhotos);
 
   const getEntryFields = (day) => buildEntryFields(getDayFields(day, draft.preselectedCount));
 
@@ -145,7 +151,7 @@ export function usePhotoImport(storedDraft) {
     progress,
     quota,
     permissionSheet,
-    readPhotos,
+    startImport: () => pickPhotos("library", MAX_IMPORT_PHOTO_COUNT).then(readPhotos),
     cancelBatch,
     updateDay,
     setPhotoTime,

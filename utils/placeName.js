@@ -25,6 +25,11 @@ export function formatPlaceName(address) {
   return [...new Set(parts)].join(" ") || null;
 }
 
+/** Drops the prefecture and city that precede a spot: 「神奈川県 藤沢市 江の島」 becomes 「江の島」. */
+export function shortenPlaceName(placeName) {
+  return placeName.replace(/^(\S+[都道府県市区町村] )+(?=\S)/, "");
+}
+
 /** Returns the distinct place names of the newest entries. `entries` is sorted newest first. */
 export function listRecentPlaceNames(entries) {
   const placeNames = new Set();

@@ -5,15 +5,19 @@ import { MAX_NOTE_LENGTH } from "../../constants/limits";
 import { spacing, typography } from "../../constants/theme";
 import { countCodePoints } from "../../utils/text";
 import AppText from "../common/AppText";
+import AppTextInput from "../common/AppTextInput";
 import Card from "../common/Card";
 import NoteError from "./NoteError";
-import NoteInput from "./NoteInput";
 
 const { lineHeight } = typography.note;
 const MIN_INPUT_HEIGHT = 2 * lineHeight;
 // A longer note scrolls inside the input, so that the card fits above the keyboard.
 const MAX_INPUT_HEIGHT = 6 * lineHeight;
 
+/**
+ * The input has no maxLength and its value is never rewritten: either would interrupt Japanese IME
+ * conversion, whose unconverted text can exceed the limit.
+ */
 export default function NoteCard({ inputRef, note, onChange, onLayout }) {
   const [contentHeight, setContentHeight] = useState(0);
   const minHeight = Math.min(Math.max(contentHeight, MIN_INPUT_HEIGHT), MAX_INPUT_HEIGHT);
@@ -21,7 +25,7 @@ export default function NoteCard({ inputRef, note, onChange, onLayout }) {
 
   return (
     <Card style={styles.card} onLayout={onLayout}>
-      <NoteInput
+      <AppTextInput
         ref={inputRef}
         multiline
         accessibilityLabel="ひとこと"
@@ -47,7 +51,7 @@ export default function NoteCard({ inputRef, note, onChange, onLayout }) {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: 10 },
-  input: { maxHeight: MAX_INPUT_HEIGHT, lineHeight, verticalAlign: "top" },
+  input: { maxHeight: MAX_INPUT_HEIGHT, padding: 0, lineHeight, verticalAlign: "top" },
   footer: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   counter: { marginLeft: "auto" }
 });

@@ -30,7 +30,7 @@ export function usePhotoSourceSheet() {
         message: `あと${freeSlotCount}枚えらべます`,
         options: OPTIONS.map(({ label }) => label),
         icons: OPTIONS.map(({ label, icon, tone }) => (
-          <IconTile key={label} icon={icon} tone={tone} size={40} style={styles.icon} />
+          <IconTile key={label} icon={icon} tone={tone} size={40} />
         )),
         cancelButtonIndex: OPTIONS.length - 1,
         userInterfaceStyle: isDark ? "dark" : "light",
@@ -64,7 +64,5 @@ const createStyles = ({ colors }) =>
       alignSelf: "center",
       marginTop: 0,
       color: colors.textSecondary
-    },
-    // The library's icon box is 24 points high.
-    icon: { marginTop: -spacing.sm }
+    }
   });

@@ -8,12 +8,12 @@ import { useThemedStyles } from "../../contexts/ThemeContext";
 import { formatJapaneseDate } from "../../utils/dateFormat";
 import { getDayFields } from "../../utils/photoImport";
 import AppText from "../common/AppText";
+import AppTextInput from "../common/AppTextInput";
 import Card from "../common/Card";
 import EntryPhoto from "../common/EntryPhoto";
 import Icon from "../common/Icon";
 import PressableScale from "../common/PressableScale";
 import NoteError from "../compose/NoteError";
-import NoteInput from "../compose/NoteInput";
 import DayCardHeader from "./DayCardHeader";
 
 function SelectedPhotos({ photoIds, totalCount, dateLabel, onPress }) {
@@ -74,7 +74,7 @@ function DayCard({ day, index, preselectedCount, onFocusChange, onOpenSheet, onU
         <View style={styles.note}>
           <View style={styles.noteField}>
             <Icon icon={PenLine} />
-            <NoteInput
+            <AppTextInput
               accessibilityLabel={`${dateLabel}のひとこと`}
               placeholder="ひとこと（なくてもOK）"
               value={note}

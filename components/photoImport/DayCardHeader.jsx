@@ -13,6 +13,7 @@ import {
 } from "../../utils/dateFormat";
 import { formatEntryTime } from "../../utils/entryFormat";
 import { getLocalDate } from "../../utils/entryTime";
+import { shortenPlaceName } from "../../utils/placeName";
 import AppText from "../common/AppText";
 import IconLabel from "../common/IconLabel";
 import IconTile from "../common/IconTile";
@@ -46,7 +47,7 @@ export default function DayCardHeader({ day, time, placeName, onEdit, onToggle }
         >
           <IconLabel
             icon={MapPin}
-            label={placeName ?? "場所を追加"}
+            label={placeName ? shortenPlaceName(placeName) : "場所を追加"}
             variant="footnote"
             numberOfLines={1}
           />
@@ -85,7 +86,7 @@ const createStyles = ({ colors }) =>
       minWidth: sizes.touchTarget,
       minHeight: sizes.touchTarget
     },
-    place: { maxWidth: "100%" },
+    place: { flex: 1, minWidth: 72 },
     toggle: { justifyContent: "flex-end", gap: spacing.sm },
     emptyCheck: {
       width: CHECK_SIZE,

@@ -28,7 +28,7 @@ function CurrentStep({ photoImport }) {
       header={header}
       isPicking={photoImport.isPicking}
       unreadableCount={photoImport.draft.unreadableCount}
-      onStart={photoImport.readPhotos}
+      onStart={photoImport.startImport}
     />
   );
 }

@@ -1,4 +1,4 @@
-import ExifReader from "exifreader";
+import { load as loadTags } from "exifreader";
 import * as ImagePicker from "expo-image-picker";
 
 import { createPhotoPicker } from "../../services/photoPicker";
@@ -13,7 +13,7 @@ async function requestPermission() {
 /** Returns the tags of `file` in the flat shape that the picker reports on iOS. */
 async function readExif(file) {
   try {
-    const tags = ExifReader.load(await file.arrayBuffer());
+    const tags = loadTags(await file.arrayBuffer());
     return {
       DateTimeOriginal: tags.DateTimeOriginal?.description,
       OffsetTimeOriginal: tags.OffsetTimeOriginal?.description,

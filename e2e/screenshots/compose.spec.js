@@ -57,8 +57,7 @@ test("edit", async ({ page, account, openApp, captureScreen }) => {
     note: NOTE,
     scenes: SCENES,
     occurredAt: "2025-09-20T08:32:00Z",
-    placeName: "江の島",
-    tags: ["海", "夕日", "かき氷"]
+    placeName: "江の島"
   });
   await openApp(`/compose?entryId=${entry.id}`);
   await expect(page.getByRole("button", { name: "4枚目の写真" }).locator("img")).toBeVisible();
