@@ -15,6 +15,10 @@ def find_inferred_entries(index: DiaryIndex, term: Term) -> set[IndexedEntry]:
         return set()
     if term.concept.name in get_concept_group("travel"):
         return find_trip_entries(index)
+    if term.concept.name in get_concept_group("business_trips"):
+        return find_trip_entries(index) & index.find_entries(
+            get_concept_keys(get_concept_group("work"))
+        )
     if rule := load_grammar("calendar").get(term.concept.name):
         return _apply_calendar_rule(index, rule)
     return index.find_entries(

@@ -53,7 +53,9 @@ class _Narrowing:
     def apply_terms(self) -> Retrieval:
         is_approximate = False
         for term in sorted(self.matches, key=self._get_priority):
-            if narrowed := self.candidates & self.matches[term]:
+            if term.necessity is Necessity.EXCLUDED:
+                self.candidates = self.candidates - self.matches[term]
+            elif narrowed := self.candidates & self.matches[term]:
                 self.candidates = narrowed
                 self.confirmed_terms.append(term)
             elif self.candidates and term.necessity is not Necessity.OPTIONAL:
@@ -99,7 +101,8 @@ def _is_waivable(term: Term, topics: Sequence[Term]) -> bool:
         return term.necessity is Necessity.EXPECTED and any(topic.text for topic in topics)
     is_generic = term.kind is TermKind.THING and not term.is_proper_noun
     return is_generic and any(
-        topic.kind is TermKind.THING and topic.particle in ("", "の") for topic in topics
+        (topic.kind is TermKind.THING or not term.concept) and topic.particle in ("", "の")
+        for topic in topics
     )
 
 

@@ -67,4 +67,8 @@ def parse_place_name(place_name: str) -> ParsedText:
 
 def _is_inside_term(span: Span, concepts: list[ConceptMention]) -> bool:
     """A verb that begins the name of a thing is no action: 焼き in 焼き鳥."""
-    return any(item.span.contains(span) and span.end < item.span.end for item in concepts)
+    return any(
+        item.span.contains(span) and span.end < item.span.end
+        for item in concepts
+        if not item.is_implied
+    )

@@ -1,7 +1,7 @@
 """Names and nicknames of people."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 from functools import cache
 
@@ -35,7 +35,7 @@ def tokenize_with_names(text: str) -> list[Token]:
     tokens = tokenize_text(pattern.sub(lambda match: fold_text(match[0]), text))
     for match in pattern.finditer(text):
         tokens = _merge_name_tokens(tokens, match)
-    return tokens
+    return list(_split_fused_titles(tokens))
 
 
 def find_name_mentions(tokens: Sequence[Token], mentions: Mentions) -> list[NameMention]:
@@ -68,7 +68,9 @@ def compile_hiragana_name_pattern() -> re.Pattern[str]:
     names = sorted(get_word_class("hiragana_names"), key=len, reverse=True)
     # After a kanji, two hiragana are more likely its inflection: 入れん.
     alternatives = "|".join(name if len(name) > 2 else f"(?<![一-龥]){name}" for name in names)
+    ambiguous_names = "|".join(sorted(get_word_class("ambiguous_hiragana_names")))
     return re.compile(
+        f"(?<![ぁ-ゖ一-龥])(?:{ambiguous_names})(?=と[^ぁ-ゖ]|ちゃん|くん)|"
         f"(?:(?<![ぁ-ゖ])|(?<=[とがのはもにをで])|(?<=から)|(?<=めて))(?:{alternatives})"
         "(?=[^ぁ-ゖー]|$|[とがのはもにをへ]|から|って|ちゃん|くん|さん|たち)"
     )
@@ -91,6 +93,21 @@ def _merge_name_tokens(tokens: list[Token], match: re.Match[str]) -> list[Token]
         parts=(),
     )
     return [*before, name_token, *after]
+
+
+def _split_fused_titles(tokens: Sequence[Token]) -> Iterator[Token]:
+    """After a name, the adverb ちゃんと is the title ちゃん and the particle と."""
+    for index, token in enumerate(tokens):
+        if index > 0 and token.surface == "ちゃんと" and _is_name_like(tokens[index - 1]):
+            _, title, particle = tokenize_text("花子ちゃんと")
+            yield replace(title, start=token.start, end=token.end - 1)
+            yield replace(particle, start=token.end - 1, end=token.end)
+        else:
+            yield token
+
+
+def _is_name_like(token: Token) -> bool:
+    return token.is_person_name or re.fullmatch("[ァ-ヶー]{2}", token.surface) is not None
 
 
 def _can_take_title(token: Token, is_known: bool) -> bool:

@@ -14,7 +14,7 @@ _NEGATIONS = frozenset(["ない", "無い", "ず", "ぬ", "へん"])
 def is_content_word(tokens: Sequence[Token], index: int) -> bool:
     token = tokens[index]
     return (
-        token.part_of_speech[0] in _CONTENT_CATEGORIES
+        (token.part_of_speech[0] in _CONTENT_CATEGORIES or token.surface in ("彼", "彼女"))
         and not is_in_word_class(token, "function_words")
         and not is_auxiliary_verb(tokens, index)
     )

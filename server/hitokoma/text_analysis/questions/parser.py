@@ -11,7 +11,8 @@ from hitokoma.text_analysis.intents import Intent, Occurrence
 from hitokoma.text_analysis.modality import Modality, find_markers
 from hitokoma.text_analysis.parsed_text import ParsedText, parse_text
 from hitokoma.text_analysis.quantities import Dimension
-from hitokoma.text_analysis.questions.frames import QuestionFrame, parse_frame
+from hitokoma.text_analysis.questions.frames import parse_frame
+from hitokoma.text_analysis.questions.intent_resolution import resolve_intent
 from hitokoma.text_analysis.questions.restatement import restate_question
 from hitokoma.text_analysis.questions.segments import split_segments
 from hitokoma.text_analysis.questions.spelling import standardize_spelling
@@ -20,7 +21,7 @@ from hitokoma.text_analysis.questions.term_selection import (
     select_action_mentions,
     select_content_terms,
 )
-from hitokoma.text_analysis.questions.terms import Necessity, Term, TermKind
+from hitokoma.text_analysis.questions.terms import Necessity, Term
 
 
 @dataclass(frozen=True)
@@ -61,9 +62,12 @@ def parse_question(text: str, today: date, *, use_date_range: bool = True) -> Qu
     terms = select_content_terms(parsed, markers, frame.dimension)
     actions = _find_actions(parsed, terms)
     names_diary = any(word in text for word in get_word_class("diary_words"))
-    if not (terms or actions or date_phrase or frame.intent or names_diary):
+    asks_anything = frame.intent not in (None, Intent.WHEN, Intent.WHAT) and not split_segments(
+        parsed
+    )
+    if not (terms or actions or date_phrase or names_diary or asks_anything):
         return None
-    intent = _resolve_intent(frame, parsed, terms)
+    intent = resolve_intent(frame, parsed, terms)
     terms += create_action_terms(actions, terms, intent)
     if not date_phrase and all(term.necessity is Necessity.OPTIONAL for term in terms):
         terms = [replace(term, necessity=Necessity.EXPECTED) for term in terms]
@@ -89,45 +93,3 @@ def _find_actions(parsed: ParsedText, terms: Sequence[Term]) -> list[Action]:
     actions = [mention.action for mention in select_action_mentions(parsed)]
     names_meal = any(term.is_in_concept_group("meals") for term in terms)
     return actions or ([load_actions()["eat"]] if names_meal else [])
-
-
-def _resolve_intent(frame: QuestionFrame, parsed: ParsedText, terms: Sequence[Term]) -> Intent:
-    if frame.dimension and frame.intent in (None, Intent.WHAT, Intent.COUNT, Intent.SUMMARY):
-        return Intent.QUANTITY
-    if frame.intent and frame.intent is not Intent.WHAT:
-        return frame.intent
-    topics = [term for term in terms if term.kind is not TermKind.PREDICATE]
-    segments = split_segments(parsed)
-    if segments and not segments[-1].is_noun:
-        if frame.intent is None and (frame.asks_experience or frame.asks_confirmation):
-            return Intent.YES_NO
-        return frame.intent or _infer_omitted_interrogative(parsed, topics)
-    is_modified = frame.asks_most_frequent or not all(segment.is_noun for segment in segments)
-    if not is_modified:
-        names_meal = any(term.is_in_concept_group("meals") for term in topics)
-        if frame.intent or names_meal:
-            return Intent.WHAT
-        return Intent.WHEN if frame.occurrence else Intent.SUMMARY
-    head_kind = (
-        topics[-1].kind
-        if topics and topics[-1].particle in ("", "は", "って", "を", "の")
-        else None
-    )
-    if head_kind is TermKind.PLACE and topics[-1].concept:
-        return Intent.WHERE
-    return Intent.WHO if head_kind is TermKind.PERSON and topics[-1].concept else Intent.WHAT
-
-
-def _infer_omitted_interrogative(parsed: ParsedText, topics: Sequence[Term]) -> Intent:
-    """…したのは? asks for the verb's object if that is missing, and otherwise for the date."""
-    has_object = any(
-        term.kind is not TermKind.PERSON and term.particle not in ("で", "から") for term in topics
-    )
-    actions = [mention.action for mention in select_action_mentions(parsed)]
-    if has_object or not actions:
-        return Intent.WHEN
-    if any(action.object_concept_names or action.name == "receive" for action in actions):
-        return Intent.WHAT
-    if actions[-1].name == "meet" and not topics:
-        return Intent.WHO
-    return Intent.WHERE if actions[-1].name == "go" else Intent.WHEN

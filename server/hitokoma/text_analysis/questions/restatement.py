@@ -53,11 +53,13 @@ def _restate_clause(
     adverb = "" if "start" in action_names else _CLAUSE_ADVERBS[frame.occurrence]
     if frame.asks_most_frequent:
         adverb = "いちばんよく"
+    counts_times = frame.dimension is not None and frame.dimension.name in ("回", "日")
+    asks_about_object = intent in (Intent.WHAT, Intent.QUANTITY) and not counts_times
     *arguments, last = segments
     agent = [arguments.pop(0)] if arguments and arguments[0].particle == "が" else []
     if last.is_noun:
         ending = last.text
-    elif intent in (Intent.WHAT, Intent.QUANTITY) and arguments and arguments[-1].particle == "を":
+    elif asks_about_object and arguments and arguments[-1].particle == "を":
         # 鍋を食べた becomes 食べた鍋, because the answer is a kind or an amount of 鍋.
         return _join_segments(agent) + adverb + _relativize_object(arguments, last)
     elif frame.person_particle == "と" and "meet" not in action_names:

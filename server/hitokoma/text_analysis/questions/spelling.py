@@ -14,7 +14,7 @@ MIN_READING_LENGTH = 3
 MAX_READING_LENGTH = 12
 _KANJI = re.compile("[一-龥]")
 _HIRAGANA_RUN = re.compile("[ぁ-ゖ][ぁ-ゖー]{2,}")
-_PARTICLES = "のにはをでとがへも"
+_WORD_BOUNDARY = re.compile("([のにはをでとがへも]|いつ|どこ|めて)")
 
 
 def standardize_spelling(question: str) -> str:
@@ -45,9 +45,10 @@ def _convert_kana(run: str) -> str:
     for length in range(min(len(run), MAX_READING_LENGTH), MIN_READING_LENGTH - 1, -1):
         if spelling := _load_spellings().get(fold_text(run[:length])):
             return spelling + _convert_kana(run[length:])
-    if particle := re.search(f"[{_PARTICLES}]|いつ|どこ|めて", run):
-        return run[: particle.end()] + _convert_kana(run[particle.end() :])
-    return run
+    word, *remainder = _WORD_BOUNDARY.split(run, maxsplit=1)
+    # The long vowel mark shows a loanword.
+    spelling = fold_text(word) if "ー" in word[:-1] else word
+    return spelling + remainder[0] + _convert_kana(remainder[1]) if remainder else spelling
 
 
 @cache

@@ -1,11 +1,17 @@
 """Turns the content words of a question into search terms."""
 
+import re
 from collections.abc import Iterator, Sequence, Set
 from dataclasses import replace
 
-from hitokoma.text_analysis.concepts import ConceptMention
+from hitokoma.text_analysis.concepts import Concept, ConceptMention, load_concepts
 from hitokoma.text_analysis.gazetteer import PlaceMention
-from hitokoma.text_analysis.grammar import get_word_class, is_in_concept_group, is_in_word_class
+from hitokoma.text_analysis.grammar import (
+    get_concept_group,
+    get_word_class,
+    is_in_concept_group,
+    is_in_word_class,
+)
 from hitokoma.text_analysis.index_keys import (
     KeyKind,
     build_key,
@@ -24,7 +30,6 @@ from hitokoma.text_analysis.term_matcher import Span
 from hitokoma.text_analysis.tokenizer import Token
 from hitokoma.text_analysis.words import (
     create_span,
-    get_surface,
     get_token_range,
     is_adjective,
     is_adverbial_noun,
@@ -35,6 +40,9 @@ from hitokoma.text_analysis.words import (
     is_verb,
     is_verbal_noun,
 )
+
+MIN_CLIPPED_LENGTH = 3
+_COMPOUND_PARTICLE = re.compile("とか|以外")
 
 
 def extract_terms(parsed: ParsedText, ignored_indexes: Set[int] = frozenset()) -> list[Term]:
@@ -47,15 +55,20 @@ def extract_terms(parsed: ParsedText, ignored_indexes: Set[int] = frozenset()) -
         if indexes <= ignored_indexes or indexes & used_indexes:
             continue
         used_indexes |= indexes
-        has_particle = span.token_end < len(tokens) and is_particle(tokens[span.token_end])
         terms.append(
             replace(
                 _attach_components(term, tokens[span.token_start : span.token_end]),
                 token_range=get_token_range(span),
-                particle=get_surface(tokens, span.token_end) if has_particle else "",
+                particle=_find_particle(tokens[span.token_end :]),
             )
         )
     return sorted(terms, key=lambda term: term.token_range.start)
+
+
+def _find_particle(following_tokens: Sequence[Token]) -> str:
+    if compound := _COMPOUND_PARTICLE.match(join_surfaces(following_tokens)):
+        return compound[0]
+    return join_surfaces([token for token in following_tokens[:1] if is_particle(token)])
 
 
 def _propose_terms(parsed: ParsedText) -> Iterator[tuple[Span, Term]]:
@@ -114,13 +127,20 @@ def _create_concept_term(mention: ConceptMention, parsed: ParsedText) -> Term:
         kind = TermKind.PLACE
     else:
         kind = TermKind.THING
-    term = Term(span.text, kind, keys, spellings=(fold_text(span.text),), concept=concept)
+    term = Term(
+        span.text,
+        kind,
+        keys,
+        related_keys=_build_broader_keys(concept),
+        spellings=(fold_text(span.text),),
+        concept=concept,
+    )
     if span.text == word_term.text:
         token = parsed.tokens[span.token_start]
         term = replace(
             term,
             keys=keys | (word_term.keys - set(build_synonym_keys(token))),
-            related_keys=word_term.keys,
+            related_keys=term.related_keys | word_term.keys,
             is_proper_noun=token.is_proper_noun,
         )
     is_single_predicate = (
@@ -147,9 +167,29 @@ def _create_word_term(index: int, parsed: ParsedText) -> Term:
         kind,
         frozenset([word_key, *build_question_reading_keys(token), *build_synonym_keys(token)]),
         necessity,
-        related_keys=frozenset() if token.is_proper_noun else get_concept_keys(implied_names),
+        related_keys=frozenset()
+        if token.is_proper_noun
+        else get_concept_keys(implied_names or _find_unclipped_names(token)),
         spellings=_list_spellings(token),
         is_proper_noun=token.is_proper_noun,
+    )
+
+
+def _find_unclipped_names(token: Token) -> list[str]:
+    """Return the one concept whose name token shortens: ぎっくり for ぎっくり腰."""
+    if not token.is_noun or len(token.surface) < MIN_CLIPPED_LENGTH:
+        return []
+    names = [name for name in load_concepts() if token.surface in name]
+    return names if len(names) == 1 else []
+
+
+def _build_broader_keys(concept: Concept) -> frozenset[str]:
+    """A note may use the plain word within a concept's name: うどん for 讃岐うどん."""
+    return frozenset(
+        build_key(kind, name)
+        for name in (*concept.ancestor_names[:1], *concept.implied_names)
+        if concept.name.endswith(name) or concept.name in get_concept_group("genres")
+        for kind in (KeyKind.CONCEPT, KeyKind.IMPLIED_CONCEPT)
     )
 
 

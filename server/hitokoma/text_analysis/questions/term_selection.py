@@ -4,7 +4,7 @@ from collections.abc import Iterator, Sequence
 from dataclasses import replace
 
 from hitokoma.text_analysis.actions import Action, ActionMention
-from hitokoma.text_analysis.grammar import get_word_class, is_in_word_class
+from hitokoma.text_analysis.grammar import get_concept_group, get_word_class, is_in_word_class
 from hitokoma.text_analysis.implications import find_implied_keys
 from hitokoma.text_analysis.index_keys import (
     KeyKind,
@@ -57,20 +57,15 @@ def select_content_terms(
     if not terms and not parsed.actions:
         terms = extract_terms(parsed, ignored_indexes)
 
-    # The rules that find a concept in a note also find it in a paraphrase: 腰を痛めた is 腰痛.
-    implied_keys = select_keys(find_implied_keys(parsed), KeyKind.IMPLIED_CONCEPT)
-    related_keys = get_concept_keys(map(get_key_value, implied_keys))
+    paraphrase_keys = _find_paraphrase_keys(parsed)
     terms = [
-        term
-        if term.concept or term.is_proper_noun
-        else replace(term, related_keys=term.related_keys | related_keys)
-        for term in terms
-    ]
-    marker_indexes = {index for marker in markers for index in marker.token_range}
-    terms = [
-        replace(term, necessity=Necessity.OPTIONAL)
-        if marker_indexes.issuperset(term.token_range)
-        else term
+        replace(
+            term,
+            necessity=_decide_necessity(term, markers),
+            related_keys=term.related_keys
+            if term.concept or term.is_proper_noun
+            else term.related_keys | paraphrase_keys,
+        )
         for term in terms
         if not _is_redundant(term, terms)
     ]
@@ -98,10 +93,28 @@ def create_action_terms(
         )
 
 
+def _find_paraphrase_keys(parsed: ParsedText) -> frozenset[str]:
+    """The rules that find a concept in a note also find it in a question: 腰を痛めた is 腰痛."""
+    implied_keys = select_keys(find_implied_keys(parsed), KeyKind.IMPLIED_CONCEPT)
+    return get_concept_keys(map(get_key_value, implied_keys))
+
+
+def _decide_necessity(term: Term, markers: Sequence[Marker]) -> Necessity:
+    if term.particle == "以外":
+        return Necessity.EXCLUDED
+    if any(term.token_range.start in marker.token_range for marker in markers):
+        return Necessity.OPTIONAL
+    return term.necessity
+
+
 def _is_redundant(term: Term, terms: Sequence[Term]) -> bool:
     """Return whether the other terms imply term: 九州(旅行), (娘の)ゆい, マラソンを(走る)."""
     if term.text in get_word_class("trip_nouns"):
         return any(other.place for other in terms)
+    if term.concept and term.concept.name in get_concept_group("purposes"):
+        return any(
+            other.is_proper_noun or other.is_in_concept_group("purpose_owners") for other in terms
+        )
     if term.kind is TermKind.PERSON and term.concept and term.particle in ("", "の"):
         next_index = term.token_range.stop + len(term.particle)
         return any(

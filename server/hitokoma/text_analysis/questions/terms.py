@@ -22,6 +22,8 @@ class Necessity(Enum):
     EXPECTED = auto()
     # The term only chooses among entries that match the other terms.
     OPTIONAL = auto()
+    # An entry with the term does not match: ラーメン以外.
+    EXCLUDED = auto()
 
 
 @dataclass(frozen=True, eq=False)
