@@ -1,6 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
 import { getCalendars } from "expo-localization";
-import { router } from "expo-router";
 import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 
@@ -9,6 +8,7 @@ import { MAX_QUESTION_LENGTH } from "../constants/limits";
 import { useServices } from "../contexts/ServicesContext";
 import { useApiClient } from "../contexts/SessionContext";
 import { validateText } from "../utils/entryRules";
+import { openPaywall } from "../utils/navigation";
 import { useAccountQuery } from "./account";
 import { useIsOnline } from "./network";
 import { useSearchInvalidation } from "./searchHistory";
@@ -39,7 +39,7 @@ export function useSearchMutation() {
     onError(error) {
       if (!isDailyLimitError(error)) return;
       haptics.playWarning();
-      router.navigate({ pathname: "/paywall", params: { reason: "search" } });
+      openPaywall("search");
     },
     onSettled: useSearchInvalidation()
   });
