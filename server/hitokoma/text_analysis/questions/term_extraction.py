@@ -39,6 +39,7 @@ from hitokoma.text_analysis.words import (
     is_particle,
     is_verb,
     is_verbal_noun,
+    join_surfaces,
 )
 
 MIN_CLIPPED_LENGTH = 3
