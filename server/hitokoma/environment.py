@@ -1,11 +1,14 @@
 """Reads the production configuration from environment variables."""
 
-from collections.abc import Mapping
+import json
+from collections.abc import Callable, Mapping
 from pathlib import Path
 from typing import cast, get_args
 from urllib.parse import urlsplit
 
+import jwt
 from cryptography.fernet import Fernet
+from cryptography.x509 import load_der_x509_certificate
 
 from hitokoma.config import (
     AppleSignInConfig,
@@ -56,12 +59,17 @@ class _Variables:
             raise ConfigError(f"{name} has {len(key)} characters; the minimum is {MIN_KEY_LENGTH}")
         return key
 
-    def read_file(self, name: str) -> bytes:
+    def read_file(self, name: str, parse: Callable[[bytes], object], file_format: str) -> bytes:
+        """Return the content of the file at the path in name, if parse accepts it."""
         path = self.get_text(name)
         try:
-            return Path(path).read_bytes()
+            content = Path(path).read_bytes()
+            parse(content)
         except OSError as error:
             raise ConfigError(f"{name}={path!r} is not readable: {error.strerror}") from error
+        except (KeyError, TypeError, ValueError, jwt.InvalidKeyError) as error:
+            raise ConfigError(f"{name}={path!r} is not {file_format}") from error
+        return content
 
 
 def load_config(environment: Mapping[str, str]) -> Config:
@@ -168,7 +176,9 @@ def _load_apple_sign_in(variables: _Variables) -> AppleSignInConfig | None:
         client_id=client_id,
         team_id=variables.get_text("APPLE_TEAM_ID"),
         key_id=variables.get_text("APPLE_KEY_ID"),
-        private_key=variables.read_file("APPLE_PRIVATE_KEY_FILE").decode(),
+        private_key=variables.read_file(
+            "APPLE_PRIVATE_KEY_FILE", _parse_apple_key, "a P-256 key in PEM form"
+        ).decode(),
     )
 
 
@@ -180,11 +190,14 @@ def _load_app_store(variables: _Variables) -> AppStoreConfig | None:
     bundle_id = variables.find_text("APP_STORE_BUNDLE_ID")
     if bundle_id is None:
         return None
+    root_certificate = variables.read_file(
+        "APP_STORE_ROOT_CERTIFICATE_FILE", load_der_x509_certificate, "a certificate in DER form"
+    )
     return AppStoreConfig(
         bundle_id=bundle_id,
         app_apple_id=variables.get_integer("APP_STORE_APP_APPLE_ID"),
         product_id=_load_product_id(variables),
-        root_certificates=(variables.read_file("APP_STORE_ROOT_CERTIFICATE_FILE"),),
+        root_certificates=(root_certificate,),
     )
 
 
@@ -196,5 +209,15 @@ def _load_google_play(variables: _Variables) -> GooglePlayConfig | None:
         package_name=package_name,
         product_id=_load_product_id(variables),
         notification_email=variables.get_text("GOOGLE_PLAY_NOTIFICATION_EMAIL"),
-        service_account_json=variables.read_file("GOOGLE_PLAY_SERVICE_ACCOUNT_FILE").decode(),
+        service_account_json=variables.read_file(
+            "GOOGLE_PLAY_SERVICE_ACCOUNT_FILE", _parse_google_key, "a service account's JSON key"
+        ).decode(),
     )
+
+
+def _parse_apple_key(content: bytes) -> jwt.Key:
+    return jwt.Key.load(content, "ES256")
+
+
+def _parse_google_key(content: bytes) -> jwt.Key:
+    return jwt.Key.load(json.loads(content.decode())["private_key"], "RS256")

@@ -68,3 +68,50 @@ def test_printed_configuration_contains_no_secret():
 
     for name in ("DATABASE_URL", "MASTER_KEYS", "LOOKUP_KEY", "SIGNING_KEY"):
         assert REQUIRED_VARIABLES[name] not in printed_config
+
+
+@pytest.fixture
+def credential_variables(tmp_path, apple, app_store, google_play):
+    variables = {
+        **REQUIRED_VARIABLES,
+        "APPLE_CLIENT_ID": apple.config.client_id,
+        "APPLE_TEAM_ID": apple.config.team_id,
+        "APPLE_KEY_ID": apple.config.key_id,
+        "APP_STORE_BUNDLE_ID": app_store.config.bundle_id,
+        "APP_STORE_APP_APPLE_ID": str(app_store.config.app_apple_id),
+        "GOOGLE_PLAY_PACKAGE_NAME": google_play.config.package_name,
+        "GOOGLE_PLAY_NOTIFICATION_EMAIL": google_play.config.notification_email,
+    }
+    file_contents = {
+        "APPLE_PRIVATE_KEY_FILE": apple.config.private_key.encode(),
+        "APP_STORE_ROOT_CERTIFICATE_FILE": app_store.config.root_certificates[0],
+        "GOOGLE_PLAY_SERVICE_ACCOUNT_FILE": google_play.config.service_account_json.encode(),
+    }
+    for name, content in file_contents.items():
+        (tmp_path / name).write_bytes(content)
+        variables[name] = str(tmp_path / name)
+    return variables
+
+
+def test_credential_files_are_loaded(credential_variables, apple, app_store, google_play):
+    config = load_config(credential_variables)
+
+    assert config.apple_sign_in.private_key == apple.config.private_key
+    assert config.app_store == app_store.config
+    assert config.google_play.service_account_json == google_play.config.service_account_json
+
+
+@pytest.mark.parametrize("content", [b"", b"{}", b"[]", b"\xff"])
+@pytest.mark.parametrize(
+    "name",
+    [
+        "APPLE_PRIVATE_KEY_FILE",
+        "APP_STORE_ROOT_CERTIFICATE_FILE",
+        "GOOGLE_PLAY_SERVICE_ACCOUNT_FILE",
+    ],
+)
+def test_malformed_credential_file_is_named(credential_variables, tmp_path, name, content):
+    (tmp_path / name).write_bytes(content)
+
+    with pytest.raises(ConfigError, match=name):
+        load_config(credential_variables)

@@ -19,6 +19,7 @@ ASSERTION_GRANT_TYPE = "urn:ietf:params:oauth:grant-type:jwt-bearer"
 ASSERTION_LIFETIME = timedelta(minutes=5)
 ACCESS_TOKEN_EXPIRY_MARGIN = timedelta(minutes=1)
 REQUEST_TIMEOUT_SECONDS = 10
+MAX_PURCHASE_TOKEN_LENGTH = 4096
 UNKNOWN_TOKEN_STATUSES = (HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND, HTTPStatus.GONE)
 
 
@@ -40,6 +41,10 @@ class GooglePlayApi:
 
         :raises InvalidReceiptError: Google Play does not know purchase_token.
         """
+        if len(purchase_token) > MAX_PURCHASE_TOKEN_LENGTH:
+            raise InvalidReceiptError(
+                f"A purchase token has at most {MAX_PURCHASE_TOKEN_LENGTH} characters"
+            )
         path = f"/subscriptionsv2/tokens/{quote(purchase_token, safe='')}"
         with _translate_errors():
             response = self._http_client.get(path, headers=self._get_headers(now))

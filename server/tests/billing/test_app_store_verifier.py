@@ -101,6 +101,24 @@ def test_malformed_chain_is_rejected(verifier, app_store, chain):
     assert_rejected(verifier, receipt)
 
 
+# A damaged serial number or name makes the certificate parser warn before the check fails.
+@pytest.mark.filterwarnings("ignore::UserWarning")
+@pytest.mark.parametrize("certificate_index", [0, 1])
+def test_certificate_with_any_damaged_byte_is_rejected(certificate_index):
+    signer = AppStoreSigner()
+    verifier = AppStoreVerifier(signer.config)
+    certificate = signer.chain[certificate_index]
+
+    for byte_index in range(len(certificate)):
+        signer.chain[certificate_index] = bytearray(certificate)
+        signer.chain[certificate_index][byte_index] ^= 0x80
+        assert_rejected(verifier, signer.sign_transaction())
+
+
+def test_deeply_nested_payload_is_rejected(verifier, app_store):
+    assert_rejected(verifier, jwt.PyJWS().encode(b"[" * 100_000, app_store.signing_key))
+
+
 @pytest.mark.parametrize("fields", [{"appAppleId": 1}, {"bundleId": "example.other"}])
 def test_notification_for_another_app_is_rejected(verifier, app_store, fields):
     payload = app_store.sign_notification("DID_RENEW", app_store.sign_transaction(), NOW, **fields)

@@ -187,6 +187,12 @@ def test_unknown_token_is_rejected(google_play, signed_in_client, token):
     assert submit_receipt(signed_in_client, token).json["error"]["code"] == "invalid_receipt"
 
 
+def test_token_too_long_for_a_url_is_rejected(signed_in_client):
+    response = submit_receipt(signed_in_client, "x" * 100_000)
+
+    assert response.json["error"]["code"] == "invalid_receipt"
+
+
 def test_purchase_of_another_product_is_rejected(google_play, signed_in_client):
     google_play.set_purchase(TOKEN, lineItems=[{"productId": "other_product"}])
 
