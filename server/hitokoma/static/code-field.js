@@ -1,5 +1,3 @@
-/* global document */
-
 // Progressive enhancement of the code step: mirrors the input's digits into one cell each.
 const form = document.getElementById("code-form");
 const input = document.getElementById("code");
@@ -30,17 +28,24 @@ function handleInput(event) {
   renderCells();
 }
 
-// The cells cover the caret, so it stays at the end. Typing replaces a rejected code.
-function resetSelection() {
-  const end = input.value.length;
-  input.setSelectionRange(form.classList.contains("is-rejected") ? 0 : end, end);
+// The cells cover the real caret, so a tap must not move it.
+function moveCaretToEnd() {
+  input.setSelectionRange(input.value.length, input.value.length);
 }
 
+// New digits replace a rejected code, while Backspace corrects it.
+function clearRejectedCode(event) {
+  const isInsertion = event.type === "compositionstart" || Boolean(event.data);
+  if (isInsertion && !event.isComposing && form.classList.contains("is-rejected")) input.value = "";
+}
+
+input.addEventListener("beforeinput", clearRejectedCode);
+input.addEventListener("compositionstart", clearRejectedCode);
 input.addEventListener("input", handleInput);
 input.addEventListener("compositionend", handleInput);
-input.addEventListener("click", resetSelection);
+input.addEventListener("click", moveCaretToEnd);
 
 cellRow.hidden = false;
 form.classList.toggle("is-rejected", input.hasAttribute("aria-invalid"));
-resetSelection();
+moveCaretToEnd();
 renderCells();

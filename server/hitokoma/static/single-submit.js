@@ -1,5 +1,3 @@
-/* global document, window */
-
 // A double tap would mail two codes, or redeem a code and then report it as used.
 const RESUBMIT_DELAY_MILLISECONDS = 3000;
 
