@@ -36,7 +36,7 @@ export default function ReminderOfferCard({ style }) {
             毎日、お知らせしますか？
           </AppText>
           <AppText variant="footnote" color="textSecondary">
-            {time}に、1回だけとどきます。
+            {time}に、通知がとどきます。
           </AppText>
         </View>
       </View>

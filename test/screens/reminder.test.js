@@ -132,13 +132,13 @@ describe("offer", () => {
   }
 
   test("is absent before a save", async () => {
-    await renderRoute("/");
+    await renderRoute("/", { isConnected: false });
 
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
   });
 
   test("schedules the reminder when accepted", async () => {
-    const { services } = await renderRoute("/");
+    const { services } = await renderRoute("/", { isConnected: false });
     await saveEntry();
 
     await pressControl("受けとる");
@@ -147,7 +147,7 @@ describe("offer", () => {
   });
 
   test("disappears when dismissed", async () => {
-    await renderRoute("/");
+    await renderRoute("/", { isConnected: false });
     await saveEntry();
 
     await pressControl("今はしない");
@@ -156,7 +156,7 @@ describe("offer", () => {
   });
 
   test("appears once per phone", async () => {
-    const { relaunchApp } = await renderRoute("/");
+    const { relaunchApp } = await renderRoute("/", { isConnected: false });
     await saveEntry();
     await screen.findByText(OFFER_TITLE);
 
