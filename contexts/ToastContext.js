@@ -8,7 +8,10 @@ const CurrentToastContext = createContext(null);
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
   const actions = useMemo(
-    () => ({ showToast: (message, kind = "info") => setToast({ message, kind }) }),
+    () => ({
+      showToast: (message, kind = "info") =>
+        setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, kind }))
+    }),
     []
   );
 

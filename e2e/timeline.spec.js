@@ -7,7 +7,8 @@ test.beforeEach(({ page }) => setSampleClock(page));
 async function dragPointer(page, from, to) {
   await page.mouse.move(from.x, from.y);
   await page.mouse.down();
-  await page.mouse.move(to.x, to.y, { steps: 12 });
+  // A gesture has a velocity only after several move events.
+  await page.mouse.move(to.x, to.y, { steps: 80 });
   await page.mouse.up();
 }
 

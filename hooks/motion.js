@@ -1,7 +1,9 @@
-import { useEffect, useMemo } from "react";
+import { useEffect, useLayoutEffect, useMemo } from "react";
 import {
   cancelAnimation,
   Easing,
+  ReduceMotion,
+  useAnimatedStyle,
   useSharedValue,
   withDelay,
   withRepeat,
@@ -27,6 +29,20 @@ export function useFadeInStyle({ duration = durations.crossFade, distance = 0, d
     }),
     [delay, distance, duration, isMotionReduced]
   );
+}
+
+/** Returns the style with which a mounted Animated.View fades in whenever content changes. */
+export function useCrossFadeStyle(content) {
+  const { isMotionReduced } = useTheme();
+  const duration = isMotionReduced ? durations.reducedMotion : durations.crossFade;
+  const opacity = useSharedValue(1);
+
+  useLayoutEffect(() => {
+    opacity.set(0);
+    opacity.set(withTiming(1, { duration, reduceMotion: ReduceMotion.Never }));
+  }, [content, duration, opacity]);
+
+  return useAnimatedStyle(() => ({ opacity: opacity.get() }));
 }
 
 /**

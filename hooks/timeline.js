@@ -1,5 +1,5 @@
-import { useIsFocused, useLocalSearchParams, useNavigation } from "expo-router";
-import { useEffect, useMemo, useState } from "react";
+import { useIsFocused, useLocalSearchParams, useNavigation, useScrollToTop } from "expo-router";
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { durations } from "../constants/theme";
 import { useServices } from "../contexts/ServicesContext";
 import { isValidMonth } from "../utils/calendar";
@@ -45,6 +45,19 @@ export function useTimelineParams() {
   };
 }
 
+/** Returns a FlashList ref that scrolls to the top on a change of filter or a press on the tab. */
+export function useTimelineListRef() {
+  const listRef = useRef(null);
+  const { filter } = useTimelineParams();
+  useScrollToTop(listRef);
+
+  useLayoutEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [filter]);
+
+  return listRef;
+}
+
 /**
  * Returns savedEntry, the last entry created on this phone since the screen mounted (or null),
  * and isCelebrating, which stays true until the screen has been visible for a moment.
@@ -56,8 +69,9 @@ export function useSavedEntry(entries) {
   const [celebratedEntry, setCelebratedEntry] = useState(null);
 
   const lastCreatedAt = savedEntry?.createdAt ?? mountedAt;
+  // Only an entry that the server has never stored has no revision.
   const newEntry = useMemo(
-    () => entries.find((entry) => entry.syncState !== "synced" && entry.createdAt > lastCreatedAt),
+    () => entries.find((entry) => !entry.revision && entry.createdAt > lastCreatedAt),
     [entries, lastCreatedAt]
   );
   if (newEntry) setSavedEntry(newEntry);
@@ -74,19 +88,21 @@ export function useSavedEntry(entries) {
 
 /**
  * Returns entries with a just-deleted entry still at its index, marked isCollapsing, until its
- * card has collapsed on the visible screen.
+ * card has collapsed on the visible screen. A change of filter is not a deletion.
  */
-export function useEntriesWithRemoval(entries) {
+export function useEntriesWithRemoval(entries, filter) {
   const isFocused = useIsFocused();
-  const [previousEntries, setPreviousEntries] = useState(entries);
+  const [previous, setPrevious] = useState({ entries, filter });
   const [removal, setRemoval] = useState(null);
 
-  if (entries !== previousEntries) {
-    setPreviousEntries(entries);
-    if (entries.length === previousEntries.length - 1) {
-      const index = previousEntries.findIndex(({ id }, index) => id !== entries[index]?.id);
-      setRemoval({ index, entry: { ...previousEntries[index], isCollapsing: true } });
-    } else if (entries.length !== previousEntries.length) {
+  if (entries !== previous.entries) {
+    setPrevious({ entries, filter });
+    const removedCount =
+      filter === previous.filter ? previous.entries.length - entries.length : null;
+    if (removedCount === 1) {
+      const index = previous.entries.findIndex(({ id }, index) => id !== entries[index]?.id);
+      setRemoval({ index, entry: { ...previous.entries[index], isCollapsing: true } });
+    } else if (removedCount !== 0) {
       setRemoval(null);
     }
   }

@@ -1,11 +1,14 @@
 import { useEffect } from "react";
+import { StyleSheet } from "react-native";
 import Screen from "../../components/common/Screen";
+import ReminderOfferCard from "../../components/reminder/ReminderOfferCard";
 import ComposeButton from "../../components/timeline/ComposeButton";
 import EmptyTimeline from "../../components/timeline/EmptyTimeline";
 import SyncNotice from "../../components/timeline/SyncNotice";
 import TimelineContent from "../../components/timeline/TimelineContent";
 import TimelineHeader from "../../components/timeline/TimelineHeader";
 import TimelineSkeleton from "../../components/timeline/TimelineSkeleton";
+import { sizes, spacing } from "../../constants/theme";
 import { useEntries } from "../../hooks/entries";
 import { useSavedEntry, useTimelineParams } from "../../hooks/timeline";
 
@@ -26,7 +29,8 @@ export default function TimelineScreen() {
       edges={["top"]}
       header={<TimelineHeader hasModeControl={!isEmpty} isCelebrating={isCelebrating} />}
     >
-      <SyncNotice />
+      <SyncNotice style={styles.notice} />
+      {savedEntry && <ReminderOfferCard style={styles.notice} />}
       {isLoading && <TimelineSkeleton />}
       {hasEntries && (
         <TimelineContent entries={entries} savedEntry={savedEntry} isCelebrating={isCelebrating} />
@@ -35,3 +39,7 @@ export default function TimelineScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: sizes.screenMargin, marginVertical: spacing.xs }
+});

@@ -1,8 +1,10 @@
 import { useMemo, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import Animated from "react-native-reanimated";
 import { spacing } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import { useToday } from "../../hooks/clock";
+import { useCrossFadeStyle } from "../../hooks/motion";
 import { getMonth, shiftMonth } from "../../utils/calendar";
 import { formatJapaneseMonth } from "../../utils/dateFormat";
 import { groupEntries, listEntriesInPeriod } from "../../utils/entryQueries";
@@ -39,6 +41,7 @@ export default function EntryCalendar({ entries, savedEntry }) {
   );
   const [newestDate] = entriesByDate.keys();
   const selectedDate = entriesByDate.has(selection) ? selection : newestDate;
+  const crossFade = useCrossFadeStyle(selectedDate);
 
   const selectMonth = (newMonth) => {
     if (newMonth > lastMonth) return;
@@ -71,7 +74,7 @@ export default function EntryCalendar({ entries, savedEntry }) {
         onStep={stepMonth}
       />
       {selectedDate ? (
-        <View style={styles.details}>
+        <Animated.View style={[styles.details, crossFade]}>
           <DayHeader date={selectedDate} today={today} />
           <View style={styles.entries}>
             {entriesByDate.get(selectedDate).map((entry) => (
@@ -79,11 +82,13 @@ export default function EntryCalendar({ entries, savedEntry }) {
             ))}
             <Button
               label={`${formatJapaneseMonth(month)}のふりかえりを見る`}
-              variant="text"
+              variant="tonal"
+              size="small"
+              style={styles.recapButton}
               onPress={() => openRecap(month)}
             />
           </View>
-        </View>
+        </Animated.View>
       ) : (
         <Banner
           pose="default"
@@ -108,5 +113,6 @@ export default function EntryCalendar({ entries, savedEntry }) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.md, paddingBottom: COMPOSE_BUTTON_CLEARANCE },
   details: { marginTop: 10, marginHorizontal: spacing.sm },
-  entries: { gap: spacing.sm }
+  entries: { gap: spacing.sm },
+  recapButton: { marginTop: spacing.lg }
 });

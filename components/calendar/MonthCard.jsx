@@ -1,7 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { useSharedValue } from "react-native-reanimated";
 import { maxFontScales, spacing } from "../../constants/theme";
 import { useIsNarrow } from "../../hooks/layout";
+import { useCrossFadeStyle } from "../../hooks/motion";
 import { getDateColor, getDayOfMonth, getWeekdayColor, listWeeks } from "../../utils/calendar";
 import { formatJapaneseDate } from "../../utils/dateFormat";
 import AppText from "../common/AppText";
@@ -22,14 +24,23 @@ export default function MonthCard({
   onStep
 }) {
   const isNarrow = useIsNarrow();
+  const crossFade = useCrossFadeStyle(month);
+  const isSwiping = useSharedValue(false);
+
   const swipeGesture = Gesture.Pan()
     .withTestId("month-swipe")
     .activeOffsetX([-spacing.lg, spacing.lg])
     .failOffsetY([-spacing.lg, spacing.lg])
     .runOnJS(true)
+    .onStart(() => isSwiping.set(true))
     .onEnd(({ translationX }) => {
       if (Math.abs(translationX) > SWIPE_DISTANCE) onStep(-Math.sign(translationX));
+      // The release that ends a swipe must not also press the day on which it began.
+      setTimeout(() => isSwiping.set(false));
     });
+  const pressDate = (date) => {
+    if (!isSwiping.get()) onSelectDate(date);
+  };
 
   return (
     <GestureDetector gesture={swipeGesture} touchAction="pan-y">
@@ -48,23 +59,25 @@ export default function MonthCard({
             </AppText>
           ))}
         </View>
-        {listWeeks(month).map((dates, weekIndex) => (
-          <View key={weekIndex} style={styles.week}>
-            {dates.map((date, weekday) => (
-              <View key={weekday} style={styles.column}>
-                {date && (
-                  <DayCell
-                    date={date}
-                    entries={entriesByDate.get(date)}
-                    isFuture={date > today}
-                    isSelected={date === selectedDate}
-                    onPress={() => onSelectDate(date)}
-                  />
-                )}
-              </View>
-            ))}
-          </View>
-        ))}
+        <Animated.View style={crossFade}>
+          {listWeeks(month).map((dates, weekIndex) => (
+            <View key={weekIndex} style={styles.week}>
+              {dates.map((date, weekday) => (
+                <View key={weekday} style={styles.column}>
+                  {date && (
+                    <DayCell
+                      date={date}
+                      entries={entriesByDate.get(date)}
+                      isFuture={date > today}
+                      isSelected={date === selectedDate}
+                      onPress={() => pressDate(date)}
+                    />
+                  )}
+                </View>
+              ))}
+            </View>
+          ))}
+        </Animated.View>
       </Card>
     </GestureDetector>
   );

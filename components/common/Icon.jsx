@@ -1,9 +1,10 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { iconSizes } from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 
 /** A decorative Lucide icon. color is the name of a color token. */
-export default function Icon({
+function Icon({
   icon: LucideIcon,
   size = iconSizes.row,
   color = "textSecondary",
@@ -20,6 +21,8 @@ export default function Icon({
     />
   );
 }
+
+export default memo(Icon);
 
 const styles = StyleSheet.create({
   icon: { flexShrink: 0 }

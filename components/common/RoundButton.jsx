@@ -5,7 +5,7 @@ import Icon from "./Icon";
 import PressableScale from "./PressableScale";
 
 function getColorTokens(variant, disabled) {
-  if (variant === "plain") return { content: disabled ? "borderStrong" : "textPrimary" };
+  if (variant === "plain") return { content: "textPrimary" };
   return disabled ? tones.neutral : tones[variant];
 }
 
@@ -36,7 +36,14 @@ export default function RoundButton({
       style={[styles.centered, styles.target, style]}
       {...pressableProps}
     >
-      <View style={[styles.centered, circle, variant === "surface" && shadows.card]}>
+      <View
+        style={[
+          styles.centered,
+          circle,
+          variant === "surface" && shadows.card,
+          disabled && !fill && styles.dimmed
+        ]}
+      >
         <Icon icon={icon} size={iconSize} color={color ?? content} isFilled={isFilled} />
       </View>
     </PressableScale>
@@ -45,5 +52,6 @@ export default function RoundButton({
 
 const styles = StyleSheet.create({
   centered: { alignItems: "center", justifyContent: "center", borderRadius: radii.full },
+  dimmed: { opacity: 0.3 },
   target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget }
 });

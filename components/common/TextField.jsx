@@ -1,9 +1,10 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
-import { fontFamilies, maxFontScales, radii, spacing, typography } from "../../constants/theme";
-import { useTheme, useThemedStyles } from "../../contexts/ThemeContext";
+import { StyleSheet, View } from "react-native";
+import { radii, spacing } from "../../constants/theme";
+import { useThemedStyles } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
+import AppTextInput from "./AppTextInput";
 import IconLabel from "./IconLabel";
 
 /**
@@ -32,7 +33,6 @@ export default function TextField({
   style,
   ...inputProps
 }) {
-  const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const [text, setText] = useMirroredText(value);
   const [isFocused, setIsFocused] = useState(false);
@@ -43,14 +43,10 @@ export default function TextField({
       {label && <AppText variant="label">{label}</AppText>}
       <View style={styles.box}>
         <View style={[styles.outline, isFocused && styles.focused, hasError && styles.invalid]} />
-        <TextInput
+        <AppTextInput
           accessibilityLabel={label}
           value={text}
-          maxFontSizeMultiplier={maxFontScales.text}
-          placeholderTextColor={colors.textSecondary}
-          cursorColor={colors.primary}
-          selectionColor={colors.accent}
-          style={[styles.input, !text && styles.placeholder]}
+          style={styles.input}
           onChangeText={(newText) => {
             setText(newText);
             onChangeText(newText);
@@ -101,16 +97,5 @@ const createStyles = ({ colors }) =>
     },
     focused: { borderWidth: 2, borderColor: colors.primary },
     invalid: { borderWidth: 2, borderColor: colors.danger },
-    input: {
-      flex: 1,
-      minWidth: 0,
-      minHeight: 54,
-      paddingHorizontal: spacing.lg,
-      outlineWidth: 0,
-      outlineStyle: "solid",
-      fontFamily: typography.note.fontFamily,
-      fontSize: typography.note.fontSize,
-      color: colors.textPrimary
-    },
-    placeholder: { fontFamily: fontFamilies.regular }
+    input: { flex: 1, minWidth: 0, minHeight: 54, paddingHorizontal: spacing.lg }
   });

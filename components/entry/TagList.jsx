@@ -18,9 +18,10 @@ export default function TagList({
   return (
     <ChipGroup {...groupProps}>
       {tags.map((tag, index) => {
+        // Index keys let a recycled card reuse its chips.
         const chip = (
           <Chip
-            key={tag}
+            key={index}
             label={formatTag(tag)}
             variant={tag === activeTag ? "filled" : "tonal"}
             size={size}
@@ -28,7 +29,7 @@ export default function TagList({
           />
         );
         return isAnimated ? (
-          <StaggeredFade key={tag} index={index}>
+          <StaggeredFade key={index} index={index}>
             {chip}
           </StaggeredFade>
         ) : (

@@ -29,8 +29,8 @@ export default function GridRow({ row: { entries, isFirst, isLast, isFeatured } 
       <GridTile entry={firstEntry} size={isFeatured ? 2 * tileSize + GAP : tileSize} />
       {otherEntries.length > 0 && (
         <View style={isFeatured ? styles.column : styles.row}>
-          {otherEntries.map((entry) => (
-            <GridTile key={entry.id} entry={entry} size={tileSize} />
+          {otherEntries.map((entry, index) => (
+            <GridTile key={index} entry={entry} size={tileSize} />
           ))}
         </View>
       )}

@@ -1,9 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
-import { useScrollToTop } from "expo-router";
 import Images from "lucide-react-native/icons/images";
-import { useMemo, useRef } from "react";
+import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { sizes, spacing } from "../../constants/theme";
+import { useTimelineListRef } from "../../hooks/timeline";
 import { buildGridItems } from "../../utils/photoGrid";
 import { COMPOSE_BUTTON_CLEARANCE } from "../timeline/ComposeButton";
 import PhotoImportButton from "../timeline/PhotoImportButton";
@@ -22,9 +22,8 @@ const renderItem = ({ item, index }) =>
   );
 
 export default function PhotoGrid({ entries }) {
-  const listRef = useRef(null);
+  const listRef = useTimelineListRef();
   const items = useMemo(() => buildGridItems(entries), [entries]);
-  useScrollToTop(listRef);
 
   if (items.length === 0) {
     return (

@@ -13,6 +13,12 @@ import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 
 const ICONS = { info: Info, success: Check, error: CircleAlert };
+const FADE_OUT = {
+  animationName: { to: { opacity: 0 } },
+  animationDuration: durations.toast,
+  animationDelay: durations.toastVisible - durations.toast,
+  animationFillMode: "forwards"
+};
 const ABOVE_TAB_BAR = { marginBottom: sizes.tabBar + spacing.md };
 
 // Keeps the toast clear of each route's bottom controls.
@@ -39,16 +45,17 @@ export default function ToastHost() {
       style={[styles.host, { bottom: Math.max(insets.bottom, spacing.sm) }]}
     >
       {toast && (
-        <Animated.View
-          key={toast.message}
-          accessible
-          role="alert"
-          style={[styles.toast, MARGINS_BY_PATHNAME[pathname], fadeIn]}
-        >
-          <Icon icon={ICONS[toast.kind]} size={20} color="onInverseSurface" />
-          <AppText color="onInverseSurface" style={styles.message}>
-            {toast.message}
-          </AppText>
+        <Animated.View key={toast.id} style={FADE_OUT}>
+          <Animated.View
+            accessible
+            role="alert"
+            style={[styles.toast, MARGINS_BY_PATHNAME[pathname], fadeIn]}
+          >
+            <Icon icon={ICONS[toast.kind]} size={20} color="onInverseSurface" />
+            <AppText color="onInverseSurface" style={styles.message}>
+              {toast.message}
+            </AppText>
+          </Animated.View>
         </Animated.View>
       )}
     </KeyboardAvoidingView>

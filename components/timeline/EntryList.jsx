@@ -1,35 +1,34 @@
 import { FlashList } from "@shopify/flash-list";
-import { useScrollToTop } from "expo-router";
-import { useEffect, useEffectEvent, useMemo, useRef } from "react";
+import { useEffect, useEffectEvent, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "../../constants/theme";
 import { useToday } from "../../hooks/clock";
-import { useEntriesWithRemoval, useTimelineParams } from "../../hooks/timeline";
+import { useEntriesWithRemoval, useTimelineListRef, useTimelineParams } from "../../hooks/timeline";
 import { findOnThisDay, hasPhotos } from "../../utils/entryQueries";
-import ReminderOfferCard from "../reminder/ReminderOfferCard";
 import { COMPOSE_BUTTON_CLEARANCE } from "./ComposeButton";
 import EntryListItem from "./EntryListItem";
 import OnThisDayCard from "./OnThisDayCard";
 import SyncRefreshControl from "./SyncRefreshControl";
 
+const DRAW_DISTANCE = 250;
+
 const getEntryKey = (entry) => entry.id;
 const getEntryType = (entry) => (hasPhotos(entry) ? "photo" : "note");
 
 export default function EntryList({ entries, savedEntry, isCelebrating }) {
-  const listRef = useRef(null);
+  const listRef = useTimelineListRef();
   const today = useToday();
   const { filter, isFiltered, selectTag } = useTimelineParams();
-  const items = useEntriesWithRemoval(entries);
+  const items = useEntriesWithRemoval(entries, filter);
   const hasFavorites = useMemo(() => entries.some((entry) => entry.isFavorite), [entries]);
   const onThisDay = useMemo(
     () => (isFiltered ? null : findOnThisDay(entries, today)),
     [entries, isFiltered, today]
   );
-  useScrollToTop(listRef);
 
   const scrollToSavedEntry = useEffectEvent(() => {
     const index = items.findIndex(({ id }) => id === savedEntry.id);
-    if (index > 0) listRef.current.scrollToIndex({ index, animated: false });
+    if (index > 0) listRef.current.scrollToIndex({ index, viewPosition: 0.5, animated: false });
     else listRef.current.scrollToTop();
   });
   useEffect(() => {
@@ -57,15 +56,13 @@ export default function EntryList({ entries, savedEntry, isCelebrating }) {
       renderItem={renderItem}
       keyExtractor={getEntryKey}
       getItemType={getEntryType}
+      drawDistance={DRAW_DISTANCE}
       // Keeping the position would leave a new first entry above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<SyncRefreshControl />}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <View style={styles.header}>
-          {savedEntry && <ReminderOfferCard />}
-          {onThisDay && <OnThisDayCard {...onThisDay} />}
-        </View>
+        <View style={styles.header}>{onThisDay && <OnThisDayCard {...onThisDay} />}</View>
       }
     />
   );
@@ -73,5 +70,5 @@ export default function EntryList({ entries, savedEntry, isCelebrating }) {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: COMPOSE_BUTTON_CLEARANCE },
-  header: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.xs }
+  header: { paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.xs }
 });

@@ -13,8 +13,8 @@ export default function PhotoCollage({ photoIds: [coverId, ...otherIds] }) {
       <EntryPhoto photoId={coverId} hasStatusText style={styles.photo} />
       {otherIds.length > 0 && (
         <View style={styles.column}>
-          {otherIds.map((photoId) => (
-            <EntryPhoto key={photoId} photoId={photoId} style={styles.photo} />
+          {otherIds.map((photoId, index) => (
+            <EntryPhoto key={index} photoId={photoId} style={styles.photo} />
           ))}
         </View>
       )}

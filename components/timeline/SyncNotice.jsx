@@ -1,6 +1,6 @@
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import { StyleSheet } from "react-native";
-import { radii, sizes, spacing } from "../../constants/theme";
+import { radii, spacing } from "../../constants/theme";
 import { useIsOnline } from "../../hooks/network";
 import { useSyncStatus } from "../../hooks/sync";
 import Banner from "../common/Banner";
@@ -8,7 +8,7 @@ import Card from "../common/Card";
 import Meter from "../common/Meter";
 
 /** The offline banner, or the progress of restoring the diary on a new phone. */
-export default function SyncNotice() {
+export default function SyncNotice({ style }) {
   const isOnline = useIsOnline();
   const { restoreProgress } = useSyncStatus();
 
@@ -18,14 +18,14 @@ export default function SyncNotice() {
         icon={CloudOff}
         title="オフラインです"
         message="記録はできます。つながったら同期します。"
-        style={styles.notice}
+        style={style}
       />
     );
   }
   if (!restoreProgress?.totalCount) return null;
 
   return (
-    <Card style={[styles.notice, styles.progress]}>
+    <Card style={[styles.progress, style]}>
       <Meter
         label="日記を復元しています"
         value={restoreProgress.loadedCount}
@@ -36,6 +36,5 @@ export default function SyncNotice() {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: sizes.screenMargin, marginVertical: spacing.xs },
   progress: { paddingTop: spacing.sm, borderRadius: radii.medium }
 });

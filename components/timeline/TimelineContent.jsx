@@ -1,7 +1,7 @@
 import { memo, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
-import { useFadeInStyle } from "../../hooks/motion";
+import { useCrossFadeStyle } from "../../hooks/motion";
 import { useTimelineParams } from "../../hooks/timeline";
 import { filterEntries } from "../../utils/entryQueries";
 import EntryCalendar from "../calendar/EntryCalendar";
@@ -15,14 +15,14 @@ const VIEWS_BY_MODE = { list: EntryList, calendar: EntryCalendar, grid: PhotoGri
 /** The entries that match the filter, in the selected mode. */
 function TimelineContent({ entries, savedEntry, isCelebrating }) {
   const { mode, filter, isFiltered } = useTimelineParams();
-  const fadeIn = useFadeInStyle();
+  const crossFade = useCrossFadeStyle(JSON.stringify([mode, filter]));
   const matches = useMemo(() => filterEntries(entries, filter), [entries, filter]);
   const ModeView = VIEWS_BY_MODE[mode];
 
   return (
     <>
       {isFiltered && <FilterBar matchCount={matches.length} />}
-      <Animated.View key={JSON.stringify([mode, filter])} style={[styles.view, fadeIn]}>
+      <Animated.View style={[styles.view, crossFade]}>
         {matches.length > 0 ? (
           <ModeView entries={matches} savedEntry={savedEntry} isCelebrating={isCelebrating} />
         ) : (

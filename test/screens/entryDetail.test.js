@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+import { openEntry } from "../../utils/navigation";
 import { buildEntryOn } from "../support/datedEntry";
 import { pressControl } from "../support/pressControl";
 import { renderRouteToday } from "../support/renderRouteToday";
@@ -59,6 +60,15 @@ test("a tag with URL characters opens Timeline filtered by it", async () => {
 
   expect(screen.getByText("1件")).toBeOnTheScreen();
   expect(screen.getByRole("radio", { name: "リスト" })).toBeChecked();
+});
+
+test("a tag opens Timeline when the entry was opened from another tab", async () => {
+  await renderRouteToday("/search", { entries });
+  act(() => openEntry(templeEntry.id));
+
+  await pressControl("#秋");
+
+  expect(screen.getByText("2件")).toBeOnTheScreen();
 });
 
 describe("favorite", () => {

@@ -159,6 +159,17 @@ describe("filters", () => {
     expect(services.haptics.playSelection).toHaveBeenCalledTimes(1);
   });
 
+  test("a filter survives an edit when the phone's clock is behind the server's", async () => {
+    const entry = { ...cafeEntry, createdAt: "2026-12-01T00:00:00.000Z" };
+    await renderRouteToday("/?tag=カフェ", { entries: [entry], isConnected: false });
+
+    await pressControl(/窓ぎわでラテ/);
+    await pressControl("お気に入り", "switch");
+    await pressControl("もどる");
+
+    expect(screen.getByText("でしぼりこみ中")).toBeOnTheScreen();
+  });
+
   test("a filter does not hide an entry that was just saved", async () => {
     await renderRouteToday("/?tag=カフェ", { entries });
     await advanceTime(1000);

@@ -86,6 +86,15 @@ test("a failed pull-to-refresh shows a toast", async () => {
   expect(screen.getByRole("alert")).toHaveTextContent(/同期できませんでした/);
 });
 
+test("a new phone shows the skeleton, not the empty state, until the first page arrives", async () => {
+  await renderRouteToday("/", { isSignedIn: false, routes: { "GET /entries": neverRespond } });
+
+  await pressControl("サインインしてはじめる");
+
+  expect(await screen.findByLabelText("ひとこまを読み込んでいます")).toBeOnTheScreen();
+  expect(screen.queryByText(/最初のひとこまを/)).toBeNull();
+});
+
 test("a download of several pages shows its progress", async () => {
   const { api } = await renderRouteToday("/");
   ["2026-09-01", "2026-09-02", "2026-09-03"].forEach((date) => api.updateEntry(buildEntryOn(date)));
