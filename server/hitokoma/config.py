@@ -6,6 +6,8 @@ from pathlib import Path
 from typing import Literal
 
 APP_REDIRECT_URI = "hitokoma://sign-in"
+# Leaves 50 of gunicorn's 200 threads for HTTP requests.
+DEFAULT_MAX_SOCKET_COUNT = 150
 
 SmtpSecurity = Literal["starttls", "tls", "none"]
 
@@ -90,6 +92,7 @@ class Config:
     # Origin of absolute URLs, without a trailing slash. None: the origin of each request.
     public_url: str | None
     trusted_proxy_count: int = 0
+    max_socket_count: int = DEFAULT_MAX_SOCKET_COUNT
     redirect_uri_patterns: tuple[str, ...] = (re.escape(APP_REDIRECT_URI),)
     apple_sign_in: AppleSignInConfig | None = None
     app_store: AppStoreConfig | None = None

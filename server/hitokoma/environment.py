@@ -11,6 +11,7 @@ from cryptography.fernet import Fernet
 from cryptography.x509 import load_der_x509_certificate
 
 from hitokoma.config import (
+    DEFAULT_MAX_SOCKET_COUNT,
     AppleSignInConfig,
     AppStoreConfig,
     Config,
@@ -83,6 +84,7 @@ def load_config(environment: Mapping[str, str]) -> Config:
         object_directory=_load_object_directory(variables),
         public_url=_load_public_url(variables),
         trusted_proxy_count=variables.get_integer("TRUSTED_PROXY_COUNT", 1),
+        max_socket_count=variables.get_integer("MAX_SOCKET_COUNT", DEFAULT_MAX_SOCKET_COUNT),
         keys=_load_keys(variables),
         smtp=_load_smtp(variables),
         operator=_load_operator(variables),

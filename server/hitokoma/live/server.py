@@ -10,11 +10,14 @@ from sqlalchemy.exc import SQLAlchemyError
 from hitokoma.accounts.sessions import authenticate_token, list_active_token_hashes
 from hitokoma.dependencies import get_config, get_now
 from hitokoma.errors import UnauthorizedError
+from hitokoma.live.connections import SocketLimitMiddleware, get_authentication_timeout
 from hitokoma.live.events import LiveEvent
 from hitokoma.live.listener import EventListener
 
 # A phone sends nothing but its token and heartbeats.
 MAX_MESSAGE_BYTES = 4096
+PING_INTERVAL_SECONDS = 25
+PING_TIMEOUT_SECONDS = 20
 
 
 @dataclass(frozen=True)
@@ -38,13 +41,17 @@ class LiveUpdateServer:
             # A socket authenticates with a token, not a cookie, so its origin grants nothing.
             cors_allowed_origins="*",
             max_http_buffer_size=MAX_MESSAGE_BYTES,
+            ping_interval=PING_INTERVAL_SECONDS,
+            ping_timeout=PING_TIMEOUT_SECONDS,
         )
         self._socketio.on_event("connect", self._add_subscriber)
         self._socketio.on_event("disconnect", self._remove_subscriber)
         with app.app_context():
-            self._listener = EventListener(
-                get_config().database_url, self._send_event, self._send_all_events
-            )
+            config = get_config()
+        app.wsgi_app = SocketLimitMiddleware(  # type: ignore[method-assign]
+            app.wsgi_app, config.max_socket_count
+        )
+        self._listener = EventListener(config.database_url, self._send_event, self._send_all_events)
 
     def start(self) -> None:
         self._listener.start()
@@ -64,12 +71,14 @@ class LiveUpdateServer:
             server = self._socketio.server
             server.eio.disconnect(server.manager.eio_sid_from_sid(socket_id, "/"))
         else:
+            get_authentication_timeout().cancel()
             self._subscribers[socket_id] = _Subscriber(
                 socket_id, session.user_id, session.token_hash
             )
 
     def _remove_subscriber(self, _reason: str) -> None:
         self._subscribers.pop(_get_socket_id(), None)
+        get_authentication_timeout().start()
 
     def _list_subscribers(self) -> list[_Subscriber]:
         # A copy, because socket threads change the dictionary.
