@@ -39,7 +39,8 @@ test(
 
 test("a fifth photo is refused", { tag: "@acceptance" }, async ({ page, openApp }) => {
   await openApp("/compose");
-  await choosePhotos(page, buildPhotoFiles(4));
+  await getButton(page, "写真を追加").click();
+  await choosePhotos(page, buildPhotoFiles(4), "ライブラリから");
   await expect(getPhotoSlots(page)).toHaveCount(4);
 
   await getButton(page, "写真を追加").click();

@@ -71,13 +71,11 @@ export function useEntryEditor({ entry, date, storedDraft }) {
       showToast(errorMessage, "error");
       return;
     }
+    const changes = isSaved ? getChangedFields(draft) : getInitialFields(draft);
     setIsSaving(true);
     try {
       await entryActions.saveEntry(
-        {
-          id: draft.entryId,
-          ...buildEntryFields(isSaved ? getChangedFields(draft) : getInitialFields(draft))
-        },
+        { id: draft.entryId, ...buildEntryFields(changes) },
         draft.newPhotos.map(buildPhotoRecord)
       );
       haptics.playSuccess();

@@ -35,6 +35,20 @@ import {
   usePhotoQuota
 } from "./photoCapture";
 
+/** Geocoders are rate limited, so lookups run in turn and stop at the first name of each day. */
+function createPlaceQueue({ findPlaceName, updateDay }) {
+  const namedDates = new Set();
+  let lastLookup = Promise.resolve();
+  return (pickedPhoto, localDate) => {
+    lastLookup = lastLookup.then(async () => {
+      const defaultPlaceName = !namedDates.has(localDate) && (await findPlaceName(pickedPhoto));
+      if (!defaultPlaceName) return;
+      namedDates.add(localDate);
+      updateDay(localDate, { defaultPlaceName });
+    });
+  };
+}
+
 /** The state and actions of 写真からふりかえる. */
 export function usePhotoImport(storedDraft) {
   const { crypto, haptics } = useServices();
@@ -60,25 +74,11 @@ export function usePhotoImport(storedDraft) {
     []
   );
 
-  // Geocoders are rate limited, so lookups run in turn and stop at the first name of each day.
-  function createPlaceQueue() {
-    const namedDates = new Set();
-    let lastLookup = Promise.resolve();
-    return (pickedPhoto, localDate) => {
-      lastLookup = lastLookup.then(async () => {
-        const defaultPlaceName = !namedDates.has(localDate) && (await findPlaceName(pickedPhoto));
-        if (!defaultPlaceName) return;
-        namedDates.add(localDate);
-        updateDay(localDate, { defaultPlaceName });
-      });
-    };
-  }
-
   async function readPhotos(pickedPhotos) {
     if (pickedPhotos.length > MAX_IMPORT_PHOTO_COUNT) {
       showToast(`一度にえらべる写真は${MAX_IMPORT_PHOTO_COUNT}枚までです`);
     }
-    const enqueuePlaceLookup = createPlaceQueue();
+    const enqueuePlaceLookup = createPlaceQueue({ findPlaceName, updateDay });
     const preparedPhotos = [];
 
     async function readPhoto(pickedPhoto, signal) {
@@ -131,7 +131,7 @@ export function usePhotoImport(storedDraft) {
     try {
       if (!(await runBatch("saving", days, saveDay))) return showToast("途中までのこしました");
       haptics.playSuccess();
-      showToast(`${days.length}日分のひとこまをのこしました`, "success");
+      showToast(`${days.length}日分をのこしました`, "success");
       returnToTimeline();
     } catch {
       showToast(STORAGE_ERROR_MESSAGE, "error");

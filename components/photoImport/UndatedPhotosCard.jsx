@@ -28,8 +28,8 @@ export default function UndatedPhotosCard({ photos, onSetTime }) {
         <Card style={styles.card}>
           <ListRow
             icon={CalendarPlus}
-            label={`日付のわからない写真が${photos.length}枚あります`}
-            description="写真をタップして、日付をえらんでください。"
+            label={`日付のわからない写真 ${photos.length}枚`}
+            description="タップすると、日付をえらべます"
           />
           <FlatList
             horizontal

@@ -21,9 +21,16 @@ test("new entry", async ({ page, account, openApp, captureScreen }) => {
   await choosePhotos(page, buildPhotoFiles(SCENES.slice(0, 2)));
   await page.getByRole("textbox", { name: "ひとこと" }).fill(NOTE);
   await expect(page.getByText("2/4")).toBeVisible();
-  await clickButton(page, "写真を追加");
-  await captureScreen("compose-photo-source");
+  // The action sheet keeps the colors that it was opened with.
+  for (const colorScheme of ["dark", "light"]) {
+    await page.emulateMedia({ colorScheme });
+    await clickButton(page, "写真を追加");
+    await captureScreen("compose-photo-source", page, [colorScheme]);
+    await clickButton(page, "キャンセル");
+    await expect(page.getByText("ライブラリから")).toBeHidden();
+  }
 
+  await clickButton(page, "写真を追加");
   await choosePhotos(page, buildPhotoFiles(SCENES.slice(2)), "ライブラリから");
   await clickButton(page, "タグを追加");
   const tagField = page.getByRole("textbox", { name: "新しいタグ" });

@@ -40,7 +40,7 @@ test("undated and unreadable photos", async ({ page, openApp, captureScreen }) =
     buildPhotoFile("snowy-onsen"),
     truncatePhotoFile(buildPhotoFile("ramen"))
   ]);
-  await expect(page.getByText("日付のわからない写真が2枚あります")).toBeVisible();
+  await expect(page.getByText("日付のわからない写真 2枚")).toBeVisible();
   await captureScreen("photo-import-undated");
 
   await page.getByRole("button", { name: "1枚目の写真の日付をえらぶ" }).click();

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 
+import { buildErrorResponse } from "../fakes/api";
 import { buildPickedPhoto } from "../fakes/photoPicker";
 import {
   buildPickedPhotos,
@@ -52,6 +53,18 @@ test("a relaunch reopens an unsaved edit", async () => {
 
   expect(await screen.findByDisplayValue("ランチは蕎麦")).toBeOnTheScreen();
   expect(screen.getByText("ひとこまを編集")).toBeOnTheScreen();
+});
+
+test("signing in again after a 401 reopens the draft", async () => {
+  const { api, services } = await startDraft();
+  api.setRoute("GET /entries", () => buildErrorResponse(401, "unauthorized"));
+  services.liveUpdates.emitEntriesChanged();
+  await advanceTime();
+  api.removeRoute("GET /entries");
+
+  await pressControl("サインインしてはじめる");
+
+  expect(await screen.findByDisplayValue("雨の鎌倉")).toBeOnTheScreen();
 });
 
 test("a saved draft does not reopen", async () => {
