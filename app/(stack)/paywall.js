@@ -7,6 +7,6 @@ export default function PaywallScreen() {
   const { reason } = useLocalSearchParams();
   const { data: account } = useAccountQuery();
 
-  if (account?.plan === "pro") return <PurchaseComplete expiresAt={account.proExpiresAt} />;
+  if (account?.plan === "pro") return <PurchaseComplete account={account} />;
   return <SubscriptionOffer reason={reason} />;
 }

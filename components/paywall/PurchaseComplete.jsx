@@ -5,6 +5,7 @@ import { durations, sizes, spacing } from "../../constants/theme";
 import { useFadeInStyle } from "../../hooks/motion";
 import { formatJapaneseDate } from "../../utils/dateFormat";
 import { closeScreen } from "../../utils/navigation";
+import { getExpiryLabel } from "../account/expiryLabel";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import Chip from "../common/Chip";
@@ -20,7 +21,7 @@ const RIGHT_SCENE = require("../../assets/scenes/snowy-onsen.jpg");
 const PRINT_TO_WINDOW_HEIGHT_RATIO = 0.11;
 const MASCOT_TO_WINDOW_HEIGHT_RATIO = 0.25;
 
-export default function PurchaseComplete({ expiresAt }) {
+export default function PurchaseComplete({ account }) {
   const { height: windowHeight } = useWindowDimensions();
   const fadeInStyle = useFadeInStyle({ duration: durations.cardEnter, distance: spacing.lg });
   const width = windowHeight * PRINT_TO_WINDOW_HEIGHT_RATIO;
@@ -28,7 +29,7 @@ export default function PurchaseComplete({ expiresAt }) {
   const footer = (
     <View style={styles.footer}>
       <AppText variant="footnote" color="textSecondary" align="center">
-        次回の更新日は {formatJapaneseDate(expiresAt)} です
+        {getExpiryLabel(account)}は {formatJapaneseDate(account.proExpiresAt)} です
       </AppText>
       <Button label="つづける" onPress={closeScreen} />
     </View>

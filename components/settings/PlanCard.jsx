@@ -6,6 +6,7 @@ import { useAccountQuery } from "../../hooks/account";
 import { formatDottedDate, formatJapaneseDate } from "../../utils/dateFormat";
 import { openPaywall } from "../../utils/navigation";
 import AccountPlaceholder from "../account/AccountPlaceholder";
+import { getExpiryLabel } from "../account/expiryLabel";
 import ManageSubscriptionButton from "../account/ManageSubscriptionButton";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
@@ -67,7 +68,7 @@ function ProPlan({ account }) {
       <View style={styles.figures}>
         <FigureRow label={PHOTO_COUNT_LABEL} figure={account.photoCount} />
         <FigureRow
-          label="次回の更新日"
+          label={getExpiryLabel(account)}
           figure={formatDottedDate(account.proExpiresAt)}
           figureLabel={formatJapaneseDate(account.proExpiresAt)}
         />

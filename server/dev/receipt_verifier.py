@@ -6,6 +6,7 @@ from datetime import datetime, timedelta
 from hitokoma.billing.errors import InvalidReceiptError
 from hitokoma.billing.receipts import (
     ReceiptVerifiers,
+    Renewal,
     Store,
     Subscription,
     SubscriptionStatus,
@@ -33,6 +34,7 @@ class DevReceiptVerifier:
             purchased_at=now,
             expires_at=now + BILLING_PERIOD,
             reported_at=now,
+            renewal=Renewal(is_automatic=True),
             buyer_id=buyer_id,
         )
 

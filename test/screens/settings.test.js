@@ -22,6 +22,15 @@ test("shows the paid plan's renewal date in the device's time zone", async () =>
   expect(screen.getByText("2026.10.26")).toBeOnTheScreen();
 });
 
+test.each([
+  [true, "次回の更新日"],
+  [false, "有効期限"]
+])("with proAutoRenews=%s, labels the paid plan's date %s", async (proAutoRenews, label) => {
+  await renderRoute("/settings", { account: { ...PRO_ACCOUNT, proAutoRenews } });
+
+  expect(screen.getByText(label)).toBeOnTheScreen();
+});
+
 test("opens the store's subscription page", async () => {
   const { services } = await renderRoute("/settings", { account: PRO_ACCOUNT });
 

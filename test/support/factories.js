@@ -17,6 +17,7 @@ export function buildAccount(overrides = {}) {
     email: "haru@example.com",
     plan: "free",
     proExpiresAt: null,
+    proAutoRenews: overrides.plan === "pro",
     timezone: "Asia/Tokyo",
     photoCount: 0,
     photoLimit: 100,

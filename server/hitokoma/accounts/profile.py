@@ -9,8 +9,9 @@ from sqlalchemy import func, select
 
 from hitokoma.accounts.identities import find_user_email
 from hitokoma.accounts.models import User
+from hitokoma.billing.entitlements import has_automatic_renewal
 from hitokoma.extensions import db
-from hitokoma.photos.quota import FREE_PHOTO_LIMIT
+from hitokoma.photos.quota import get_photo_limit
 from hitokoma.search.models import SearchQuery
 from hitokoma.search.quota import DAILY_SEARCH_LIMIT, count_searches_left
 
@@ -21,6 +22,7 @@ class Profile:
     email: str | None
     plan: Literal["free", "pro"]
     pro_expires_at: datetime | None
+    pro_auto_renews: bool
     timezone: str
     photo_count: int
     photo_limit: int | None
@@ -37,9 +39,10 @@ def build_profile(user: User, now: datetime) -> Profile:
         email=find_user_email(user),
         plan="pro" if is_pro else "free",
         pro_expires_at=user.pro_expires_at if is_pro else None,
+        pro_auto_renews=is_pro and has_automatic_renewal(user),
         timezone=user.timezone,
         photo_count=user.photo_count,
-        photo_limit=None if is_pro else FREE_PHOTO_LIMIT,
+        photo_limit=get_photo_limit(user, now),
         searches_left_today=None if is_pro else count_searches_left(user, now),
         daily_search_limit=None if is_pro else DAILY_SEARCH_LIMIT,
         search_query_count=db.session.execute(count_queries).scalar_one(),

@@ -9,6 +9,7 @@ class AccountSchema(CamelCaseSchema):
     email = fields.String(required=True, allow_none=True)
     plan = fields.String(required=True, validate=validate.OneOf(["free", "pro"]))
     pro_expires_at = UtcDateTime(required=True, allow_none=True)
+    pro_auto_renews = fields.Boolean(required=True)
     timezone = fields.String(required=True)
     photo_count = fields.Integer(required=True)
     photo_limit = fields.Integer(required=True, allow_none=True)

@@ -8,7 +8,13 @@ from cryptography.x509 import load_der_x509_certificate, verification
 
 from hitokoma.billing.app_store_signatures import parse_timestamp, verify_signed_data
 from hitokoma.billing.errors import InvalidReceiptError
-from hitokoma.billing.receipts import Store, Subscription, SubscriptionStatus, parse_buyer_id
+from hitokoma.billing.receipts import (
+    Renewal,
+    Store,
+    Subscription,
+    SubscriptionStatus,
+    parse_buyer_id,
+)
 from hitokoma.config import AppStoreConfig
 
 PRODUCTION_ENVIRONMENT = "Production"
@@ -45,11 +51,10 @@ class AppStoreVerifier:
         transaction = self._verify_transaction(data["signedTransactionInfo"])
         if transaction["productId"] != self._config.product_id:
             return None
-        subscription = _build_subscription(transaction)
         return replace(
-            subscription,
+            _build_subscription(transaction),
             reported_at=parse_timestamp(notification["signedDate"]),
-            grace_expires_at=self._find_grace_expiry(data) or subscription.expires_at,
+            renewal=self._verify_renewal(data),
         )
 
     def acknowledge_purchase(self, subscription: Subscription, now: datetime) -> None:
@@ -66,11 +71,14 @@ class AppStoreVerifier:
         if payload.get("environment") not in ACCEPTED_ENVIRONMENTS:
             raise InvalidReceiptError(f"environment must be one of {ACCEPTED_ENVIRONMENTS}")
 
-    def _find_grace_expiry(self, data: dict[str, Any]) -> datetime | None:
-        if data.get("status") != GRACE_PERIOD_STATUS:
+    def _verify_renewal(self, data: dict[str, Any]) -> Renewal | None:
+        if "signedRenewalInfo" not in data:
             return None
-        renewal = verify_signed_data(data["signedRenewalInfo"], self._trusted_roots)
-        return parse_timestamp(renewal["gracePeriodExpiresDate"])
+        renewal_info = verify_signed_data(data["signedRenewalInfo"], self._trusted_roots)
+        if data.get("status") == GRACE_PERIOD_STATUS:
+            grace_expires_at = parse_timestamp(renewal_info["gracePeriodExpiresDate"])
+            return Renewal(is_automatic=False, grace_expires_at=grace_expires_at)
+        return Renewal(is_automatic=bool(renewal_info.get("autoRenewStatus")))
 
 
 def _build_subscription(transaction: dict[str, Any]) -> Subscription:

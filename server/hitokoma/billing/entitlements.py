@@ -37,34 +37,32 @@ def find_owner_id(subscription: Subscription) -> UUID | None:
 
 
 def save_entitlement(subscription: Subscription, owner_id: UUID) -> None:
-    """Apply subscription unless a later report is stored. The caller commits."""
+    """Apply the parts of subscription for which no later report is stored. The caller commits."""
     entitlement = db.session.get(Entitlement, _hash_purchase(subscription))
-    if entitlement is not None and _is_outdated(subscription, entitlement):
-        return
     replaced_entitlement = _find_replaced_entitlement(subscription)
     previous_owner_ids = {row.user_id for row in (entitlement, replaced_entitlement) if row}
     users = [get_user(user_id) for user_id in sorted({owner_id, *previous_owner_ids})]
     for user in users:
         lock_user(user)
 
-    is_active = subscription.status is SubscriptionStatus.PAID and not _is_refunded(subscription)
-    entitlement = db.session.merge(
-        Entitlement(
-            purchase_hash=_hash_purchase(subscription),
-            user_id=owner_id,
-            product_id=subscription.product_id,
-            is_active=is_active,
-            purchased_at=subscription.purchased_at,
-            reported_at=subscription.reported_at,
-            expires_at=subscription.expires_at,
-        )
-    )
-    if subscription.grace_expires_at is not None:
-        entitlement.grace_expires_at = subscription.grace_expires_at
-    if is_active and replaced_entitlement is not None:
+    if entitlement is None or not _is_outdated(subscription, entitlement):
+        entitlement = _save_billing_period(subscription, owner_id)
+    _save_renewal(subscription, entitlement)
+    if entitlement.is_active and replaced_entitlement is not None:
         replaced_entitlement.is_active = False
     for user in users:
         _update_plan(user)
+
+
+def has_automatic_renewal(user: User) -> bool:
+    """Return whether a store has reported that it renews the plan at user.pro_expires_at."""
+    renewing_entitlement = exists().where(
+        Entitlement.user_id == user.id,
+        Entitlement.expires_at == user.pro_expires_at,
+        Entitlement.is_active,
+        Entitlement.auto_renews,
+    )
+    return db.session.execute(select(renewing_entitlement)).scalar_one()
 
 
 def record_refund(subscription: Subscription) -> None:
@@ -109,6 +107,30 @@ def _is_refunded(subscription: Subscription) -> bool:
         Refund.reported_at >= subscription.reported_at,
     )
     return db.session.execute(select(later_refund)).scalar_one()
+
+
+def _save_billing_period(subscription: Subscription, owner_id: UUID) -> Entitlement:
+    is_paid = subscription.status is SubscriptionStatus.PAID
+    return db.session.merge(
+        Entitlement(
+            purchase_hash=_hash_purchase(subscription),
+            user_id=owner_id,
+            product_id=subscription.product_id,
+            is_active=is_paid and not _is_refunded(subscription),
+            purchased_at=subscription.purchased_at,
+            reported_at=subscription.reported_at,
+            expires_at=subscription.expires_at,
+        )
+    )
+
+
+def _save_renewal(subscription: Subscription, entitlement: Entitlement) -> None:
+    stored_at = entitlement.renewal_reported_at
+    if subscription.renewal is None or (stored_at and subscription.reported_at < stored_at):
+        return
+    entitlement.renewal_reported_at = subscription.reported_at
+    entitlement.auto_renews = subscription.renewal.is_automatic
+    entitlement.grace_expires_at = subscription.renewal.grace_expires_at
 
 
 def _update_plan(user: User) -> None:

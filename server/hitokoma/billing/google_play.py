@@ -9,17 +9,24 @@ import jwt
 
 from hitokoma.billing.errors import InvalidReceiptError, StoreUnavailableError
 from hitokoma.billing.google_play_api import GooglePlayApi
-from hitokoma.billing.receipts import Store, Subscription, SubscriptionStatus, parse_buyer_id
+from hitokoma.billing.receipts import (
+    Renewal,
+    Store,
+    Subscription,
+    SubscriptionStatus,
+    parse_buyer_id,
+)
 from hitokoma.config import GooglePlayConfig
 from hitokoma.errors import UnauthorizedError
 from hitokoma.identity_tokens import IdentityTokenVerifier
 
 GOOGLE_ISSUERS = ("https://accounts.google.com", "accounts.google.com")
+GRACE_PERIOD_STATE = "SUBSCRIPTION_STATE_IN_GRACE_PERIOD"
 
 # Every other state gives no access. A canceled subscription is paid for until it expires.
 STATUS_BY_STATE = {
     "SUBSCRIPTION_STATE_ACTIVE": SubscriptionStatus.PAID,
-    "SUBSCRIPTION_STATE_IN_GRACE_PERIOD": SubscriptionStatus.PAID,
+    GRACE_PERIOD_STATE: SubscriptionStatus.PAID,
     "SUBSCRIPTION_STATE_CANCELED": SubscriptionStatus.PAID,
     "SUBSCRIPTION_STATE_PENDING": SubscriptionStatus.PENDING,
 }
@@ -72,9 +79,8 @@ class GooglePlayVerifier:
             raise UnauthorizedError(
                 f"Pub/Sub token check failed with {type(error).__name__}"
             ) from error
-        if claims.get("email") != self._config.notification_email or not claims.get(
-            "email_verified"
-        ):
+        verified_email = claims.get("email") if claims.get("email_verified") else None
+        if verified_email != self._config.notification_email:
             raise UnauthorizedError("The Pub/Sub token belongs to another service account")
 
 
@@ -82,6 +88,9 @@ def _build_subscription(
     purchase_token: str, purchase: dict[str, Any], line_item: dict[str, Any], now: datetime
 ) -> Subscription:
     status = STATUS_BY_STATE.get(purchase["subscriptionState"], SubscriptionStatus.INACTIVE)
+    # During a grace period, expiryTime is the end of access and not a renewal date.
+    is_in_grace_period = purchase["subscriptionState"] == GRACE_PERIOD_STATE
+    is_renewal_enabled = line_item.get("autoRenewingPlan", {}).get("autoRenewEnabled", False)
     is_unacknowledged = purchase.get("acknowledgementState") == "ACKNOWLEDGEMENT_STATE_PENDING"
     # A resubscription made in the Play Store names its buyer only through the expired purchase.
     expired_purchase = purchase.get("outOfAppPurchaseContext", {})
@@ -97,6 +106,7 @@ def _build_subscription(
         purchased_at=_parse_time(purchase.get("startTime")) or now,
         expires_at=_parse_time(line_item.get("expiryTime")) or now,
         reported_at=now,
+        renewal=Renewal(is_automatic=is_renewal_enabled and not is_in_grace_period),
         buyer_id=parse_buyer_id(account_identifiers.get("obfuscatedExternalAccountId")),
         replaced_purchase_id=(
             purchase.get("linkedPurchaseToken") or expired_purchase.get("expiredPurchaseToken")

@@ -19,6 +19,9 @@ class Entitlement(Model):
     purchased_at: Mapped[datetime]
     reported_at: Mapped[datetime]
     expires_at: Mapped[datetime]
+    # Not every report describes the renewal, so the columns below are ordered by their own time.
+    renewal_reported_at: Mapped[datetime | None]
+    auto_renews: Mapped[bool] = mapped_column(default=False)
     grace_expires_at: Mapped[datetime | None]
 
 

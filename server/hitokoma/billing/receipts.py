@@ -21,13 +21,21 @@ class SubscriptionStatus(StrEnum):
 
 
 @dataclass(frozen=True)
+class Renewal:
+    """What follows the end of the current billing period."""
+
+    is_automatic: bool
+    grace_expires_at: datetime | None = None
+
+
+@dataclass(frozen=True)
 class Subscription:
     """The state of a subscription as its store reported it.
 
     :param purchase_id: Identifies the subscription across renewals.
     :param purchased_at: Orders the reports of different billing periods.
     :param reported_at: Orders the reports of one billing period.
-    :param grace_expires_at: None if the report does not describe the grace period.
+    :param renewal: None if the report does not describe it, as in an App Store receipt.
     :param buyer_id: The user id that the app attached to the purchase.
     :param replaced_purchase_id: The purchase_id of the subscription that this one succeeds.
     """
@@ -39,7 +47,7 @@ class Subscription:
     purchased_at: datetime
     expires_at: datetime
     reported_at: datetime
-    grace_expires_at: datetime | None = None
+    renewal: Renewal | None = None
     buyer_id: UUID | None = None
     replaced_purchase_id: str | None = None
     needs_acknowledgement: bool = False

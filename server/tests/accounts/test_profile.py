@@ -10,6 +10,7 @@ def test_new_account_has_the_free_plans_limits(signed_in_client, user):
         "email": None,
         "plan": "free",
         "proExpiresAt": None,
+        "proAutoRenews": False,
         "timezone": "Asia/Tokyo",
         "photoCount": 0,
         "photoLimit": 100,

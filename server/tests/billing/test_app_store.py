@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import partial
 from http import HTTPStatus
 
 import pytest
@@ -55,13 +56,16 @@ def renewal(receipt, send_notification, app_store, user):
 
 
 @pytest.fixture
-def grace_period(receipt, send_notification, app_store):
-    renewal_info = app_store.sign_payload(
-        {"gracePeriodExpiresDate": convert_to_milliseconds(GRACE_EXPIRES_AT)}, RENEWED_AT
+def start_grace_period(receipt, send_notification):
+    renewal_info = {"gracePeriodExpiresDate": convert_to_milliseconds(GRACE_EXPIRES_AT)}
+    return partial(
+        send_notification, "DID_FAIL_TO_RENEW", receipt, RENEWED_AT, GRACE_PERIOD, renewal_info
     )
-    send_notification(
-        "DID_FAIL_TO_RENEW", receipt, RENEWED_AT, GRACE_PERIOD, signedRenewalInfo=renewal_info
-    )
+
+
+@pytest.fixture
+def grace_period(start_grace_period):
+    start_grace_period()
 
 
 @pytest.fixture
@@ -119,6 +123,36 @@ def test_restore_during_the_grace_period_keeps_it(grace_period, signed_in_client
     submit_receipt(signed_in_client, receipt)
 
     assert user.pro_expires_at == GRACE_EXPIRES_AT
+
+
+def test_grace_period_applies_when_its_notification_arrives_after_a_restore(
+    start_grace_period, signed_in_client, app_store, user
+):
+    receipt = app_store.sign_transaction(user.id, signed_at=RENEWED_AT + timedelta(minutes=10))
+    submit_receipt(signed_in_client, receipt)
+
+    start_grace_period()
+
+    assert user.pro_expires_at == GRACE_EXPIRES_AT
+
+
+@pytest.mark.parametrize(
+    ("statuses_by_day", "expected_flag"),
+    [({}, False), ({1: 1}, True), ({1: 1, 2: 0}, False), ({2: 0, 1: 1}, False)],
+    ids=["unreported", "enabled", "canceled", "canceled_and_delivered_in_reverse"],
+)
+def test_latest_renewal_status_decides_the_auto_renew_flag(
+    receipt, send_notification, signed_in_client, statuses_by_day, expected_flag
+):
+    for day, status in statuses_by_day.items():
+        send_notification(
+            "DID_CHANGE_RENEWAL_STATUS",
+            receipt,
+            NOW + timedelta(days=day),
+            renewal_info={"autoRenewStatus": status},
+        )
+
+    assert signed_in_client.get("/account").json["proAutoRenews"] is expected_flag
 
 
 def test_expiry_during_the_grace_period_ends_it(grace_period, receipt, send_notification, user):

@@ -58,6 +58,15 @@ def test_state_decides_the_plan(google_play, signed_in_client, state, expected_p
     assert submit_receipt(signed_in_client).json["plan"] == expected_plan
 
 
+@pytest.mark.parametrize(
+    ("state", "expected_flag"), [("ACTIVE", True), ("CANCELED", False), ("IN_GRACE_PERIOD", False)]
+)
+def test_state_decides_the_auto_renew_flag(google_play, signed_in_client, state, expected_flag):
+    google_play.set_purchase(TOKEN, state)
+
+    assert submit_receipt(signed_in_client).json["proAutoRenews"] is expected_flag
+
+
 def test_canceled_subscription_lapses_at_expiry(google_play, signed_in_client, clock):
     google_play.set_purchase(TOKEN, "CANCELED")
     submit_receipt(signed_in_client)

@@ -98,12 +98,16 @@ class AppStoreSigner:
             transaction["appAccountToken"] = str(buyer_id)
         return self.sign_payload(transaction | fields, signed_at or purchased_at)
 
-    def sign_notification(self, notification_type, transaction, signed_at, status=ACTIVE, **fields):
+    def sign_notification(
+        self, notification_type, transaction, signed_at, status=ACTIVE, renewal_info=None, **fields
+    ):
+        renewal_info = {"autoRenewStatus": 1, **(renewal_info or {})}
         data = {
             "appAppleId": APP_APPLE_ID,
             "bundleId": BUNDLE_ID,
             "environment": "Production",
             "signedTransactionInfo": transaction,
+            "signedRenewalInfo": self.sign_payload(renewal_info, signed_at),
             "status": status,
         }
         notification = {

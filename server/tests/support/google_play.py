@@ -56,10 +56,16 @@ class GooglePlayStandIn:
         )
 
     def set_purchase(self, token, state="ACTIVE", expires_at=EXPIRES_AT, buyer_id=None, **fields):
+        line_item = {
+            "productId": PRODUCT_ID,
+            "expiryTime": _format_time(expires_at),
+            # Google omits a false value.
+            "autoRenewingPlan": {} if state == "CANCELED" else {"autoRenewEnabled": True},
+        }
         purchase = {
             "subscriptionState": f"SUBSCRIPTION_STATE_{state}",
             "startTime": _format_time(NOW),
-            "lineItems": [{"productId": PRODUCT_ID, "expiryTime": _format_time(expires_at)}],
+            "lineItems": [line_item],
         }
         if buyer_id:
             purchase["externalAccountIdentifiers"] = {"obfuscatedExternalAccountId": str(buyer_id)}

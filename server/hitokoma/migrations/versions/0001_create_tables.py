@@ -100,6 +100,8 @@ def upgrade() -> None:
         sa.Column("purchased_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("renewal_reported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("auto_renews", sa.Boolean(), nullable=False),
         sa.Column("grace_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_entitlements_users"), ondelete="CASCADE"
