@@ -40,5 +40,8 @@ export async function importArchive(apiClient, byteCount, uploadFile) {
     headers: { ...apiClient.authorizationHeaders, "Content-Type": "application/zip" }
   });
   if (status >= 300) apiClient.throwResponseError(status, parseErrorBody(body));
-  return JSON.parse(body);
+  // The server sends status 200 early to keep the connection of a long import open.
+  const result = JSON.parse(body);
+  if (result.error) apiClient.throwResponseError(status, result);
+  return result;
 }

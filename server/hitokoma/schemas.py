@@ -11,8 +11,8 @@ from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
 _UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
 _MAX_DESCRIBED_ERRORS = 5
 # Leaves room for any conversion between offsets.
-_MIN_YEAR = 1900
-_MAX_YEAR = 9000
+_MIN_TIME = datetime(1900, 1, 1, tzinfo=UTC)
+_MAX_TIME = datetime(9000, 12, 31, tzinfo=UTC)
 
 
 class CamelCaseSchema(Schema):
@@ -73,8 +73,10 @@ class UtcDateTime(fields.AwareDateTime):
         self, value: Any, attr: str | None, data: Mapping[str, Any] | None, **kwargs: Any
     ) -> datetime:
         time = super()._deserialize(value, attr, data, **kwargs)
-        if not _MIN_YEAR <= time.year <= _MAX_YEAR:
-            raise ValidationError(f"Year must be {_MIN_YEAR} to {_MAX_YEAR}, got {time.year}.")
+        if not _MIN_TIME <= time <= _MAX_TIME:
+            raise ValidationError(
+                f"Year must be {_MIN_TIME.year} to {_MAX_TIME.year} in UTC, got {time.isoformat()}."
+            )
         return time.astimezone(UTC)
 
     def _serialize(

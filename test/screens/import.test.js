@@ -99,6 +99,14 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test("names the cause of an error that follows the heartbeats of a long import", async () => {
+  const { body } = buildErrorResult(422, "archive_photo_invalid");
+
+  await importArchive(() => ({ status: 200, body: `\n\n${body}` }));
+
+  expect(screen.getByText(/こわれた写真/)).toBeOnTheScreen();
+});
+
 test("names the size limit when a proxy rejects the body", async () => {
   await importArchive(() => ({ status: 413, body: "<h1>Request Entity Too Large</h1>" }));
 
@@ -115,9 +123,9 @@ test("can be repeated after a lost connection", async () => {
   expect(screen.getByText("データを読み込みました")).toBeOnTheScreen();
 });
 
-test("refuses a file over 4 GiB without uploading it", async () => {
+test("refuses a file over 64 GiB without uploading it", async () => {
   const archiveFiles = await openImportSheet();
-  archiveFiles.pickArchive.mockResolvedValue({ name: "videos.zip", size: 4 * 1024 ** 3 + 1 });
+  archiveFiles.pickArchive.mockResolvedValue({ name: "videos.zip", size: 64 * 1024 ** 3 + 1 });
 
   await pressControl("ファイルをえらぶ");
 

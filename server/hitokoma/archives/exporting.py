@@ -74,7 +74,11 @@ def _build_archived_entry(
     entry: Entry, cipher: Cipher, photos: Mapping[UUID, Photo]
 ) -> ArchivedEntry:
     local_date = entry.local_occurred_at.date()
-    uploaded_ids = tuple(photo_id for photo_id in entry.photo_ids if photo_id in photos)
+    uploaded_ids = tuple(
+        photo_id
+        for photo_id in entry.photo_ids
+        if photo_id in photos and photos[photo_id].entry_id == entry.id
+    )
     return ArchivedEntry(
         id=entry.id,
         content=replace(entry.read_copy(cipher), photo_ids=uploaded_ids, stamps={}),

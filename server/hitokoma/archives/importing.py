@@ -4,17 +4,17 @@ from collections.abc import Mapping, Sequence
 from contextlib import ExitStack
 from dataclasses import dataclass, replace
 from datetime import datetime
-from typing import IO
 from uuid import UUID, uuid4
 
 from sqlalchemy import ARRAY, Uuid, any_, delete, literal, select
 
 from hitokoma.accounts.models import User
-from hitokoma.accounts.users import get_user_cipher, lock_user
+from hitokoma.accounts.users import AccountDeletedError, get_user_cipher, lock_user
 from hitokoma.archives.errors import ArchivePhotoInvalidError
 from hitokoma.archives.limits import MAX_MANIFEST_BYTES
 from hitokoma.archives.manifest import MANIFEST_NAME, ArchivedEntry, ArchivedPhoto, parse_manifest
-from hitokoma.archives.reader import ArchiveReader, open_archive
+from hitokoma.archives.reader import ArchiveReader
+from hitokoma.dependencies import get_object_store
 from hitokoma.entries.merging import REQUIRED_STAMP_NAMES, Stamp
 from hitokoma.entries.models import Entry, TagSource
 from hitokoma.entries.service import get_entry
@@ -43,19 +43,24 @@ class _MissingItems:
     photo_ids: frozenset[UUID]
 
 
-def import_archive(user: User, stream: IO[bytes], now: datetime) -> ImportReport:
+def import_archive(user: User, archive: ArchiveReader, now: datetime) -> ImportReport:
     """Add what the account lacks. Existing entries are kept, and any error changes nothing.
 
     A photo past the plan's limit stays listed by its entry, so a later import can add it.
     """
     release_connection()
-    with open_archive(stream) as archive:
-        entries = parse_manifest(archive.read_file(MANIFEST_NAME, MAX_MANIFEST_BYTES), now)
-        missing_photo_ids = _find_missing_items(user, entries).photo_ids
-        release_connection()
-        photos = _create_photo_objects(user, archive, entries, missing_photo_ids, now)
+    entries = parse_manifest(archive.read_file(MANIFEST_NAME, MAX_MANIFEST_BYTES), now)
+    _check_photo_paths(archive, entries)
+    missing_photo_ids = _find_missing_items(user, entries).photo_ids
+    release_connection()
+    photos = _create_photo_objects(user, archive, entries, missing_photo_ids, now)
+    try:
+        lock_user(user)
+    except AccountDeletedError:
+        # The account's purge job may have run before these objects were written.
+        get_object_store().delete_user_objects(user.id)
+        raise
     # The image work ran without the lock, so the account may have changed meanwhile.
-    lock_user(user)
     missing = _find_missing_items(user, entries)
     _add_entries(user, missing.entries, now)
     added_photo_count = _add_photos(user, photos, missing.photo_ids, now)
@@ -68,6 +73,13 @@ def import_archive(user: User, stream: IO[bytes], now: datetime) -> ImportReport
         added_photo_count=added_photo_count,
         over_limit_photo_count=len(missing.photo_ids) - added_photo_count,
     )
+
+
+def _check_photo_paths(archive: ArchiveReader, entries: Sequence[ArchivedEntry]) -> None:
+    for entry in entries:
+        for photo in entry.photos:
+            if not archive.has_file(photo.path):
+                raise ArchivePhotoInvalidError(f"{photo.path} is not in the archive")
 
 
 def _find_missing_items(user: User, entries: Sequence[ArchivedEntry]) -> _MissingItems:
@@ -107,19 +119,13 @@ def _create_photo_objects(
     with ExitStack() as cleanup:
         for entry in entries:
             for archived_photo in entry.photos:
-                jpeg = _read_photo(archive, archived_photo)
+                jpeg = archive.read_file(archived_photo.path, MAX_PHOTO_BYTES)
                 is_within_limit = can_add_photos(user, len(photos) + 1, now)
                 if archived_photo.id in missing_photo_ids and is_within_limit:
                     photos.append(_store_photo(user, entry.id, archived_photo, jpeg, now))
                     cleanup.callback(delete_photo_objects, photos[-1])
         cleanup.pop_all()
     return photos
-
-
-def _read_photo(archive: ArchiveReader, photo: ArchivedPhoto) -> bytes:
-    if not archive.has_file(photo.path):
-        raise ArchivePhotoInvalidError(f"{photo.path} is not in the archive")
-    return archive.read_file(photo.path, MAX_PHOTO_BYTES)
 
 
 def _store_photo(

@@ -1,6 +1,6 @@
 """Limits of an imported archive. docs/archive-format.md lists them."""
 
-MAX_ARCHIVE_BYTES = 4 * 1024**3
+MAX_ARCHIVE_BYTES = 64 * 1024**3
 MAX_CENTRAL_DIRECTORY_BYTES = 16 * 1024**2
 MAX_MANIFEST_BYTES = 32 * 1024**2
 MAX_ENTRY_COUNT = 50_000

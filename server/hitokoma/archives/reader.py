@@ -3,11 +3,9 @@
 import zlib
 from collections.abc import Iterator
 from contextlib import contextmanager
-from io import BufferedReader, BytesIO, FileIO
+from io import BufferedReader, BytesIO, RawIOBase
 from pathlib import PureWindowsPath
 from shutil import copyfileobj
-from tempfile import TemporaryFile
-from typing import IO
 from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile
 
 from hitokoma.archives.errors import (
@@ -34,10 +32,13 @@ class _SizeCheckedFile(BufferedReader):
 class ArchiveReader:
     """Resolves paths from the directory of entries.json, which re-zipping may have nested."""
 
-    def __init__(self, zip_file: ZipFile) -> None:
-        self._zip_file = zip_file
+    def __init__(self, file: RawIOBase) -> None:
+        with _report_damage("The archive"):
+            self._zip_file = ZipFile(_SizeCheckedFile(file))
         # Windows paths accept both separators, and some Windows tools write backslashes.
-        self._members = {PureWindowsPath(member.filename): member for member in zip_file.infolist()}
+        self._members = {
+            PureWindowsPath(member.filename): member for member in self._zip_file.infolist()
+        }
         self._root = self._find_manifest_path().parent
 
     def has_file(self, path: str) -> bool:
@@ -69,18 +70,6 @@ class ArchiveReader:
                 f"The archive has {len(paths)} files named {MANIFEST_NAME}; it must have one"
             )
         return paths[0]
-
-
-@contextmanager
-def open_archive(stream: IO[bytes]) -> Iterator[ArchiveReader]:
-    """Copy stream to an unnamed temporary file, because a ZIP is read from its end."""
-    with TemporaryFile() as file:
-        copyfileobj(stream, file)
-        file.flush()
-        with _report_damage("The archive"):
-            zip_file = ZipFile(_SizeCheckedFile(FileIO(file.fileno(), closefd=False)))
-        with zip_file:
-            yield ArchiveReader(zip_file)
 
 
 @contextmanager

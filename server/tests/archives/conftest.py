@@ -1,16 +1,8 @@
 import pytest
 
 from tests.support.archives import export_files
-from tests.support.entry_requests import (
-    generate_ids,
-    post_photo,
-    save_new_entry,
-)
-from tests.support.factories import (
-    create_entry_with_photos,
-    create_signed_in_client,
-    create_user,
-)
+from tests.support.entry_requests import generate_ids, post_photo, save_new_entry
+from tests.support.factories import create_entry_with_photos, create_signed_in_client, create_user
 
 
 @pytest.fixture

@@ -5,10 +5,7 @@ import pytest
 
 from hitokoma.archives.exporting import export_archive
 from hitokoma.dependencies import get_object_store
-from tests.support.archives import (
-    export_files,
-    read_manifest,
-)
+from tests.support.archives import export_files, read_manifest
 from tests.support.clock import NOW
 from tests.support.entry_requests import (
     delete_entry,
@@ -16,11 +13,7 @@ from tests.support.entry_requests import (
     save_new_entry,
     save_new_entry_with_photos,
 )
-from tests.support.factories import (
-    build_jpeg,
-    create_entry_with_photos,
-    create_user,
-)
+from tests.support.factories import build_jpeg, create_entry_with_photos, create_user
 
 
 def test_manifest_has_the_documented_form(signed_in_client):

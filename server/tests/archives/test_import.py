@@ -3,11 +3,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.archives import (
-    export_files,
-    import_files,
-    post_archive,
-)
+from tests.support.archives import export_files, import_files, post_archive
 from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
 from tests.support.entry_requests import (
@@ -80,6 +76,15 @@ def test_streamed_archive_is_importable_as_downloaded(signed_in_client, user):
     response = post_archive(create_signed_in_client(create_user()), archive)
 
     assert response.json == build_report(added_entries=1, added_photos=2)
+
+
+def test_export_is_importable_when_two_entries_list_one_photo(signed_in_client):
+    photo_ids = save_new_entry_with_photos(signed_in_client, 1)["photoIds"]
+    save_new_entry(signed_in_client, photoIds=photo_ids)
+
+    response = import_files(create_signed_in_client(create_user()), export_files(signed_in_client))
+
+    assert response.json == build_report(added_entries=2, added_photos=1)
 
 
 def test_second_import_adds_nothing(signed_in_client, exported_files):

@@ -5,11 +5,7 @@ import pytest
 
 from hitokoma.entries.models import Entry
 from hitokoma.photos.models import Photo
-from tests.support.archives import (
-    build_zip,
-    post_archive,
-    read_manifest,
-)
+from tests.support.archives import build_zip, post_archive, read_manifest
 from tests.support.factories import build_image_file
 from tests.support.inspection import count_rows, get_error_message, list_object_paths
 

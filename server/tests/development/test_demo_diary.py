@@ -5,10 +5,7 @@ import pytest
 from dev.demo import seeding
 from dev.demo.diary import load_demo_entries
 from tests.support.clock import NOW
-from tests.support.entry_requests import (
-    edit_entry_body,
-    put_entry,
-)
+from tests.support.entry_requests import edit_entry_body, put_entry
 
 
 @pytest.mark.parametrize("today", [date(2027, 1, 1), date(2027, 8, 11), date(2028, 2, 29)])

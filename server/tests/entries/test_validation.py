@@ -4,11 +4,7 @@ import pytest
 
 from hitokoma.entries.models import Entry
 from tests.support.clock import NOW
-from tests.support.entry_requests import (
-    build_entry_body,
-    generate_ids,
-    put_entry,
-)
+from tests.support.entry_requests import build_entry_body, generate_ids, put_entry
 from tests.support.inspection import count_rows, get_error, get_error_message
 
 
@@ -35,6 +31,7 @@ def test_note_of_200_code_points_round_trips(signed_in_client):
         ({"photoIds": generate_ids(1) * 2}, "photoIds: Must not list an id twice"),
         ({"occurredAt": "2026-08-15T14:30:00"}, "occurredAt: Not a valid aware datetime"),
         ({"occurredAt": "0008-08-15T14:30:00+09:00"}, "occurredAt: Year must be 1900 to 9000"),
+        ({"occurredAt": "1900-01-01T00:00:00+09:00"}, "occurredAt: Year must be 1900 to 9000"),
         ({"utcOffsetMinutes": 1440}, "utcOffsetMinutes: Must be"),
         ({"stamps": {}}, "stamps.note: Missing data"),
     ],
