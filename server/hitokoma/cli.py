@@ -9,8 +9,9 @@ from flask import Flask
 from flask.cli import FlaskGroup
 
 from hitokoma.accounts.key_rotation import rewrap_data_keys
+from hitokoma.accounts.restoring import finish_restore
+from hitokoma.dependencies import get_now
 from hitokoma.encryption import generate_key
-from hitokoma.entries.changes import reset_sync_epochs
 from hitokoma.environment import ConfigError
 from hitokoma.production import create_production_app, preload_language_data
 from hitokoma.worker import create_worker
@@ -58,8 +59,7 @@ def rotate_keys() -> None:
     click.echo(f"Wrapped {rewrap_data_keys()} data keys with the first of MASTER_KEYS.")
 
 
-@cli.command("reset-sync")
-def reset_sync() -> None:
-    """Make every phone push and pull its whole diary. Run it after restoring a backup."""
-    reset_sync_epochs()
-    click.echo("Every phone will push and pull its whole diary at its next sync.")
+@cli.command("finish-restore")
+def finish_backup_restore() -> None:
+    """Prepare a restored database: sign out every phone and repeat later account deletions."""
+    click.echo(f"Signed out every phone and deleted {finish_restore(get_now())} accounts again.")

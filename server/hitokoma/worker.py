@@ -6,6 +6,7 @@ from flask import Flask
 
 from hitokoma.accounts.authorization import delete_expired_authorization_codes
 from hitokoma.accounts.deletion import PURGE_ACCOUNT_JOB, purge_account
+from hitokoma.accounts.deletion_markers import delete_expired_markers
 from hitokoma.accounts.email_codes import delete_expired_email_codes
 from hitokoma.accounts.sessions import delete_expired_sessions
 from hitokoma.billing.entitlements import delete_expired_refunds
@@ -27,6 +28,7 @@ PERIODIC_TASKS = [
     PeriodicTask(delete_orphaned_objects, timedelta(hours=12)),
     PeriodicTask(delete_expired_authorization_codes, timedelta(hours=1)),
     PeriodicTask(delete_expired_email_codes, timedelta(hours=1)),
+    PeriodicTask(delete_expired_markers, timedelta(hours=1)),
     PeriodicTask(delete_expired_refunds, timedelta(hours=1)),
     PeriodicTask(delete_old_usages, timedelta(hours=1)),
     PeriodicTask(delete_expired_sessions, timedelta(days=1)),

@@ -3,8 +3,10 @@
 import shutil
 from contextlib import ExitStack
 from dataclasses import replace
+from datetime import timedelta
 
 import pytest
+from hypothesis import HealthCheck, settings
 
 from dev.config import build_local_config, generate_keys
 from dev.database import create_temporary_database, migrate_database
@@ -16,10 +18,27 @@ from hitokoma.extensions import db
 from hitokoma.worker import create_worker
 from tests.support.client import IsolatedClient
 from tests.support.clock import FakeClock
+from tests.support.database import delete_all_rows
 from tests.support.factories import create_signed_in_client, create_user
 from tests.support.fake_provider import FakeAiProvider
 
 pytest_plugins = ["tests.support.external_services"]
+
+settings.register_profile(
+    "quick",
+    max_examples=300,
+    derandomize=True,
+    deadline=None,
+    suppress_health_check=[HealthCheck.too_slow],
+)
+settings.register_profile(
+    "long",
+    settings.get_profile("quick"),
+    max_examples=30_000,
+    derandomize=False,
+    deadline=timedelta(seconds=2),
+)
+settings.load_profile("quick")
 
 
 @pytest.fixture(scope="session")
@@ -84,10 +103,7 @@ def app(shared_app, config, collaborators):
     extensions[EXTENSION_NAME] = replace(extensions[EXTENSION_NAME], **collaborators)
     with shared_app.app_context():
         yield shared_app
-        db.session.rollback()
-        for table in reversed(db.metadata.sorted_tables):
-            db.session.execute(table.delete())
-        db.session.commit()
+        delete_all_rows()
     for user_directory in config.object_directory.iterdir():
         shutil.rmtree(user_directory)
 

@@ -7,12 +7,8 @@ from sqlalchemy import delete
 
 from hitokoma.accounts.apple_client import get_apple_client
 from hitokoma.accounts.apple_identities import list_refresh_tokens
-from hitokoma.accounts.models import (
-    AppleIdentity,
-    AuthorizationCode,
-    EmailIdentity,
-    User,
-)
+from hitokoma.accounts.deletion_markers import write_deletion_marker
+from hitokoma.accounts.models import AppleIdentity, AuthorizationCode, EmailIdentity, User
 from hitokoma.accounts.sessions import delete_user_sessions
 from hitokoma.accounts.users import lock_user
 from hitokoma.billing.models import Entitlement
@@ -45,6 +41,7 @@ def delete_account(user: User, now: datetime) -> None:
 
 def purge_account(job: Job, now: datetime) -> None:
     """Remove a deleted account. The user's row goes last because it takes the job with it."""
+    write_deletion_marker(job.user_id)
     get_object_store().delete_user_objects(job.user_id)
     _revoke_apple_tokens(job, now)
     db.session.execute(delete(User).filter_by(id=job.user_id))

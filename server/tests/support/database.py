@@ -11,6 +11,13 @@ CONNECTIONS = table(
 )
 
 
+def delete_all_rows():
+    db.session.rollback()
+    for table in reversed(db.metadata.sorted_tables):
+        db.session.execute(table.delete())
+    db.session.commit()
+
+
 def count_listening_connections():
     with db.engine.connect() as connection:
         return connection.scalar(

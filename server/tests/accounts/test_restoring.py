@@ -1,0 +1,79 @@
+from datetime import timedelta
+from http import HTTPStatus
+
+import pytest
+from sqlalchemy import select
+
+from hitokoma.accounts.deletion_markers import delete_expired_markers, has_deletion_marker
+from hitokoma.accounts.restoring import finish_restore
+from hitokoma.clock import read_system_clock
+from hitokoma.extensions import db
+from tests.support.clock import NOW
+from tests.support.database import delete_all_rows
+from tests.support.entry_requests import fetch_entry, save_new_entry
+
+
+def create_backup():
+    return {
+        table: db.session.execute(select(table)).mappings().all()
+        for table in db.metadata.sorted_tables
+    }
+
+
+def restore_backup(backup):
+    delete_all_rows()
+    for table, rows in backup.items():
+        for row in rows:
+            db.session.execute(table.insert().values(dict(row)))
+    finish_restore(NOW)
+
+
+@pytest.fixture
+def owner_client(browser):
+    return browser.sign_in_by_email()
+
+
+def test_session_revoked_after_the_backup_stays_revoked(owner_client):
+    backup = create_backup()
+    owner_client.delete("/session")
+
+    restore_backup(backup)
+
+    assert owner_client.get("/account").status_code == HTTPStatus.UNAUTHORIZED
+
+
+def test_account_deleted_after_the_backup_stays_deleted(owner_client, browser, run_jobs):
+    backup = create_backup()
+    owner_client.delete("/account")
+    run_jobs()
+
+    restore_backup(backup)
+
+    assert browser.sign_in_by_email().user_id != owner_client.user_id
+
+
+def test_owner_signs_in_to_the_restored_diary(owner_client, browser):
+    body = save_new_entry(owner_client, note="雨の鎌倉")
+
+    restore_backup(create_backup())
+
+    assert fetch_entry(browser.sign_in_by_email(), body)["note"] == "雨の鎌倉"
+
+
+def test_cursor_from_before_the_restore_is_reset(owner_client, browser):
+    cursor = owner_client.get("/entries").json["cursor"]
+
+    restore_backup(create_backup())
+
+    assert browser.sign_in_by_email().get(f"/entries?cursor={cursor}").json["isReset"] is True
+
+
+@pytest.mark.parametrize(("day_count", "is_expected"), [(29, True), (31, False)])
+def test_marker_lasts_as_long_as_a_backup(signed_in_client, user, run_jobs, day_count, is_expected):
+    user_id = user.id
+    signed_in_client.delete("/account")
+    run_jobs()
+
+    delete_expired_markers(read_system_clock() + timedelta(days=day_count))
+
+    assert has_deletion_marker(user_id) is is_expected
