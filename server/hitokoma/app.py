@@ -1,6 +1,8 @@
 """The application factory."""
 
-from flask import Flask, Response
+from typing import Any
+
+from flask import Flask, Response, request
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from hitokoma.ai.provider import AiProvider
@@ -12,7 +14,9 @@ from hitokoma.dependencies import EXTENSION_NAME, Dependencies
 from hitokoma.encryption import Cipher
 from hitokoma.error_responses import register_error_handlers
 from hitokoma.extensions import build_engine_url, db, mail, migrate
+from hitokoma.logs import describe_exception
 from hitokoma.object_store import ObjectStore
+from hitokoma.pages.responses import render_routing_error
 from hitokoma.web import Api
 
 MAX_JSON_BYTES = 256 * 1024
@@ -25,6 +29,13 @@ DEFAULT_RESPONSE_HEADERS = {
 }
 
 
+class _Application(Flask):
+    def log_exception(self, exc_info: Any) -> None:
+        self.logger.error(
+            "%s %s raised %s", request.method, request.url_rule, describe_exception(exc_info[1])
+        )
+
+
 def create_app(
     config: Config,
     *,
@@ -32,7 +43,7 @@ def create_app(
     receipt_verifiers: ReceiptVerifiers,
     clock: Clock = read_system_clock,
 ) -> Flask:
-    app = Flask("hitokoma")
+    app = _Application("hitokoma")
     app.config.from_mapping(_build_flask_settings(config))
     app.extensions[EXTENSION_NAME] = Dependencies(
         config=config,
@@ -51,6 +62,7 @@ def create_app(
     _register_blueprints(app)
     register_error_handlers(app)
     app.after_request(_add_default_headers)
+    app.after_request(render_routing_error)
     return app
 
 

@@ -1,7 +1,6 @@
 """Runs queued jobs and periodic tasks on background threads."""
 
 import logging
-import traceback
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
@@ -16,6 +15,7 @@ from hitokoma.dependencies import get_now
 from hitokoma.extensions import db
 from hitokoma.jobs.models import Job
 from hitokoma.jobs.queue import JobHandler, claim_job, complete_job, schedule_retry
+from hitokoma.logs import describe_exception
 
 POLL_INTERVAL_SECONDS = 0.2
 MAX_CONCURRENT_JOBS = 4
@@ -103,12 +103,10 @@ class Worker:
 
 
 def _log_failure(job: Job, error: Exception) -> None:
-    # The exception's message is omitted because a library may quote diary text in it.
     logger.error(
-        "Job id=%d kind=%s attempt=%d raised %s\n%s",
+        "Job id=%d kind=%s attempt=%d raised %s",
         job.id,
         job.kind,
         job.attempt_count,
-        type(error).__name__,
-        "".join(traceback.format_tb(error.__traceback__)),
+        describe_exception(error),
     )

@@ -5,6 +5,7 @@ from urllib.parse import urljoin
 import pytest
 
 from tests.support.browser import EMAIL
+from tests.support.database import suspend_database
 
 
 def test_reloading_the_code_step_sends_no_second_mail(browser, inbox):
@@ -43,6 +44,21 @@ def test_page_expires_after_two_hours(browser, clock):
 @pytest.mark.parametrize("flow_token", ["", "forged", "あ"])
 def test_invalid_flow_token_gets_the_error_page(browser, flow_token):
     assert "ページを開けません" in browser.open_url(f"/sign-in/code?flow={flow_token}").text
+
+
+@pytest.mark.parametrize("path", ["/legal/", "/sign-in/code/resend"])
+def test_url_without_a_get_route_gets_the_error_page(browser, path):
+    response = browser.open_url(path, headers={"Accept": "text/html,*/*;q=0.8"})
+
+    assert "ページを開けません" in response.text
+
+
+def test_database_outage_gets_a_japanese_page(browser):
+    with suspend_database():
+        response = browser.request_code()
+
+    assert response.status_code == HTTPStatus.SERVICE_UNAVAILABLE
+    assert "サーバーで問題が起きています" in response.text
 
 
 def test_code_step_cannot_precede_the_email_step(browser):

@@ -1,5 +1,6 @@
 import json
 import logging
+import re
 from base64 import b64encode, urlsafe_b64encode
 from urllib.parse import quote_from_bytes
 
@@ -82,10 +83,11 @@ def test_object_directory_holds_no_plaintext(secrets):
     assert find_secrets(secrets, objects) == []
 
 
+@pytest.mark.parametrize("error_type", [AiProviderError, KeyError])
 def test_logs_hold_no_plaintext_even_if_errors_quote_it(
-    journey, secrets, provider, run_jobs, caplog
+    journey, secrets, provider, run_jobs, caplog, error_type
 ):
-    provider.error = AiProviderError(f"The model rejected {NOTE} and {QUESTION}")
+    provider.error = error_type(f"The model rejected {NOTE} and {QUESTION}")
     save_new_entry(journey.client, note=NOTE)
     run_jobs()
     ask_question(journey.client, QUESTION)
@@ -93,14 +95,14 @@ def test_logs_hold_no_plaintext_even_if_errors_quote_it(
     records = caplog.get_records("setup") + caplog.records
     log_lines = [logging.Formatter().format(record).encode() for record in records]
 
-    assert any(b"AiProviderError" in line for line in log_lines)
+    assert any(error_type.__name__.encode() in line for line in log_lines)
     assert find_secrets(secrets, log_lines) == []
 
 
-def test_nothing_remains_after_account_deletion_and_its_job(journey, secrets, apple_worker):
+def test_account_deletion_and_its_job_leave_only_an_empty_marker(journey, secrets, apple_worker):
     journey.client.delete("/account")
 
     apple_worker.run_due_jobs()
 
     assert [row.split()[0] for row in dump_database()] == [b"alembic_version"]
-    assert dump_objects() == []
+    assert re.fullmatch(rb"deletions deletions/[0-9a-f]{64} ", b"".join(dump_objects()))
