@@ -100,6 +100,8 @@ def load_model_server_config(environment: Mapping[str, str]) -> ModelServerConfi
     base_url = variables.find_text("MODEL_BASE_URL")
     if base_url is None:
         return None
+    if not base_url.startswith(("http://", "https://")):
+        raise ConfigError("MODEL_BASE_URL does not start with http:// or https://")
     return ModelServerConfig(
         base_url=base_url.rstrip("/"),
         model=variables.get_text("MODEL_NAME"),
@@ -150,13 +152,14 @@ def _load_smtp(variables: _Variables) -> SmtpConfig:
     security = variables.get_text("SMTP_SECURITY", "starttls").lower()
     if security not in get_args(SmtpSecurity):
         raise ConfigError(f"SMTP_SECURITY={security!r} is not one of {get_args(SmtpSecurity)}")
+    username = variables.find_text("SMTP_USERNAME")
     return SmtpConfig(
         host=variables.get_text("SMTP_HOST"),
         port=variables.get_integer("SMTP_PORT", 587),
         security=cast(SmtpSecurity, security),
         sender=variables.get_text("SMTP_SENDER"),
-        username=variables.find_text("SMTP_USERNAME"),
-        password=variables.find_text("SMTP_PASSWORD"),
+        username=username,
+        password=variables.get_text("SMTP_PASSWORD") if username else None,
     )
 
 

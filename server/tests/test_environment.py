@@ -43,6 +43,7 @@ def test_blank_required_variable_is_named(name):
         ("LOOKUP_KEY", "secret"),
         ("SIGNING_KEY", "secret"),
         ("SMTP_SECURITY", "ssl"),
+        ("MODEL_BASE_URL", "model.example/v1"),
         ("TRUSTED_PROXY_COUNT", "-1"),
     ],
 )
@@ -51,9 +52,16 @@ def test_invalid_or_unsafe_value_is_refused(name, value):
         load_config({**REQUIRED_VARIABLES, name: value})
 
 
-def test_partly_configured_service_names_the_missing_variable():
-    with pytest.raises(ConfigError, match="MODEL_NAME"):
-        load_config({**REQUIRED_VARIABLES, "MODEL_BASE_URL": "http://model.example/v1"})
+@pytest.mark.parametrize(
+    ("variables", "missing_name"),
+    [
+        ({"MODEL_BASE_URL": "http://model.example/v1"}, "MODEL_NAME"),
+        ({"SMTP_USERNAME": "hitokoma"}, "SMTP_PASSWORD"),
+    ],
+)
+def test_partly_configured_service_names_the_missing_variable(variables, missing_name):
+    with pytest.raises(ConfigError, match=missing_name):
+        load_config(REQUIRED_VARIABLES | variables)
 
 
 @pytest.mark.parametrize(

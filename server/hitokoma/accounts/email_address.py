@@ -23,6 +23,8 @@ def normalize_email(typed_email: str) -> str:
     :raises InvalidEmailError: The result is not an address.
     """
     email = unicodedata.normalize("NFKC", typed_email).translate(IME_PUNCTUATION).lower()
+    # Text copied from a contact card or a web page can carry invisible format characters.
+    email = "".join(character for character in email if unicodedata.category(character) != "Cf")
     email = "@".join(part.strip() for part in email.split("@"))
     if len(email) > MAX_EMAIL_LENGTH or not EMAIL_PATTERN.fullmatch(email):
         raise InvalidEmailError(

@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 
 from hitokoma.accounts.models import Session, User
 from hitokoma.errors import UnauthorizedError
@@ -15,6 +15,8 @@ from hitokoma.extensions import db
 SESSION_IDLE_TIMEOUT = timedelta(days=180)
 # Recording every use would add a write to every request.
 LAST_USE_RESOLUTION = timedelta(hours=1)
+
+_SELECT_SESSION = select(Session).filter_by(token_hash=bindparam("token_hash"))
 
 
 def add_session(user: User, now: datetime) -> str:
@@ -31,7 +33,7 @@ def authenticate_token(token: str, now: datetime) -> Session:
 
     :raises UnauthorizedError: token is unknown, revoked or expired.
     """
-    session = db.session.get(Session, _hash_token(token))
+    session = db.session.scalar(_SELECT_SESSION, {"token_hash": _hash_token(token)})
     if session is None or session.last_used_at <= now - SESSION_IDLE_TIMEOUT:
         raise UnauthorizedError("The session token is unknown, revoked or expired")
     if session.last_used_at <= now - LAST_USE_RESOLUTION:

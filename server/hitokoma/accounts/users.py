@@ -3,11 +3,21 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
+from sqlalchemy import bindparam, select
+
 from hitokoma.accounts.models import User
 from hitokoma.dependencies import get_master_cipher
 from hitokoma.encryption import Cipher, generate_key
 from hitokoma.errors import UnauthorizedError
 from hitokoma.extensions import db
+
+_LOCK_USER = (
+    select(User)
+    .filter_by(id=bindparam("user_id"))
+    # FOR NO KEY UPDATE: other transactions can still insert rows that reference the user.
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 class AccountDeletedError(UnauthorizedError):
@@ -43,10 +53,7 @@ def lock_user(user: User) -> None:
 
     :raises AccountDeletedError: the account was deleted after user was loaded.
     """
-    # FOR NO KEY UPDATE: other transactions can still insert rows that reference the user.
-    locked_user = db.session.get(
-        User, user.id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    locked_user = db.session.scalar(_LOCK_USER, {"user_id": user.id})
     if locked_user is None or locked_user.is_deleted:
         raise AccountDeletedError(user.id)
 

@@ -11,6 +11,7 @@ from hitokoma.accounts.errors import InvalidEmailError
         " haru-1@example.com\n",
         "\u3000haru-1 @ example.com\u3000",
         "ｈａｒｕ－１＠ｅｘａｍｐｌｅ．ｃｏｍ",
+        "\u202aharu-1@\u200bexample.com\u202c",
         "haruー1@example。com",
     ],
 )
