@@ -21,8 +21,8 @@ class ReceivedMail:
 
 
 class MailInbox:
-    def __init__(self, on_mail: Callable[[ReceivedMail], None] | None) -> None:
-        self.port = find_free_port()
+    def __init__(self, on_mail: Callable[[ReceivedMail], None] | None, port: int) -> None:
+        self.port = port
         self.messages: list[ReceivedMail] = []
         self._on_mail = on_mail
 
@@ -46,8 +46,10 @@ class MailInbox:
 
 
 @contextmanager
-def run_mail_inbox(on_mail: Callable[[ReceivedMail], None] | None = None) -> Iterator[MailInbox]:
-    inbox = MailInbox(on_mail)
+def run_mail_inbox(
+    on_mail: Callable[[ReceivedMail], None] | None = None, port: int | None = None
+) -> Iterator[MailInbox]:
+    inbox = MailInbox(on_mail, port or find_free_port())
     controller = Controller(
         inbox,
         hostname=LOOPBACK_HOST,
