@@ -44,8 +44,15 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "center"
+    justifyContent: "center",
+    paddingVertical: spacing.md
   },
-  link: { justifyContent: "center", minHeight: sizes.touchTarget, paddingHorizontal: 2 },
+  // The touch target extends into the padding, so that it does not spread wrapped lines apart.
+  link: {
+    justifyContent: "center",
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.md,
+    paddingHorizontal: 2
+  },
   linkText: { textDecorationLine: "underline" }
 });

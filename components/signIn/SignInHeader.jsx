@@ -7,7 +7,7 @@ import Mascot from "../common/Mascot";
 import PhotoFan from "../common/PhotoFan";
 
 // On a shorter screen the prints would push the privacy statement out of view.
-const MIN_HEIGHT_FOR_PRINTS = 660;
+const MIN_HEIGHT_FOR_PRINTS = 760;
 
 const PRINTS = [
   { caption: "8.10", source: require("../../assets/scenes/shaved-ice-by-the-sea.jpg") },
