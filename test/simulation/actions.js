@@ -96,6 +96,14 @@ async function startSync({ phone }) {
   await new Promise(setImmediate);
 }
 
+/** The second edit replaces an outbox change whose response has not arrived. */
+async function editDuringSync(context, entry) {
+  await editEntry(context, entry);
+  await startSync(context);
+  const shownEntry = context.phone.diary.entryStore.getEntry(entry.id);
+  if (shownEntry) await editEntry(context, shownEntry);
+}
+
 function changeConnection({ phone, random }) {
   phone.network.isConnected = random.drawBoolean(0.6);
 }
@@ -106,7 +114,8 @@ function changeClock({ phone, random }) {
 
 const WEIGHTED_ACTIONS = [
   [3, createEntry],
-  [12, withRandomEntry(editEntry)],
+  [8, withRandomEntry(editEntry)],
+  [4, withRandomEntry(editDuringSync)],
   [6, withRandomEntry(changePhotos)],
   [2, withRandomEntry(deleteEntry)],
   [12, ({ phone }) => phone.requestSync()],
