@@ -23,7 +23,7 @@ const NO_REFUSAL = { isVisible: false, addedPhotoIds: [], refusedPhotos: [] };
 
 /** Adds photos to an entry draft within the limits of the entry and of the plan. */
 export function useDraftPhotos(draft, updateDraft) {
-  const { haptics, photoPicker } = useServices();
+  const { haptics } = useServices();
   const { showToast } = useToast();
   const refuseExtraPhoto = useExtraPhotoRefusal();
   const quota = usePhotoQuota();
