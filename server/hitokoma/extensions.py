@@ -2,12 +2,13 @@
 
 from datetime import datetime
 from pathlib import Path
+from typing import Any
 
 import orjson
 from flask_mail import Mail
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, MetaData, make_url
+from sqlalchemy import URL, DateTime, MetaData, Row, make_url
 from sqlalchemy.orm import DeclarativeBase, registry
 
 NAMING_CONVENTION = {
@@ -17,6 +18,9 @@ NAMING_CONVENTION = {
     "fk": "fk_%(table_name)s_%(referred_table_name)s",
     "pk": "pk_%(table_name)s",
 }
+
+# Column values without the ORM's change tracking, which doubles the time to load many rows.
+ColumnRow = Row[*tuple[Any, ...]]
 
 
 class Model(DeclarativeBase):

@@ -9,7 +9,7 @@ from sqlalchemy import func, select, update
 from hitokoma.accounts.models import User
 from hitokoma.entries.models import Entry
 from hitokoma.errors import InvalidRequestError
-from hitokoma.extensions import db
+from hitokoma.extensions import ColumnRow, db
 
 PAGE_SIZE = 500
 
@@ -29,7 +29,7 @@ class Cursor:
 
 @dataclass(frozen=True)
 class ChangePage:
-    entries: Sequence[Entry]
+    entries: Sequence[ColumnRow]
     cursor: Cursor
     # The request's cursor was outdated, so the page starts at revision zero.
     is_reset: bool
@@ -42,8 +42,8 @@ def list_changes(user: User, cursor_text: str) -> ChangePage:
     is_reset = cursor.epoch != first_cursor.epoch or cursor.revision > user.revision
     if is_reset:
         cursor = first_cursor
-    entries = db.session.scalars(
-        select(Entry)
+    entries = db.session.execute(
+        select(Entry.__table__)
         .where(Entry.user_id == user.id, Entry.revision > cursor.revision)
         .order_by(Entry.revision)
         .limit(PAGE_SIZE)

@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta, timezone
 from enum import StrEnum
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -16,7 +17,12 @@ from hitokoma.photos.models import Photo
 
 
 def convert_to_local_time(time: datetime, utc_offset_minutes: int) -> datetime:
-    return time.astimezone(timezone(timedelta(minutes=utc_offset_minutes)))
+    return time.astimezone(_get_timezone(utc_offset_minutes))
+
+
+@cache
+def _get_timezone(utc_offset_minutes: int) -> timezone:
+    return timezone(timedelta(minutes=utc_offset_minutes))
 
 
 class TagSource(StrEnum):
@@ -32,6 +38,11 @@ class EntryText:
     note: str = ""
     place_name: str | None = None
     tags: tuple[str, ...] = ()
+
+
+def decrypt_entry_text(cipher: Cipher, encrypted_text: bytes) -> EntryText:
+    text = cipher.decrypt_json(encrypted_text)
+    return EntryText(text["note"], text["place_name"], tuple(text["tags"]))
 
 
 class Entry(Model):
@@ -65,8 +76,7 @@ class Entry(Model):
         return convert_to_local_time(self.occurred_at, self.utc_offset_minutes)
 
     def read_text(self, cipher: Cipher) -> EntryText:
-        text = cipher.decrypt_json(self.encrypted_text)
-        return EntryText(text["note"], text["place_name"], tuple(text["tags"]))
+        return decrypt_entry_text(cipher, self.encrypted_text)
 
     def write_text(self, cipher: Cipher, text: EntryText) -> None:
         self.encrypted_text = cipher.encrypt_json(text)
@@ -105,5 +115,8 @@ class Entry(Model):
     def assign_next_revision(self, locked_user: User, now: datetime) -> None:
         """Make phones pull the entry again. The user's lock keeps revisions in commit order."""
         locked_user.revision += 1
+        self.assign_current_revision(locked_user, now)
+
+    def assign_current_revision(self, locked_user: User, now: datetime) -> None:
         self.revision = locked_user.revision
         self.updated_at = now

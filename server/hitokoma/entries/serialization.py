@@ -8,21 +8,22 @@ from hitokoma.accounts.models import User
 from hitokoma.accounts.users import get_user_cipher
 from hitokoma.encryption import Cipher
 from hitokoma.entries.merging import REQUIRED_STAMP_NAMES
-from hitokoma.entries.models import Entry, EntryText
+from hitokoma.entries.models import Entry, EntryText, decrypt_entry_text
+from hitokoma.extensions import ColumnRow
 from hitokoma.schemas import format_utc_time
 
 # Shown for the fields of a tombstone that were purged or never saved.
 _ZERO_STAMPS = {name: {"updatedAt": 0, "mutationId": UUID(int=0)} for name in REQUIRED_STAMP_NAMES}
 
 
-def serialize_entries(user: User, entries: Sequence[Entry]) -> list[dict[str, Any]]:
+def serialize_entries(user: User, entries: Sequence[Entry | ColumnRow]) -> list[dict[str, Any]]:
     cipher = get_user_cipher(user)
     return [_serialize_entry(entry, cipher) for entry in entries]
 
 
-def _serialize_entry(entry: Entry, cipher: Cipher) -> dict[str, Any]:
+def _serialize_entry(entry: Entry | ColumnRow, cipher: Cipher) -> dict[str, Any]:
     deleted_at = entry.deleted_at
-    text = EntryText() if deleted_at else entry.read_text(cipher)
+    text = EntryText() if deleted_at else decrypt_entry_text(cipher, entry.encrypted_text)
     photo_ids = [] if deleted_at else entry.photo_ids
     return {
         "id": entry.id,

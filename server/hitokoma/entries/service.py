@@ -17,10 +17,10 @@ from hitokoma.entries.merging import (
 )
 from hitokoma.entries.models import Entry, TagSource
 from hitokoma.entries.purging import schedule_purge
+from hitokoma.entries.revisions import begin_entry_change
 from hitokoma.entries.tagging import get_edited_tag_source, schedule_tagging
 from hitokoma.errors import NotFoundError
 from hitokoma.extensions import db
-from hitokoma.live.events import LiveEvent, publish_event
 from hitokoma.photos.lifecycle import reconcile_entry_photos
 from hitokoma.search.models import SearchQuery, StoredAnalysis
 
@@ -45,26 +45,26 @@ def save_entry(user: User, entry_id: UUID, incoming: EntryCopy, now: datetime) -
     :raises EmptyEntryError: incoming edits the note or the photos and leaves neither.
     """
     check_occurred_at(incoming.occurred_at, now)
-    lock_user(user)
+    entry = begin_entry_change(user, entry_id)
     cipher = get_user_cipher(user)
-    entry = db.session.get(Entry, (user.id, entry_id), populate_existing=True)
     stored = EntryCopy() if entry is None else entry.read_copy(cipher)
     newer_stamps = find_newer_stamps(stored, incoming)
     # Two valid edits can merge into an empty entry, whose other fields must stay editable.
     if incoming.is_empty and newer_stamps.keys() & {"note", "photoIds"}:
         raise EmptyEntryError("note is blank and photoIds is empty; an entry needs one of them")
     entry = entry or _build_entry(user, entry_id, now)
-    if newer_stamps:
-        merged = merge_copies(stored, incoming)
-        # Without autoflush, each row is written once, at the commit.
-        with db.session.no_autoflush:
-            entry.write_copy(cipher, merged)
-            entry.deleted_at = (entry.deleted_at or now) if merged.is_deleted else None
-            entry.assign_next_revision(user, now)
-            _update_tagging(entry, stored, merged, now)
-            _update_dependent_rows(user, entry, stored, merged, now)
-            publish_event(user.id, LiveEvent.ENTRIES_CHANGED)
-        db.session.add(entry)
+    if not newer_stamps:
+        db.session.rollback()
+        return entry
+    merged = merge_copies(stored, incoming)
+    # Without autoflush, each row is written once, at the commit.
+    with db.session.no_autoflush:
+        entry.write_copy(cipher, merged)
+        entry.deleted_at = (entry.deleted_at or now) if merged.is_deleted else None
+        entry.assign_current_revision(user, now)
+        _update_tagging(entry, stored, merged, now)
+        _update_dependent_rows(user, entry, stored, merged, now)
+    db.session.add(entry)
     db.session.commit()
     return entry
 

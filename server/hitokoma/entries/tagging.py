@@ -6,12 +6,12 @@ from datetime import datetime
 from uuid import UUID
 
 from hitokoma.accounts.models import User
-from hitokoma.accounts.users import get_user_cipher, lock_user
+from hitokoma.accounts.users import get_user_cipher
 from hitokoma.entries.limits import MAX_TAGS_PER_ENTRY
 from hitokoma.entries.models import Entry, EntryText, TagSource
+from hitokoma.entries.revisions import begin_entry_change
 from hitokoma.extensions import db
 from hitokoma.jobs.queue import enqueue_job
-from hitokoma.live.events import LiveEvent, publish_event
 
 TAG_ENTRY_JOB = "tag_entry"
 
@@ -36,23 +36,27 @@ def apply_ai_tags(
 
     They replace `ai` tags, are appended once to `user` tags, and never touch `mixed` tags.
     """
-    entry = _lock_active_entry(user, entry_id)
+    entry = begin_entry_change(user, entry_id)
+    if entry is None or entry.deleted_at is not None:
+        db.session.rollback()
+        return
     cipher = get_user_cipher(user)
-    if entry is not None:
-        text = entry.read_text(cipher)
-        if (text.note, text.place_name) == (tagged_text.note, tagged_text.place_name):
-            new_tags, entry.tag_source = _combine_tags(entry.tag_source, text.tags, tuple(tags))
-            entry.write_text(cipher, replace(text, tags=new_tags))
-            _publish_tagging_result(user, entry, now)
-    db.session.commit()
+    text = entry.read_text(cipher)
+    if (text.note, text.place_name) != (tagged_text.note, tagged_text.place_name):
+        db.session.rollback()
+        return
+    new_tags, entry.tag_source = _combine_tags(entry.tag_source, text.tags, tuple(tags))
+    entry.write_text(cipher, replace(text, tags=new_tags))
+    _commit_tagging_result(user, entry, now)
 
 
 def end_pending_tagging(user: User, entry_id: UUID, now: datetime) -> None:
     """Stop phones from waiting for tags after a failed attempt."""
-    entry = _lock_active_entry(user, entry_id)
+    entry = begin_entry_change(user, entry_id)
     if entry is not None and entry.is_tagging_pending:
-        _publish_tagging_result(user, entry, now)
-    db.session.commit()
+        _commit_tagging_result(user, entry, now)
+    else:
+        db.session.rollback()
 
 
 def _combine_tags(
@@ -67,13 +71,7 @@ def _combine_tags(
             return stored_tags, TagSource.MIXED
 
 
-def _lock_active_entry(user: User, entry_id: UUID) -> Entry | None:
-    lock_user(user)
-    entry = db.session.get(Entry, (user.id, entry_id), populate_existing=True)
-    return entry if entry is not None and entry.deleted_at is None else None
-
-
-def _publish_tagging_result(user: User, entry: Entry, now: datetime) -> None:
+def _commit_tagging_result(user: User, entry: Entry, now: datetime) -> None:
     entry.is_tagging_pending = False
-    entry.assign_next_revision(user, now)
-    publish_event(user.id, LiveEvent.ENTRIES_CHANGED)
+    entry.assign_current_revision(user, now)
+    db.session.commit()

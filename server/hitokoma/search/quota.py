@@ -5,7 +5,7 @@ from http import HTTPStatus
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, delete, func, or_, select, update
+from sqlalchemy import bindparam, delete, func, or_, select, update
 
 from hitokoma.accounts.models import User
 from hitokoma.accounts.users import lock_user
@@ -21,6 +21,20 @@ QUOTA_TIME_ZONE = ZoneInfo("Asia/Tokyo")
 RESERVATION_DURATION = timedelta(seconds=30)
 USAGE_RETENTION = timedelta(days=2)
 
+_COUNT_USAGES = select(func.count()).where(SearchUsage.user_id == bindparam("user_id"))
+_COUNT_RECENT_USAGES = _COUNT_USAGES.where(SearchUsage.created_at > bindparam("start"))
+_COUNT_DAILY_USAGES = _COUNT_USAGES.where(
+    SearchUsage.created_at >= bindparam("start"),
+    ~SearchUsage.is_retry,
+    or_(SearchUsage.reserved_until.is_(None), SearchUsage.reserved_until > bindparam("now")),
+)
+_CONFIRM_USAGE = (
+    update(SearchUsage)
+    .filter_by(user_id=bindparam("owner_id"), id=bindparam("usage_id"))
+    .values(reserved_until=None)
+    .execution_options(synchronize_session=False)
+)
+
 
 class DailySearchLimitError(DomainError):
     status = HTTPStatus.TOO_MANY_REQUESTS
@@ -30,12 +44,9 @@ class DailySearchLimitError(DomainError):
 def count_searches_left(user: User, now: datetime) -> int:
     """Return how many of the free plan's searches remain in the current JST day."""
     day_start = datetime.combine(now.astimezone(QUOTA_TIME_ZONE), time(), QUOTA_TIME_ZONE)
-    used_count = _count_usages(
-        user,
-        SearchUsage.created_at >= day_start,
-        ~SearchUsage.is_retry,
-        or_(SearchUsage.reserved_until.is_(None), SearchUsage.reserved_until > now),
-    )
+    used_count = db.session.scalars(
+        _COUNT_DAILY_USAGES, {"user_id": user.id, "start": day_start, "now": now}
+    ).one()
     return max(DAILY_SEARCH_LIMIT - used_count, 0)
 
 
@@ -50,7 +61,9 @@ def reserve_search(user: User, now: datetime, *, is_retry: bool) -> UUID:
         raise DailySearchLimitError(
             f"The free plan allows {DAILY_SEARCH_LIMIT} searches per JST day"
         )
-    recent_count = _count_usages(user, SearchUsage.created_at > now - timedelta(minutes=1))
+    recent_count = db.session.scalars(
+        _COUNT_RECENT_USAGES, {"user_id": user.id, "start": now - timedelta(minutes=1)}
+    ).one()
     if recent_count >= PER_MINUTE_SEARCH_LIMIT:
         raise RateLimitedError(f"At most {PER_MINUTE_SEARCH_LIMIT} searches per minute are allowed")
 
@@ -70,9 +83,7 @@ def reserve_search(user: User, now: datetime, *, is_retry: bool) -> UUID:
 
 def confirm_reservation(user: User, usage_id: UUID) -> None:
     """Count the search permanently, in the caller's transaction."""
-    db.session.execute(
-        update(SearchUsage).filter_by(user_id=user.id, id=usage_id).values(reserved_until=None)
-    )
+    db.session.execute(_CONFIRM_USAGE, {"owner_id": user.id, "usage_id": usage_id})
 
 
 def cancel_reservation(user_id: UUID, usage_id: UUID) -> None:
@@ -83,8 +94,3 @@ def cancel_reservation(user_id: UUID, usage_id: UUID) -> None:
 def delete_old_usages(now: datetime) -> None:
     db.session.execute(delete(SearchUsage).where(SearchUsage.created_at < now - USAGE_RETENTION))
     db.session.commit()
-
-
-def _count_usages(user: User, *conditions: ColumnElement[bool]) -> int:
-    statement = select(func.count()).where(SearchUsage.user_id == user.id, *conditions)
-    return db.session.execute(statement).scalar_one()

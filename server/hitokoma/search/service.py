@@ -102,9 +102,11 @@ def _count_search(user: User, now: datetime, *, is_retry: bool) -> Iterator[None
 def _run_search_and_lock_user(user: User, search: _Search, now: datetime) -> AnsweredQuestion:
     """Return an answer that cites no deleted entry; the lock keeps that true until the commit."""
     while True:
+        searched_revision = user.revision
         answered = _run_search(user, search, now)
         lock_user(user)
-        if not _has_deleted_entry(user, answered.cited_entry_ids):
+        is_diary_unchanged = user.revision == searched_revision
+        if is_diary_unchanged or not _has_deleted_entry(user, answered.cited_entry_ids):
             return answered
         db.session.commit()
 
