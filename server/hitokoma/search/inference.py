@@ -4,10 +4,11 @@ from functools import cache
 from typing import Any
 
 from hitokoma.search.index import DiaryIndex, IndexedEntry
+from hitokoma.search.subjects import find_entries_by_name
 from hitokoma.text_analysis.gazetteer import Place, load_places
 from hitokoma.text_analysis.grammar import get_concept_group, load_grammar
-from hitokoma.text_analysis.index_keys import KeyKind, build_key, get_concept_keys, get_place_keys
-from hitokoma.text_analysis.questions.terms import Term
+from hitokoma.text_analysis.index_keys import get_concept_keys, get_place_keys
+from hitokoma.text_analysis.questions.terms import Term, TermKind
 
 
 def find_inferred_entries(index: DiaryIndex, term: Term) -> set[IndexedEntry]:
@@ -21,12 +22,8 @@ def find_inferred_entries(index: DiaryIndex, term: Term) -> set[IndexedEntry]:
         )
     if rule := load_grammar("calendar").get(term.concept.name):
         return _apply_calendar_rule(index, rule)
-    return index.find_entries(
-        build_key(kind, alias.folded_name)
-        for alias in index.get_aliases()
-        if build_key(KeyKind.CONCEPT, alias.concept_name) in term.keys
-        for kind in (KeyKind.NAME, KeyKind.WORD, KeyKind.KANA)
-    )
+    is_role = term.kind is TermKind.PERSON or term.is_in_concept_group("pets")
+    return find_entries_by_name(index, term) if is_role else set()
 
 
 def find_trip_entries(index: DiaryIndex) -> set[IndexedEntry]:

@@ -72,9 +72,8 @@ def _asks_for_outings(question: Question) -> bool:
 
 def _asks_for_milestone(question: Question) -> bool:
     """初めて歩いたのは asks for the entry that says so, not for the diary's first walk."""
-    return any(term.particle == "が" for term in question.terms) or all(
-        term.kind is TermKind.PREDICATE for term in question.terms
-    )
+    kinds = {term.kind for term in question.terms}
+    return kinds == {TermKind.PREDICATE} or any(term.particle == "が" for term in question.terms)
 
 
 def _sample_evenly(entries: Sequence[IndexedEntry], count: int) -> list[IndexedEntry]:

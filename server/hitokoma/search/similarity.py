@@ -14,8 +14,22 @@ MIN_SIMILARITY_IN_CONTEXT = 0.58
 # Words this close to the most similar word match as well.
 SIMILARITY_MARGIN = 0.03
 MIN_NICKNAME_LENGTH = 2
+MIN_PRONUNCIATION_LENGTH = 4
 _DISTINCTIVE_SPELLING = re.compile("[一-龥].|[a-z0-9]{3}")
 _DISTINCTIVE_SPELLING_IN_CONTEXT = re.compile("[一-龥]|.{3}")
+
+
+def find_related_entries(
+    index: DiaryIndex, term: Term, candidates: set[IndexedEntry], *, is_narrow: bool
+) -> set[IndexedEntry]:
+    """Return the candidates with the strongest indirect evidence of term's concept."""
+    concept_keys = select_keys(term.keys if term.concept else term.related_keys, KeyKind.CONCEPT)
+    kinds = [KeyKind.SUGGESTED_CONCEPT, *([KeyKind.HINTED_CONCEPT] if is_narrow else [])]
+    key_groups = [[build_key(kind, get_key_value(key)) for key in concept_keys] for kind in kinds]
+    for keys in (term.related_keys, *key_groups):
+        if entries := index.find_entries(keys) & candidates:
+            return entries
+    return set()
 
 
 def find_similar_entries(
@@ -26,17 +40,19 @@ def find_similar_entries(
     *,
     has_context: bool,
 ) -> set[IndexedEntry]:
-    """Return the candidates with a related word, a nickname, the spelling or a similar vector."""
-    if related_entries := index.find_entries(term.related_keys) & candidates:
-        return related_entries
+    """Return the candidates with a nickname, the spelling, the sound or a similar vector."""
     if term.kind is TermKind.PERSON:
         return index.find_entries(_find_nickname_keys(index, term)) & candidates
     if term.place or not term.text:
         return set()
-    spelled_entries = _match_spellings(term, candidates, has_context=has_context)
+    spelled_entries = _match_spellings(
+        term, candidates, has_context=has_context
+    ) or _match_pronunciation(term, candidates)
     if spelled_entries or term.is_proper_noun:
         return spelled_entries
-    min_similarity = MIN_SIMILARITY_IN_CONTEXT if has_context else MIN_SIMILARITY
+    min_similarity = (
+        MIN_SIMILARITY_IN_CONTEXT if has_context and not term.concept else MIN_SIMILARITY
+    )
     similar_rows = find_similar_rows(provider.embed_text(term.text), min_similarity)
     return _match_vector_rows(index, term, candidates, similar_rows)
 
@@ -50,6 +66,13 @@ def _match_spellings(
     return {
         entry for text in spellings for entry in candidates if text in entry.analysis.folded_text
     }
+
+
+def _match_pronunciation(term: Term, candidates: set[IndexedEntry]) -> set[IndexedEntry]:
+    """A word of two kanji is exempt, because it has many homophones."""
+    if len(term.text) <= 2 or len(term.pronunciation) < MIN_PRONUNCIATION_LENGTH:
+        return set()
+    return {entry for entry in candidates if term.pronunciation in entry.analysis.pronunciation}
 
 
 def _match_vector_rows(

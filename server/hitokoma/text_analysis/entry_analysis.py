@@ -10,6 +10,7 @@ from typing import NamedTuple
 import orjson
 
 from hitokoma.text_analysis.aliases import Alias, find_aliases
+from hitokoma.text_analysis.associations import find_associated_keys
 from hitokoma.text_analysis.clauses import split_sentences
 from hitokoma.text_analysis.entry_keys import build_token_keys
 from hitokoma.text_analysis.grammar import get_concept_group
@@ -27,7 +28,7 @@ from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.noun_phrases import NounPhrase, PhraseKind, find_noun_phrases
 from hitokoma.text_analysis.parsed_text import ParsedText, parse_place_name, parse_text
 from hitokoma.text_analysis.quantities import find_stated_dimensions
-from hitokoma.text_analysis.words import join_surfaces
+from hitokoma.text_analysis.words import join_surfaces, transcribe_tokens
 
 _MODEL_PACKAGES = ("SudachiPy", "SudachiDict-core", "ja-ginza")
 
@@ -45,6 +46,7 @@ class EntryAnalysis(NamedTuple):
     context_keys: Sequence[str]
     # The note and the place name, for words that the tokenizer splits differently in a question.
     folded_text: str
+    pronunciation: str
 
     def get_keys(self) -> set[str]:
         return set(self.context_keys).union(*(sentence.keys for sentence in self.sentences))
@@ -56,6 +58,7 @@ def analyze_entry(note: str, place_name: str | None) -> EntryAnalysis:
     token_keys = build_token_keys(parsed_note, [mention.place for mention in parsed_place.places])
     place_keys = _build_place_keys(parsed_place)
     stated_keys = _merge_keys([*token_keys, place_keys])
+    factual_text = f"{parsed_note.get_factual_text()}。{parsed_place.get_factual_text()}"
     phrases = find_noun_phrases(parsed_note, token_keys)
     return EntryAnalysis(
         sentences=[
@@ -69,10 +72,12 @@ def analyze_entry(note: str, place_name: str | None) -> EntryAnalysis:
         aliases=find_aliases(parsed_note),
         context_keys=[
             *place_keys,
-            *find_implied_keys(parsed_note, place_name or "", stated_keys),
+            *find_implied_keys(factual_text, stated_keys),
+            *find_associated_keys(factual_text),
             *_find_trait_keys(phrases, place_keys),
         ],
         folded_text=fold_text(f"{note} {place_name or ''}"),
+        pronunciation=transcribe_tokens(parsed_note.tokens),
     )
 
 
@@ -81,13 +86,14 @@ def encode_analysis(analysis: EntryAnalysis) -> bytes:
 
 
 def decode_analysis(data: bytes) -> EntryAnalysis:
-    sentences, phrases, aliases, context_keys, folded_text = orjson.loads(data)
+    sentences, phrases, aliases, context_keys, folded_text, pronunciation = orjson.loads(data)
     return EntryAnalysis(
         [Sentence(*fields) for fields in sentences],
         [NounPhrase(*fields) for fields in phrases],
         [Alias(*fields) for fields in aliases],
         context_keys,
         folded_text,
+        pronunciation,
     )
 
 
@@ -115,7 +121,12 @@ def _build_place_keys(parsed_place: ParsedText) -> list[str]:
         for word in (token, *token.parts[:1])
         if word.is_noun
     ]
-    return _merge_keys([*build_token_keys(parsed_place), address_keys])
+    return _merge_keys(
+        [
+            *build_token_keys(parsed_place, [item.place for item in parsed_place.places]),
+            address_keys,
+        ]
+    )
 
 
 def _find_trait_keys(phrases: Sequence[NounPhrase], place_keys: Sequence[str]) -> Iterator[str]:

@@ -17,6 +17,7 @@ from hitokoma.text_analysis.index_keys import (
     qualify_key,
 )
 from hitokoma.text_analysis.modality import Modality
+from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.tokenizer import Token
 from hitokoma.text_analysis.vectors import find_vector_row
@@ -31,7 +32,7 @@ from hitokoma.text_analysis.words import (
 MIN_CATEGORIZED_LENGTH = 3
 
 
-def build_token_keys(parsed: ParsedText, entry_places: Sequence[Place] = ()) -> list[list[str]]:
+def build_token_keys(parsed: ParsedText, entry_places: Sequence[Place]) -> list[list[str]]:
     """Return the keys of each token, qualified by its modality."""
     modalities = list(parsed.modalities)
     for mention in parsed.places:
@@ -54,6 +55,8 @@ def _find_mention_keys(parsed: ParsedText) -> Iterator[tuple[int, str]]:
     for mention in parsed.concepts:
         for key in build_concept_keys(mention.concept, is_implied=mention.is_implied):
             yield mention.span.token_start, key
+        if mention.is_implied and len(get_token_range(mention.span)) > 1:
+            yield mention.span.token_start, build_key(KeyKind.WORD, fold_text(mention.span.text))
     for name in parsed.names:
         for key in build_name_keys(name):
             yield name.span.token_start, key

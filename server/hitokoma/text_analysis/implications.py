@@ -13,9 +13,6 @@ from hitokoma.text_analysis.index_keys import (
     build_key,
     get_concept_keys,
 )
-from hitokoma.text_analysis.modality import Modality
-from hitokoma.text_analysis.normalization import normalize_text
-from hitokoma.text_analysis.parsed_text import ParsedText
 
 
 @dataclass(frozen=True)
@@ -35,15 +32,8 @@ class _Rule:
         )
 
 
-def find_implied_keys(
-    note: ParsedText, place_name: str = "", keys: Iterable[str] = ()
-) -> list[str]:
-    """Return the keys that follow from an entry's text and keys. Rules apply in file order."""
-    factual_text = "".join(
-        token.surface if modality is Modality.FACTUAL else " "
-        for token, modality in zip(note.tokens, note.modalities, strict=True)
-    )
-    text = f"{factual_text}。{normalize_text(place_name)}"
+def find_implied_keys(text: str, keys: Iterable[str] = ()) -> list[str]:
+    """Return the keys that follow from an entry's factual text and its keys, rule by rule."""
     stated_keys = set(keys)
     known_keys = set(stated_keys)
     for rule in _load_rules():

@@ -34,7 +34,10 @@ class KeyKind(StrEnum):
     VECTOR_ROW = "vector"
     CONCEPT_VECTOR_ROW = "known"
     CONCEPT = "concept"
+    # Evidence of a concept that the entry does not name, from the strongest to the weakest.
     IMPLIED_CONCEPT = "cue"
+    SUGGESTED_CONCEPT = "suggestion"
+    HINTED_CONCEPT = "hint"
     PLACE = "place"
     # A word of the entry's place name.
     ADDRESS = "address"

@@ -51,7 +51,7 @@ def find_modalities(tokens: Sequence[Token], mentions: Mentions) -> list[Modalit
     }
     for marker in find_markers(tokens):
         for index in _find_scope(tokens, marker, cause_indexes):
-            if marker.modality is Modality.INTENDED or index not in cause_indexes:
+            if marker.modality is not Modality.CANCELLED or index not in cause_indexes:
                 modalities[index] = marker.modality
     return modalities
 

@@ -23,6 +23,13 @@ class ParsedText:
     names: list[NameMention]
     actions: list[ActionMention]
 
+    def get_factual_text(self) -> str:
+        """Return the text with a space for each token that is not factual."""
+        return "".join(
+            token.surface if modality is Modality.FACTUAL else " "
+            for token, modality in zip(self.tokens, self.modalities, strict=True)
+        )
+
     def get_person_spans(self) -> list[Span]:
         """Return the spans of names and of words for people, such as 母 or 同僚."""
         return [name.span for name in self.names] + [

@@ -70,9 +70,9 @@ def compile_hiragana_name_pattern() -> re.Pattern[str]:
     alternatives = "|".join(name if len(name) > 2 else f"(?<![一-龥]){name}" for name in names)
     ambiguous_names = "|".join(sorted(get_word_class("ambiguous_hiragana_names")))
     return re.compile(
-        f"(?<![ぁ-ゖ一-龥])(?:{ambiguous_names})(?=と[^ぁ-ゖ]|ちゃん|くん)|"
         f"(?:(?<![ぁ-ゖ])|(?<=[とがのはもにをで])|(?<=から)|(?<=めて))(?:{alternatives})"
         "(?=[^ぁ-ゖー]|$|[とがのはもにをへ]|から|って|ちゃん|くん|さん|たち)"
+        f"|(?<![ぁ-ゖ一-龥])(?:{ambiguous_names})(?=と[^ぁ-ゖ]|ちゃん|くん)"
     )
 
 

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from functools import cache
 
 from hitokoma.text_analysis.gazetteer import Place, PlaceMention, load_places
-from hitokoma.text_analysis.grammar import compile_alternatives, load_grammar
+from hitokoma.text_analysis.grammar import compile_alternatives, is_in_concept_group, load_grammar
 from hitokoma.text_analysis.modality import Modality
 from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.words import join_surfaces
@@ -24,11 +24,26 @@ def get_place_modality(
     text = join_surfaces(note.tokens)
     is_only_mentioned = (
         not mention.is_location
+        or (not entry_places and _is_modifier(note, mention))
         or _compile_pattern("origin").match(text, mention.span.end)
         or _is_visited_by_another_person(note, text[: mention.span.start])
         or _is_far_from(mention.place, entry_places)
     )
     return Modality.REPORTED if is_only_mentioned else Modality.FACTUAL
+
+
+def _is_modifier(note: ParsedText, mention: PlaceMention) -> bool:
+    """Return whether the name begins a compound that is no visit: 名古屋公演, but not 京都旅行."""
+    following_tokens = note.tokens[mention.span.token_end :]
+    names_venue = any(
+        item.span.start == mention.span.end and is_in_concept_group(item.concept, "visit_heads")
+        for item in note.concepts
+    ) or any(place.span.start == mention.span.end for place in note.places)
+    return (
+        any(token.is_noun for token in following_tokens[:1])
+        and not names_venue
+        and not _compile_pattern("visit").match(join_surfaces(following_tokens))
+    )
 
 
 def _is_visited_by_another_person(note: ParsedText, preceding_text: str) -> bool:

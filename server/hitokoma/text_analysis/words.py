@@ -1,5 +1,6 @@
 """Grammatical properties of a token in its context."""
 
+import unicodedata
 from collections.abc import Sequence
 from itertools import takewhile
 
@@ -86,6 +87,12 @@ def get_surface(tokens: Sequence[Token], index: int) -> str:
 
 def join_surfaces(tokens: Sequence[Token]) -> str:
     return "".join(token.surface for token in tokens)
+
+
+def transcribe_tokens(tokens: Sequence[Token]) -> str:
+    """Return the reading without voicing marks, which vary in compounds: カキ小屋, 牡蠣小屋."""
+    reading = unicodedata.normalize("NFD", "".join(token.reading for token in tokens))
+    return "".join(character for character in reading if not unicodedata.combining(character))
 
 
 def create_span(tokens: Sequence[Token], token_start: int, token_end: int) -> Span:

@@ -35,11 +35,13 @@ from hitokoma.text_analysis.words import (
     is_adverbial_noun,
     is_content_word,
     is_negated,
+    is_nominal,
     is_numeral,
     is_particle,
     is_verb,
     is_verbal_noun,
     join_surfaces,
+    transcribe_tokens,
 )
 
 MIN_CLIPPED_LENGTH = 3
@@ -59,6 +61,7 @@ def extract_terms(parsed: ParsedText, ignored_indexes: Set[int] = frozenset()) -
         terms.append(
             replace(
                 _attach_components(term, tokens[span.token_start : span.token_end]),
+                pronunciation=transcribe_tokens(tokens[span.token_start : span.token_end]),
                 token_range=get_token_range(span),
                 particle=_find_particle(tokens[span.token_end :]),
             )
@@ -83,6 +86,10 @@ def _propose_terms(parsed: ParsedText) -> Iterator[tuple[Span, Term]]:
     for mention in parsed.concepts:
         if not mention.is_implied and _covers_whole_tokens(mention.span, tokens):
             yield mention.span, _create_concept_term(mention, parsed)
+    for mention in parsed.concepts:
+        words = tokens[mention.span.token_start : mention.span.token_end]
+        if len(words) > 1 and is_nominal(words[-1]):
+            yield mention.span, _create_cue_term(mention)
     for index in range(len(tokens)):
         if is_content_word(tokens, index):
             yield create_span(tokens, index, index + 1), _create_word_term(index, parsed)
@@ -152,6 +159,18 @@ def _create_concept_term(mention: ConceptMention, parsed: ParsedText) -> Term:
     if span.text in get_word_class("circumstances"):
         return replace(term, necessity=Necessity.OPTIONAL)
     return term
+
+
+def _create_cue_term(mention: ConceptMention) -> Term:
+    """Keep a compound that is a cue in one term: 合同説明会, not 合同 and 説明会."""
+    text = mention.span.text
+    return Term(
+        text,
+        TermKind.THING,
+        frozenset([build_key(KeyKind.WORD, fold_text(text))]),
+        related_keys=get_concept_keys([mention.concept.name]),
+        spellings=(fold_text(text),),
+    )
 
 
 def _create_word_term(index: int, parsed: ParsedText) -> Term:

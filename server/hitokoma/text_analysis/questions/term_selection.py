@@ -95,7 +95,9 @@ def create_action_terms(
 
 def _find_paraphrase_keys(parsed: ParsedText) -> frozenset[str]:
     """The rules that find a concept in a note also find it in a question: 腰を痛めた is 腰痛."""
-    implied_keys = select_keys(find_implied_keys(parsed), KeyKind.IMPLIED_CONCEPT)
+    implied_keys = select_keys(
+        find_implied_keys(parsed.get_factual_text()), KeyKind.IMPLIED_CONCEPT
+    )
     return get_concept_keys(map(get_key_value, implied_keys))
 
 

@@ -5,7 +5,7 @@ from enum import Enum, StrEnum, auto
 
 from hitokoma.text_analysis.concepts import Concept
 from hitokoma.text_analysis.gazetteer import Place
-from hitokoma.text_analysis.grammar import is_in_concept_group
+from hitokoma.text_analysis.grammar import get_concept_group, is_in_concept_group
 
 
 class TermKind(StrEnum):
@@ -37,6 +37,7 @@ class Term:
     related_keys: frozenset[str] = frozenset()
     # Folded spellings, for words that the tokenizer splits differently in an entry.
     spellings: tuple[str, ...] = ()
+    pronunciation: str = ""
     # The words of a compound: an entry with all of them also matches.
     components: tuple["Term", ...] = ()
     concept: Concept | None = None
@@ -45,6 +46,11 @@ class Term:
     # The tokens of the term in the question, and the particle that follows them.
     token_range: range = range(0)
     particle: str = ""
+
+    @property
+    def is_broad(self) -> bool:
+        """Whether the term names a whole field, such as 家事 or 仕事."""
+        return self.concept is not None and self.concept.name in get_concept_group("fields")
 
     def is_in_concept_group(self, group_name: str) -> bool:
         return self.concept is not None and is_in_concept_group(self.concept, group_name)
