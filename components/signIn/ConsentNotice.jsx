@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { LEGAL_PAGES } from "../../constants/legalPages";
-import { sizes } from "../../constants/theme";
+import { sizes, spacing } from "../../constants/theme";
 import { useLinks } from "../../hooks/links";
 import AppText from "../common/AppText";
 import PressableScale from "../common/PressableScale";
