@@ -1,5 +1,6 @@
 """Builds the application with its real collaborators, for the API and the command line."""
 
+import gc
 import logging
 import os
 from uuid import uuid4
@@ -18,6 +19,9 @@ from hitokoma.environment import load_config
 from hitokoma.search.index import DiaryIndex
 from hitokoma.search.pipeline import build_answer_prompt
 from hitokoma.text_analysis.entry_analysis import analyze_entry
+
+# Above the number of objects in one batch of entries, so that batches cause no collections.
+GC_ALLOCATION_THRESHOLD = 50_000
 
 
 def create_production_app() -> Flask:
@@ -47,4 +51,11 @@ def preload_language_data(app: Flask) -> None:
         entry = PromptEntry(uuid4(), "海でかき氷", "江の島", now, ())
         index = DiaryIndex()
         index.put_entry(entry, analyze_entry(entry.note, entry.place_name))
-        build_answer_prompt(index, "今日、海に行った？", now.date(), get_provider())
+        build_answer_prompt(index, "きょう、うみにいった？", now.date(), get_provider())
+
+
+def configure_garbage_collector() -> None:
+    """Exempt the objects loaded so far from collection, since scanning them pauses requests."""
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)

@@ -1,23 +1,26 @@
-"""Streams an account as a ZIP. Only one photo is in memory at a time."""
+"""Streams an account as a ZIP. Memory holds its text in compressed form, and one photo."""
 
-from collections.abc import Iterator, Mapping
-from dataclasses import dataclass, replace
+from collections.abc import Iterable, Iterator, Mapping, Sequence
+from dataclasses import dataclass
 from datetime import datetime
+from typing import cast
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, extract, literal, select
 from zipstream import ZIP_DEFLATED, ZipStream
 
 from hitokoma.accounts.models import User
 from hitokoma.accounts.users import get_user_cipher
-from hitokoma.archives.index_page import INDEX_PAGE_NAME, render_index_page
-from hitokoma.archives.manifest import MANIFEST_NAME, ArchivedEntry, ArchivedPhoto, encode_manifest
+from hitokoma.archives.compressed_items import CompressedItems
+from hitokoma.archives.index_page import INDEX_PAGE_NAME, stream_index_page
+from hitokoma.archives.manifest import MANIFEST_NAME, ArchivedEntry, ArchivedPhoto, stream_manifest
+from hitokoma.dependencies import get_object_store
 from hitokoma.encryption import Cipher
-from hitokoma.entries.models import Entry
-from hitokoma.extensions import db, release_connection
+from hitokoma.entries.merging import EntryCopy
+from hitokoma.entries.models import Entry, convert_to_local_time, decrypt_entry_text
+from hitokoma.extensions import ColumnRow, db, release_connection
 from hitokoma.photos.models import Photo
-from hitokoma.photos.storage import PhotoSize, read_photo_object
 
 ENTRY_BATCH_SIZE = 500
 # Approximate size of a file's two headers, its data descriptor and its Deflate block headers.
@@ -32,66 +35,109 @@ class ArchiveExport:
     chunks: Iterator[bytes]
 
 
+@dataclass(frozen=True)
+class _StoredPhoto(ArchivedPhoto):
+    object_key: str
+    byte_count: int
+
+
+@dataclass(frozen=True)
+class _File:
+    path: str
+    byte_count: int
+    chunks: Iterable[bytes]
+
+
 def export_archive(user: User, now: datetime) -> ArchiveExport:
-    photo_rows = db.session.scalars(select(Photo).filter_by(user_id=user.id, deleted_at=None))
-    photos = {photo.id: photo for photo in photo_rows}
-    entries = _list_archived_entries(user, photos)
+    cipher = get_user_cipher(user)
+    entries = CompressedItems(_read_entries(user, cipher))
     release_connection()
     today = now.astimezone(ZoneInfo(user.timezone)).date()
-    documents = {
-        INDEX_PAGE_NAME: render_index_page(entries, today).encode(),
-        MANIFEST_NAME: encode_manifest(entries, now),
-    }
-    # JPEG does not compress. Deflate at level 0 replaces the stored method, which some unzip
-    # tools refuse in a streamed archive.
-    archive = ZipStream(compress_type=ZIP_DEFLATED, compress_level=0)
-    for name, content in documents.items():
-        archive.add(content, name)
-    for entry in entries:
-        for archived_photo in entry.photos:
-            photo = photos[archived_photo.id]
-            archive.add(_stream_photo(user, photo), archived_photo.path, size=photo.byte_count)
-    file_sizes = [*map(len, documents.values()), *(photo.byte_count for photo in photos.values())]
+    documents = [
+        _build_document(INDEX_PAGE_NAME, stream_index_page(entries, today)),
+        _build_document(MANIFEST_NAME, stream_manifest(entries, now)),
+    ]
+
+    def list_files() -> Iterator[_File]:
+        yield from documents
+        for entry in entries:
+            for photo in cast(Sequence[_StoredPhoto], entry.photos):
+                yield _File(photo.path, photo.byte_count, _stream_object(cipher, photo.object_key))
+
     return ArchiveExport(
         file_name=f"hitokoma-{today}.zip",
-        estimated_byte_count=sum(size + FILE_OVERHEAD_BYTES for size in file_sizes),
-        chunks=iter(archive),
+        estimated_byte_count=sum(file.byte_count + FILE_OVERHEAD_BYTES for file in list_files()),
+        chunks=_stream_zip(list_files()),
     )
 
 
-def _list_archived_entries(user: User, photos: Mapping[UUID, Photo]) -> list[ArchivedEntry]:
-    cipher = get_user_cipher(user)
-    entries = db.session.scalars(
-        select(Entry)
+def _read_entries(user: User, cipher: Cipher) -> Iterator[ArchivedEntry]:
+    """Yield the user's entries by their local time, the newest first."""
+    local_seconds = extract("epoch", Entry.occurred_at) + Entry.utc_offset_minutes * 60
+    result = db.session.execute(
+        select(Entry.__table__)
         .filter_by(user_id=user.id, deleted_at=None)
-        .order_by(Entry.occurred_at.desc(), Entry.id)
+        .order_by(local_seconds.desc(), Entry.id)
         .execution_options(yield_per=ENTRY_BATCH_SIZE)
     )
-    return [_build_archived_entry(entry, cipher, photos) for entry in entries]
+    for rows in result.partitions():
+        photo_ids = [photo_id for row in rows for photo_id in row.photo_ids]
+        photo_rows = db.session.execute(
+            select(Photo.id, Photo.entry_id, Photo.taken_at, Photo.object_key, Photo.byte_count)
+            .filter_by(user_id=user.id, deleted_at=None)
+            .where(Photo.id == any_(literal(photo_ids, ARRAY(Uuid))))
+        )
+        photos = {photo.id: photo for photo in photo_rows}
+        yield from (_build_archived_entry(row, cipher, photos) for row in rows)
 
 
 def _build_archived_entry(
-    entry: Entry, cipher: Cipher, photos: Mapping[UUID, Photo]
+    entry: ColumnRow, cipher: Cipher, photos: Mapping[UUID, ColumnRow]
 ) -> ArchivedEntry:
-    local_date = entry.local_occurred_at.date()
-    uploaded_ids = tuple(
-        photo_id
+    local_date = convert_to_local_time(entry.occurred_at, entry.utc_offset_minutes).date()
+    stored_photos = [
+        _StoredPhoto(
+            id=photo_id,
+            path=f"photos/{local_date}_{photo_id}.jpg",
+            taken_at=photo.taken_at,
+            object_key=photo.object_key,
+            byte_count=photo.byte_count,
+        )
         for photo_id in entry.photo_ids
-        if photo_id in photos and photos[photo_id].entry_id == entry.id
-    )
+        if (photo := photos.get(photo_id)) and photo.entry_id == entry.id
+    ]
+    text = decrypt_entry_text(cipher, entry.encrypted_text)
     return ArchivedEntry(
         id=entry.id,
-        content=replace(entry.read_copy(cipher), photo_ids=uploaded_ids, stamps={}),
+        content=EntryCopy(
+            note=text.note,
+            occurred_at=entry.occurred_at,
+            utc_offset_minutes=entry.utc_offset_minutes,
+            place_name=text.place_name,
+            photo_ids=tuple(photo.id for photo in stored_photos),
+            tags=text.tags,
+            is_favorite=entry.is_favorite,
+        ),
         tag_source=entry.tag_source,
         created_at=entry.created_at,
-        photos=[
-            ArchivedPhoto(
-                photo_id, f"photos/{local_date}_{photo_id}.jpg", photos[photo_id].taken_at
-            )
-            for photo_id in uploaded_ids
-        ],
+        photos=stored_photos,
     )
 
 
-def _stream_photo(user: User, photo: Photo) -> Iterator[bytes]:
-    yield read_photo_object(user, photo, PhotoSize.FULL)
+def _build_document(path: str, chunks: Iterable[bytes]) -> _File:
+    stored_chunks = CompressedItems(chunks)
+    return _File(path, sum(map(len, stored_chunks)), stored_chunks)
+
+
+def _stream_object(cipher: Cipher, object_key: str) -> Iterator[bytes]:
+    yield cipher.decrypt_bytes(get_object_store().read_object(object_key))
+
+
+def _stream_zip(files: Iterable[_File]) -> Iterator[bytes]:
+    # JPEG does not compress. Deflate at level 0 replaces the stored method, which some unzip
+    # tools refuse in a streamed archive.
+    archive = ZipStream(compress_type=ZIP_DEFLATED, compress_level=0)
+    for file in files:
+        archive.add(iter(file.chunks), file.path, size=file.byte_count)
+        yield from archive.file()
+    yield from archive.footer()

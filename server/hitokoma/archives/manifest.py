@@ -1,7 +1,8 @@
 """Writes and reads entries.json, which docs/archive-format.md describes."""
 
 import json
-from collections.abc import Iterator, Sequence
+from collections import deque
+from collections.abc import Iterable, Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import datetime
@@ -88,13 +89,20 @@ class ArchivedEntrySchema(EntryContentSchema):
         )
 
 
-def encode_manifest(entries: Sequence[ArchivedEntry], exported_at: datetime) -> bytes:
+def stream_manifest(entries: Iterable[ArchivedEntry], exported_at: datetime) -> Iterator[bytes]:
+    """Yield indented JSON, one entry at a time."""
     manifest = {
         "version": FORMAT_VERSION,
         "exportedAt": format_utc_time(exported_at),
-        "entries": [_serialize_entry(entry) for entry in entries],
+        "entries": [],
     }
-    return orjson.dumps(manifest, option=orjson.OPT_INDENT_2 | orjson.OPT_APPEND_NEWLINE)
+    prefix, suffix = orjson.dumps(manifest, option=orjson.OPT_INDENT_2).split(b"[]")
+    yield prefix + b"["
+    for index, entry in enumerate(entries):
+        item = orjson.dumps(_serialize_entry(entry), option=orjson.OPT_INDENT_2)
+        separator = b",\n" if index else b"\n"
+        yield (separator + item).replace(b"\n", b"\n    ")
+    yield b"\n  ]" + suffix + b"\n"
 
 
 def parse_manifest(content: bytes, now: datetime) -> list[ArchivedEntry]:
@@ -106,9 +114,11 @@ def parse_manifest(content: bytes, now: datetime) -> list[ArchivedEntry]:
     """
     schema = ArchivedEntrySchema()
     entries: list[ArchivedEntry] = []
-    for index, item in enumerate(_parse_items(content)):
-        with _report_invalid_value(f"entries[{index}]"):
-            entries.append(schema.load(item))
+    # Each item is released once it is loaded to limit the peak memory.
+    items = deque(_parse_items(content))
+    while items:
+        with _report_invalid_value(f"entries[{len(entries)}]"):
+            entries.append(schema.load(items.popleft()))
             check_occurred_at(entries[-1].content.occurred_at, now)
     with _report_invalid_value("entries"):
         check_unique_ids([entry.id for entry in entries])

@@ -67,6 +67,29 @@ def test_index_page_uses_the_local_date_of_the_entry(signed_in_client):
     assert "3月1日（日）<small>07:30" in export_files(signed_in_client)["index.html"].decode()
 
 
+def test_index_page_has_one_heading_for_a_month_whose_entries_differ_in_offset(signed_in_client):
+    for time, utc_offset_minutes in [("20:00", 540), ("21:00", -600), ("22:00", 540)]:
+        save_new_entry(
+            signed_in_client, occurredAt=f"2026-02-28T{time}Z", utcOffsetMinutes=utc_offset_minutes
+        )
+
+    page = export_files(signed_in_client)["index.html"].decode()
+
+    assert re.findall('<h2 id="month-(.+)"', page) == ["2026-3", "2026-2"]
+
+
+def test_archive_has_the_photos_of_every_batch(signed_in_client, user, monkeypatch):
+    monkeypatch.setattr("hitokoma.archives.exporting.ENTRY_BATCH_SIZE", 2)
+    monkeypatch.setattr("hitokoma.archives.compressed_items.ITEMS_PER_BLOCK", 2)
+    for _ in range(3):
+        create_entry_with_photos(user)
+
+    files = export_files(signed_in_client)
+
+    paths = [entry["photos"][0]["path"] for entry in read_manifest(files)["entries"]]
+    assert [files[path] for path in paths] == [build_jpeg()] * 3
+
+
 def test_archive_omits_deleted_and_other_users_entries(signed_in_client):
     create_entry_with_photos(create_user())
     delete_entry(signed_in_client, save_new_entry_with_photos(signed_in_client, 1), updated_at=2)

@@ -8,7 +8,7 @@ from uuid import UUID
 from hypothesis import given
 from hypothesis import strategies as st
 
-from hitokoma.archives.manifest import encode_manifest, parse_manifest
+from hitokoma.archives.manifest import parse_manifest, stream_manifest
 from hitokoma.archives.reader import ArchiveReader
 from hitokoma.errors import DomainError
 from tests.support.archives import build_zip
@@ -26,7 +26,7 @@ VALID_ENTRY = {
     "createdAt": "2026-08-15T05:30:00.000Z",
     "photos": [],
 }
-EMPTY_MANIFEST = encode_manifest([], NOW)
+EMPTY_MANIFEST = b"".join(stream_manifest([], NOW))
 VALID_ZIP = build_zip({"entries.json": EMPTY_MANIFEST})
 
 json_values = st.recursive(
@@ -53,4 +53,4 @@ def test_entry_with_any_value_is_refused_or_importable_after_an_export(key, valu
     with suppress(DomainError):
         entries = parse_manifest(manifest, NOW)
 
-    assert parse_manifest(encode_manifest(entries, NOW), NOW) == entries
+    assert parse_manifest(b"".join(stream_manifest(entries, NOW)), NOW) == entries

@@ -16,7 +16,7 @@
 <nav>
 <details>
   <summary>月をえらぶ</summary>
-  {%- for year, months in years.items() %}
+  {%- for year, months in months_by_year.items() %}
   <div>
     <b>{{ year }}年</b>
     <ul class="chips">
@@ -27,21 +27,21 @@
 </details>
 </nav>
 <main>
-{%- for year, months in years.items() %}
-{%- for month, timed_entries in months.items() %}
-<h2 id="month-{{ year }}-{{ month }}">{{ year }}年{{ month }}月</h2>
 {%- for time, entry in timed_entries %}
+{%- if loop.changed(time.year, time.month) %}
+<h2 id="month-{{ time.year }}-{{ time.month }}">{{ time.year }}年{{ time.month }}月</h2>
+{%- endif %}
 <article>
   {%- if entry.photos %}
   <div class="photos">
     {%- for photo in entry.photos %}
-    <a href="{{ photo.path }}"><img src="{{ photo.path }}" alt="{{ month }}月{{ time.day }}日の写真 {{ loop.index }}" loading="lazy"></a>
+    <a href="{{ photo.path }}"><img src="{{ photo.path }}" alt="{{ time.month }}月{{ time.day }}日の写真 {{ loop.index }}" loading="lazy"></a>
     {%- endfor %}
   </div>
   {%- endif %}
   <div class="text">
     <h3>
-      <time datetime="{{ time.isoformat(timespec='minutes') }}">{{ month }}月{{ time.day }}日（{{ "月火水木金土日"[time.weekday()] }}）<small>{{ time.strftime("%H:%M") }}</small></time>
+      <time datetime="{{ time.isoformat(timespec='minutes') }}">{{ time.month }}月{{ time.day }}日（{{ "月火水木金土日"[time.weekday()] }}）<small>{{ time.strftime("%H:%M") }}</small></time>
       {%- if entry.content.is_favorite %}<span class="favorite" role="img" aria-label="お気に入り">♥</span>{% endif %}
     </h3>
     {%- if entry.content.place_name %}
@@ -55,8 +55,6 @@
     {%- endif %}
   </div>
 </article>
-{%- endfor %}
-{%- endfor %}
 {%- else %}
 <p>まだ記録がありません。</p>
 {%- endfor %}
