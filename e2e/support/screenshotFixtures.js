@@ -16,8 +16,8 @@ const test = appTest.extend({
     const devTools = await context.newCDPSession(page);
     await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: SAFE_AREA_INSETS });
 
-    await use(async (name, targetPage = page) => {
-      for (const colorScheme of ["dark", "light"]) {
+    await use(async (name, targetPage = page, colorSchemes = ["dark", "light"]) => {
+      for (const colorScheme of colorSchemes) {
         await targetPage.emulateMedia({ colorScheme });
         await targetPage.waitForTimeout(ANIMATION_TIMEOUT_MS);
         await targetPage.screenshot({
