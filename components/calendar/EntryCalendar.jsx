@@ -94,7 +94,7 @@ export default function EntryCalendar({ entries, savedEntry }) {
           pose="default"
           tone="neutral"
           title="この月のひとこまはありません"
-          message="日付をえらぶと、その日のひとこまをのこせます。"
+          message="日付をえらんで、のこせます。"
           style={styles.details}
         />
       )}

@@ -68,6 +68,7 @@ export default function MonthCard({
                     <DayCell
                       date={date}
                       entries={entriesByDate.get(date)}
+                      coverHeight={isNarrow ? 36 : 48}
                       isFuture={date > today}
                       isSelected={date === selectedDate}
                       onPress={() => pressDate(date)}
@@ -91,7 +92,7 @@ function DayCell({ date, entries, isFuture, ...cellProps }) {
       captionVariant="numeralS"
       captionColor={getDateColor(date, isFuture ? "textSecondary" : "textPrimary")}
       entries={entries}
-      coverHeight={48}
+
       disabled={isFuture && !entries}
       accessibilityHint={entries || isFuture ? undefined : "この日のひとこまをのこします"}
       {...cellProps}

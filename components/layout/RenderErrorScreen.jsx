@@ -12,7 +12,7 @@ export default function RenderErrorScreen({ retry }) {
         pose="sleeping"
         badgeIcon={CircleAlert}
         title="画面をひらけませんでした"
-        message={"保存したひとこまは、のこっています。\nもう一度お試しください。"}
+        message={"保存したひとこまは無事です。\nもう一度お試しください。"}
       >
         <Button label="もう一度ひらく" icon={RotateCw} onPress={retry} />
       </MessageScreen>

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { durations, radii, sizes, spacing } from "../../constants/theme";
 import { useThemedStyles } from "../../contexts/ThemeContext";
 import { useCurrentToast } from "../../contexts/ToastContext";
+import { useIsNarrow } from "../../hooks/layout";
 import { useFadeInStyle } from "../../hooks/motion";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
@@ -35,6 +36,7 @@ const MARGINS_BY_PATHNAME = {
 export default function ToastHost() {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
   const pathname = usePathname();
   const toast = useCurrentToast();
   const fadeIn = useFadeInStyle({ duration: durations.toast, distance: spacing.md });
@@ -51,7 +53,7 @@ export default function ToastHost() {
             role="alert"
             style={[styles.toast, MARGINS_BY_PATHNAME[pathname], fadeIn]}
           >
-            <Icon icon={ICONS[toast.kind]} size={20} color="onInverseSurface" />
+            {!isNarrow && <Icon icon={ICONS[toast.kind]} size={20} color="onInverseSurface" />}
             <AppText color="onInverseSurface" style={styles.message}>
               {toast.message}
             </AppText>

@@ -38,6 +38,13 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs
   },
-  title: { flexDirection: "row", alignItems: "center", flexShrink: 1, gap: spacing.sm },
+  title: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    flexShrink: 1,
+    columnGap: spacing.sm,
+    paddingVertical: spacing.xs
+  },
   rule: { flex: 1, marginLeft: spacing.md }
 });

@@ -21,7 +21,7 @@ export default function EmptyTimeline() {
       refreshControl={<SyncRefreshControl />}
       contentContainerStyle={[styles.content, isNarrow && styles.narrowContent]}
     >
-      <Illustration size={isNarrow ? 144 : 232} />
+      <Illustration size={isNarrow ? 120 : 232} />
       <View style={styles.text}>
         <AppText role="heading" variant="title1" align="center">
           {"最初のひとこまを\nのこしましょう"}

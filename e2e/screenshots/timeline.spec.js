@@ -128,7 +128,8 @@ test("entry detail", async ({ page, account, openApp, captureScreen }) => {
   await captureScreen("entry-detail-no-photo");
 
   await page.getByRole("button", { name: /五重塔/ }).click();
-  await waitForPhoto(page, "1枚目の写真を拡大する");
+  await waitForPhoto(page, "4枚目の写真を拡大する");
+  await expect(page.getByRole("tab").locator("img")).toHaveCount(4);
   await captureScreen("entry-detail");
 
   await page.getByRole("button", { name: "1枚目の写真を拡大する" }).click();
