@@ -13,7 +13,7 @@ from hitokoma.config import Config
 from hitokoma.dependencies import EXTENSION_NAME, Dependencies
 from hitokoma.encryption import Cipher
 from hitokoma.error_responses import register_error_handlers
-from hitokoma.extensions import build_engine_url, db, mail, migrate
+from hitokoma.extensions import build_engine_url, close_session, db, mail, migrate
 from hitokoma.logs import describe_exception
 from hitokoma.object_store import ObjectStore
 from hitokoma.pages.responses import render_routing_error
@@ -57,6 +57,7 @@ def create_app(
         app.wsgi_app, x_for=config.trusted_proxy_count, x_proto=config.trusted_proxy_count
     )
     db.init_app(app)
+    app.teardown_appcontext(close_session)
     mail.init_app(app)
     migrate.init_app(app)
     _register_blueprints(app)

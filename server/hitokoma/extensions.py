@@ -1,5 +1,6 @@
 """Flask extensions, bound to an application by `create_app`, and the base class of the models."""
 
+from contextlib import suppress
 from datetime import datetime
 from pathlib import Path
 from typing import Any
@@ -9,6 +10,7 @@ from flask_mail import Mail
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import URL, DateTime, MetaData, Row, make_url
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, registry
 
 NAMING_CONVENTION = {
@@ -17,6 +19,15 @@ NAMING_CONVENTION = {
     "ck": "ck_%(table_name)s_%(constraint_name)s",
     "fk": "fk_%(table_name)s_%(referred_table_name)s",
     "pk": "pk_%(table_name)s",
+}
+
+# libpq parameters, which DATABASE_URL can override. Without them, a server that disappears
+# without closing its connections, as in a failover, blocks a thread for minutes or hours.
+CONNECTION_PARAMETERS = {
+    "connect_timeout": "10",
+    "keepalives_idle": "10",
+    "keepalives_interval": "10",
+    "tcp_user_timeout": "30000",
 }
 
 # Column values without the ORM's change tracking, which doubles the time to load many rows.
@@ -49,9 +60,16 @@ migrate = Migrate(db=db, directory=str(Path(__file__).with_name("migrations")))
 
 
 def build_engine_url(database_url: str) -> URL:
-    return make_url(database_url).set(drivername="postgresql+psycopg")
+    url = make_url(database_url)
+    return url.set(drivername="postgresql+psycopg", query={**CONNECTION_PARAMETERS, **url.query})
 
 
 def release_connection() -> None:
     """End a read-only transaction, so that slow work does not hold a pooled connection."""
     db.session.commit()
+
+
+def close_session(_error: BaseException | None) -> None:
+    """Close the session before Flask-SQLAlchemy does, which raises on a lost connection."""
+    with suppress(OperationalError):
+        db.session.close()

@@ -5,14 +5,12 @@ from uuid import UUID
 
 import psycopg
 from psycopg import sql
-from sqlalchemy import make_url
 
+from hitokoma.extensions import build_engine_url
 from hitokoma.live.events import CHANNEL, LiveEvent, parse_notification
 
 RECONNECT_DELAY_SECONDS = 1
 STOP_CHECK_INTERVAL_SECONDS = 0.2
-# Detects a connection that died without closing, as in a database failover.
-TCP_KEEPALIVE_SECONDS = 10
 
 logger = logging.getLogger(__name__)
 
@@ -30,7 +28,7 @@ class EventListener:
         on_event: Callable[[UUID, LiveEvent], None],
         on_connect: Callable[[], None],
     ) -> None:
-        self._database_url = make_url(database_url).set(drivername="postgresql")
+        self._database_url = build_engine_url(database_url).set(drivername="postgresql")
         self._on_event = on_event
         self._on_connect = on_connect
         self._stop_event = Event()
@@ -54,10 +52,7 @@ class EventListener:
     def _receive_events(self) -> None:
         # SQLAlchemy has no API for LISTEN, so this connection uses the driver directly.
         with psycopg.connect(
-            self._database_url.render_as_string(hide_password=False),
-            autocommit=True,
-            keepalives_idle=TCP_KEEPALIVE_SECONDS,
-            keepalives_interval=TCP_KEEPALIVE_SECONDS,
+            self._database_url.render_as_string(hide_password=False), autocommit=True
         ) as connection:
             connection.execute(sql.SQL("LISTEN {}").format(sql.Identifier(CHANNEL)))
             self._on_connect()
