@@ -1,10 +1,13 @@
 from datetime import date
+from unittest.mock import patch
 
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from hitokoma.text_analysis.dates import DateRange, find_date_phrase
+from hitokoma.text_analysis.dates.expressions import DateExpression
+from hitokoma.text_analysis.dates.phrases import MAX_RESOLVED_EXPRESSION_COUNT
 
 WEDNESDAY = date(2027, 2, 10)
 
@@ -159,3 +162,14 @@ def test_arbitrary_fragments_give_an_ordered_range_or_none(text):
 
     date_range = phrase.date_range if phrase else DateRange(WEDNESDAY, WEDNESDAY)
     assert date_range.start_date <= date_range.end_date
+
+
+def test_repetitive_text_resolves_a_limited_number_of_expressions():
+    resolve = DateExpression.resolve_preceding
+
+    with patch.object(
+        DateExpression, "resolve_preceding", autospec=True, side_effect=resolve
+    ) as resolve_spy:
+        find_date_phrase("月末" * 100, WEDNESDAY)
+
+    assert resolve_spy.call_count == MAX_RESOLVED_EXPRESSION_COUNT

@@ -12,6 +12,9 @@ from hitokoma.text_analysis.dates.ranges import EARLIEST_DATE, ONE_DAY, DateRang
 from hitokoma.text_analysis.normalization import normalize_text
 from hitokoma.text_analysis.tokenizer import tokenize_text
 
+# Resolving an expression can search several years, and a repetitive text has thousands of them.
+MAX_RESOLVED_EXPRESSION_COUNT = 20
+
 _APPROXIMATELY = "(?:の?(?:頃|ごろ|ころ|あたり)|くらい|ぐらい)?"
 _RANGE_CONNECTOR = re.compile(f"{_APPROXIMATELY} ?(?:から|より|[~〜ー−–-]|[とやか・、])[、 ]?")
 _RANGE_SUFFIX = re.compile(
@@ -75,6 +78,7 @@ class _PhraseScanner:
         self._text = text
         self._today = today
         self._tokens_by_start = {token.start: token for token in tokenize_text(text)}
+        self._resolved_count = 0
 
     def iterate_matches(self) -> Iterator[_Match]:
         scanned_end_index = 0
@@ -101,6 +105,9 @@ class _PhraseScanner:
     def _resolve_expression(
         self, expression: DateExpression, reference_date: date, is_following: bool
     ) -> DateRange | None:
+        self._resolved_count += 1
+        if self._resolved_count > MAX_RESOLVED_EXPRESSION_COUNT:
+            return None
         # Terms such as 13月 or 9999年前 denote no date.
         with suppress(ValueError, OverflowError):
             resolve = expression.resolve_following if is_following else expression.resolve_preceding
