@@ -7,25 +7,35 @@ from datetime import date
 from uuid import UUID
 
 from hitokoma.ai.prompts import PromptEntry
+from hitokoma.search.packed_analysis import PackedAnalysis, decompress_analysis, pack_analysis
 from hitokoma.text_analysis.aliases import Alias
 from hitokoma.text_analysis.dates import DateRange
 from hitokoma.text_analysis.entry_analysis import EntryAnalysis
 from hitokoma.text_analysis.index_keys import KeyKind, build_key, select_keys
 from hitokoma.text_analysis.normalization import fold_text
 
-# Fitted to tracemalloc measurements of decoded analyses with their postings.
-BYTES_PER_ENTRY = 1500
-BYTES_PER_POSTING = 150
+# Fitted to tracemalloc measurements.
+BYTES_PER_ENTRY = 900
+BYTES_PER_CHARACTER = 7
+BYTES_PER_KEY = 220
+BYTES_PER_POSTING = 9
 UUID_BIT_COUNT = 128
 
 
 @dataclass(slots=True, eq=False)
 class IndexedEntry:
     entry: PromptEntry
-    analysis: EntryAnalysis
     local_date: date
     # Orders by time, then by id. One integer sorts several times faster than a tuple.
     sort_key: int
+    folded_text: str
+    pronunciation: str
+    compressed_analysis: bytes
+
+    @property
+    def analysis(self) -> EntryAnalysis:
+        """Decoded on each access, because decoded analyses would quadruple the index's size."""
+        return decompress_analysis(self.compressed_analysis)
 
 
 class DiaryIndex:
@@ -34,37 +44,47 @@ class DiaryIndex:
     def __init__(self) -> None:
         self._entries: dict[UUID, IndexedEntry] = {}
         self._postings: defaultdict[str, list[IndexedEntry]] = defaultdict(list)
-        self._posting_count = 0
+        self._entry_byte_count = 0
         self._aliases: list[Alias] = []
 
     def put_entry(self, entry: PromptEntry, analysis: EntryAnalysis) -> None:
         """Add entry, or replace the entry with its id."""
+        self.put_packed_entry(entry, pack_analysis(analysis))
+
+    def put_packed_entry(self, entry: PromptEntry, packed: PackedAnalysis) -> None:
         self.remove_entry(entry.id)
-        occurred_at = entry.occurred_at
-        sort_key = int(occurred_at.timestamp()) << UUID_BIT_COUNT | entry.id.int
-        indexed = IndexedEntry(entry, analysis, occurred_at.date(), sort_key)
+        indexed = IndexedEntry(
+            entry,
+            local_date=entry.occurred_at.date(),
+            sort_key=int(entry.occurred_at.timestamp()) << UUID_BIT_COUNT | entry.id.int,
+            folded_text=packed.folded_text,
+            pronunciation=packed.pronunciation,
+            compressed_analysis=packed.compressed_analysis,
+        )
         self._entries[entry.id] = indexed
-        keys = _collect_keys(indexed)
+        keys = _collect_keys(entry, packed.keys)
         for key in keys:
             self._postings[key].append(indexed)
-        self._posting_count += len(keys)
-        self._aliases += analysis.aliases
+        self._entry_byte_count += _estimate_entry_bytes(indexed, len(keys))
+        self._aliases += packed.aliases
 
     def remove_entry(self, entry_id: UUID) -> None:
         """Remove the entry with entry_id, if there is one."""
         indexed = self._entries.pop(entry_id, None)
         if indexed is None:
             return
-        for alias in indexed.analysis.aliases:
+        analysis = indexed.analysis
+        for alias in analysis.aliases:
             self._aliases.remove(alias)
-        for key in _collect_keys(indexed):
+        keys = _collect_keys(indexed.entry, analysis.get_keys())
+        self._entry_byte_count -= _estimate_entry_bytes(indexed, len(keys))
+        for key in keys:
             self._postings[key].remove(indexed)
-            self._posting_count -= 1
             if not self._postings[key]:
                 del self._postings[key]
 
     def estimate_byte_count(self) -> int:
-        return len(self._entries) * BYTES_PER_ENTRY + self._posting_count * BYTES_PER_POSTING
+        return self._entry_byte_count + len(self._postings) * BYTES_PER_KEY
 
     def get_entries(self) -> Iterable[IndexedEntry]:
         return self._entries.values()
@@ -93,7 +113,14 @@ def build_tag_key(tag: str) -> str:
     return build_key(KeyKind.TAG, fold_text(tag))
 
 
-def _collect_keys(indexed: IndexedEntry) -> set[str]:
-    keys = indexed.analysis.get_keys()
-    keys.update(map(build_tag_key, indexed.entry.tags))
-    return keys
+def _collect_keys(entry: PromptEntry, analysis_keys: Iterable[str]) -> set[str]:
+    return {*analysis_keys, *map(build_tag_key, entry.tags)}
+
+
+def _estimate_entry_bytes(indexed: IndexedEntry, key_count: int) -> int:
+    return (
+        BYTES_PER_ENTRY
+        + len(indexed.folded_text) * BYTES_PER_CHARACTER
+        + len(indexed.compressed_analysis)
+        + key_count * BYTES_PER_POSTING
+    )

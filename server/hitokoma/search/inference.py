@@ -1,6 +1,5 @@
 """Concepts that an entry shows through its date, its place or what other entries have said."""
 
-from functools import cache
 from typing import Any
 
 from hitokoma.search.index import DiaryIndex, IndexedEntry
@@ -9,9 +8,17 @@ from hitokoma.text_analysis.gazetteer import Place, load_places
 from hitokoma.text_analysis.grammar import get_concept_group, load_grammar
 from hitokoma.text_analysis.index_keys import get_concept_keys, get_place_keys
 from hitokoma.text_analysis.questions.terms import Term, TermKind
+from hitokoma.text_analysis.visits import list_prefectures_and_countries
+
+# An area is part of daily life once it exceeds both a share of the home area's entries and a
+# number of months.
+MAX_TRIP_AREA_SHARE = 0.25
+MAX_TRIP_AREA_MONTH_COUNT = 5
 
 
 def find_inferred_entries(index: DiaryIndex, term: Term) -> set[IndexedEntry]:
+    if term.place and term.place.concept_names:
+        return _find_entries_near_sight(index, term.place)
     if term.concept is None:
         return set()
     if term.concept.name in get_concept_group("travel"):
@@ -27,10 +34,29 @@ def find_inferred_entries(index: DiaryIndex, term: Term) -> set[IndexedEntry]:
 
 
 def find_trip_entries(index: DiaryIndex) -> set[IndexedEntry]:
-    """Return the entries outside the home region, which is the one with the most entries."""
-    entries_by_region = [index.find_entries(get_place_keys(region)) for region in _list_regions()]
-    *away_entries, home_entries = sorted(entries_by_region, key=len)
-    return set().union(*away_entries) - home_entries
+    """Return the entries in prefectures and countries where the diarist seldom is."""
+    *other_areas, home_entries = sorted(
+        (index.find_entries(get_place_keys(area)) for area in list_prefectures_and_countries()),
+        key=len,
+    )
+    max_entry_count = MAX_TRIP_AREA_SHARE * len(home_entries)
+    trip_areas = [
+        entries
+        for entries in other_areas
+        if len(entries) <= max_entry_count
+        or len({entry.local_date.replace(day=1) for entry in entries}) <= MAX_TRIP_AREA_MONTH_COUNT
+    ]
+    return set().union(*trip_areas) - home_entries
+
+
+def _find_entries_near_sight(index: DiaryIndex, sight: Place) -> set[IndexedEntry]:
+    """A diarist who goes to a ward mostly for one sight also did when the entry names only the ward."""
+    area = load_places()[sight.ancestor_names[0]]
+    at_sight = index.find_entries(get_place_keys(sight))
+    elsewhere = index.find_entries(get_place_keys(area)) - at_sight
+    if len(elsewhere) > len(at_sight):
+        return set()
+    return {item for item in elsewhere if (item.entry.place_name or "").endswith(area.name)}
 
 
 def _apply_calendar_rule(index: DiaryIndex, rule: dict[str, Any]) -> set[IndexedEntry]:
@@ -50,8 +76,3 @@ def _apply_calendar_rule(index: DiaryIndex, rule: dict[str, Any]) -> set[Indexed
         if first_day <= [item.local_date.month, item.local_date.day] <= last_day
         and rule.get("weekday") in (None, item.local_date.weekday())
     }
-
-
-@cache
-def _list_regions() -> list[Place]:
-    return [place for place in load_places().values() if len(place.ancestor_names) == 1]

@@ -66,8 +66,5 @@ def _match_tags_and_substrings(
         return matches
     spellings = [text for text in term.spellings if len(text) >= MIN_SUBSTRING_LENGTH]
     return matches.union(
-        entry
-        for text in spellings
-        for entry in index.get_entries()
-        if text in entry.analysis.folded_text
+        entry for text in spellings for entry in index.get_entries() if text in entry.folded_text
     )

@@ -4,7 +4,14 @@ import re
 
 from hitokoma.ai.provider import AiProvider
 from hitokoma.search.index import DiaryIndex, IndexedEntry
-from hitokoma.text_analysis.index_keys import KeyKind, build_key, get_key_value, select_keys
+from hitokoma.search.topical_scores import find_closest_entries
+from hitokoma.text_analysis.index_keys import (
+    KeyKind,
+    build_key,
+    get_concept_keys,
+    get_key_value,
+    select_keys,
+)
 from hitokoma.text_analysis.questions.terms import Term, TermKind
 from hitokoma.text_analysis.vectors import find_similar_rows
 
@@ -13,6 +20,7 @@ MIN_SIMILARITY = 0.7
 MIN_SIMILARITY_IN_CONTEXT = 0.58
 # Words this close to the most similar word match as well.
 SIMILARITY_MARGIN = 0.03
+MIN_TOPICAL_SCORE = 0.5
 MIN_NICKNAME_LENGTH = 2
 MIN_PRONUNCIATION_LENGTH = 4
 _DISTINCTIVE_SPELLING = re.compile("[一-龥].|[a-z0-9]{3}")
@@ -54,7 +62,18 @@ def find_similar_entries(
         MIN_SIMILARITY_IN_CONTEXT if has_context and not term.concept else MIN_SIMILARITY
     )
     similar_rows = find_similar_rows(provider.embed_text(term.text), min_similarity)
-    return _match_vector_rows(index, term, candidates, similar_rows)
+    return _match_vector_rows(index, term, candidates, similar_rows) or find_closest_entries(
+        index, term.text, candidates - _find_siblings(index, term), provider, MIN_TOPICAL_SCORE
+    )
+
+
+def _find_siblings(index: DiaryIndex, term: Term) -> set[IndexedEntry]:
+    """Return the entries that name another kind of the term's parent: スノボ for スキー."""
+    parent_names = term.concept.ancestor_names[:1] if term.concept else ()
+    own_keys = {build_key(KeyKind.CONCEPT, name) for name in parent_names}
+    return index.find_entries(
+        select_keys(get_concept_keys(parent_names) - own_keys, KeyKind.CONCEPT)
+    )
 
 
 def _match_spellings(
@@ -63,16 +82,14 @@ def _match_spellings(
     """A concept is exempt, because the hierarchy lists the longer words that are kinds of it."""
     pattern = _DISTINCTIVE_SPELLING_IN_CONTEXT if has_context else _DISTINCTIVE_SPELLING
     spellings = [] if term.concept else list(filter(pattern.search, term.spellings))
-    return {
-        entry for text in spellings for entry in candidates if text in entry.analysis.folded_text
-    }
+    return {entry for text in spellings for entry in candidates if text in entry.folded_text}
 
 
 def _match_pronunciation(term: Term, candidates: set[IndexedEntry]) -> set[IndexedEntry]:
     """A word of two kanji is exempt, because it has many homophones."""
     if len(term.text) <= 2 or len(term.pronunciation) < MIN_PRONUNCIATION_LENGTH:
         return set()
-    return {entry for entry in candidates if term.pronunciation in entry.analysis.pronunciation}
+    return {entry for entry in candidates if term.pronunciation in entry.pronunciation}
 
 
 def _match_vector_rows(

@@ -1,6 +1,6 @@
 """Who a note is about when it calls that person by name, or does not mention them at all."""
 
-from collections import Counter
+from collections.abc import Iterator
 
 from hitokoma.search.index import DiaryIndex, IndexedEntry
 from hitokoma.text_analysis.grammar import get_concept_group, load_grammar
@@ -9,9 +9,7 @@ from hitokoma.text_analysis.index_keys import (
     KeyKind,
     build_key,
     get_concept_keys,
-    select_keys,
 )
-from hitokoma.text_analysis.noun_phrases import PhraseKind
 from hitokoma.text_analysis.questions.terms import Term, TermKind
 
 # A name belongs to a role if this many entries, and this share of the name's, have its context.
@@ -31,12 +29,13 @@ def find_entries_by_name(index: DiaryIndex, role: Term) -> set[IndexedEntry]:
     return index.find_entries(introduced_keys or _infer_name_keys(index, role))
 
 
-def is_omissible_subject(index: DiaryIndex, term: Term, match_count: int) -> bool:
+def is_omissible_subject(index: DiaryIndex, term: Term) -> bool:
     """Notes about one's own child or pet often have no subject: 初めて歩いた!"""
     if term.is_in_concept_group("called_by_name"):
         return True
     if term.particle not in ("が", "は", "の", "を", ""):
         return False
+    match_count = len(index.find_entries(term.keys))
     if term.kind is TermKind.PERSON:
         return not term.concept and match_count >= MIN_FREQUENT_NAME_COUNT
     return (term.is_in_concept_group("pets") and match_count > 0) or any(
@@ -52,26 +51,19 @@ def find_entries_about_others(index: DiaryIndex, subject: Term) -> set[IndexedEn
     return index.find_entries([PERSON_KEY])
 
 
-def _infer_name_keys(index: DiaryIndex, role: Term) -> list[str]:
-    """Return the names that recur in the context of role, as a child's does with 保育園."""
+def _infer_name_keys(index: DiaryIndex, role: Term) -> Iterator[str]:
+    """Yield the names that recur in the context of role, as a child's does with 保育園."""
     context_names = [
         name
         for role_name, names in load_grammar("concept_groups")["name_contexts"].items()
         if role.concept and role.concept.is_kind_of(role_name)
         for name in names.split()
     ]
-    context_counts = Counter(
-        key
-        for entry in index.find_entries(get_concept_keys(context_names))
-        for phrase in entry.analysis.phrases
-        if phrase.kind == PhraseKind.PERSON
-        for key in select_keys(phrase.keys, KeyKind.NAME)
-    )
+    context_entries = index.find_entries(get_concept_keys(context_names))
+    # A diarist who mostly writes the word for the role means someone else by a name.
     role_count = len(index.find_entries(role.keys))
-    return [
-        key
-        for key, context_count in context_counts.items()
-        # A diarist who mostly writes the word for the role means someone else by a name.
-        if role_count < (name_count := len(index.find_entries([key])))
-        and context_count >= max(MIN_CONTEXT_COUNT, MIN_CONTEXT_SHARE * name_count)
-    ]
+    for key in index.find_keys(KeyKind.NAME) if context_entries else ():
+        entries = index.find_entries([key])
+        min_count = max(MIN_CONTEXT_COUNT, MIN_CONTEXT_SHARE * len(entries))
+        if len(entries) > role_count and len(entries & context_entries) >= min_count:
+            yield key

@@ -39,7 +39,7 @@ def _is_clause_start(tokens: Sequence[Token], index: int) -> bool:
     previous = tokens[index - 1]
     if is_conjunctive_particle(previous):
         return not is_auxiliary_verb(tokens, index) and tokens[index].normalized_form != "欲しい"
-    return _is_boundary_symbol(previous) or previous.surface in ("たら", "だら")
+    return _is_boundary_symbol(previous) or previous.surface in ("たら", "だら", "「")
 
 
 def _is_boundary_symbol(token: Token) -> bool:

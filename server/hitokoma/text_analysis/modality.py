@@ -88,7 +88,7 @@ def _find_scope(tokens: Sequence[Token], marker: Marker, cause_indexes: set[int]
         for index in range(start, marker.token_range.start)
         if index not in cause_indexes
     )
-    if start > 0 and not is_self_contained:
+    if get_surface(tokens, start - 1) not in ("", "「") and not is_self_contained:
         start = _find_omitted_topic(tokens, _find_enclosing(clauses, start - 1), marker)
     return range(start, marker.token_range.stop)
 

@@ -48,7 +48,9 @@ def _load_dimensions() -> list[Dimension]:
     dimensions = []
     for name, table in (grammar["dimensions"] | counter_tables).items():
         units = f"(?:{'|'.join(table['units'].split())})"
-        amount_patterns = filter(None, [table.get("amount"), f"{_NUMBER}{units}(?![目間])"])
+        amount_patterns = filter(
+            None, [table.get("amount"), f"{_NUMBER}{units}(?![目間表裏戦]|まで)"]
+        )
         dimensions.append(
             Dimension(
                 name=name,

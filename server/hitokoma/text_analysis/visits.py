@@ -10,8 +10,7 @@ from hitokoma.text_analysis.modality import Modality
 from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.words import join_surfaces
 
-# A prefecture lies in a region of 国内, and a country in an area of 海外.
-PREFECTURE_DEPTH = 2
+_PREFECTURE_NAME = re.compile(".+県|北海道|東京都|京都府|大阪府")
 
 
 def get_place_modality(
@@ -30,6 +29,16 @@ def get_place_modality(
         or _is_far_from(mention.place, entry_places)
     )
     return Modality.REPORTED if is_only_mentioned else Modality.FACTUAL
+
+
+@cache
+def list_prefectures_and_countries() -> list[Place]:
+    """A country lies directly in an area of 海外, such as 東アジア."""
+    return [
+        place
+        for place in load_places().values()
+        if _PREFECTURE_NAME.fullmatch(place.name) or place.ancestor_names[1:] == ("海外",)
+    ]
 
 
 def _is_modifier(note: ParsedText, mention: PlaceMention) -> bool:
@@ -55,15 +64,12 @@ def _is_far_from(place: Place, entry_places: Sequence[Place]) -> bool:
     """Sights are exempt: a mountain or a bridge is seen from more than one prefecture."""
     if place.concept_names or not entry_places:
         return False
-    enclosing_names = [
-        name
-        for name in place.ancestor_names
-        if len(load_places()[name].ancestor_names) >= PREFECTURE_DEPTH
+    areas = [
+        place,
+        *(area for area in list_prefectures_and_countries() if place.is_within(area.name)),
     ]
     return not any(
-        entry_place.is_within(name)
-        for entry_place in entry_places
-        for name in (place.name, *enclosing_names)
+        entry_place.is_within(area.name) for entry_place in entry_places for area in areas
     )
 
 

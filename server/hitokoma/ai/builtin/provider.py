@@ -21,5 +21,8 @@ class BuiltinProvider:
     def complete_prompt(self, prompt: TagPrompt | AnswerPrompt) -> TagResult | AnswerResult:
         if isinstance(prompt, TagPrompt):
             entry = prompt.entry
-            return TagResult(tuple(select_tags(entry.note, entry.place_name, prompt.existing_tags)))
+            tags = select_tags(
+                entry.note, entry.place_name, prompt.existing_tags, entry.occurred_at
+            )
+            return TagResult(tuple(tags))
         return AnswerResult(compose_answer(prompt), tuple(entry.id for entry in prompt.entries))

@@ -18,6 +18,8 @@ def resolve_intent(frame: QuestionFrame, parsed: ParsedText, terms: Sequence[Ter
         return Intent.QUANTITY
     if frame.intent and frame.intent is not Intent.WHAT:
         return frame.intent
+    if not terms and not parsed.actions:
+        return Intent.SUMMARY
     topics = [term for term in terms if term.kind is not TermKind.PREDICATE]
     segments = split_segments(parsed)
     if frame.intent is None and not frame.occurrence and _ends_with_diary_word(parsed, segments):

@@ -18,6 +18,7 @@ from hitokoma.text_analysis.questions.segments import split_segments
 from hitokoma.text_analysis.questions.spelling import standardize_spelling
 from hitokoma.text_analysis.questions.term_selection import (
     create_action_terms,
+    find_paraphrase_keys,
     select_action_mentions,
     select_content_terms,
 )
@@ -34,6 +35,8 @@ class Question:
     date_range: DateRange | None
     terms: tuple[Term, ...]
     actions: tuple[Action, ...]
+    # The keys of concepts that several words of the question express together.
+    paraphrase_keys: frozenset[str]
     # The modalities under which a mention in an entry counts.
     modalities: frozenset[Modality]
     # The question is about what was written, so a wish will do if nothing happened.
@@ -68,6 +71,12 @@ def parse_question(text: str, today: date, *, use_date_range: bool = True) -> Qu
     if not (terms or actions or date_phrase or names_diary or asks_anything):
         return None
     intent = resolve_intent(frame, parsed, terms)
+    if (
+        intent is Intent.WHERE
+        and len(terms) > 1
+        and terms[-1].text in get_word_class("generic_venues")
+    ):
+        terms.pop()
     terms += create_action_terms(actions, terms, intent)
     if not date_phrase and all(term.necessity is Necessity.OPTIONAL for term in terms):
         terms = [replace(term, necessity=Necessity.EXPECTED) for term in terms]
@@ -82,6 +91,7 @@ def parse_question(text: str, today: date, *, use_date_range: bool = True) -> Qu
         date_range=period.date_range if period else None,
         terms=tuple(terms),
         actions=tuple(actions),
+        paraphrase_keys=find_paraphrase_keys(parsed),
         modalities=frozenset([Modality.FACTUAL] if is_about_facts else Modality),
         includes_mentions=frame.includes_mentions,
         subject=restate_question(parsed, frame, intent, period.text if period else ""),

@@ -5,7 +5,7 @@ from collections.abc import Iterator, Sequence, Set
 from dataclasses import replace
 
 from hitokoma.text_analysis.concepts import Concept, ConceptMention, load_concepts
-from hitokoma.text_analysis.gazetteer import PlaceMention
+from hitokoma.text_analysis.gazetteer import PlaceMention, load_places
 from hitokoma.text_analysis.grammar import (
     get_concept_group,
     get_word_class,
@@ -45,7 +45,8 @@ from hitokoma.text_analysis.words import (
 )
 
 MIN_CLIPPED_LENGTH = 3
-_COMPOUND_PARTICLE = re.compile("とか|以外")
+EXCLUDING_PARTICLES = ("以外", "のほか", "の他", "を除", "じゃない")
+_COMPOUND_PARTICLE = re.compile("|".join(["とか", *EXCLUDING_PARTICLES]))
 
 
 def extract_terms(parsed: ParsedText, ignored_indexes: Set[int] = frozenset()) -> list[Term]:
@@ -88,7 +89,7 @@ def _propose_terms(parsed: ParsedText) -> Iterator[tuple[Span, Term]]:
             yield mention.span, _create_concept_term(mention, parsed)
     for mention in parsed.concepts:
         words = tokens[mention.span.token_start : mention.span.token_end]
-        if len(words) > 1 and is_nominal(words[-1]):
+        if len(words) > 1 and is_nominal(words[-1]) and words[0].surface not in load_places():
             yield mention.span, _create_cue_term(mention)
     for index in range(len(tokens)):
         if is_content_word(tokens, index):
@@ -208,7 +209,8 @@ def _build_broader_keys(concept: Concept) -> frozenset[str]:
     return frozenset(
         build_key(kind, name)
         for name in (*concept.ancestor_names[:1], *concept.implied_names)
-        if concept.name.endswith(name) or concept.name in get_concept_group("genres")
+        if (len(name) > 1 and concept.name.endswith(name))
+        or concept.name in get_concept_group("genres")
         for kind in (KeyKind.CONCEPT, KeyKind.IMPLIED_CONCEPT)
     )
 

@@ -4,6 +4,7 @@ from collections.abc import Iterator, Sequence
 from dataclasses import replace
 
 from hitokoma.text_analysis.actions import Action, ActionMention
+from hitokoma.text_analysis.associations import find_associated_keys
 from hitokoma.text_analysis.grammar import get_concept_group, get_word_class, is_in_word_class
 from hitokoma.text_analysis.implications import find_implied_keys
 from hitokoma.text_analysis.index_keys import (
@@ -17,7 +18,7 @@ from hitokoma.text_analysis.intents import Intent
 from hitokoma.text_analysis.modality import Marker
 from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.quantities import Dimension
-from hitokoma.text_analysis.questions.term_extraction import extract_terms
+from hitokoma.text_analysis.questions.term_extraction import EXCLUDING_PARTICLES, extract_terms
 from hitokoma.text_analysis.questions.terms import Necessity, Term, TermKind
 from hitokoma.text_analysis.words import get_token_range
 
@@ -57,15 +58,8 @@ def select_content_terms(
     if not terms and not parsed.actions:
         terms = extract_terms(parsed, ignored_indexes)
 
-    paraphrase_keys = _find_paraphrase_keys(parsed)
     terms = [
-        replace(
-            term,
-            necessity=_decide_necessity(term, markers),
-            related_keys=term.related_keys
-            if term.concept or term.is_proper_noun
-            else term.related_keys | paraphrase_keys,
-        )
+        replace(term, necessity=_decide_necessity(term, markers))
         for term in terms
         if not _is_redundant(term, terms)
     ]
@@ -93,16 +87,28 @@ def create_action_terms(
         )
 
 
-def _find_paraphrase_keys(parsed: ParsedText) -> frozenset[str]:
+def find_paraphrase_keys(parsed: ParsedText) -> frozenset[str]:
     """The rules that find a concept in a note also find it in a question: 腰を痛めた is 腰痛."""
-    implied_keys = select_keys(
-        find_implied_keys(parsed.get_factual_text()), KeyKind.IMPLIED_CONCEPT
-    )
-    return get_concept_keys(map(get_key_value, implied_keys))
+    text = parsed.get_factual_text()
+    for mention in select_action_mentions(parsed):
+        text = text.replace(mention.span.text, " ")
+    keys = find_implied_keys(text) + find_associated_keys(text)
+    names = [
+        get_key_value(key)
+        for kind in (KeyKind.IMPLIED_CONCEPT, KeyKind.SUGGESTED_CONCEPT)
+        for key in select_keys(keys, kind)
+    ]
+    named_spans = {mention.span for mention in parsed.concepts if not mention.is_implied}
+    names += [
+        mention.concept.name
+        for mention in parsed.concepts
+        if mention.span not in named_spans and len(get_token_range(mention.span)) > 2
+    ]
+    return get_concept_keys(names)
 
 
 def _decide_necessity(term: Term, markers: Sequence[Marker]) -> Necessity:
-    if term.particle == "以外":
+    if term.particle in EXCLUDING_PARTICLES:
         return Necessity.EXCLUDED
     if any(term.token_range.start in marker.token_range for marker in markers):
         return Necessity.OPTIONAL
@@ -125,10 +131,15 @@ def _is_redundant(term: Term, terms: Sequence[Term]) -> bool:
             and other.token_range.start == next_index
             for other in terms
         )
-    return term.kind is TermKind.PREDICATE and any(
-        build_key(KeyKind.CONCEPT, other.concept.name) in term.keys | term.related_keys
+    if term.kind is not TermKind.PREDICATE and not term.is_broad:
+        return False
+    return any(
+        build_key(KeyKind.CONCEPT, name) in term.keys | term.related_keys
         for other in terms
-        if other.concept and other.kind is not TermKind.PREDICATE
+        if other is not term
+        and other.kind is not TermKind.PREDICATE
+        and other.particle not in EXCLUDING_PARTICLES
+        for name in other.list_concept_names()
     )
 
 
@@ -137,7 +148,12 @@ def _merge_alternatives(terms: Sequence[Term]) -> list[Term]:
     merged: list[Term] = []
     for term in terms:
         if merged and merged[-1].particle in _DISJUNCTIVE_PARTICLES:
-            merged[-1] = replace(term, keys=merged[-1].keys | term.keys)
+            previous = merged.pop()
+            merged.append(
+                replace(
+                    term, keys=previous.keys | term.keys, concept=term.concept or previous.concept
+                )
+            )
         else:
             merged.append(term)
     return merged

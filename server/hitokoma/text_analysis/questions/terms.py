@@ -52,5 +52,10 @@ class Term:
         """Whether the term names a whole field, such as 家事 or 仕事."""
         return self.concept is not None and self.concept.name in get_concept_group("fields")
 
+    def list_concept_names(self) -> tuple[str, ...]:
+        if self.place:
+            return self.place.concept_names
+        return (self.concept.name,) if self.concept else ()
+
     def is_in_concept_group(self, group_name: str) -> bool:
         return self.concept is not None and is_in_concept_group(self.concept, group_name)

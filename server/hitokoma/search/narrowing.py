@@ -1,0 +1,116 @@
+"""Narrows a set of entries by each term of a question, relaxing terms that no entry states."""
+
+from dataclasses import dataclass, field
+
+from hitokoma.ai.provider import AiProvider
+from hitokoma.search.index import DiaryIndex, IndexedEntry
+from hitokoma.search.matching import find_unrealized_mentions
+from hitokoma.search.similarity import find_related_entries, find_similar_entries
+from hitokoma.text_analysis.questions.parser import Question
+from hitokoma.text_analysis.questions.terms import Necessity, Term, TermKind
+
+# Terms that leave at most this many entries identify an event without the remaining terms.
+MAX_SPECIFIC_MATCH_COUNT = 3
+# So does a period of at most this many days.
+MAX_SPECIFIC_DAY_COUNT = 7
+
+
+@dataclass
+class Narrowing:
+    index: DiaryIndex
+    question: Question
+    provider: AiProvider
+    matches: dict[Term, set[IndexedEntry]]
+    candidates: set[IndexedEntry]
+    # The words of the question that have narrowed the candidates so far.
+    topics: list[Term] = field(default_factory=list)
+    is_approximate: bool = False
+
+    def apply_terms(self) -> None:
+        for term in sorted(self.matches, key=self._get_priority):
+            if term.necessity is Necessity.EXCLUDED:
+                self.candidates = self.candidates - self.matches[term]
+            elif narrowed := self.candidates & self.matches[term]:
+                self._narrow_candidates(term, narrowed)
+            elif self.candidates and term.necessity is not Necessity.OPTIONAL:
+                self.is_approximate = True
+                self._relax_term(term)
+
+    def _get_priority(self, term: Term) -> tuple[bool, ...]:
+        """Order terms so that one which may need relaxing has the firmer ones as its context."""
+        return (
+            term.necessity is Necessity.OPTIONAL,
+            term.kind is TermKind.PREDICATE,
+            not self.matches[term] and not term.concept,
+            not (term.concept or term.is_proper_noun),
+            not self.matches[term],
+            term.is_broad,
+        )
+
+    def _narrow_candidates(self, term: Term, entries: set[IndexedEntry]) -> None:
+        self.candidates = entries
+        if term.text:
+            self.topics.append(term)
+
+    def _relax_term(self, term: Term) -> None:
+        """Keep the candidates that remain plausible although none of them states term."""
+        all_unrealized = find_unrealized_mentions(self.index, self.question, term)
+        unrealized = all_unrealized & self.candidates
+        is_called_off = bool(all_unrealized if term.concept else unrealized)
+        if unrealized and self.question.includes_mentions:
+            self._narrow_candidates(term, unrealized)
+        elif paraphrases := self._find_paraphrases(term, self.candidates - unrealized):
+            self._narrow_candidates(term, paraphrases)
+        elif is_called_off or not self._can_waive(term):
+            self.candidates = set()
+
+    def _find_paraphrases(self, term: Term, candidates: set[IndexedEntry]) -> set[IndexedEntry]:
+        if related := find_related_entries(
+            self.index, term, candidates, is_narrow=self._is_specific()
+        ):
+            return related
+        # A diarist who uses the noun elsewhere would have used it here too.
+        is_in_vocabulary = self.matches[term] or find_unrealized_mentions(
+            self.index, self.question, term
+        )
+        if is_in_vocabulary and term.kind is not TermKind.PREDICATE:
+            return set()
+        return find_similar_entries(
+            self.index, term, candidates, self.provider, has_context=bool(self.topics)
+        )
+
+    def _can_waive(self, term: Term) -> bool:
+        """Names, places and a question's main noun are never waived: their absence is the answer."""
+        things = [topic for topic in self.topics if topic.kind is not TermKind.PERSON]
+        has_firm_topic = any(topic.concept or topic.place for topic in things)
+        if term.kind is TermKind.PREDICATE:
+            is_incidental = has_firm_topic and bool(term.text) and not term.concept
+            return term.necessity is Necessity.EXPECTED and (is_incidental or self._is_specific())
+        if term.is_proper_noun or term.kind is TermKind.PERSON:
+            return False
+        preceding = [
+            topic for topic in self.topics if topic.token_range.start < term.token_range.start
+        ]
+        if term.concept is None:
+            is_main_noun = not preceding and not self.matches[term]
+            return not is_main_noun and (
+                any(topic.concept for topic in things) or self._is_specific()
+            )
+        if term.is_broad:
+            return any(not topic.place for topic in things)
+        # The concept is only an aspect of the thing before it: 簿記の試験.
+        return self._is_specific() and any(
+            topic in things and not topic.place and topic.particle in ("", "の")
+            for topic in preceding
+        )
+
+    def _is_specific(self) -> bool:
+        candidates = self.candidates
+        for term, matches in self.matches.items():
+            if term.necessity is Necessity.OPTIONAL:
+                candidates = candidates & matches or candidates
+        date_range = self.question.date_range
+        is_short_period = date_range is not None and date_range.day_count <= MAX_SPECIFIC_DAY_COUNT
+        return len(candidates) <= MAX_SPECIFIC_MATCH_COUNT and (
+            is_short_period or bool(self.topics)
+        )
