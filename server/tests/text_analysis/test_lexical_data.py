@@ -5,10 +5,8 @@ from collections import Counter
 import pytest
 
 from hitokoma.entries.limits import MAX_TAG_LENGTH
-from hitokoma.text_analysis.actions import load_actions
 from hitokoma.text_analysis.concepts import load_concepts
 from hitokoma.text_analysis.gazetteer import load_places
-from hitokoma.text_analysis.grammar import load_grammar
 from hitokoma.text_analysis.hierarchy import read_excluded_phrases
 from hitokoma.text_analysis.term_matcher import build_spelling_key
 
@@ -79,23 +77,3 @@ def test_gazetteer_has_47_prefectures():
 
 def test_tags_are_lowercase_and_within_the_length_limit():
     assert [tag for tag in collect_tags() if tag != tag.lower() or len(tag) > MAX_TAG_LENGTH] == []
-
-
-def test_tag_rules_name_defined_concepts():
-    rules = load_grammar("tagging")
-    names = {name for rule in rules["actions"] for name in rule.get("objects", "").split()}
-
-    assert (names | set(rules["travel"]["concepts"].split())) - load_concepts().keys() == set()
-
-
-def test_tag_rules_name_defined_actions():
-    names = {rule["name"] for rule in load_grammar("tagging")["actions"]}
-
-    assert names - load_actions().keys() == set()
-
-
-def test_tag_rules_drop_only_defined_tags():
-    rules = load_grammar("tagging")
-    tags = " ".join([rules["incidental_tags"], *rules["superseded_tags"].values()]).split()
-
-    assert set(tags) - collect_tags() == set()

@@ -1,42 +1,81 @@
 """Tag selection of the built-in provider."""
 
-import re
 from collections.abc import Iterator, Mapping, Sequence
+from datetime import datetime
 
-from hitokoma.ai.builtin.topics import EntryFacts, extract_facts, find_topic_tags, is_factual
+from hitokoma.ai.builtin.entry_facts import EntryFacts, extract_facts, is_factual
+from hitokoma.ai.builtin.person_tags import find_person_tags
+from hitokoma.ai.builtin.topics import score_topics
 from hitokoma.ai.prompts import MAX_AI_TAG_COUNT
 from hitokoma.text_analysis.concepts import Concept
 from hitokoma.text_analysis.gazetteer import Place
-from hitokoma.text_analysis.grammar import is_in_concept_group, load_grammar
+from hitokoma.text_analysis.grammar import load_grammar
 from hitokoma.text_analysis.mentions import find_mentions
-from hitokoma.text_analysis.modality import Modality
 from hitokoma.text_analysis.normalization import normalize_text
-from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.term_matcher import TermMatcher, build_spelling_key
 from hitokoma.text_analysis.tokenizer import tokenize_text
-from hitokoma.text_analysis.words import is_content_word
+from hitokoma.text_analysis.words import join_surfaces
 
 # What a tag stands for; a string is the spelling key of a tag that names nothing known.
 Meaning = Concept | Place | str
 
+FREQUENT_TAG_COUNT = 25
+MAX_TOPIC_COUNT = 3
+MAX_PERSON_COUNT = 2
+# A main topic scores at least STRONG_SCORE, or WEAK_SCORE and MIN_SCORE_RATIO of the best score.
+STRONG_SCORE = 0.8
+WEAK_SCORE = 0.45
+MIN_SCORE_RATIO = 0.8
+MIN_CATEGORY_SCORE = 0.25
 
-_TOPIC_NOUN_CLASSES = ("一般", "サ変可能")
-# Nouns in hiragana and single kanji are mostly too vague to filter by: うそ, 感じ, 日.
-_TOPIC_NOUN_SPELLING = re.compile("[一-龥ァ-ヶーA-Za-z]{2,12}")
 
+def select_tags(
+    note: str, place_name: str | None, existing_tags: Sequence[str], occurred_at: datetime
+) -> list[str]:
+    """Return up to `MAX_AI_TAG_COUNT` lowercase tags: the topics of an entry, then its people.
 
-def select_tags(note: str, place_name: str | None, existing_tags: Sequence[str]) -> list[str]:
-    """Return up to `MAX_AI_TAG_COUNT` lowercase topics of an entry.
-
-    One of `existing_tags` replaces a topic with the same meaning (ねこ for 猫), and is added when
-    the entry names it. Those tags come first.
+    `existing_tags` are the diary's tags, the most used first. One of them replaces a tag with the
+    same meaning (ねこ for 猫). One that names nothing known comes first if it occurs in the entry.
     """
-    facts = extract_facts(note, place_name or "")
+    facts = extract_facts(note, place_name or "", occurred_at)
+    scores = _drop_superseded_tags(score_topics(facts, existing_tags[:FREQUENT_TAG_COUNT]))
+    topic_tags = _select_topic_tags(facts, scores) or _find_fallback_tags(facts)
+    person_tags = find_person_tags(facts.note, existing_tags)[:MAX_PERSON_COUNT]
     tags_by_meaning = {_resolve_meaning(tag): tag for tag in reversed(existing_tags)}
-    topic_tags = [tags_by_meaning.get(_resolve_meaning(tag), tag) for tag in find_topic_tags(facts)]
-    tags = [*topic_tags, *_find_named_tags(facts, tags_by_meaning)] or _find_fallback_tags(facts)
-    ranked_tags = sorted(tags, key=lambda tag: tag not in existing_tags)
-    return list(dict.fromkeys(tag.lower() for tag in ranked_tags))[:MAX_AI_TAG_COUNT]
+    tags = [tags_by_meaning.get(_resolve_meaning(tag), tag) for tag in (*topic_tags, *person_tags)]
+    custom_tags = [tag for tag in _find_custom_tags(facts, tags_by_meaning) if tag not in tags]
+    return list(dict.fromkeys(tag.lower() for tag in (*custom_tags, *tags)))[:MAX_AI_TAG_COUNT]
+
+
+def _drop_superseded_tags(scores: Mapping[str, float]) -> dict[str, float]:
+    superseded_tags = {
+        superseded_tag
+        for tag, tags in load_grammar("tagging")["superseded_tags"].items()
+        if scores.get(tag, 0) >= WEAK_SCORE
+        for superseded_tag in tags.split()
+    }
+    return {tag: score for tag, score in scores.items() if tag not in superseded_tags}
+
+
+def _select_topic_tags(facts: EntryFacts, scores: Mapping[str, float]) -> list[str]:
+    """Return the main topics and a category, which groups entries that share no keyword."""
+    ranked_tags = sorted(scores, key=lambda tag: -scores[tag])
+    best_score = max(scores.values(), default=0)
+    min_score = min(STRONG_SCORE, max(WEAK_SCORE, MIN_SCORE_RATIO * best_score))
+    main_tags = [tag for tag in ranked_tags if scores[tag] >= min_score]
+    text = build_spelling_key(join_surfaces([*facts.note.tokens, *facts.place_name.tokens]))
+    category_tags = [
+        tag
+        for tag in ranked_tags
+        if scores[tag] >= MIN_CATEGORY_SCORE and build_spelling_key(tag) not in text
+    ]
+    return [*main_tags[:MAX_TOPIC_COUNT], *category_tags[:1]]
+
+
+def _find_fallback_tags(facts: EntryFacts) -> list[str]:
+    tags_by_modality = load_grammar("tagging")["fallback_tags"]
+    tags = [tag for modality, tag in tags_by_modality.items() if modality in facts.note.modalities]
+    return tags[:1]
 
 
 def _resolve_meaning(tag: str) -> Meaning:
@@ -54,10 +93,7 @@ def _resolve_meaning(tag: str) -> Meaning:
     return meanings[0] if meanings else build_spelling_key(text)
 
 
-def _find_named_tags(facts: EntryFacts, tags_by_meaning: Mapping[Meaning, str]) -> Iterator[str]:
-    """Yield the tags whose concept or place the entry mentions, or that occur in it as words."""
-    meanings: list[Meaning] = [*facts.concepts, *facts.note_places, *facts.entry_places]
-    yield from (tags_by_meaning[meaning] for meaning in meanings if meaning in tags_by_meaning)
+def _find_custom_tags(facts: EntryFacts, tags_by_meaning: Mapping[Meaning, str]) -> Iterator[str]:
     matcher = TermMatcher(
         (tag, tag)
         for meaning, tag in tags_by_meaning.items()
@@ -67,33 +103,3 @@ def _find_named_tags(facts: EntryFacts, tags_by_meaning: Mapping[Meaning, str]) 
         for match in matcher.find_matches(text.tokens):
             if is_factual(text, match.span):
                 yield match.values[0]
-
-
-def _find_fallback_tags(facts: EntryFacts) -> list[str]:
-    """Return tags for an entry that mentions no known topic."""
-    rules = load_grammar("tagging")
-    place_tags = [place.short_name for place in facts.entry_places[-1:]]
-    if not facts.note.tokens:
-        return [rules["outing_tag"], *place_tags] if place_tags else []
-    verb_tags = [
-        rules["verb_tags"][token.dictionary_form]
-        for token, modality in zip(facts.note.tokens, facts.note.modalities, strict=True)
-        if token.dictionary_form in rules["verb_tags"] and modality is Modality.FACTUAL
-    ]
-    return verb_tags or [next(_find_topic_nouns(facts.note), rules["remark_tag"])]
-
-
-def _find_topic_nouns(text: ParsedText) -> Iterator[str]:
-    """Yield the names of the things that `text` mentions, then its other nouns."""
-    for mention in text.concepts:
-        if is_factual(text, mention.span) and not is_in_concept_group(mention.concept, "feelings"):
-            yield mention.concept.name
-    for index, token in enumerate(text.tokens):
-        if (
-            token.is_noun
-            and token.part_of_speech[2] in _TOPIC_NOUN_CLASSES
-            and _TOPIC_NOUN_SPELLING.fullmatch(token.surface)
-            and text.modalities[index] is Modality.FACTUAL
-            and is_content_word(text.tokens, index)
-        ):
-            yield token.surface

@@ -1,108 +1,183 @@
-"""The topics of an entry, as the tags that the concept hierarchy and tagging.toml define."""
+"""The evidence that an entry gives for each tag. tagging.toml describes the weights."""
 
-from collections.abc import Iterator
-from dataclasses import dataclass
-from itertools import zip_longest
+import math
+import re
+from collections import defaultdict
+from collections.abc import Iterator, Mapping, Sequence
+from typing import NamedTuple
 
-from hitokoma.text_analysis.actions import ActionMention
-from hitokoma.text_analysis.concepts import Concept
-from hitokoma.text_analysis.gazetteer import Place
-from hitokoma.text_analysis.grammar import is_in_concept_group, load_grammar
+from hitokoma.ai.builtin.entry_facts import EntryFacts, is_factual, is_kind_of_any, is_quoted
+from hitokoma.ai.builtin.topic_rules import find_rule_tags
+from hitokoma.text_analysis.clauses import split_sentences
+from hitokoma.text_analysis.concepts import Concept, ConceptMention
+from hitokoma.text_analysis.gazetteer import load_places
+from hitokoma.text_analysis.grammar import load_grammar
 from hitokoma.text_analysis.modality import Modality
-from hitokoma.text_analysis.parsed_text import ParsedText, parse_text
-from hitokoma.text_analysis.term_matcher import Span
-from hitokoma.text_analysis.visits import get_place_modality
+from hitokoma.text_analysis.parsed_text import ParsedText
+from hitokoma.text_analysis.term_matcher import Span, build_spelling_key
+from hitokoma.text_analysis.words import get_token_range
+
+_KATAKANA_WORD = re.compile("[ァ-ヶー]+")
+_PREFECTURE_NAME = re.compile(".+県|北海道|東京都|京都府|大阪府")
 
 
-@dataclass(frozen=True)
-class EntryFacts:
-    """What an entry says happened. Wishes, plans and cancelled events are left out."""
-
-    note: ParsedText
-    place_name: ParsedText
-    concepts: list[Concept]
-    # Visited places that the note names, and those that the place name does.
-    note_places: list[Place]
-    entry_places: list[Place]
-    actions: list[ActionMention]
-
-    def has_concept(self, name: str) -> bool:
-        return any(concept.is_kind_of(name) for concept in self.concepts)
+class Evidence(NamedTuple):
+    tag: str
+    weight: float
 
 
-def extract_facts(note: str, place_name: str) -> EntryFacts:
-    parsed_note, parsed_place_name = parse_text(note), parse_text(place_name)
-    concepts = [item.concept for item in parsed_note.concepts if is_factual(parsed_note, item.span)]
-    entry_places = [item.place for item in parsed_place_name.places if item.is_location]
-    return EntryFacts(
-        note=parsed_note,
-        place_name=parsed_place_name,
-        concepts=[*concepts, *_find_venue_concepts(parsed_place_name)],
-        note_places=[
-            item.place
-            for item in parsed_note.places
-            if get_place_modality(parsed_note, item, entry_places) is Modality.FACTUAL
-        ],
-        entry_places=entry_places,
-        actions=[item for item in parsed_note.actions if _is_performed(parsed_note, item)],
-    )
+def score_topics(facts: EntryFacts, frequent_tags: Sequence[str]) -> dict[str, float]:
+    """Return the score of each candidate tag. `frequent_tags` are the diary's most used tags."""
+    weights_by_tag = defaultdict(list)
+    for tag, weight in (
+        *_find_concept_evidence(facts),
+        *_find_subject_evidence(facts),
+        *_find_life_area_evidence(facts.note),
+        *_find_place_evidence(facts),
+        *find_rule_tags(facts, frequent_tags),
+        *_find_word_evidence(facts.note),
+    ):
+        weights_by_tag[tag].append(weight * _get_tag_factor(tag, frequent_tags))
+    return {
+        tag: max(weights) + _get_factor("further_evidence") * (sum(weights) - max(weights))
+        for tag, weights in weights_by_tag.items()
+    }
 
 
-def is_factual(text: ParsedText, span: Span) -> bool:
-    return text.modalities[span.token_start] is Modality.FACTUAL
+def _get_factor(name: str) -> float:
+    return float(load_grammar("tagging")["factors"][name])
 
 
-def find_topic_tags(facts: EntryFacts) -> list[str]:
-    """Return the most specific tag of every topic, then their broader tags."""
-    rules = load_grammar("tagging")
-    tag_groups = [
-        *(concept.tags for concept in facts.concepts if concept.tags),
-        *((tag,) for tag in _find_action_tags(facts)),
-        *_find_place_tag_groups(facts),
+def _multiply_factors(conditions: Mapping[str, bool]) -> float:
+    return math.prod(_get_factor(name) for name, is_met in conditions.items() if is_met)
+
+
+def _get_tag_factor(tag: str, frequent_tags: Sequence[str]) -> float:
+    is_vague = tag in load_grammar("tagging")["vague_tags"].split()
+    return _multiply_factors({"vague_tag": is_vague, "frequent_tag": tag in frequent_tags})
+
+
+def _find_concept_evidence(facts: EntryFacts) -> Iterator[Evidence]:
+    """Yield the tags of each concept once, weighted by its strongest mention."""
+    factors = [
+        *((mention.concept, factor) for mention, factor in _weigh_mentions(facts)),
+        *((concept, _get_factor("implication")) for concept in facts.implied_concepts),
+        *((concept, _get_factor("suggestion")) for concept in facts.suggested_concepts),
+        *((concept, _get_factor("hint")) for concept in facts.hinted_concepts),
     ]
-    tags = dict.fromkeys(tag for level in zip_longest(*tag_groups) for tag in level if tag)
-    dropped_tags = {
-        dropped_tag for tag in tags for dropped_tag in rules["superseded_tags"].get(tag, "").split()
+    for concept in dict(factors):
+        factor = max(factor for other, factor in factors if other is concept)
+        yield from _weigh_tags(concept.tags, _get_salience(concept) * factor)
+
+
+def _find_subject_evidence(facts: EntryFacts) -> Iterator[Evidence]:
+    """Yield the most prominent thing that the entry names: 肉じゃが, ラジオ体操."""
+    candidates = [
+        Evidence(_get_subject_word(mention), _get_salience(mention.concept) * factor)
+        for mention, factor in _weigh_mentions(facts)
+        if not mention.is_implied and _is_subject(mention)
+    ]
+    if candidates:
+        word, weight = max(candidates, key=lambda candidate: candidate.weight)
+        yield Evidence(word, weight * _get_factor("subject"))
+
+
+def _weigh_mentions(facts: EntryFacts) -> Iterator[tuple[ConceptMention, float]]:
+    for mention in facts.mentions:
+        yield mention, _get_mention_factor(facts.note, mention)
+    for mention in facts.place_name.concepts:
+        yield mention, _get_factor("venue")
+
+
+def _get_subject_word(mention: ConceptMention) -> str:
+    """A shop keeps the diarist's short name for it: ミスド."""
+    return mention.span.text if mention.concept.is_kind_of("店") else mention.concept.name
+
+
+def _find_life_area_evidence(note: ParsedText) -> Iterator[Evidence]:
+    """A planned or cancelled event did not happen, but the note is still about its life area."""
+    life_areas = load_grammar("tagging")["life_areas"].split()
+    for mention in note.concepts:
+        if not is_factual(note, mention.span):
+            for tag in mention.concept.tags:
+                if tag in life_areas:
+                    yield Evidence(tag, _get_factor("not_factual"))
+
+
+def _get_salience(concept: Concept) -> float:
+    """The nearest ancestor that tagging.toml lists decides."""
+    groups = load_grammar("tagging")["salience"]
+    weights = (
+        group["weight"]
+        for name in (concept.name, *concept.ancestor_names)
+        for group in groups
+        if name in group["concepts"].split()
+    )
+    return float(next(weights, 1))
+
+
+def _get_mention_factor(note: ParsedText, mention: ConceptMention) -> float:
+    span = mention.span
+    conditions = {
+        "cue": mention.is_implied,
+        "emoji": not any(map(str.isalnum, span.text)),
+        "later_sentence": span.token_start not in split_sentences(note.tokens)[0],
+        "modifier": _is_modifier(note, span),
+        "quotation": is_quoted(note, span),
     }
-    incidental_tags = set(rules["incidental_tags"].split())
-    if any(incidental_tags.isdisjoint(group) for group in tag_groups):
-        dropped_tags |= incidental_tags
-    return [tag for tag in tags if tag not in dropped_tags]
+    return _multiply_factors(conditions)
 
 
-def _find_venue_concepts(place_name: ParsedText) -> list[Concept]:
-    """Return what the venue is and implies. Other words are only its name: 桜 in 桜の森公園."""
-    venue_spans = {item.span for item in place_name.places} | {
-        item.span for item in place_name.concepts if is_in_concept_group(item.concept, "venues")
-    }
-    return [item.concept for item in place_name.concepts if item.span in venue_spans]
-
-
-def _is_performed(text: ParsedText, mention: ActionMention) -> bool:
-    """A verb inside the name of a thing is no action: 焼き in 焼き牡蠣."""
-    return is_factual(text, mention.span) and not any(
-        item.span.contains(mention.span) and mention.span.end < item.span.end
-        for item in text.concepts
+def _is_modifier(note: ParsedText, span: Span) -> bool:
+    last_token, *following_tokens = note.tokens[span.token_end - 1 : span.token_end + 1]
+    return span.end < last_token.end or any(
+        token.part_of_speech[1:3] == ("普通名詞", "一般")
+        or _KATAKANA_WORD.fullmatch(span.text + token.surface)
+        for token in following_tokens
     )
 
 
-def _find_action_tags(facts: EntryFacts) -> Iterator[str]:
-    for rule in load_grammar("tagging")["actions"]:
-        mentions = [mention for mention in facts.actions if mention.action.name == rule["name"]]
-        if "objects" in rule:
-            if mentions and any(map(facts.has_concept, rule["objects"].split())):
-                yield rule["tag"]
-        elif any(not mention.is_cue for mention in mentions):
-            yield rule["tag"]
+def _is_subject(mention: ConceptMention) -> bool:
+    """Exclude a sight that stands for the concept, and a concept that has a tag of its name."""
+    rules, concept = load_grammar("tagging"), mention.concept
+    term_keys = set(map(build_spelling_key, (concept.name, *concept.variants)))
+    return (
+        build_spelling_key(mention.span.text) in term_keys
+        and term_keys.isdisjoint(map(build_spelling_key, concept.tags))
+        and concept.name not in rules["vague_concepts"].split()
+        and not is_kind_of_any(concept, rules["unnamed_concepts"])
+    )
 
 
-def _find_place_tag_groups(facts: EntryFacts) -> Iterator[tuple[str, ...]]:
-    """An ordinary area counts in the note only: the place name is usually the diarist's town."""
-    travel_rule = load_grammar("tagging")["travel"]
-    for place in (*facts.note_places, *facts.entry_places):
+def _weigh_tags(tags: Sequence[str], weight: float) -> Iterator[Evidence]:
+    for level, tag in enumerate(tags):
+        yield Evidence(tag, weight * _get_factor("broader_tag") ** level)
+
+
+def _find_place_evidence(facts: EntryFacts) -> Iterator[Evidence]:
+    """An area in the place name counts on a journey; it is otherwise the diarist's town."""
+    for place in dict.fromkeys((*facts.note_places, *facts.entry_places)):
         if place.tags:
-            yield place.tags
-        elif any(name in place.concept_names for name in travel_rule["concepts"].split()):
-            yield travel_rule["tag"], place.short_name
-        elif place in facts.note_places:
-            yield (place.short_name,)
+            yield from _weigh_tags(place.tags, _get_factor("destination"))
+        elif place.concept_names or place in facts.note_places:
+            yield Evidence(place.short_name, _get_factor("sight"))
+    for place in facts.entry_places[-1:]:
+        if not facts.note.tokens:
+            yield Evidence(place.short_name, _get_factor("sight"))
+        elif facts.has_concept(load_grammar("tagging")["journeys"]):
+            for name in filter(_PREFECTURE_NAME.fullmatch, (place.name, *place.ancestor_names)):
+                yield Evidence(load_places()[name].short_name, _get_factor("destination"))
+
+
+def _find_word_evidence(note: ParsedText) -> Iterator[Evidence]:
+    """A word that begins a longer term does not count: 焼き in 焼き牡蠣."""
+    term_indexes = {index for item in note.concepts for index in get_token_range(item.span)[:-1]}
+    words = {
+        word.dictionary_form
+        for index, token in enumerate(note.tokens)
+        if note.modalities[index] is Modality.FACTUAL and index not in term_indexes
+        for word in (token, *token.parts)
+    }
+    for tag, topic_words in load_grammar("topic_words").items():
+        for _word in words.intersection(topic_words.split()):
+            yield Evidence(tag, _get_factor("topic_word"))

@@ -1,0 +1,102 @@
+"""What an entry says happened, in the form that tagging needs."""
+
+import re
+from dataclasses import dataclass
+from datetime import datetime
+from enum import StrEnum
+
+from hitokoma.text_analysis.actions import ActionMention
+from hitokoma.text_analysis.concepts import Concept, ConceptMention, load_concepts
+from hitokoma.text_analysis.entry_analysis import analyze_entry
+from hitokoma.text_analysis.gazetteer import Place
+from hitokoma.text_analysis.index_keys import KeyKind, get_key_value, select_keys
+from hitokoma.text_analysis.modality import Modality
+from hitokoma.text_analysis.parsed_text import ParsedText, parse_place_name, parse_text
+from hitokoma.text_analysis.term_matcher import Span
+from hitokoma.text_analysis.visits import get_place_modality
+from hitokoma.text_analysis.words import join_surfaces
+
+_QUOTATION = re.compile("「.*?」|『.*?』")
+
+
+class Location(StrEnum):
+    UNKNOWN = "unknown"
+    HOME = "home"
+    AWAY = "away"
+
+
+@dataclass(frozen=True)
+class EntryFacts:
+    """Wishes, plans and cancelled events remain only in `note`."""
+
+    note: ParsedText
+    place_name: ParsedText
+    # In the entry's own UTC offset.
+    occurred_at: datetime
+    mentions: list[ConceptMention]
+    # Concepts that follow from a combination of words: 38.5度 is a fever.
+    implied_concepts: list[Concept]
+    # Concepts of which the entry has two typical words, and one.
+    suggested_concepts: list[Concept]
+    hinted_concepts: list[Concept]
+    # Visited places that the note names, and those that the place name does.
+    note_places: list[Place]
+    entry_places: list[Place]
+    actions: list[ActionMention]
+
+    def has_concept(self, names: str) -> bool:
+        """Return whether the entry shows a kind of one of the space-separated `names`."""
+        mentions = (*self.mentions, *self.place_name.concepts)
+        concepts = (*(mention.concept for mention in mentions), *self.implied_concepts)
+        return any(is_kind_of_any(concept, names) for concept in concepts)
+
+    def has_venue(self, names: str) -> bool:
+        return any(is_kind_of_any(item.concept, names) for item in self.place_name.concepts)
+
+    @property
+    def location(self) -> Location:
+        if self.has_venue("家 実家"):
+            return Location.HOME
+        return Location.AWAY if self.place_name.tokens else Location.UNKNOWN
+
+
+def extract_facts(note: str, place_name: str, occurred_at: datetime) -> EntryFacts:
+    parsed_note, parsed_place_name = parse_text(note), parse_place_name(place_name)
+    entry_places = [item.place for item in parsed_place_name.places if item.is_location]
+    venue_names = {item.concept.name for item in parsed_place_name.concepts}
+    context_keys = analyze_entry(note, place_name).context_keys
+
+    def select_concepts(kind: KeyKind) -> list[Concept]:
+        names = map(get_key_value, select_keys(context_keys, kind))
+        return [load_concepts()[name] for name in names if name not in venue_names]
+
+    return EntryFacts(
+        note=parsed_note,
+        place_name=parsed_place_name,
+        occurred_at=occurred_at,
+        mentions=[item for item in parsed_note.concepts if is_factual(parsed_note, item.span)],
+        implied_concepts=select_concepts(KeyKind.IMPLIED_CONCEPT),
+        suggested_concepts=select_concepts(KeyKind.SUGGESTED_CONCEPT),
+        hinted_concepts=select_concepts(KeyKind.HINTED_CONCEPT),
+        note_places=[
+            item.place
+            for item in parsed_note.places
+            if get_place_modality(parsed_note, item, entry_places) is Modality.FACTUAL
+        ],
+        entry_places=entry_places,
+        actions=[item for item in parsed_note.actions if is_factual(parsed_note, item.span)],
+    )
+
+
+def is_factual(text: ParsedText, span: Span) -> bool:
+    return text.modalities[span.token_start] is Modality.FACTUAL
+
+
+def is_quoted(text: ParsedText, span: Span) -> bool:
+    quotations = _QUOTATION.finditer(join_surfaces(text.tokens))
+    return any(match.start() < span.start < match.end() for match in quotations)
+
+
+def is_kind_of_any(concept: Concept, names: str) -> bool:
+    """Return whether `concept` is a kind of one of the space-separated `names`."""
+    return any(map(concept.is_kind_of, names.split()))

@@ -1,0 +1,57 @@
+"""Tags for the people of an entry: their names and their relations to the diarist."""
+
+import re
+from collections.abc import Collection
+
+from hitokoma.ai.builtin.entry_facts import is_quoted
+from hitokoma.text_analysis.concepts import ConceptMention
+from hitokoma.text_analysis.grammar import is_in_concept_group, load_grammar
+from hitokoma.text_analysis.parsed_text import ParsedText
+from hitokoma.text_analysis.people import NameMention
+from hitokoma.text_analysis.words import join_surfaces
+
+_SINGLE_SCRIPT_NAME = re.compile("[ぁ-ゖー]{2,4}|[ァ-ヶー]{2,4}|[一-龥々]{1,4}")
+_NAME_START = re.compile("(?:^|[^ぁ-ヶ一-龥]|[とがのはもにでを]|から)$")
+_UNTITLED_NAME_START = re.compile("(?:^|[^ぁ-ヶ一-龥]|と|[孫娘子男女姉妹兄弟達]の)$")
+_UNTITLED_NAME_END = re.compile("[とがのはもにを、\\d]|から")
+
+
+def find_person_tags(note: ParsedText, existing_tags: Collection[str]) -> list[str]:
+    names = [tag for name in note.names if (tag := _get_name_tag(note, name, existing_tags))]
+    relations = [item.concept.name for item in note.concepts if _is_relation(note, item)]
+    return list(dict.fromkeys([*names, *relations]))
+
+
+def _get_name_tag(
+    note: ParsedText, name: NameMention, existing_tags: Collection[str]
+) -> str | None:
+    """A given name loses さん, so that 健太さん and 健太 share a tag."""
+    is_given_name = note.tokens[name.span.token_start].part_of_speech[3] == "名"
+    tag = name.span.text.removesuffix("さん") if is_given_name else name.span.text
+    return tag if tag in existing_tags or _is_reliable_name(note, name) else None
+
+
+def _is_reliable_name(note: ParsedText, name: NameMention) -> bool:
+    """Reject words that only look like a name: 干さん (a negated verb), はるか in 紅はるか."""
+    text, span = join_surfaces(note.tokens), name.span
+    token = note.tokens[span.token_start]
+    if is_quoted(note, span) or token.parts or not _SINGLE_SCRIPT_NAME.fullmatch(name.name):
+        return False
+    if span.text == name.name:
+        return bool(
+            _UNTITLED_NAME_START.search(text[: span.start])
+            and _UNTITLED_NAME_END.match(text, span.end)
+        )
+    is_nickname = span.text.endswith(("ちゃん", "くん"))
+    return bool(_NAME_START.search(text[: span.start]) and (token.is_person_name or is_nickname))
+
+
+def _is_relation(note: ParsedText, mention: ConceptMention) -> bool:
+    rules = load_grammar("tagging")
+    return is_in_concept_group(mention.concept, "people") and not (
+        mention.is_implied
+        or is_quoted(note, mention.span)
+        or any(name.span.contains(mention.span) for name in note.names)
+        or mention.concept.name in rules["vague_concepts"].split()
+        or mention.span.text in rules["ambiguous_relations"].split()
+    )
