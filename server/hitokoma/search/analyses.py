@@ -1,39 +1,72 @@
 """Encrypted storage of entry analyses, so that each entry is analyzed once."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field
 from hashlib import blake2b
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, literal, select
+from sqlalchemy import ARRAY, Row, Uuid, any_, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from hitokoma.accounts.models import User
-from hitokoma.accounts.users import lock_user
+from hitokoma.accounts.users import get_user_cipher, lock_user
 from hitokoma.ai.prompts import PromptEntry
 from hitokoma.encryption import Cipher
-from hitokoma.entries.models import Entry
-from hitokoma.extensions import db
+from hitokoma.entries.models import Entry, convert_to_local_time, decrypt_entry_text
+from hitokoma.extensions import db, release_connection
 from hitokoma.search.models import StoredAnalysis
-from hitokoma.text_analysis.entry_analysis import (
-    EntryAnalysis,
-    decode_analysis,
-    encode_analysis,
-    get_analyzer_version,
+from hitokoma.search.packed_analysis import (
+    PackedAnalysis,
+    decode_packed_analysis,
+    encode_packed_analysis,
+    pack_analysis,
 )
+from hitokoma.text_analysis.entry_analysis import EntryAnalysis, analyze_entry, get_analyzer_version
 
+BATCH_SIZE = 1000
 FINGERPRINT_BYTE_COUNT = 8
 
 
+@dataclass
+class AnalyzedBatch:
+    last_revision: int
+    is_last: bool
+    entries: list[tuple[PromptEntry, PackedAnalysis]] = field(default_factory=list)
+    deleted_ids: list[UUID] = field(default_factory=list)
+
+
+def load_analyzed_batch(user: User, after_revision: int) -> AnalyzedBatch:
+    """Return the next changed entries. A missing or outdated analysis is computed and stored."""
+    rows = _fetch_changed_rows(user, after_revision)
+    release_connection()
+    batch = AnalyzedBatch(rows[-1].revision if rows else after_revision, len(rows) < BATCH_SIZE)
+    cipher = get_user_cipher(user)
+    new_tokens: dict[UUID, bytes] = {}
+    # The index keeps the entries, so equal tags share one string.
+    shared_tags: dict[str, str] = {}
+    for row in rows:
+        if row.deleted_at is not None:
+            batch.deleted_ids.append(row.id)
+            continue
+        text = decrypt_entry_text(cipher, row.encrypted_text)
+        occurred_at = convert_to_local_time(row.occurred_at, row.utc_offset_minutes)
+        tags = tuple(shared_tags.setdefault(tag, tag) for tag in text.tags)
+        entry = PromptEntry(row.id, text.note, text.place_name, occurred_at, tags)
+        packed = _decrypt_analysis(cipher, entry, row.token) if row.token else None
+        if packed is None:
+            analysis = analyze_entry(entry.note, entry.place_name)
+            new_tokens[entry.id] = encrypt_analysis(cipher, entry, analysis)
+            packed = pack_analysis(analysis)
+        batch.entries.append((entry, packed))
+    if new_tokens:
+        store_analyses(user, new_tokens)
+    return batch
+
+
 def encrypt_analysis(cipher: Cipher, entry: PromptEntry, analysis: EntryAnalysis) -> bytes:
-    return cipher.encrypt_bytes(_compute_fingerprint(entry) + encode_analysis(analysis))
-
-
-def decrypt_analysis(cipher: Cipher, entry: PromptEntry, token: bytes) -> EntryAnalysis | None:
-    """Return the analysis in token, or None if it is of other text or another analyzer version."""
-    plaintext = cipher.decrypt_bytes(token)
-    if not plaintext.startswith(_compute_fingerprint(entry)):
-        return None
-    return decode_analysis(plaintext[FINGERPRINT_BYTE_COUNT:])
+    encoded_analysis = encode_packed_analysis(pack_analysis(analysis))
+    return cipher.encrypt_bytes(_compute_fingerprint(entry) + encoded_analysis)
 
 
 def store_analyses(user: User, tokens_by_entry_id: Mapping[UUID, bytes]) -> None:
@@ -60,6 +93,32 @@ def store_analyses(user: User, tokens_by_entry_id: Mapping[UUID, bytes]) -> None
         )
         db.session.execute(upsert, rows)
     db.session.commit()
+
+
+def _fetch_changed_rows(user: User, after_revision: int) -> Sequence[Row[*tuple[Any, ...]]]:
+    token = select(StoredAnalysis.encrypted_analysis).filter_by(user_id=user.id, entry_id=Entry.id)
+    return db.session.execute(
+        select(
+            Entry.id,
+            Entry.revision,
+            Entry.encrypted_text,
+            Entry.occurred_at,
+            Entry.utc_offset_minutes,
+            Entry.deleted_at,
+            token.label("token"),
+        )
+        .where(Entry.user_id == user.id, Entry.revision > after_revision)
+        .order_by(Entry.revision)
+        .limit(BATCH_SIZE)
+    ).all()
+
+
+def _decrypt_analysis(cipher: Cipher, entry: PromptEntry, token: bytes) -> PackedAnalysis | None:
+    """Return the analysis in token, or None if it is of other text or another analyzer version."""
+    plaintext = cipher.decrypt_bytes(token)
+    if not plaintext.startswith(_compute_fingerprint(entry)):
+        return None
+    return decode_packed_analysis(plaintext[FINGERPRINT_BYTE_COUNT:])
 
 
 def _compute_fingerprint(entry: PromptEntry) -> bytes:

@@ -1,27 +1,22 @@
 """Keeps recent users' decrypted indexes in memory, because building one reads every entry."""
 
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, nullcontext
 from dataclasses import dataclass, field
-from threading import Lock
+from threading import Lock, Semaphore
 from uuid import UUID
 
 from cachetools import TTLCache
-from sqlalchemy import and_, select
-from sqlalchemy.orm import load_only
 
 from hitokoma.accounts.models import User
-from hitokoma.accounts.users import get_user_cipher
-from hitokoma.entries.models import Entry
-from hitokoma.extensions import db
-from hitokoma.search.analyses import decrypt_analysis, encrypt_analysis, store_analyses
+from hitokoma.search.analyses import BATCH_SIZE, load_analyzed_batch
 from hitokoma.search.index import DiaryIndex
-from hitokoma.search.models import StoredAnalysis
-from hitokoma.search.prompt_entries import build_prompt_entry
-from hitokoma.text_analysis.entry_analysis import analyze_entry
 
-MAX_CACHE_BYTES = 200 * 1024 * 1024
+MAX_CACHE_BYTES = 80_000_000
+EMPTY_INDEX_BYTES = 1000
 CACHE_LIFETIME_SECONDS = 15 * 60
+# An index in use outlives its eviction, so unlimited concurrent loads would exceed MAX_CACHE_BYTES.
+MAX_CONCURRENT_LARGE_LOADS = 2
 
 
 @dataclass
@@ -32,13 +27,17 @@ class _CachedIndex:
 
     def estimate_byte_count(self) -> int:
         # An index above the limit evicts all others instead of being rebuilt for each search.
-        return min(self.index.estimate_byte_count(), MAX_CACHE_BYTES)
+        return min(EMPTY_INDEX_BYTES + self.index.estimate_byte_count(), MAX_CACHE_BYTES)
 
 
-_cache: TTLCache[tuple[UUID, UUID], _CachedIndex] = TTLCache(
+# A user's id and sync epoch.
+_CacheKey = tuple[UUID, UUID]
+
+_cache: TTLCache[_CacheKey, _CachedIndex] = TTLCache(
     MAX_CACHE_BYTES, CACHE_LIFETIME_SECONDS, getsizeof=_CachedIndex.estimate_byte_count
 )
 _cache_lock = Lock()
+_large_load_semaphore = Semaphore(MAX_CONCURRENT_LARGE_LOADS)
 
 
 @contextmanager
@@ -48,50 +47,34 @@ def open_diary_index(user: User) -> Iterator[DiaryIndex]:
     with _cache_lock:
         cached = _cache.setdefault(key, _CachedIndex())
     with cached.lock:
-        if cached.revision < user.revision:
-            _load_changes(user, cached)
-        with _cache_lock:
-            # Assigning renews the item's size and lifetime.
-            _cache[key] = cached
+        change_count = user.revision - cached.revision
+        if change_count > 0:
+            with _large_load_semaphore if change_count > BATCH_SIZE else nullcontext():
+                _load_changes(user, key, cached)
+        _renew_item(key, cached)
         yield cached.index
 
 
-def _load_changes(user: User, cached: _CachedIndex) -> None:
-    """Apply the entries changed since cached.revision, analyzing those that no job has yet."""
-    rows = db.session.execute(
-        select(Entry, StoredAnalysis.encrypted_analysis)
-        .outerjoin(
-            StoredAnalysis,
-            and_(StoredAnalysis.user_id == Entry.user_id, StoredAnalysis.entry_id == Entry.id),
-        )
-        .where(Entry.user_id == user.id, Entry.revision > cached.revision)
-        .order_by(Entry.revision)
-        .options(
-            load_only(
-                Entry.revision,
-                Entry.encrypted_text,
-                Entry.occurred_at,
-                Entry.utc_offset_minutes,
-                Entry.deleted_at,
-            )
-        )
-        .execution_options(populate_existing=True)
-    ).all()
-    # Returns the connection to the pool before the slow part.
-    db.session.commit()
+def remove_expired_indexes() -> None:
+    """The cache removes them only when it is written, which an idle process never does."""
+    with _cache_lock:
+        _cache.expire()
 
-    cipher = get_user_cipher(user)
-    new_tokens: dict[UUID, bytes] = {}
-    for entry, token in rows:
-        if entry.deleted_at is None:
-            prompt_entry = build_prompt_entry(entry, entry.read_text(cipher))
-            analysis = decrypt_analysis(cipher, prompt_entry, token) if token else None
-            if analysis is None:
-                analysis = analyze_entry(prompt_entry.note, prompt_entry.place_name)
-                new_tokens[entry.id] = encrypt_analysis(cipher, prompt_entry, analysis)
-            cached.index.put_entry(prompt_entry, analysis)
-        else:
-            cached.index.remove_entry(entry.id)
-        cached.revision = entry.revision
-    if new_tokens:
-        store_analyses(user, new_tokens)
+
+def _load_changes(user: User, key: _CacheKey, cached: _CachedIndex) -> None:
+    while True:
+        batch = load_analyzed_batch(user, cached.revision)
+        for entry_id in batch.deleted_ids:
+            cached.index.remove_entry(entry_id)
+        for entry, packed in batch.entries:
+            cached.index.put_packed_entry(entry, packed)
+        cached.revision = batch.last_revision
+        if batch.is_last:
+            return
+        _renew_item(key, cached)
+
+
+def _renew_item(key: _CacheKey, cached: _CachedIndex) -> None:
+    """Restart the item's lifetime and update its size, which may evict other items."""
+    with _cache_lock:
+        _cache[key] = cached

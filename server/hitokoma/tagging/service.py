@@ -6,7 +6,6 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import load_only
 
 from hitokoma.accounts.models import User
 from hitokoma.accounts.users import get_user, get_user_cipher
@@ -14,10 +13,10 @@ from hitokoma.ai.prompts import MAX_AI_TAG_COUNT, PromptEntry, TagPrompt
 from hitokoma.dependencies import get_provider
 from hitokoma.encryption import Cipher
 from hitokoma.entries.limits import MAX_TAG_LENGTH
-from hitokoma.entries.models import Entry
+from hitokoma.entries.models import Entry, decrypt_entry_text
 from hitokoma.entries.schemas import normalize_tag
 from hitokoma.entries.tagging import apply_ai_tags, end_pending_tagging
-from hitokoma.extensions import db
+from hitokoma.extensions import db, release_connection
 from hitokoma.jobs.models import Job
 from hitokoma.search.analyses import encrypt_analysis, store_analyses
 from hitokoma.search.prompt_entries import build_prompt_entry
@@ -49,21 +48,19 @@ def tag_entry(job: Job, now: datetime) -> None:
 
 def _request_tags(user: User, cipher: Cipher, entry: PromptEntry) -> list[str]:
     existing_tags = _list_existing_tags(user, cipher, entry.id)
-    # Returns the connection to the pool before the model call.
-    db.session.commit()
+    release_connection()
     return _clean_tags(get_provider().complete_prompt(TagPrompt(entry, existing_tags)).tags)
 
 
 def _list_existing_tags(user: User, cipher: Cipher, excluded_entry_id: UUID) -> tuple[str, ...]:
-    entries = db.session.scalars(
-        select(Entry)
+    tokens = db.session.scalars(
+        select(Entry.encrypted_text)
         .filter_by(user_id=user.id, deleted_at=None)
         .where(Entry.id != excluded_entry_id)
         .order_by(Entry.revision.desc())
         .limit(TAG_SAMPLE_ENTRY_COUNT)
-        .options(load_only(Entry.encrypted_text))
     )
-    tag_counts = Counter(tag for entry in entries for tag in entry.read_text(cipher).tags)
+    tag_counts = Counter(tag for token in tokens for tag in decrypt_entry_text(cipher, token).tags)
     return tuple(tag for tag, _count in tag_counts.most_common())
 
 

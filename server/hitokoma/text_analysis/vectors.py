@@ -61,12 +61,17 @@ def load_vector_table() -> _VectorTable:
     package = distribution("ja-ginza")
     directory = Path(str(package.locate_file(f"ja_ginza/ja_ginza-{package.version}/vocab")))
     vectors = np.load(directory / "vectors")
-    vectors /= np.linalg.norm(vectors, axis=1, keepdims=True)
-    rows_by_hash = srsly.read_msgpack(directory / "key2row")
-    hashes = np.fromiter(rows_by_hash.keys(), dtype=np.uint64)
-    rows = np.fromiter(rows_by_hash.values(), dtype=np.int32)
+    # np.linalg.norm would allocate a second table, whose memory the process then keeps.
+    vectors /= np.sqrt(np.einsum("ij,ij->i", vectors, vectors))[:, np.newaxis]
+    hashes, rows = _read_word_rows(directory / "key2row")
     order = hashes.argsort()
     return _VectorTable(vectors, hashes[order], rows[order])
+
+
+def _read_word_rows(path: Path) -> tuple[NDArray[np.uint64], NDArray[np.int32]]:
+    rows_by_hash = srsly.read_msgpack(path)
+    hashes = np.fromiter(rows_by_hash.keys(), dtype=np.uint64)
+    return hashes, np.fromiter(rows_by_hash.values(), dtype=np.int32)
 
 
 def hash_word(word: str) -> int:

@@ -21,7 +21,7 @@ def test_finds_an_entry_before_its_job_has_run(user, signed_in_client):
 def test_finds_an_entry_from_its_stored_analysis(user, signed_in_client, run_jobs, monkeypatch):
     entry = create_entry(user)
     run_jobs()
-    monkeypatch.delattr("hitokoma.search.index_cache.analyze_entry")
+    monkeypatch.delattr("hitokoma.search.analyses.analyze_entry")
 
     assert ask_question(signed_in_client).json["citedEntryIds"] == [str(entry.id)]
 
