@@ -71,7 +71,8 @@ class EvidenceExtractor:
             return []
         phrases = self.find_phrases(indexed)
         place_name = indexed.entry.place_name
-        if place_name and self._question.intent not in (Intent.WHO, Intent.WHAT):
+        is_about_facts = self._question.modalities == {Modality.FACTUAL}
+        if place_name and is_about_facts and self._question.intent not in _PHRASE_KINDS:
             place = _format_place_name(place_name)
             venues = [item.text for item in self._select_instances(phrases, TermKind.PLACE)]
             return [f"{venue}（{place}）" for venue in venues[:1] if venue not in place] or [place]
@@ -95,7 +96,7 @@ class EvidenceExtractor:
         instances = self._select_instances(things, TermKind.THING)
         typical_objects = [item for item in things if not self._object_keys.isdisjoint(item.keys)]
         stated_objects = [item for item in things if self._question.has_action(*item.action_names)]
-        if self._object_keys:
+        if self._object_keys or stated_objects:
             instances = [item for item in instances if item in typical_objects + stated_objects]
         if instances:
             return instances

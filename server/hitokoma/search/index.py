@@ -14,9 +14,9 @@ from hitokoma.text_analysis.entry_analysis import EntryAnalysis
 from hitokoma.text_analysis.index_keys import KeyKind, build_key, select_keys
 from hitokoma.text_analysis.normalization import fold_text
 
-# Fitted to tracemalloc measurements.
+# Fitted to tracemalloc measurements, with a margin for the allocator's overhead.
 BYTES_PER_ENTRY = 900
-BYTES_PER_CHARACTER = 7
+BYTES_PER_CHARACTER = 11
 BYTES_PER_KEY = 220
 BYTES_PER_POSTING = 9
 UUID_BIT_COUNT = 128

@@ -50,7 +50,7 @@ def find_trip_entries(index: DiaryIndex) -> set[IndexedEntry]:
 
 
 def _find_entries_near_sight(index: DiaryIndex, sight: Place) -> set[IndexedEntry]:
-    """A diarist who goes to a ward mostly for one sight also did when the entry names only the ward."""
+    """Return the entries that name only the sight's ward, if most visits there are to the sight."""
     area = load_places()[sight.ancestor_names[0]]
     at_sight = index.find_entries(get_place_keys(sight))
     elsewhere = index.find_entries(get_place_keys(area)) - at_sight

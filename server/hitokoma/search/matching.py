@@ -5,7 +5,7 @@ from collections.abc import Collection, Iterable
 from hitokoma.search.index import DiaryIndex, IndexedEntry, build_tag_key
 from hitokoma.search.inference import find_inferred_entries
 from hitokoma.text_analysis.grammar import is_in_concept_group
-from hitokoma.text_analysis.index_keys import qualify_key
+from hitokoma.text_analysis.index_keys import KeyKind, build_key, qualify_key
 from hitokoma.text_analysis.modality import Modality
 from hitokoma.text_analysis.questions.parser import Question
 from hitokoma.text_analysis.questions.terms import Term, TermKind
@@ -17,6 +17,8 @@ def match_term(index: DiaryIndex, question: Question, term: Term) -> set[Indexed
     """Return the entries that state term or a kind of it, in any period."""
     modalities = get_accepted_modalities(question, term)
     matches = index.find_entries(qualify_keys(term.keys, modalities))
+    if term.kind is not TermKind.PERSON:
+        matches -= _find_unrealized_topics(index, term, modalities)
     if term.components:
         matches |= set.intersection(
             *(match_term(index, question, component) for component in term.components)
@@ -37,6 +39,19 @@ def find_unrealized_mentions(
     """Return the entries that mention term under a modality that the question rules out."""
     modalities = set(Modality) - get_accepted_modalities(question, term)
     return index.find_entries(qualify_keys(term.keys, modalities))
+
+
+def _find_unrealized_topics(
+    index: DiaryIndex, term: Term, modalities: frozenset[Modality]
+) -> set[IndexedEntry]:
+    """Without a place name, the rest of a note is part of its wish: 沖縄行きたい。海がきれい."""
+    if term.place:
+        keys: Collection[str] = term.keys
+    else:
+        keys = [build_key(KeyKind.CONCEPT, name) for name in term.list_concept_names()]
+    excluded_modalities = {Modality.INTENDED, Modality.CANCELLED} - modalities
+    unrealized = index.find_entries(qualify_keys(keys, excluded_modalities))
+    return {indexed for indexed in unrealized if not indexed.entry.place_name}
 
 
 def get_accepted_modalities(question: Question, term: Term) -> frozenset[Modality]:

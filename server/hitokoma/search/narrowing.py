@@ -80,7 +80,7 @@ class Narrowing:
         )
 
     def _can_waive(self, term: Term) -> bool:
-        """Names, places and a question's main noun are never waived: their absence is the answer."""
+        """Names, places and the main noun are never waived: their absence is the answer."""
         things = [topic for topic in self.topics if topic.kind is not TermKind.PERSON]
         has_firm_topic = any(topic.concept or topic.place for topic in things)
         if term.kind is TermKind.PREDICATE:
@@ -96,6 +96,8 @@ class Narrowing:
             return not is_main_noun and (
                 any(topic.concept for topic in things) or self._is_specific()
             )
+        if term.is_in_concept_group("meals"):
+            return self._is_specific()
         if term.is_broad:
             return any(not topic.place for topic in things)
         # The concept is only an aspect of the thing before it: 簿記の試験.

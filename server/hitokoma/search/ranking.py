@@ -29,6 +29,9 @@ def select_answering_entries(
         matches = matches & index.find_entries([PLACE_KEY])
     if question.intent is Intent.WHO and not question.terms:
         matches = matches & index.find_entries([PERSON_KEY])
+    if question.has_action("meet"):
+        remote_keys = get_concept_keys(get_concept_group("remote_contact"))
+        matches = matches - index.find_entries(remote_keys) or matches
     for keys in _list_preferred_keys(question):
         matches = matches & index.find_entries(keys) or matches
     return sorted(matches, key=attrgetter("sort_key"))

@@ -4,7 +4,6 @@ import re
 
 from hitokoma.ai.provider import AiProvider
 from hitokoma.search.index import DiaryIndex, IndexedEntry
-from hitokoma.search.topical_scores import find_closest_entries
 from hitokoma.text_analysis.index_keys import (
     KeyKind,
     build_key,
@@ -15,12 +14,11 @@ from hitokoma.text_analysis.index_keys import (
 from hitokoma.text_analysis.questions.terms import Term, TermKind
 from hitokoma.text_analysis.vectors import find_similar_rows
 
-MIN_SIMILARITY = 0.7
+MIN_SIMILARITY = 0.75
 # Other terms have already narrowed the candidates, so a chance resemblance is less likely.
-MIN_SIMILARITY_IN_CONTEXT = 0.58
+MIN_SIMILARITY_IN_CONTEXT = 0.55
 # Words this close to the most similar word match as well.
 SIMILARITY_MARGIN = 0.03
-MIN_TOPICAL_SCORE = 0.5
 MIN_NICKNAME_LENGTH = 2
 MIN_PRONUNCIATION_LENGTH = 4
 _DISTINCTIVE_SPELLING = re.compile("[一-龥].|[a-z0-9]{3}")
@@ -62,18 +60,13 @@ def find_similar_entries(
         MIN_SIMILARITY_IN_CONTEXT if has_context and not term.concept else MIN_SIMILARITY
     )
     similar_rows = find_similar_rows(provider.embed_text(term.text), min_similarity)
-    return _match_vector_rows(index, term, candidates, similar_rows) or find_closest_entries(
-        index, term.text, candidates - _find_siblings(index, term), provider, MIN_TOPICAL_SCORE
-    )
+    return _match_vector_rows(index, term, candidates - _find_siblings(index, term), similar_rows)
 
 
 def _find_siblings(index: DiaryIndex, term: Term) -> set[IndexedEntry]:
-    """Return the entries that name another kind of the term's parent: スノボ for スキー."""
+    """Return the entries about another kind of the term's parent: スノボ for スキー."""
     parent_names = term.concept.ancestor_names[:1] if term.concept else ()
-    own_keys = {build_key(KeyKind.CONCEPT, name) for name in parent_names}
-    return index.find_entries(
-        select_keys(get_concept_keys(parent_names) - own_keys, KeyKind.CONCEPT)
-    )
+    return index.find_entries(get_concept_keys(parent_names))
 
 
 def _match_spellings(

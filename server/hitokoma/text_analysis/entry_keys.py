@@ -9,6 +9,7 @@ from hitokoma.text_analysis.grammar import get_concept_group
 from hitokoma.text_analysis.index_keys import (
     KeyKind,
     build_concept_keys,
+    build_consonant_keys,
     build_entry_reading_keys,
     build_key,
     build_name_keys,
@@ -76,6 +77,7 @@ def _find_word_keys(parsed: ParsedText) -> Iterator[tuple[int, str]]:
             build_word_key(token, is_negated=is_negated(tokens, index)),
             *(build_word_key(part) for part in token.parts if len(part.surface) > 1),
             *build_entry_reading_keys(token),
+            *build_consonant_keys(token),
             *build_synonym_keys(token),
             *_build_vector_keys(token, is_known=index in known_indexes),
         ]

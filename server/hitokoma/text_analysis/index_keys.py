@@ -13,9 +13,12 @@ from hitokoma.text_analysis.modality import Modality
 from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.people import NameMention
 from hitokoma.text_analysis.tokenizer import Token
+from hitokoma.text_analysis.transliteration import extract_consonants
 
 # Shorter readings have too many homophones (はし: 橋, 箸).
 MIN_READING_LENGTH = 3
+MIN_CONSONANT_COUNT = 3
+_FOREIGN_WORD = re.compile("[A-Za-z]+|[ァ-ヶー]+")
 _KANA = re.compile("[ァ-ヶー]+")
 _SMALL_VOWELS = str.maketrans("ァィゥェォヂヅ", "アイウエオジズ")
 _LONG_VOWEL = re.compile(
@@ -29,6 +32,9 @@ class KeyKind(StrEnum):
     # The pronunciation of any noun, and of a noun that is written in kana.
     READING = "reading"
     KANA = "kana"
+    # The consonants of a noun in Latin letters, and of one in katakana.
+    LATIN = "latin"
+    LOANWORD = "loan"
     SYNONYM_GROUP = "synonym"
     # The word vector of a word that names no concept, and of one that does.
     VECTOR_ROW = "vector"
@@ -108,6 +114,15 @@ def build_question_reading_keys(token: Token) -> list[str]:
     """Kana matches every spelling of its reading. Kanji matches only kana, not its homophones."""
     kinds = [KeyKind.KANA, KeyKind.READING] if _is_written_in_kana(token) else [KeyKind.KANA]
     return _build_reading_keys(token, kinds)
+
+
+def build_consonant_keys(token: Token, *, is_transliterated: bool = False) -> list[str]:
+    """Return the key of a foreign word, or with is_transliterated its key in the other script."""
+    if not (token.is_noun and _FOREIGN_WORD.fullmatch(token.surface)):
+        return []
+    consonants = extract_consonants(token.surface)
+    kind = KeyKind.LATIN if token.surface.isascii() != is_transliterated else KeyKind.LOANWORD
+    return [build_key(kind, consonants)] if len(consonants) >= MIN_CONSONANT_COUNT else []
 
 
 def get_concept_keys(concept_names: Iterable[str]) -> frozenset[str]:

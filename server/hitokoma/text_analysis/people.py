@@ -31,8 +31,8 @@ def tokenize_with_names(text: str) -> list[Token]:
     """Tokenize like tokenize_text, but keep a hiragana given name such as はると in one token."""
     text = normalize_text(text)
     pattern = compile_hiragana_name_pattern()
-    # Sudachi reads katakana as a noun, and the conversion leaves every offset unchanged.
-    tokens = tokenize_text(pattern.sub(lambda match: fold_text(match[0]), text))
+    # Sudachi reads Latin letters as one noun, and the same length keeps every offset.
+    tokens = tokenize_text(pattern.sub(lambda match: "Q" * len(match[0]), text))
     for match in pattern.finditer(text):
         tokens = _merge_name_tokens(tokens, match)
     return list(_split_fused_titles(tokens))
@@ -124,4 +124,6 @@ def _is_listed_name(token: Token) -> bool:
 
 def _is_untitled_name(token: Token, following: str) -> bool:
     is_companion = following == "と" and token.is_noun and _UNTITLED_NAME.fullmatch(token.surface)
-    return token.is_person_name or bool(is_companion)
+    # Two hiragana are more often a dialect ending (〜たけん) than a name.
+    is_ending = re.fullmatch("[ぁ-ゖ]{1,2}", token.surface) and following not in ("と", "が")
+    return bool(is_companion) or (token.is_person_name and not is_ending)

@@ -10,7 +10,7 @@ from hitokoma.text_analysis.modality import Modality
 from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.words import join_surfaces
 
-_PREFECTURE_NAME = re.compile(".+県|北海道|東京都|京都府|大阪府")
+_PREFECTURE_NAME = re.compile(".+県|道[東北南央]|東京都|京都府|大阪府")
 
 
 def get_place_modality(
@@ -33,7 +33,7 @@ def get_place_modality(
 
 @cache
 def list_prefectures_and_countries() -> list[Place]:
-    """A country lies directly in an area of 海外, such as 東アジア."""
+    """北海道 counts as four areas. A country lies directly in an area of 海外, such as 東アジア."""
     return [
         place
         for place in load_places().values()

@@ -114,8 +114,8 @@ def _compose_summary(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     quotation = quote_dated_sources(sources, prompt.today, includes_place=is_one_day)
     if len(sources) == 1 or (is_one_day and len(sources) <= MAX_DETAILED_COUNT):
         return quotation
-    subject = prompt.facts.subject or "これまで"
-    topic = subject.removesuffix("の") if subject.endswith("の") else f"{subject}の"
+    subject = prompt.facts.subject
+    topic = f"{subject}の" if subject and not subject.endswith("の") else subject[:-1]
     places = _join_values(sources, MAX_PLACE_COUNT_IN_SUMMARY)
     ending = f"あり、{places}に出かけています。" if places else "あります。"
     return f"{topic}記録は{prompt.facts.match_count}件{ending}{quotation}"

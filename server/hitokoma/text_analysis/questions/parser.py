@@ -93,7 +93,7 @@ def parse_question(text: str, today: date, *, use_date_range: bool = True) -> Qu
         actions=tuple(actions),
         paraphrase_keys=find_paraphrase_keys(parsed),
         modalities=frozenset([Modality.FACTUAL] if is_about_facts else Modality),
-        includes_mentions=frame.includes_mentions,
+        includes_mentions=frame.includes_mentions or [text] == [term.text for term in terms],
         subject=restate_question(parsed, frame, intent, period.text if period else ""),
     )
 

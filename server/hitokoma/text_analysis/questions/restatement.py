@@ -20,7 +20,7 @@ _CLAUSE_ADVERBS = {Occurrence.FIRST: "初めて", Occurrence.LAST: "最後に", 
 _NOUN_MODIFIERS = {Occurrence.FIRST: "初めての", Occurrence.LAST: "直近の", None: ""}
 _NOUN_SUFFIXES = {
     Intent.WHO: "で一緒だったの",
-    Intent.WHERE: "で行ったの",
+    Intent.WHERE: "の場所",
     Intent.COUNT: "の記録",
     Intent.YES_NO: "の記録があるの",
 }
@@ -36,7 +36,7 @@ def restate_question(parsed: ParsedText, frame: QuestionFrame, intent: Intent, p
             replace(segment, particle=_choose_particle(parsed, segment, following))
             for segment, following in pairwise(segments)
         ),
-        replace(segments[-1], particle=""),
+        _end_sentence(segments[-1]),
     ]
     if all(segment.is_noun for segment in segments):
         modifier = "いちばん多い" if frame.asks_most_frequent else _NOUN_MODIFIERS[frame.occurrence]
@@ -44,6 +44,14 @@ def restate_question(parsed: ParsedText, frame: QuestionFrame, intent: Intent, p
         return f"{period}の{topic}" if period else topic
     period_particle = "に" if period and not _DEICTIC_PERIOD.search(period) else ""
     return period + period_particle + _restate_clause(parsed, segments, frame, intent)
+
+
+def _end_sentence(segment: Segment) -> Segment:
+    """A verb that led on to the rest of the question becomes past: 髪を切ってから何日?"""
+    text = segment.text
+    if not segment.is_noun:
+        text = re.sub("で(から)?$", "だ", re.sub("(て(から)?|たり)$", "た", text))
+    return replace(segment, text=text, particle="")
 
 
 def _restate_clause(

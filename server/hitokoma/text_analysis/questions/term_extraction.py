@@ -14,6 +14,7 @@ from hitokoma.text_analysis.grammar import (
 )
 from hitokoma.text_analysis.index_keys import (
     KeyKind,
+    build_consonant_keys,
     build_key,
     build_name_keys,
     build_question_reading_keys,
@@ -182,15 +183,16 @@ def _create_word_term(index: int, parsed: ParsedText) -> Term:
         for mention in parsed.concepts
         if mention.is_implied and index in get_token_range(mention.span)
     ]
+    related_names = [] if token.is_proper_noun else implied_names or _find_unclipped_names(token)
     kind, necessity = _classify_word(tokens, index)
     return Term(
         token.surface,
         kind,
         frozenset([word_key, *build_question_reading_keys(token), *build_synonym_keys(token)]),
         necessity,
-        related_keys=frozenset()
-        if token.is_proper_noun
-        else get_concept_keys(implied_names or _find_unclipped_names(token)),
+        related_keys=get_concept_keys(related_names).union(
+            build_consonant_keys(token, is_transliterated=True)
+        ),
         spellings=_list_spellings(token),
         is_proper_noun=token.is_proper_noun,
     )
