@@ -18,6 +18,7 @@ import {
   usePhotoPreparation,
   usePhotoQuota
 } from "./photoCapture";
+import { usePlaceLookups } from "./placeLookups";
 
 const NO_REFUSAL = { isVisible: false, addedPhotoIds: [], refusedPhotos: [] };
 
@@ -28,7 +29,8 @@ export function useDraftPhotos(draft, updateDraft) {
   const refuseExtraPhoto = useExtraPhotoRefusal();
   const quota = usePhotoQuota();
   const { isPicking, pickPhotos, permissionSheet } = usePhotoPicker();
-  const { preparePhoto, discardPhotos, findPlaceName } = usePhotoPreparation();
+  const { preparePhoto, discardPhotos } = usePhotoPreparation();
+  const { startLookup, applyLookups } = usePlaceLookups();
   const [processingCount, setProcessingCount] = useState(0);
   const [refusal, setRefusal] = useState(NO_REFUSAL);
   const unmountSignal = useRef(null);
@@ -38,12 +40,11 @@ export function useDraftPhotos(draft, updateDraft) {
   const freeSlotCount = MAX_PHOTOS_PER_ENTRY - photoCount;
 
   async function addPhoto(pickedPhoto) {
-    const placeLookup = findPlaceName(pickedPhoto);
     try {
       const photo = await preparePhoto(pickedPhoto, unmountSignal.current);
       if (!photo) return null;
       updateDraft((current) => addDraftPhoto(current, photo));
-      placeLookup.then((name) =>
+      startLookup(photo.id, pickedPhoto).then((name) =>
         updateDraft((current) => setDraftPhotoPlace(current, photo.id, name))
       );
       return photo.id;
@@ -102,6 +103,7 @@ export function useDraftPhotos(draft, updateDraft) {
     addPhotosFrom: (source) => pickPhotos(source, freeSlotCount).then(addPickedPhotos),
     refuseExtraPhoto,
     removePhoto,
+    applyPlaceLookups: () => applyLookups(draft, getDraftFields(draft).photoIds),
     permissionSheet,
     limitSheet: {
       ...refusal,

@@ -25,13 +25,17 @@ export function useEntry(entryId) {
   return { entry, isLoading: isIncomplete && entry === null };
 }
 
-/** saveEntry and deleteEntry resolve after the local write and never wait for the network. */
+/** A change resolves after the local write and never waits for the network. */
 export function useEntryActions() {
   const { entryStore, syncScheduler } = useDiaryData();
   return useMemo(
     () => ({
       async saveEntry(fields, newPhotos) {
         await entryStore.saveEntry(fields, newPhotos);
+        syncScheduler.requestSync();
+      },
+      async fillMissingPlaceName(entryId, placeName) {
+        await entryStore.fillMissingPlaceName(entryId, placeName);
         syncScheduler.requestSync();
       },
       async deleteEntry(entryId) {

@@ -78,6 +78,7 @@ export function useEntryEditor({ entry, date, storedDraft }) {
         { id: draft.entryId, ...buildEntryFields(changes) },
         draft.newPhotos.map(buildPhotoRecord)
       );
+      photos.applyPlaceLookups();
       haptics.playSuccess();
       showToast(draft.isNew ? "ひとこまをのこしました" : "ひとこまを保存しました", "success");
       returnToTimeline();

@@ -75,7 +75,7 @@ export function useExtraPhotoRefusal() {
 }
 
 export function usePhotoPreparation() {
-  const { crypto, geocoder, photoPicker, photoProcessor } = useServices();
+  const { crypto, photoProcessor } = useServices();
   const photoFiles = usePhotoFiles();
   const homeTimeZone = useAccountQuery().data?.timezone;
 
@@ -99,17 +99,7 @@ export function usePhotoPreparation() {
 
     /** Deletes the files of draft photos, except those that a saved entry still has to upload. */
     discardPhotos: (photos) =>
-      Promise.allSettled(photos.map(({ id }) => photoFiles.deletePhoto(id))),
-
-    /** The place is optional, so any failure resolves null. */
-    async findPlaceName(pickedPhoto) {
-      try {
-        const coordinates = await photoPicker.findCoordinates(pickedPhoto);
-        return coordinates && (await geocoder.findPlaceName(coordinates));
-      } catch {
-        return null;
-      }
-    }
+      Promise.allSettled(photos.map(({ id }) => photoFiles.deletePhoto(id)))
   };
 }
 

@@ -34,20 +34,7 @@ import {
   usePhotoPreparation,
   usePhotoQuota
 } from "./photoCapture";
-
-/** Geocoders are rate limited, so lookups run in turn and stop at the first name of each day. */
-function createPlaceQueue({ findPlaceName, updateDay }) {
-  const namedDates = new Set();
-  let lastLookup = Promise.resolve();
-  return (pickedPhoto, localDate) => {
-    lastLookup = lastLookup.then(async () => {
-      const defaultPlaceName = !namedDates.has(localDate) && (await findPlaceName(pickedPhoto));
-      if (!defaultPlaceName) return;
-      namedDates.add(localDate);
-      updateDay(localDate, { defaultPlaceName });
-    });
-  };
-}
+import { usePlaceLookups } from "./placeLookups";
 
 /** The state and actions of 写真からふりかえる. */
 export function usePhotoImport(storedDraft) {
@@ -57,7 +44,8 @@ export function usePhotoImport(storedDraft) {
   const { saveEntry } = useEntryActions();
   const quota = usePhotoQuota();
   const { isPicking, pickPhotos, permissionSheet } = usePhotoPicker();
-  const { preparePhoto, discardPhotos, findPlaceName } = usePhotoPreparation();
+  const { preparePhoto, discardPhotos } = usePhotoPreparation();
+  const { startLookup, applyLookups, clearLookups } = usePlaceLookups();
   const { progress, runBatch, cancelBatch } = useBatch();
   const emptyDraft = createImportDraft({ hasPhotoLimit: quota.photoLimit !== null });
   const [draft, setDraft] = useState(storedDraft ?? emptyDraft);
@@ -74,11 +62,15 @@ export function usePhotoImport(storedDraft) {
     []
   );
 
+  async function lookUpDayPlace(localDate, pickedPhoto) {
+    const defaultPlaceName = await startLookup(localDate, pickedPhoto);
+    if (defaultPlaceName) updateDay(localDate, { defaultPlaceName });
+  }
+
   async function readPhotos(pickedPhotos) {
     if (pickedPhotos.length > MAX_IMPORT_PHOTO_COUNT) {
       showToast(`一度にえらべる写真は${MAX_IMPORT_PHOTO_COUNT}枚までです`);
     }
-    const enqueuePlaceLookup = createPlaceQueue({ findPlaceName, updateDay });
     const preparedPhotos = [];
 
     async function readPhoto(pickedPhoto, signal) {
@@ -88,7 +80,7 @@ export function usePhotoImport(storedDraft) {
         const entryId = crypto.generateId();
         preparedPhotos.push(photo);
         setDraft((current) => addImportPhoto(current, photo, entryId));
-        if (photo.time) enqueuePlaceLookup(pickedPhoto, getLocalDate(photo.time));
+        if (photo.time) lookUpDayPlace(getLocalDate(photo.time), pickedPhoto);
       } catch (error) {
         setDraft((current) => ({ ...current, unreadableCount: current.unreadableCount + 1 }));
         if (!(error instanceof InvalidPhotoError)) showToast(getPhotoErrorMessage(error), "error");
@@ -96,6 +88,7 @@ export function usePhotoImport(storedDraft) {
     }
 
     setDraft(emptyDraft);
+    clearLookups();
     const acceptedPhotos = sortByCaptureTime(pickedPhotos.slice(0, MAX_IMPORT_PHOTO_COUNT));
     if (await runBatch("reading", acceptedPhotos, readPhoto)) {
       const remainingPhotoCount = quota.remainingCount;
@@ -119,6 +112,7 @@ export function usePhotoImport(storedDraft) {
     const fields = getEntryFields(day);
     const selectedPhotos = day.photos.filter(({ id }) => fields.photoIds.includes(id));
     await saveEntry({ id: day.entryId, ...fields }, selectedPhotos.map(buildPhotoRecord));
+    applyLookups(day, [day.localDate]);
     setDraft((current) => removeImportDay(current, day.localDate));
     await discardPhotos(day.photos);
   }

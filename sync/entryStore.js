@@ -75,6 +75,13 @@ export async function openEntryStore({ userStorage, photoStorage, generateId, ge
     return queueChange(fields.id, stampEntry, newPhotos);
   }
 
+  /** Does nothing when the entry has a place or has been deleted. */
+  function fillMissingPlaceName(entryId, placeName) {
+    return queueChange(entryId, (entry, mutation) =>
+      entry.placeName || entry.deletedAt ? null : stampEdit(entry, { placeName }, mutation)
+    );
+  }
+
   function deleteEntry(entryId) {
     return queueChange(entryId, (entry, mutation) =>
       entry && !entry.deletedAt ? stampDeletion(entry, mutation) : null
@@ -194,6 +201,7 @@ export async function openEntryStore({ userStorage, photoStorage, generateId, ge
     getEntry: view.getEntry,
     getPhotoState: view.getPhotoState,
     saveEntry,
+    fillMissingPlaceName,
     deleteEntry,
 
     /** Deletes the file of a draft photo, unless a saved entry still has to upload it. */

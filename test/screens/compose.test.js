@@ -1,18 +1,18 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
-import { getButton, listServerEntries, rejectWithFullDisk, typeText } from "../support/compose";
+import {
+  changeOnAnotherPhone,
+  getButton,
+  listServerEntries,
+  rejectWithFullDisk,
+  typeText
+} from "../support/compose";
 import { pressControl } from "../support/pressControl";
 import { buildEntry } from "../support/factories";
-import { advanceTime, renderRoute } from "../support/renderRoute";
+import { renderRoute } from "../support/renderRoute";
 
 async function openEditor(entry) {
   return renderRoute(`/compose?entryId=${entry.id}`, { entries: [entry] });
-}
-
-async function changeOnAnotherPhone({ api, services }, changes) {
-  api.updateEntry(changes);
-  services.liveUpdates.emitEntriesChanged();
-  await advanceTime();
 }
 
 describe("a new entry", () => {

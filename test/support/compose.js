@@ -31,3 +31,9 @@ export async function pickPhotos(services, pickedPhotos, buttonName = "写真を
 export function turnDatePicker(wallClockTime) {
   fireEvent(screen.getByTestId("date-time-picker"), "change", new Date(wallClockTime));
 }
+
+export async function changeOnAnotherPhone({ api, services }, changes) {
+  api.updateEntry(changes);
+  services.liveUpdates.emitEntriesChanged();
+  await advanceTime();
+}
