@@ -8,6 +8,7 @@ import { durations } from "../constants/theme";
 import { useSession } from "../contexts/SessionContext";
 import { useTheme } from "../contexts/ThemeContext";
 import { useAppLockPreference } from "../hooks/appLock";
+import { useTemporaryArchiveCleanup } from "../hooks/archives";
 
 export { default as ErrorBoundary } from "../components/layout/RenderErrorScreen";
 
@@ -27,6 +28,8 @@ export default function RootLayout() {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const isReady =
     status !== "loading" && !appLock.isLoading && (areFontsLoaded || Boolean(fontError));
+
+  useTemporaryArchiveCleanup();
 
   useEffect(() => {
     if (isReady) SplashScreen.hideAsync();

@@ -1,6 +1,5 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { changeEmail, deleteAccount, requestEmailCode } from "../api/account";
-import { useServices } from "../contexts/ServicesContext";
 import { useApiClient, useSession } from "../contexts/SessionContext";
 import { useToast } from "../contexts/ToastContext";
 import { ACCOUNT_QUERY_KEY } from "./account";
@@ -30,14 +29,12 @@ export function useChangeEmailMutation() {
 }
 
 function useRemoveAccountFromPhone() {
-  const { archiveFiles } = useServices();
   const { signOut } = useSession();
   const { disableReminder } = useReminder();
 
   return async () => {
     try {
       await disableReminder();
-      archiveFiles.deleteTemporaryArchives();
     } finally {
       await signOut();
     }

@@ -3,7 +3,7 @@ import { format } from "date-fns";
 import { useEffect, useRef, useState } from "react";
 import { importArchive, openArchiveDownload } from "../api/archives";
 import { useServices } from "../contexts/ServicesContext";
-import { useApiClient } from "../contexts/SessionContext";
+import { useApiClient, useSession } from "../contexts/SessionContext";
 import { ACCOUNT_QUERY_KEY } from "./account";
 import { useSyncStatus } from "./sync";
 
@@ -23,9 +23,16 @@ function useTransferMutation(transfer, mutationOptions) {
       abortControllerRef.current = new AbortController();
       setPercentage(0);
     },
-    mutationFn(variables) {
+    async mutationFn(variables) {
       const reportProgress = (ratio) => setPercentage(Math.min(Math.floor(ratio * 100), 100));
-      return transfer({ signal: abortControllerRef.current.signal, reportProgress }, variables);
+      const abortController = abortControllerRef.current;
+      try {
+        return await transfer({ signal: abortController.signal, reportProgress }, variables);
+      } catch (error) {
+        // Only an abort stops expo/fetch, which otherwise buffers the unread body in memory.
+        abortController.abort();
+        throw error;
+      }
     }
   });
 
@@ -52,7 +59,6 @@ export function useExportMutation() {
     if (unsyncedEntryCount > 0) await requestSync();
     const { byteStream, estimatedByteCount } = await openArchiveDownload(apiClient, { signal });
     if (estimatedByteCount > archiveFiles.getAvailableByteCount()) {
-      await byteStream.cancel();
       throw new InsufficientStorageError(`No space for estimatedByteCount=${estimatedByteCount}`);
     }
     const fileName = `hitokoma-${format(new Date(), "yyyyMMdd-HHmmss")}.zip`;
@@ -69,6 +75,20 @@ export function useExportMutation() {
   return { ...mutation, discardExport };
 }
 
+/** Deletes the unencrypted file of an unfinished export at launch and when the session ends. */
+export function useTemporaryArchiveCleanup() {
+  const { archiveFiles } = useServices();
+  const { status } = useSession();
+
+  useEffect(() => {
+    try {
+      archiveFiles.deleteTemporaryArchives();
+    } catch (error) {
+      console.warn(`The temporary archives were not deleted: ${error.message}`);
+    }
+  }, [archiveFiles, status]);
+}
+
 export function useSaveArchiveMutation() {
   const { archiveFiles } = useServices();
   return useMutation({ mutationFn: (archive) => archiveFiles.saveArchive(archive) });
@@ -81,8 +101,9 @@ export function useImportMutation() {
   const { requestSync } = useSyncStatus();
 
   function uploadArchive({ signal, reportProgress }, archive) {
-    const onProgress = (byteCount) => reportProgress(byteCount / Math.max(archive.size, 1));
-    return importArchive(apiClient, archive.size, (request) =>
+    const totalByteCount = archive.size;
+    const onProgress = (byteCount) => reportProgress(byteCount / Math.max(totalByteCount, 1));
+    return importArchive(apiClient, totalByteCount, (request) =>
       archiveFiles.uploadArchive(archive, { ...request, signal, onProgress })
     );
   }

@@ -82,14 +82,20 @@ export function createArchiveFiles() {
      *
      * @returns {Promise<{ status: number, body: string }>} Also for a status other than 2xx.
      */
-    uploadArchive: (archive, { url, headers, signal, onProgress }) =>
-      archive.upload(url, {
-        httpMethod: "POST",
-        headers,
-        signal,
-        // An iOS background session waits for days instead of reporting a lost connection.
-        sessionType: "foreground",
-        onProgress: ({ bytesSent }) => onProgress(bytesSent)
-      })
+    async uploadArchive(archive, { url, headers, signal, onProgress }) {
+      try {
+        return await archive.upload(url, {
+          httpMethod: "POST",
+          headers,
+          signal,
+          // An iOS background session waits for days instead of reporting a lost connection.
+          sessionType: "foreground",
+          onProgress: ({ bytesSent }) => onProgress(bytesSent)
+        });
+      } finally {
+        // The iOS picker returns an unencrypted copy. Android's returns the user's own file.
+        if (Platform.OS === "ios" && archive.exists) archive.delete();
+      }
+    }
   };
 }

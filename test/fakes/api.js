@@ -21,6 +21,7 @@ async function parseRequest(request) {
     path: url.pathname,
     query: Object.fromEntries(url.searchParams),
     headers: request.headers,
+    signal: request.signal,
     body: isJson ? await request.json() : undefined
   };
 }

@@ -1,7 +1,8 @@
 import { screen } from "expo-router/testing-library";
 
+import { buildErrorResponse } from "../fakes/api";
 import { pressControl } from "../support/pressControl";
-import { renderRoute } from "../support/renderRoute";
+import { advanceTime, renderRoute } from "../support/renderRoute";
 
 const ESTIMATED_BYTE_COUNT = 1000;
 const EXPORT_LABEL = "データを書き出す";
@@ -9,7 +10,7 @@ const SAVE_LABEL = "保存先をえらぶ";
 
 function buildArchiveResponse() {
   const headers = { "X-Estimated-Bytes": ESTIMATED_BYTE_COUNT };
-  return Object.assign(new Response("", { headers }), { body: { cancel: async () => {} } });
+  return Object.assign(new Response("", { headers }), { body: new ReadableStream() });
 }
 
 async function renderExport({ url = "/settings", ...options } = {}) {
@@ -62,6 +63,33 @@ test("deletes the partial file when cancelled", async () => {
   await pressControl("キャンセル");
 
   expect(archiveFiles.deleteTemporaryArchives).toHaveBeenCalled();
+});
+
+test("deletes at launch the file of an export that the system ended", async () => {
+  const archiveFiles = await renderExport({ url: "/" });
+
+  expect(archiveFiles.deleteTemporaryArchives).toHaveBeenCalled();
+});
+
+test("deletes the file when the session expires", async () => {
+  const { api, services } = await renderRoute("/settings");
+  services.archiveFiles.deleteTemporaryArchives.mockClear();
+  api.setRoute("GET /entries", () => buildErrorResponse(401, "unauthorized"));
+
+  services.liveUpdates.emitEntriesChanged();
+  await advanceTime();
+
+  expect(services.archiveFiles.deleteTemporaryArchives).toHaveBeenCalled();
+});
+
+test("aborts a download that does not fit on the disk", async () => {
+  const sendArchive = jest.fn(buildArchiveResponse);
+  const archiveFiles = await renderExport({ routes: { "GET /archive": sendArchive } });
+  archiveFiles.getAvailableByteCount.mockReturnValue(ESTIMATED_BYTE_COUNT - 1);
+
+  await pressControl(EXPORT_LABEL);
+
+  expect(sendArchive.mock.lastCall[0].signal.aborted).toBe(true);
 });
 
 test("keeps the file available when the save dialog is dismissed", async () => {

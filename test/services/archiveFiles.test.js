@@ -51,6 +51,15 @@ test("deletes the unencrypted temporary file", async () => {
   expect(archive.exists).toBe(false);
 });
 
+test("deletes the uploaded file only on iOS, where it is the picker's copy", async () => {
+  const archive = await writeArchive();
+  jest.spyOn(archive, "upload").mockResolvedValue({ status: 200, body: "{}" });
+
+  await archiveFiles.uploadArchive(archive, {});
+
+  expect(archive.exists).toBe(Platform.select({ android: true, ios: false }));
+});
+
 if (Platform.OS === "ios") {
   test("saves through the share sheet", async () => {
     const archive = await writeArchive();
