@@ -4,6 +4,7 @@ const DEFAULT_TIMEOUT_MS = 20_000;
 
 export const HTTP_STATUS = {
   noResponse: 0,
+  ok: 200,
   unauthorized: 401,
   paymentRequired: 402,
   notFound: 404,
@@ -60,6 +61,10 @@ export function createApiClient({ baseUrl, fetch, token, onUnauthorized }) {
         ...options,
         signal: AbortSignal.any([timeoutController.signal, signal].filter(Boolean))
       });
+      // On Android, expo/fetch reports a connection lost after the headers as an empty body.
+      if (result.response.status === HTTP_STATUS.ok && result.data === undefined) {
+        throw new Error("The response body is empty");
+      }
     } catch (error) {
       throw new ApiError({
         status: HTTP_STATUS.noResponse,

@@ -1,3 +1,6 @@
+import { isTruncatedJpeg } from "../utils/jpeg";
+import { ApiError, HTTP_STATUS } from "./client";
+
 const DOWNLOAD_TIMEOUT_MS = 90_000;
 
 export const MAX_PHOTO_URLS_PER_REQUEST = 100;
@@ -28,5 +31,14 @@ export async function downloadPhoto(apiClient, signedUrl, { signal }) {
     signal,
     timeoutMs: DOWNLOAD_TIMEOUT_MS
   });
-  return new Uint8Array(buffer);
+  const bytes = new Uint8Array(buffer);
+  // On Android, expo/fetch resolves with the bytes received so far when the connection is lost.
+  if (isTruncatedJpeg(bytes)) {
+    throw new ApiError({
+      status: HTTP_STATUS.noResponse,
+      code: "network_error",
+      message: `The photo download ended at byteCount=${bytes.length}`
+    });
+  }
+  return bytes;
 }

@@ -71,7 +71,7 @@ export function createPhotoProcessor(temporaryFiles = deviceTemporaryFiles) {
       const { uri, width, height } = await saveJpeg(await renderUprightImage(pickedPhoto.uri));
       const output = await temporaryFiles.readBytes(uri);
       // On a full disk Android's encoder leaves a partial file and reports no error.
-      if (output.length === 0 || isTruncatedJpeg(output)) {
+      if (isTruncatedJpeg(output)) {
         temporaryFiles.deleteFile(uri);
         throw new Error(`The encoded JPEG is incomplete at byteCount=${output.length}`);
       }

@@ -14,10 +14,11 @@ function findScanOffset(bytes) {
 }
 
 /**
- * Reports whether `bytes` start as a JPEG and stop before the end-of-image marker. Platform
- * decoders accept such a file and fill the missing rows with grey.
+ * Reports whether `bytes` are the start of a JPEG that stops before the end-of-image marker.
+ * Platform decoders accept such a file and fill the missing rows with grey.
  */
 export function isTruncatedJpeg(bytes) {
+  if (bytes.length < 2) return true;
   if (bytes[0] !== MARKER_PREFIX || bytes[1] !== START_OF_IMAGE) return false;
   let offset = bytes.indexOf(MARKER_PREFIX, findScanOffset(bytes));
   while (offset !== -1 && bytes[offset + 1] !== END_OF_IMAGE) {

@@ -45,6 +45,12 @@ test.each([
   await expect(result).rejects.toMatchObject({ isRetryable: true });
 });
 
+test("a response that ends after its headers is a retryable error", async () => {
+  const { result } = requestAccount(() => new Response(""));
+
+  await expect(result).rejects.toMatchObject({ code: "network_error", isRetryable: true });
+});
+
 test("a request without a response times out", async () => {
   const { result } = requestAccount(() => new Promise(() => {}), { timeoutMs: 1 });
 
