@@ -86,7 +86,7 @@ def test_packed_analysis_survives_encoding():
 @pytest.mark.parametrize("notes_per_entry", [1, 6])
 def test_estimated_size_is_close_to_the_allocated_size(notes_per_entry):
     random = Random(0)
-    notes = ["。".join(generate_note(random) for _ in range(notes_per_entry)) for _ in range(100)]
+    notes = ["。".join(generate_note(random) for _ in range(notes_per_entry)) for _ in range(20)]
     stored_rows = [
         (note.encode(), encode_packed_analysis(pack_analysis(analyze_entry(note, None))))
         for note in notes
@@ -94,7 +94,7 @@ def test_estimated_size_is_close_to_the_allocated_size(notes_per_entry):
     index = DiaryIndex()
 
     tracemalloc.start()
-    for note, encoded_analysis in stored_rows * 5:
+    for note, encoded_analysis in stored_rows * 25:
         entry = PromptEntry(uuid4(), note.decode(), None, NOW.replace(), ("海", "夏"))
         index.put_packed_entry(entry, decode_packed_analysis(encoded_analysis))
     allocated_bytes, _ = tracemalloc.get_traced_memory()
