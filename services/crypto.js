@@ -27,7 +27,10 @@ export function createCrypto() {
       const key = await AESEncryptionKey.import(hexKey, "hex");
       // On Android, fromCombined accepts only bytes.
       const sealedData = AESSealedData.fromCombined(toByteArray(ciphertext));
-      return new TextDecoder().decode(await aesDecryptAsync(sealedData, key));
+      const outputBuffer = await aesDecryptAsync(sealedData, key);
+      // Android returns the cipher's whole buffer, which older versions pad with zero bytes.
+      const byteCount = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
+      return new TextDecoder().decode(outputBuffer.subarray(0, byteCount));
     }
   };
 }
