@@ -27,7 +27,8 @@ export function createAppVisibility() {
      */
     async setSnapshotBlocked(isBlocked) {
       if (Platform.OS !== "android") return;
-      await (isBlocked ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
+      // The module ignores a repeated block, but a recreated activity has lost the flag.
+      await Promise.all([allowScreenCaptureAsync(), isBlocked && preventScreenCaptureAsync()]);
     }
   };
 }

@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 
 import { PermissionDeniedError } from "../utils/captureErrors";
 import { formatPlaceName } from "../utils/placeName";
+import { requestPermissionOnce } from "./permissions";
 import { trackSystemScreen } from "./systemScreen";
 
 const TIMEOUT_MS = 15_000;
@@ -25,11 +26,15 @@ export function createGeocoder(location = Location) {
     return address ? formatPlaceName(address) : null;
   }
 
-  async function requestAccessOnce() {
-    const permission = await location.getForegroundPermissionsAsync();
-    if (permission.status !== "undetermined") return permission.granted;
-    return (await trackSystemScreen(location.requestForegroundPermissionsAsync)).granted;
-  }
+  const requestAccessOnce = () =>
+    requestPermissionOnce(
+      location.getForegroundPermissionsAsync,
+      location.requestForegroundPermissionsAsync
+    );
+
+  // With location services off, Android opens a system dialog that offers to turn them on.
+  const getCurrentPosition = () =>
+    trackSystemScreen(() => applyTimeout(location.getCurrentPositionAsync()));
 
   return {
     /** Resolves to null when the position has no name. Rejects when the geocoder is unavailable. */
@@ -45,7 +50,7 @@ export function createGeocoder(location = Location) {
       if (!permission.granted) throw new PermissionDeniedError("location");
       const position =
         (await location.getLastKnownPositionAsync(RECENT_POSITION_OPTIONS)) ??
-        (await applyTimeout(location.getCurrentPositionAsync()));
+        (await getCurrentPosition());
       return reverseGeocode(position.coords);
     }
   };

@@ -2,20 +2,18 @@ import { millisecondsInHour } from "date-fns/constants";
 import * as MediaLibrary from "expo-media-library/legacy";
 
 import { validateCoordinates } from "../utils/exif";
-import { trackSystemScreen } from "./systemScreen";
+import { requestPermissionOnce } from "./permissions";
 
 const PHOTO_PERMISSIONS = ["photo"];
 // The picker reports a wall-clock time without an offset, so every UTC offset is searched.
 const SEARCH_RADIUS_MS = 15 * millisecondsInHour;
 const MAX_CANDIDATE_COUNT = 1000;
 
-async function requestAccessOnce() {
-  const permission = await MediaLibrary.getPermissionsAsync(false, PHOTO_PERMISSIONS);
-  if (permission.status !== "undetermined") return permission.granted;
-  const response = await trackSystemScreen(() =>
-    MediaLibrary.requestPermissionsAsync(false, PHOTO_PERMISSIONS)
+function requestAccessOnce() {
+  return requestPermissionOnce(
+    () => MediaLibrary.getPermissionsAsync(false, PHOTO_PERMISSIONS),
+    () => MediaLibrary.requestPermissionsAsync(false, PHOTO_PERMISSIONS)
   );
-  return response.granted;
 }
 
 // The system photo picker names a file either as the original or as "<MediaStore id>.jpg".

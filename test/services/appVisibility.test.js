@@ -1,10 +1,20 @@
-import { preventScreenCaptureAsync } from "expo-screen-capture";
 import { AppState, Platform } from "react-native";
 
 import { createAppVisibility } from "../../services/appVisibility";
 import { trackSystemScreen } from "../../services/systemScreen";
 
-jest.mock("expo-screen-capture", () => ({ preventScreenCaptureAsync: jest.fn() }));
+let mockWindow;
+
+jest.mock("expo-screen-capture/build/ExpoScreenCapture", () => ({
+  preventScreenCapture: async () => (mockWindow.isSecure = true),
+  allowScreenCapture: async () => (mockWindow.isSecure = false)
+}));
+
+function createActivity() {
+  mockWindow = { isSecure: false };
+}
+
+beforeEach(createActivity);
 
 function getReportedVisibility(appState) {
   const listener = jest.fn();
@@ -35,5 +45,22 @@ test("reports the background again after a system screen rejects", async () => {
 test("blocks the app-switcher snapshot on Android only", async () => {
   await createAppVisibility().setSnapshotBlocked(true);
 
-  expect(preventScreenCaptureAsync).toHaveBeenCalledTimes(Platform.select({ android: 1, ios: 0 }));
+  expect(mockWindow.isSecure).toBe(Platform.OS === "android");
+});
+
+test("blocks the snapshot again after Android recreates the activity", async () => {
+  await createAppVisibility().setSnapshotBlocked(true);
+  createActivity();
+
+  await createAppVisibility().setSnapshotBlocked(true);
+
+  expect(mockWindow.isSecure).toBe(Platform.OS === "android");
+});
+
+test("allows the snapshot after the block is lifted", async () => {
+  await createAppVisibility().setSnapshotBlocked(true);
+
+  await createAppVisibility().setSnapshotBlocked(false);
+
+  expect(mockWindow.isSecure).toBe(false);
 });

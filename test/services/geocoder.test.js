@@ -1,6 +1,7 @@
 import { Platform } from "react-native";
 
 import { createGeocoder } from "../../services/geocoder";
+import { isSystemScreenOpen } from "../../services/systemScreen";
 
 const COORDINATES = { latitude: 35.3, longitude: 139.48 };
 const FUJISAWA = { isoCountryCode: "JP", country: "日本", region: "神奈川県", city: "藤沢市" };
@@ -97,4 +98,16 @@ test("reports a denied permission for the current position", async () => {
   const geocoder = createGeocoder(buildLocation({ status: "denied" }));
 
   await expect(geocoder.findCurrentPlaceName()).rejects.toMatchObject({ permission: "location" });
+});
+
+test("the dialog that turns on location services does not lock the app", async () => {
+  let wasSystemScreenOpen;
+  async function getCurrentPositionAsync() {
+    wasSystemScreenOpen = isSystemScreenOpen();
+    return { coords: COORDINATES };
+  }
+
+  await createGeocoder(buildLocation({ getCurrentPositionAsync })).findCurrentPlaceName();
+
+  expect(wasSystemScreenOpen).toBe(true);
 });
