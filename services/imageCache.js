@@ -12,8 +12,9 @@ export function createImageCache() {
         ...directory,
         async deleteAll() {
           await directory.deleteAll();
-          // expo-image keeps its own copies of the photos that it has displayed.
-          await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+          // expo-image-picker keeps the originals that were picked but never processed.
+          await openPhotoDirectory(Paths.cache, "ImagePicker").deleteAll();
+          await Image.clearMemoryCache();
         }
       };
     }

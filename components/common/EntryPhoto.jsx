@@ -41,6 +41,8 @@ export default function EntryPhoto({
         <Image
           testID={`photo-${photoId}`}
           source={source}
+          // source is a local file. A copy in the disk cache would outlive the photo's deletion.
+          cachePolicy="memory"
           recyclingKey={photoId}
           transition={durations.reducedMotion}
           style={StyleSheet.absoluteFill}
