@@ -14,10 +14,15 @@ import { fromWallClockDate, getDeviceEntryTime } from "./entryTime";
 export function resolveCaptureTime(captureTime, { now, homeTimeZone = "Asia/Tokyo" }) {
   if (!captureTime) return null;
   const wallClockDate = parseISO(captureTime.localDateTime);
+  const getPastTime = (time) => (new Date(time.occurredAt) <= now ? time : null);
+  if (captureTime.utcOffsetMinutes !== null) {
+    return getPastTime(fromWallClockDate(wallClockDate, captureTime.utcOffsetMinutes));
+  }
+
+  const deviceTime = getPastTime(getDeviceEntryTime(wallClockDate));
+  if (deviceTime) return deviceTime;
   const homeOffsetMinutes = getTimezoneOffset(homeTimeZone, wallClockDate) / millisecondsInMinute;
-  const candidates =
-    captureTime.utcOffsetMinutes === null
-      ? [getDeviceEntryTime(wallClockDate), fromWallClockDate(wallClockDate, homeOffsetMinutes)]
-      : [fromWallClockDate(wallClockDate, captureTime.utcOffsetMinutes)];
-  return candidates.find((time) => new Date(time.occurredAt) <= now) ?? null;
+  // The offset is NaN for a zone name that the phone's Intl does not know.
+  if (Number.isNaN(homeOffsetMinutes)) return null;
+  return getPastTime(fromWallClockDate(wallClockDate, homeOffsetMinutes));
 }

@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import { StyleSheet } from "react-native";
 
 import { spacing } from "../../constants/theme";
@@ -12,6 +13,8 @@ const PHASES = {
 
 export default function BatchProgress({ header, progress, onCancel }) {
   const { title, pose, unit } = PHASES[progress.phase];
+  // A full batch takes longer than the screen timeout, and a sleeping phone suspends it.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <MessageScreen header={header} pose={pose} title={title} message="このまま少しお待ちください。">

@@ -34,3 +34,9 @@ test("ignores a camera clock that is in the future in every zone", () => {
 
   expect(resolveCaptureTime({ localDateTime, utcOffsetMinutes: null }, { now })).toBeNull();
 });
+
+test("ignores a home zone that the phone does not know", () => {
+  const options = { now: new Date("2026-01-01T00:00:00Z"), homeTimeZone: "Asia/Unknown" };
+
+  expect(resolveCaptureTime({ localDateTime, utcOffsetMinutes: null }, options)).toBeNull();
+});
