@@ -98,7 +98,6 @@ export const tones = {
 };
 
 export const fontFamilies = {
-  regular: "ZenMaruGothic_400Regular",
   medium: "ZenMaruGothic_500Medium",
   bold: "ZenMaruGothic_700Bold",
   numeral: "Caveat_700Bold"

@@ -1,12 +1,19 @@
 import { useEffect, useEffectEvent } from "react";
 import { Keyboard } from "react-native";
 
-/** Calls onShown when the keyboard has opened and the layout above it has its final size. */
-export function useKeyboardShown(onShown) {
-  const handleShown = useEffectEvent(onShown);
+/**
+ * Calls scrollToField when the keyboard has opened. Returns the scroll view's onLayout handler,
+ * which calls it again: Android reports the keyboard before the scroll view has shrunk.
+ */
+export function useKeyboardScroll(scrollToField) {
+  const handleShown = useEffectEvent(scrollToField);
 
   useEffect(() => {
     const subscription = Keyboard.addListener("keyboardDidShow", () => handleShown());
     return () => subscription.remove();
   }, []);
+
+  return () => {
+    if (Keyboard.isVisible()) scrollToField();
+  };
 }

@@ -1,20 +1,22 @@
 import { StyleSheet, TextInput } from "react-native";
 
-import { fontFamilies, maxFontScales, typography } from "../../constants/theme";
+import { maxFontScales, typography } from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 
-/** A borderless TextInput in the theme's type and colors. */
-export default function AppTextInput({ value, style, ...inputProps }) {
+/**
+ * A borderless TextInput in the theme's type and colors. Its text style must not depend on its
+ * value: on iOS, new text attributes interrupt Japanese IME composition.
+ */
+export default function AppTextInput({ style, ...inputProps }) {
   const { colors } = useTheme();
 
   return (
     <TextInput
-      value={value}
       maxFontSizeMultiplier={maxFontScales.text}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       selectionColor={colors.accent}
-      style={[styles.input, { color: colors.textPrimary }, style, !value && styles.placeholder]}
+      style={[styles.input, { color: colors.textPrimary }, style]}
       {...inputProps}
     />
   );
@@ -26,6 +28,5 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     fontFamily: typography.note.fontFamily,
     fontSize: typography.note.fontSize
-  },
-  placeholder: { fontFamily: fontFamilies.regular }
+  }
 });

@@ -16,13 +16,17 @@ const REDUCED_FADE = { ...FADE, duration: durations.reducedMotion };
  * another overlay can open while it closes.
  *
  * onClose is the user's request to close (backdrop, back button, escape gesture); without it the
- * overlay cannot be dismissed. onHidden runs after the closing animation.
+ * overlay cannot be dismissed. onShown and onHidden run after the animations.
+ *
+ * Focus a field in onShown, not with autoFocus: on Android, a keyboard that stays open from the
+ * screen behind sends no event, and would cover the overlay.
  */
 export default function Overlay({
   isVisible,
   label,
   animation = FADE,
   onClose,
+  onShown,
   onHidden,
   style,
   children
@@ -33,7 +37,6 @@ export default function Overlay({
   const { enter, exit, duration } = isMotionReduced ? REDUCED_FADE : animation;
   useOverlayRegistration(isVisible);
 
-  // Runs before the portal mounts children, so a field with autoFocus keeps its keyboard.
   useLayoutEffect(() => {
     if (isVisible) Keyboard.dismiss();
   }, [isVisible]);
@@ -65,6 +68,7 @@ export default function Overlay({
         backdropTransitionOutTiming={duration}
         onBackdropPress={requestClose}
         onBackButtonPress={requestClose}
+        onModalShow={() => onShown?.()}
         onModalHide={handleHidden}
         style={styles.modal}
       >

@@ -16,6 +16,7 @@ export default function Screen({
   hasGradient = false,
   edges = ["top", "bottom"],
   scrollRef,
+  onScrollLayout,
   contentStyle,
   children
 }) {
@@ -40,6 +41,7 @@ export default function Screen({
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
+            onLayout={onScrollLayout}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.scrollContent,

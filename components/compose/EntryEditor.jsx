@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { spacing } from "../../constants/theme";
 import { useEntryEditor } from "../../hooks/entryEditor";
-import { useKeyboardShown } from "../../hooks/keyboard";
+import { useKeyboardScroll } from "../../hooks/keyboard";
 import Button from "../common/Button";
 import IconLabel from "../common/IconLabel";
 import Screen from "../common/Screen";
@@ -25,7 +25,7 @@ export default function EntryEditor({ entry, date, storedDraft }) {
   const noteRef = useRef(null);
   const noteOffset = useRef(0);
 
-  useKeyboardShown(() => {
+  const handleScrollLayout = useKeyboardScroll(() => {
     if (noteRef.current?.isFocused())
       scrollRef.current.scrollTo({ y: noteOffset.current - spacing.sm });
   });
@@ -41,7 +41,7 @@ export default function EntryEditor({ entry, date, storedDraft }) {
   );
 
   return (
-    <Screen header={header} isScrollable scrollRef={scrollRef}>
+    <Screen header={header} isScrollable scrollRef={scrollRef} onScrollLayout={handleScrollLayout}>
       {editor.hasStorageError && <DraftStorageBanner />}
       <PhotoSection
         photoIds={fields.photoIds}

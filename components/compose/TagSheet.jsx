@@ -1,5 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
-import { useMemo, useState } from "react";
+import { useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { MAX_TAGS_PER_ENTRY } from "../../constants/limits";
@@ -49,6 +49,7 @@ function FrequentTags({ excludedTags, onSelect }) {
 }
 
 export default function TagSheet({ isVisible, tags, onChange, onClose }) {
+  const inputRef = useRef(null);
   const [text, setText] = useState("");
   const [errorCode, setErrorCode] = useState(null);
 
@@ -77,7 +78,12 @@ export default function TagSheet({ isVisible, tags, onChange, onClose }) {
   }
 
   return (
-    <BottomSheet isVisible={isVisible} label="タグ" onClose={dismissSheet}>
+    <BottomSheet
+      isVisible={isVisible}
+      label="タグ"
+      onClose={dismissSheet}
+      onShown={() => inputRef.current?.focus()}
+    >
       <SheetHeader
         title="タグ"
         countText={`${tags.length}/${MAX_TAGS_PER_ENTRY}`}
@@ -89,7 +95,7 @@ export default function TagSheet({ isVisible, tags, onChange, onClose }) {
         </ChipGroup>
       )}
       <TextField
-        autoFocus
+        ref={inputRef}
         accessibilityLabel="新しいタグ"
         placeholder="タグを入力"
         value={text}

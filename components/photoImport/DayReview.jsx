@@ -2,7 +2,7 @@ import { useCallback, useRef, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { sizes, spacing } from "../../constants/theme";
-import { useKeyboardShown } from "../../hooks/keyboard";
+import { useKeyboardScroll } from "../../hooks/keyboard";
 import Screen from "../common/Screen";
 import DraftStorageBanner from "../compose/DraftStorageBanner";
 import DayCard from "./DayCard";
@@ -22,7 +22,7 @@ export default function DayReview({ header, photoImport }) {
 
   const openSheet = useCallback((localDate, field) => setSheet({ localDate, field }), []);
 
-  useKeyboardShown(() => {
+  const handleListLayout = useKeyboardScroll(() => {
     if (focusedIndex !== null)
       listRef.current.scrollToIndex({ index: focusedIndex, viewPosition: 1 });
   });
@@ -64,6 +64,7 @@ export default function DayReview({ header, photoImport }) {
         removeClippedSubviews={false}
         windowSize={7}
         contentContainerStyle={styles.list}
+        onLayout={handleListLayout}
       />
       {sheetDay && (
         <DaySheets
