@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
+import { DeviceEventEmitter, Platform } from "react-native";
 
 import { buildErrorResponse } from "../fakes/api";
 import { buildPickedPhoto } from "../fakes/photoPicker";
@@ -86,6 +87,32 @@ test("going back asks first, and the user can keep editing", async () => {
 
   expect(screen.getByDisplayValue("雨の鎌倉")).toBeOnTheScreen();
 });
+
+if (Platform.OS === "android") {
+  describe("Android's back button", () => {
+    async function pressBackButton() {
+      act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+      await advanceTime();
+    }
+
+    test("asks before leaving a draft", async () => {
+      await startDraft();
+
+      await pressBackButton();
+
+      expect(screen.getByText("保存せずにとじますか？")).toBeOnTheScreen();
+    });
+
+    test("closes only the open sheet", async () => {
+      await startDraft();
+      await pressControl("場所を追加");
+
+      await pressBackButton();
+
+      expect(screen.getByRole("button", { name: "保存" })).toBeOnTheScreen();
+    });
+  });
+}
 
 test("discarding leaves no draft and no photo file", async () => {
   const { services } = await startDraft();
