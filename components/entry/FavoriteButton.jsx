@@ -10,6 +10,7 @@ import { durations } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import { useToast } from "../../contexts/ToastContext";
 import { useEntryActions } from "../../hooks/entries";
+import { STORAGE_ERROR_MESSAGE } from "../../utils/inputMessages";
 import RoundButton from "../common/RoundButton";
 
 const PEAK_SCALE = 1.25;
@@ -27,7 +28,7 @@ export default function FavoriteButton({ entry: { id, isFavorite } }) {
     try {
       await saveEntry({ id, isFavorite: !isFavorite });
     } catch {
-      showToast("保存できませんでした。端末の空き容量をご確認ください", "error");
+      showToast(STORAGE_ERROR_MESSAGE, "error");
     }
   };
 
