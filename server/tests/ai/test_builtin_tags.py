@@ -77,6 +77,11 @@ def test_topic_word_yields_its_tag():
     assert "片付け" in get_tags("納戸のものを処分")
 
 
+def test_topic_word_of_a_life_area_counts_only_in_a_diary_with_that_area():
+    assert "農作業" not in get_tags("朝から消毒")
+    assert "農作業" in get_tags("朝から消毒", existing_tags=["農作業"])
+
+
 def test_venue_in_the_place_name_is_a_topic():
     assert "水族館" in get_tags("でっかい！", "大阪市港区 海遊館")
 
@@ -103,7 +108,12 @@ def test_seasonal_tag_depends_on_the_local_date(occurred_at, is_expected):
 
 @pytest.mark.parametrize(
     ("note", "expected_tag"),
-    [("田中さんとランチ", "田中さん"), ("はるとと公園", "はると"), ("せがれと釣り", "息子")],
+    [
+        ("佐藤課長と面談", "佐藤課長"),
+        ("田中さんとランチ", "田中さん"),
+        ("はるとと公園", "はると"),
+        ("せがれと釣り", "息子"),
+    ],
 )
 def test_companion_is_tagged(note, expected_tag):
     assert expected_tag in get_tags(note)
@@ -140,7 +150,8 @@ def test_existing_tag_is_not_matched_by_a_homograph(note, tag):
     [
         ("なんかいい日だった", None, ["日常"]),
         ("オーロラが見たい", None, ["願望"]),
-        ("", "小樽市", ["小樽", "おでかけ"]),
+        ("", "小樽市", ["おでかけ", "小樽市"]),
+        ("", "小樽市 色内1-2-3", ["おでかけ"]),
         ("", None, []),
     ],
 )

@@ -36,9 +36,8 @@ class EntryFacts:
     mentions: list[ConceptMention]
     # Concepts that follow from a combination of words: 38.5度 is a fever.
     implied_concepts: list[Concept]
-    # Concepts of which the entry has two typical words, and one.
+    # Concepts of which the entry has two typical words: あさり and 熊手 for 潮干狩り.
     suggested_concepts: list[Concept]
-    hinted_concepts: list[Concept]
     # Visited places that the note names, and those that the place name does.
     note_places: list[Place]
     entry_places: list[Place]
@@ -77,7 +76,6 @@ def extract_facts(note: str, place_name: str, occurred_at: datetime) -> EntryFac
         mentions=[item for item in parsed_note.concepts if is_factual(parsed_note, item.span)],
         implied_concepts=select_concepts(KeyKind.IMPLIED_CONCEPT),
         suggested_concepts=select_concepts(KeyKind.SUGGESTED_CONCEPT),
-        hinted_concepts=select_concepts(KeyKind.HINTED_CONCEPT),
         note_places=[
             item.place
             for item in parsed_note.places

@@ -11,6 +11,7 @@ from hitokoma.text_analysis.people import NameMention
 from hitokoma.text_analysis.words import join_surfaces
 
 _SINGLE_SCRIPT_NAME = re.compile("[ぁ-ゖー]{2,4}|[ァ-ヶー]{2,4}|[一-龥々]{1,4}")
+_SEPARABLE_TITLE = re.compile("(?<![ぁ-ゖ])さん$")
 _NAME_START = re.compile("(?:^|[^ぁ-ヶ一-龥]|[とがのはもにでを]|から)$")
 _UNTITLED_NAME_START = re.compile("(?:^|[^ぁ-ヶ一-龥]|と|[孫娘子男女姉妹兄弟達]の)$")
 _UNTITLED_NAME_END = re.compile("[とがのはもにを、\\d]|から")
@@ -18,16 +19,18 @@ _UNTITLED_NAME_END = re.compile("[とがのはもにを、\\d]|から")
 
 def find_person_tags(note: ParsedText, existing_tags: Collection[str]) -> list[str]:
     names = [tag for name in note.names if (tag := _get_name_tag(note, name, existing_tags))]
-    relations = [item.concept.name for item in note.concepts if _is_relation(note, item)]
+    relations = [
+        _get_relation_tag(note, item) for item in note.concepts if _is_relation(note, item)
+    ]
     return list(dict.fromkeys([*names, *relations]))
 
 
 def _get_name_tag(
     note: ParsedText, name: NameMention, existing_tags: Collection[str]
 ) -> str | None:
-    """A given name loses さん, so that 健太さん and 健太 share a tag."""
+    """健太さん and 健太 share a tag. Hiragana keeps さん: しおり alone is a common noun."""
     is_given_name = note.tokens[name.span.token_start].part_of_speech[3] == "名"
-    tag = name.span.text.removesuffix("さん") if is_given_name else name.span.text
+    tag = _SEPARABLE_TITLE.sub("", name.span.text) if is_given_name else name.span.text
     return tag if tag in existing_tags or _is_reliable_name(note, name) else None
 
 
@@ -44,6 +47,14 @@ def _is_reliable_name(note: ParsedText, name: NameMention) -> bool:
         )
     is_nickname = span.text.endswith(("ちゃん", "くん"))
     return bool(_NAME_START.search(text[: span.start]) and (token.is_person_name or is_nickname))
+
+
+def _get_relation_tag(note: ParsedText, mention: ConceptMention) -> str:
+    """After a surname, the relation is a title: 岡本課長."""
+    preceding_tokens = note.tokens[: mention.span.token_start][-1:]
+    if any(token.part_of_speech[3] == "姓" for token in preceding_tokens):
+        return join_surfaces(preceding_tokens) + mention.span.text
+    return mention.concept.name
 
 
 def _is_relation(note: ParsedText, mention: ConceptMention) -> bool:

@@ -1,5 +1,6 @@
 """Tag selection of the built-in provider."""
 
+import re
 from collections.abc import Iterator, Mapping, Sequence
 from datetime import datetime
 
@@ -19,7 +20,7 @@ from hitokoma.text_analysis.words import join_surfaces
 # What a tag stands for; a string is the spelling key of a tag that names nothing known.
 Meaning = Concept | Place | str
 
-FREQUENT_TAG_COUNT = 25
+FREQUENT_TAG_COUNT = 30
 MAX_TOPIC_COUNT = 3
 MAX_PERSON_COUNT = 2
 # A main topic scores at least STRONG_SCORE, or WEAK_SCORE and MIN_SCORE_RATIO of the best score.
@@ -27,6 +28,8 @@ STRONG_SCORE = 0.8
 WEAK_SCORE = 0.45
 MIN_SCORE_RATIO = 0.8
 MIN_CATEGORY_SCORE = 0.25
+# Letters only, which excludes a street address.
+_SPOT_NAME = re.compile(r"[^\W\d]{2,15}")
 
 
 def select_tags(
@@ -41,8 +44,9 @@ def select_tags(
     scores = _drop_superseded_tags(score_topics(facts, existing_tags[:FREQUENT_TAG_COUNT]))
     topic_tags = _select_topic_tags(facts, scores) or _find_fallback_tags(facts)
     person_tags = find_person_tags(facts.note, existing_tags)[:MAX_PERSON_COUNT]
+    found_tags = [*topic_tags, *person_tags, *_find_spot_tags(facts)]
     tags_by_meaning = {_resolve_meaning(tag): tag for tag in reversed(existing_tags)}
-    tags = [tags_by_meaning.get(_resolve_meaning(tag), tag) for tag in (*topic_tags, *person_tags)]
+    tags = [tags_by_meaning.get(_resolve_meaning(tag), tag) for tag in found_tags]
     custom_tags = [tag for tag in _find_custom_tags(facts, tags_by_meaning) if tag not in tags]
     return list(dict.fromkeys(tag.lower() for tag in (*custom_tags, *tags)))[:MAX_AI_TAG_COUNT]
 
@@ -73,9 +77,17 @@ def _select_topic_tags(facts: EntryFacts, scores: Mapping[str, float]) -> list[s
 
 
 def _find_fallback_tags(facts: EntryFacts) -> list[str]:
-    tags_by_modality = load_grammar("tagging")["fallback_tags"]
-    tags = [tag for modality, tag in tags_by_modality.items() if modality in facts.note.modalities]
-    return tags[:1]
+    fallback = load_grammar("tagging")["fallback"]
+    words = {token.normalized_form for token in facts.note.tokens}
+    if words.intersection(fallback["wish_words"].split()):
+        return [fallback["wish_tag"]]
+    return [fallback["remark_tag"]] if words else []
+
+
+def _find_spot_tags(facts: EntryFacts) -> list[str]:
+    """An entry without a note is about the last part of its place name: 渋谷区 代々木公園."""
+    parts = join_surfaces(facts.place_name.tokens).split()
+    return [] if facts.note.tokens else list(filter(_SPOT_NAME.fullmatch, parts[-1:]))
 
 
 def _resolve_meaning(tag: str) -> Meaning:

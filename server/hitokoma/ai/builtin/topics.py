@@ -35,7 +35,7 @@ def score_topics(facts: EntryFacts, frequent_tags: Sequence[str]) -> dict[str, f
         *_find_life_area_evidence(facts.note),
         *_find_place_evidence(facts),
         *find_rule_tags(facts, frequent_tags),
-        *_find_word_evidence(facts.note),
+        *_find_word_evidence(facts.note, frequent_tags),
     ):
         weights_by_tag[tag].append(weight * _get_tag_factor(tag, frequent_tags))
     return {
@@ -63,7 +63,6 @@ def _find_concept_evidence(facts: EntryFacts) -> Iterator[Evidence]:
         *((mention.concept, factor) for mention, factor in _weigh_mentions(facts)),
         *((concept, _get_factor("implication")) for concept in facts.implied_concepts),
         *((concept, _get_factor("suggestion")) for concept in facts.suggested_concepts),
-        *((concept, _get_factor("hint")) for concept in facts.hinted_concepts),
     ]
     for concept in dict(factors):
         factor = max(factor for other, factor in factors if other is concept)
@@ -96,12 +95,14 @@ def _get_subject_word(mention: ConceptMention) -> str:
 
 def _find_life_area_evidence(note: ParsedText) -> Iterator[Evidence]:
     """A planned or cancelled event did not happen, but the note is still about its life area."""
-    life_areas = load_grammar("tagging")["life_areas"].split()
     for mention in note.concepts:
         if not is_factual(note, mention.span):
-            for tag in mention.concept.tags:
-                if tag in life_areas:
-                    yield Evidence(tag, _get_factor("not_factual"))
+            for tag in filter(_is_life_area, mention.concept.tags):
+                yield Evidence(tag, _get_factor("not_factual"))
+
+
+def _is_life_area(tag: str) -> bool:
+    return tag in load_grammar("tagging")["life_areas"].split()
 
 
 def _get_salience(concept: Concept) -> float:
@@ -161,15 +162,13 @@ def _find_place_evidence(facts: EntryFacts) -> Iterator[Evidence]:
             yield from _weigh_tags(place.tags, _get_factor("destination"))
         elif place.concept_names or place in facts.note_places:
             yield Evidence(place.short_name, _get_factor("sight"))
-    for place in facts.entry_places[-1:]:
-        if not facts.note.tokens:
-            yield Evidence(place.short_name, _get_factor("sight"))
-        elif facts.has_concept(load_grammar("tagging")["journeys"]):
-            for name in filter(_PREFECTURE_NAME.fullmatch, (place.name, *place.ancestor_names)):
-                yield Evidence(load_places()[name].short_name, _get_factor("destination"))
+    if facts.entry_places and facts.has_concept(load_grammar("tagging")["journeys"]):
+        place = facts.entry_places[-1]
+        for name in filter(_PREFECTURE_NAME.fullmatch, (place.name, *place.ancestor_names)):
+            yield Evidence(load_places()[name].short_name, _get_factor("destination"))
 
 
-def _find_word_evidence(note: ParsedText) -> Iterator[Evidence]:
+def _find_word_evidence(note: ParsedText, frequent_tags: Sequence[str]) -> Iterator[Evidence]:
     """A word that begins a longer term does not count: 焼き in 焼き牡蠣."""
     term_indexes = {index for item in note.concepts for index in get_token_range(item.span)[:-1]}
     words = {
@@ -179,5 +178,6 @@ def _find_word_evidence(note: ParsedText) -> Iterator[Evidence]:
         for word in (token, *token.parts)
     }
     for tag, topic_words in load_grammar("topic_words").items():
-        for _word in words.intersection(topic_words.split()):
-            yield Evidence(tag, _get_factor("topic_word"))
+        if tag in frequent_tags or not _is_life_area(tag):
+            for _word in words.intersection(topic_words.split()):
+                yield Evidence(tag, _get_factor("topic_word"))
