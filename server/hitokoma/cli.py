@@ -13,7 +13,11 @@ from hitokoma.accounts.restoring import finish_restore
 from hitokoma.dependencies import get_now
 from hitokoma.encryption import generate_key
 from hitokoma.environment import ConfigError
-from hitokoma.production import create_production_app, preload_language_data
+from hitokoma.production import (
+    configure_garbage_collector,
+    create_production_app,
+    preload_language_data,
+)
 from hitokoma.worker import create_worker
 
 
@@ -39,6 +43,7 @@ def run_worker() -> None:
     """Run background jobs until SIGINT or SIGTERM."""
     app = _load_app()
     preload_language_data(app)
+    configure_garbage_collector()
     worker = create_worker(app)
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     worker.start()

@@ -15,11 +15,13 @@ from hitokoma.entries.tagging import TAG_ENTRY_JOB
 from hitokoma.jobs.queue import JobHandler
 from hitokoma.jobs.worker import PeriodicTask, Worker
 from hitokoma.photos.orphans import delete_orphaned_objects
+from hitokoma.search.batch_analysis import ANALYZE_ENTRIES_JOB, analyze_entries
 from hitokoma.search.quota import delete_old_usages
 from hitokoma.tagging.service import tag_entry
 
 JOB_HANDLERS: dict[str, JobHandler] = {
     TAG_ENTRY_JOB: tag_entry,
+    ANALYZE_ENTRIES_JOB: analyze_entries,
     PURGE_ENTRY_JOB: purge_entry,
     PURGE_ACCOUNT_JOB: purge_account,
 }

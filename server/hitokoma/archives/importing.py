@@ -3,7 +3,7 @@
 from collections.abc import Mapping, Sequence
 from contextlib import ExitStack
 from dataclasses import dataclass, replace
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import ARRAY, Uuid, any_, delete, literal, select
@@ -14,7 +14,7 @@ from hitokoma.archives.errors import ArchivePhotoInvalidError
 from hitokoma.archives.limits import MAX_MANIFEST_BYTES
 from hitokoma.archives.manifest import MANIFEST_NAME, ArchivedEntry, ArchivedPhoto, parse_manifest
 from hitokoma.archives.reader import ArchiveReader
-from hitokoma.dependencies import get_object_store
+from hitokoma.dependencies import get_now
 from hitokoma.entries.merging import REQUIRED_STAMP_NAMES, Stamp
 from hitokoma.entries.models import Entry, TagSource
 from hitokoma.entries.service import get_entry
@@ -25,6 +25,11 @@ from hitokoma.photos.images import MAX_PHOTO_BYTES
 from hitokoma.photos.models import Photo
 from hitokoma.photos.quota import can_add_photos
 from hitokoma.photos.storage import create_photo_objects, delete_photo_objects
+from hitokoma.search.batch_analysis import schedule_analysis
+
+BATCH_SIZE = 200
+# Separates the jobs of successive batches, so that other users' tagging runs between them.
+ANALYSIS_INTERVAL = timedelta(seconds=1)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -58,7 +63,8 @@ def import_archive(user: User, archive: ArchiveReader, now: datetime) -> ImportR
         lock_user(user)
     except AccountDeletedError:
         # The account's purge job may have run before these objects were written.
-        get_object_store().delete_user_objects(user.id)
+        for photo in photos:
+            delete_photo_objects(photo)
         raise
     # The image work ran without the lock, so the account may have changed meanwhile.
     missing = _find_missing_items(user, entries)
@@ -140,9 +146,19 @@ def _store_photo(
 
 
 def _add_entries(locked_user: User, entries: Sequence[ArchivedEntry], now: datetime) -> None:
+    for batch_index, start in enumerate(range(0, len(entries), BATCH_SIZE)):
+        batch = entries[start : start + BATCH_SIZE]
+        _add_entry_batch(locked_user, batch, now)
+        # now is from before the image work, and an overdue job would precede all others.
+        run_at = get_now() + batch_index * ANALYSIS_INTERVAL
+        schedule_analysis(locked_user, [entry.id for entry in batch], run_at)
+
+
+def _add_entry_batch(locked_user: User, entries: Sequence[ArchivedEntry], now: datetime) -> None:
     cipher = get_user_cipher(locked_user)
+    entry_ids = [entry.id for entry in entries]
     tombstones = db.session.scalars(
-        select(Entry).where(Entry.user_id == locked_user.id, Entry.deleted_at.is_not(None))
+        select(Entry).where(Entry.user_id == locked_user.id, Entry.id.in_(entry_ids))
     )
     tombstones_by_id = {tombstone.id: tombstone for tombstone in tombstones}
     for archived in entries:

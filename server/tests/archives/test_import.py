@@ -3,6 +3,8 @@ from datetime import timedelta
 
 import pytest
 
+from hitokoma.archives import importing
+from hitokoma.search.models import StoredAnalysis
 from tests.support.archives import export_files, import_files, post_archive
 from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
@@ -21,7 +23,7 @@ from tests.support.factories import (
     create_user,
     update_row,
 )
-from tests.support.inspection import list_object_paths
+from tests.support.inspection import count_rows, list_object_paths
 
 
 def build_report(added_entries=0, skipped_entries=0, added_photos=0, over_limit_photos=0):
@@ -85,6 +87,19 @@ def test_export_is_importable_when_two_entries_list_one_photo(signed_in_client):
     response = import_files(create_signed_in_client(create_user()), export_files(signed_in_client))
 
     assert response.json == build_report(added_entries=2, added_photos=1)
+
+
+def test_jobs_analyze_every_batch_of_imported_entries(
+    signed_in_client, exported_files, clock, run_jobs, monkeypatch
+):
+    monkeypatch.setattr(importing, "BATCH_SIZE", 2)
+    analysis_count = count_rows(StoredAnalysis)
+    import_files(signed_in_client, exported_files)
+
+    clock.advance_time(minutes=1)
+    run_jobs()
+
+    assert count_rows(StoredAnalysis) == analysis_count + 3
 
 
 def test_second_import_adds_nothing(signed_in_client, exported_files):

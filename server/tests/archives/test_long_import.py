@@ -26,7 +26,7 @@ def resume_event():
 
 @pytest.fixture
 def start_import(app, signed_in_client, monkeypatch, resume_event):
-    """Return a function that opens an import, which pauses at its first photo until resume_event."""
+    """Return a function that opens an import, paused at its first photo until resume_event."""
     pause_event = Event()
 
     def create_objects_after_pause(*args, **kwargs):

@@ -13,8 +13,8 @@ CONNECTIONS = table(
 
 def delete_all_rows():
     db.session.rollback()
-    for table in reversed(db.metadata.sorted_tables):
-        db.session.execute(table.delete())
+    for model_table in reversed(db.metadata.sorted_tables):
+        db.session.execute(model_table.delete())
     db.session.commit()
 
 
