@@ -1,4 +1,4 @@
-export const PHOTO_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
+export const PHOTO_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xda, 0, 2, 0xff, 0xd9);
 
 /**
  * Serves as both the photo files and the image cache, which share one map of URIs to bytes.

@@ -13,7 +13,7 @@ test("a complete download resolves the photo's bytes", async () => {
   expect(await downloadBody(PHOTO_BYTES)).toEqual(PHOTO_BYTES);
 });
 
-test.each([0, 1, 3])("a download that ends after %i bytes is retryable", async (byteCount) => {
+test.each([0, 1, 7])("a download that ends after %i bytes is retryable", async (byteCount) => {
   const download = downloadBody(PHOTO_BYTES.slice(0, byteCount));
 
   await expect(download).rejects.toMatchObject({ isRetryable: true });
