@@ -6,6 +6,7 @@ from collections.abc import Iterable, Sequence
 from hitokoma.ai.prompts import Evidence
 from hitokoma.search.index import IndexedEntry
 from hitokoma.search.matching import get_accepted_modalities, qualify_keys
+from hitokoma.text_analysis.aliases import Alias
 from hitokoma.text_analysis.entry_analysis import Sentence
 from hitokoma.text_analysis.index_keys import (
     OUTING_KEY,
@@ -27,19 +28,14 @@ _SPACE_AFTER_ADDRESS = re.compile("(?<=[都道府県市区町村]) ")
 
 
 class EvidenceExtractor:
-    def __init__(self, question: Question) -> None:
+    def __init__(self, question: Question, aliases: Iterable[Alias]) -> None:
         self._question = question
         self._keys_by_term = {term: self._qualify_term_keys(term) for term in question.terms}
-        self._excluded_keys = {
-            build_key(KeyKind.MODALITY, modality)
-            for modality in set(Modality) - question.modalities
-        }.union(
-            *(
-                term.keys
-                for term in question.terms
-                if term.kind is TermKind.PERSON and not term.concept
-            )
-        )
+        self._excluded_keys = _collect_excluded_keys(question)
+        self._excluded_texts = {fold_text(term.text) for term in question.terms}
+        if question.intent is Intent.WHAT:
+            # Pets are often named after food.
+            self._excluded_texts.update(alias.folded_name for alias in aliases)
         object_names = [name for action in question.actions for name in action.object_concept_names]
         self._object_keys = get_concept_keys(object_names)
         self._names_object_category = any(
@@ -48,7 +44,6 @@ class EvidenceExtractor:
             for name in object_names
             if term.concept and term.kind is TermKind.THING
         )
-        self._term_texts = {term.text for term in question.terms}
 
     def extract_evidence(self, indexed: IndexedEntry) -> Evidence:
         note = normalize_text(indexed.entry.note)
@@ -87,7 +82,7 @@ class EvidenceExtractor:
             for phrase in indexed.analysis.phrases
             if phrase.kind == kind
             and self._excluded_keys.isdisjoint(phrase.keys)
-            and phrase.text not in self._term_texts
+            and fold_text(phrase.text) not in self._excluded_texts
         ]
         return self._select_things(phrases) if kind is PhraseKind.THING else phrases
 
@@ -133,6 +128,15 @@ class EvidenceExtractor:
     def _qualify_term_keys(self, term: Term) -> frozenset[str]:
         modalities = get_accepted_modalities(self._question, term)
         return frozenset(qualify_keys(term.keys | term.related_keys, modalities))
+
+
+def _collect_excluded_keys(question: Question) -> set[str]:
+    """Return the keys of what did not happen and of the people whom the question names."""
+    keys = {build_key(KeyKind.MODALITY, item) for item in set(Modality) - question.modalities}
+    for term in question.terms:
+        if term.kind is TermKind.PERSON and not term.concept:
+            keys |= term.keys
+    return keys
 
 
 def _format_place_name(place_name: str) -> str:

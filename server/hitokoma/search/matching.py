@@ -1,5 +1,6 @@
 """Finds the entries of a diary that match one term of a question."""
 
+import re
 from collections.abc import Collection, Iterable
 
 from hitokoma.search.index import DiaryIndex, IndexedEntry, build_tag_key
@@ -79,6 +80,12 @@ def _match_tags_and_substrings(
     matches = index.find_entries([build_tag_key(term.text)])
     if has_matches and (term.concept or term.place):
         return matches
+    if term.place:
+        # The name may begin a spot that the gazetteer lacks: 知床峠.
+        pattern = re.compile(f"(?:^|[ 都道府県市区町村郡]){re.escape(term.text)}")
+        matches.update(
+            item for item in index.get_entries() if pattern.search(item.entry.place_name or "")
+        )
     spellings = [text for text in term.spellings if len(text) >= MIN_SUBSTRING_LENGTH]
     return matches.union(
         entry for text in spellings for entry in index.get_entries() if text in entry.folded_text

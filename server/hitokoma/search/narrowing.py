@@ -54,57 +54,53 @@ class Narrowing:
 
     def _relax_term(self, term: Term) -> None:
         """Keep the candidates that remain plausible although none of them states term."""
-        all_unrealized = find_unrealized_mentions(self.index, self.question, term)
-        unrealized = all_unrealized & self.candidates
-        is_called_off = bool(all_unrealized if term.concept else unrealized)
+        mentions = find_unrealized_mentions(self.index, self.question, term)
+        unrealized = mentions & self.candidates
         if unrealized and self.question.includes_mentions:
             self._narrow_candidates(term, unrealized)
-        elif paraphrases := self._find_paraphrases(term, self.candidates - unrealized):
+            return
+        is_in_vocabulary = bool(self.matches[term] or mentions)
+        is_called_off = bool(mentions if term.concept else unrealized)
+        if paraphrases := self._find_paraphrases(
+            term, self.candidates - unrealized, is_in_vocabulary
+        ):
             self._narrow_candidates(term, paraphrases)
         elif is_called_off or not self._can_waive(term):
             self.candidates = set()
 
-    def _find_paraphrases(self, term: Term, candidates: set[IndexedEntry]) -> set[IndexedEntry]:
-        if related := find_related_entries(
-            self.index, term, candidates, is_narrow=self._is_specific()
-        ):
+    def _find_paraphrases(
+        self, term: Term, candidates: set[IndexedEntry], is_in_vocabulary: bool
+    ) -> set[IndexedEntry]:
+        related = find_related_entries(self.index, term, candidates, is_narrow=self._is_specific())
+        # A diarist who uses the noun elsewhere would have used it, not a similar one, here too.
+        if related or (is_in_vocabulary and term.kind is not TermKind.PREDICATE):
             return related
-        # A diarist who uses the noun elsewhere would have used it here too.
-        is_in_vocabulary = self.matches[term] or find_unrealized_mentions(
-            self.index, self.question, term
-        )
-        if is_in_vocabulary and term.kind is not TermKind.PREDICATE:
-            return set()
         return find_similar_entries(
             self.index, term, candidates, self.provider, has_context=bool(self.topics)
         )
 
     def _can_waive(self, term: Term) -> bool:
-        """Names, places and the main noun are never waived: their absence is the answer."""
+        """People, proper nouns and strict actions are never waived: their absence is the answer."""
         things = [topic for topic in self.topics if topic.kind is not TermKind.PERSON]
-        has_firm_topic = any(topic.concept or topic.place for topic in things)
         if term.kind is TermKind.PREDICATE:
-            is_incidental = has_firm_topic and bool(term.text) and not term.concept
+            is_plain_verb = bool(term.text) and not term.concept
+            is_incidental = is_plain_verb and any(topic.concept or topic.place for topic in things)
             return term.necessity is Necessity.EXPECTED and (is_incidental or self._is_specific())
         if term.is_proper_noun or term.kind is TermKind.PERSON:
             return False
-        preceding = [
-            topic for topic in self.topics if topic.token_range.start < term.token_range.start
-        ]
-        if term.concept is None:
-            is_main_noun = not preceding and not self.matches[term]
-            return not is_main_noun and (
-                any(topic.concept for topic in things) or self._is_specific()
-            )
-        if term.is_in_concept_group("meals"):
-            return self._is_specific()
-        if term.is_broad:
-            return any(not topic.place for topic in things)
-        # The concept is only an aspect of the thing before it: 簿記の試験.
-        return self._is_specific() and any(
-            topic in things and not topic.place and topic.particle in ("", "の")
-            for topic in preceding
+        if term.concept:
+            return self._can_waive_concept(term, [topic for topic in things if not topic.place])
+        is_main_noun = not self.matches[term] and not any(
+            _precedes(topic, term) for topic in self.topics
         )
+        return not is_main_noun and (any(topic.concept for topic in things) or self._is_specific())
+
+    def _can_waive_concept(self, term: Term, things: list[Term]) -> bool:
+        if term.is_broad:
+            return bool(things)
+        # As in 簿記の試験, the concept may be only an aspect of the thing before it.
+        is_aspect = any(_precedes(topic, term) and topic.particle in ("", "の") for topic in things)
+        return (is_aspect or term.is_in_concept_group("meals")) and self._is_specific()
 
     def _is_specific(self) -> bool:
         candidates = self.candidates
@@ -116,3 +112,7 @@ class Narrowing:
         return len(candidates) <= MAX_SPECIFIC_MATCH_COUNT and (
             is_short_period or bool(self.topics)
         )
+
+
+def _precedes(first: Term, second: Term) -> bool:
+    return first.token_range.start < second.token_range.start

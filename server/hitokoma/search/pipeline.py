@@ -28,7 +28,7 @@ def build_answer_prompt(
     parsed = parse_question(question, today, use_date_range=use_date_range)
     if parsed is None:
         return AnswerPrompt(question, Intent.SUMMARY, today, None, AnswerFacts(), ())
-    extractor = EvidenceExtractor(parsed)
+    extractor = EvidenceExtractor(parsed, index.get_aliases())
     retrieval = retrieve_entries(index, parsed, provider)
     matches = select_answering_entries(index, parsed, retrieval.entries)
     if not matches:

@@ -18,7 +18,6 @@ def find_closest_entries(
     text: str,
     candidates: set[IndexedEntry],
     provider: AiProvider,
-    min_score: float = 0,
 ) -> set[IndexedEntry]:
     """Return the best of candidates by the mean similarity of their closest words to text."""
     similarities: defaultdict[IndexedEntry, list[float]] = defaultdict(list)
@@ -31,5 +30,5 @@ def find_closest_entries(
         entry: sum((values + padding)[:SCORED_WORD_COUNT]) / SCORED_WORD_COUNT
         for entry, values in similarities.items()
     }
-    threshold = max(min_score, max(scores.values(), default=0) - SCORE_MARGIN)
+    threshold = max(scores.values(), default=0) - SCORE_MARGIN
     return {entry for entry, score in scores.items() if score >= threshold}

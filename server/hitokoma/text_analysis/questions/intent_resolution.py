@@ -7,9 +7,7 @@ from hitokoma.text_analysis.intents import Intent
 from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.questions.frames import QuestionFrame
 from hitokoma.text_analysis.questions.segments import Segment, split_segments
-from hitokoma.text_analysis.questions.term_selection import (
-    select_action_mentions,
-)
+from hitokoma.text_analysis.questions.term_selection import select_action_mentions
 from hitokoma.text_analysis.questions.terms import Term, TermKind
 
 

@@ -6,12 +6,12 @@ from datetime import date
 
 from hitokoma.text_analysis.actions import Action, load_actions
 from hitokoma.text_analysis.dates import DateRange, find_date_phrase
-from hitokoma.text_analysis.grammar import get_word_class
+from hitokoma.text_analysis.grammar import get_word_class, is_in_word_class
 from hitokoma.text_analysis.intents import Intent, Occurrence
 from hitokoma.text_analysis.modality import Modality, find_markers
 from hitokoma.text_analysis.parsed_text import ParsedText, parse_text
 from hitokoma.text_analysis.quantities import Dimension
-from hitokoma.text_analysis.questions.frames import parse_frame
+from hitokoma.text_analysis.questions.frames import QuestionFrame, parse_frame
 from hitokoma.text_analysis.questions.intent_resolution import resolve_intent
 from hitokoma.text_analysis.questions.restatement import restate_question
 from hitokoma.text_analysis.questions.segments import split_segments
@@ -64,18 +64,11 @@ def parse_question(text: str, today: date, *, use_date_range: bool = True) -> Qu
     markers = find_markers(parsed.tokens)
     terms = select_content_terms(parsed, markers, frame.dimension)
     actions = _find_actions(parsed, terms)
-    names_diary = any(word in text for word in get_word_class("diary_words"))
-    asks_anything = frame.intent not in (None, Intent.WHEN, Intent.WHAT) and not split_segments(
-        parsed
-    )
-    if not (terms or actions or date_phrase or names_diary or asks_anything):
+    if not (terms or actions or date_phrase or _asks_about_whole_diary(frame, parsed)):
         return None
     intent = resolve_intent(frame, parsed, terms)
-    if (
-        intent is Intent.WHERE
-        and len(terms) > 1
-        and terms[-1].text in get_word_class("generic_venues")
-    ):
+    ends_with_venue = len(terms) > 1 and terms[-1].text in get_word_class("generic_venues")
+    if intent is Intent.WHERE and ends_with_venue:
         terms.pop()
     terms += create_action_terms(actions, terms, intent)
     if not date_phrase and all(term.necessity is Necessity.OPTIONAL for term in terms):
@@ -83,6 +76,7 @@ def parse_question(text: str, today: date, *, use_date_range: bool = True) -> Qu
 
     asks_start = intent is Intent.WHEN and any(action.name == "start" for action in actions)
     is_about_facts = not markers and all(place.is_location for place in parsed.places)
+    is_keyword = [term.text for term in terms] == [text]
     return Question(
         intent=intent,
         asks_most_frequent=frame.asks_most_frequent,
@@ -93,7 +87,7 @@ def parse_question(text: str, today: date, *, use_date_range: bool = True) -> Qu
         actions=tuple(actions),
         paraphrase_keys=find_paraphrase_keys(parsed),
         modalities=frozenset([Modality.FACTUAL] if is_about_facts else Modality),
-        includes_mentions=frame.includes_mentions or [text] == [term.text for term in terms],
+        includes_mentions=frame.includes_mentions or is_keyword,
         subject=restate_question(parsed, frame, intent, period.text if period else ""),
     )
 
@@ -103,3 +97,10 @@ def _find_actions(parsed: ParsedText, terms: Sequence[Term]) -> list[Action]:
     actions = [mention.action for mention in select_action_mentions(parsed)]
     names_meal = any(term.is_in_concept_group("meals") for term in terms)
     return actions or ([load_actions()["eat"]] if names_meal else [])
+
+
+def _asks_about_whole_diary(frame: QuestionFrame, parsed: ParsedText) -> bool:
+    """Return whether a question without terms is complete: どこ行った? or 最初の日記は?"""
+    if any(is_in_word_class(token, "diary_words") for token in parsed.tokens):
+        return True
+    return frame.intent not in (None, Intent.WHEN, Intent.WHAT) and not split_segments(parsed)

@@ -40,7 +40,8 @@ def restate_question(parsed: ParsedText, frame: QuestionFrame, intent: Intent, p
     ]
     if all(segment.is_noun for segment in segments):
         modifier = "いちばん多い" if frame.asks_most_frequent else _NOUN_MODIFIERS[frame.occurrence]
-        topic = modifier + _join_segments(segments) + _NOUN_SUFFIXES.get(intent, "")
+        suffix = "" if intent is Intent.WHERE and modifier else _NOUN_SUFFIXES.get(intent, "")
+        topic = modifier + _join_segments(segments) + suffix
         return f"{period}の{topic}" if period else topic
     period_particle = "に" if period and not _DEICTIC_PERIOD.search(period) else ""
     return period + period_particle + _restate_clause(parsed, segments, frame, intent)

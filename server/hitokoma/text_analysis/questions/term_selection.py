@@ -16,8 +16,10 @@ from hitokoma.text_analysis.index_keys import (
 )
 from hitokoma.text_analysis.intents import Intent
 from hitokoma.text_analysis.modality import Marker
+from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.quantities import Dimension
+from hitokoma.text_analysis.questions.segments import split_segments
 from hitokoma.text_analysis.questions.term_extraction import EXCLUDING_PARTICLES, extract_terms
 from hitokoma.text_analysis.questions.terms import Necessity, Term, TermKind
 from hitokoma.text_analysis.words import get_token_range
@@ -59,7 +61,11 @@ def select_content_terms(
         terms = extract_terms(parsed, ignored_indexes)
 
     terms = [
-        replace(term, necessity=_decide_necessity(term, markers))
+        replace(
+            term,
+            keys=term.keys | _build_compound_tag_keys(parsed, term),
+            necessity=_decide_necessity(term, markers),
+        )
         for term in terms
         if not _is_redundant(term, terms)
     ]
@@ -105,6 +111,15 @@ def find_paraphrase_keys(parsed: ParsedText) -> frozenset[str]:
         if mention.span not in named_spans and len(get_token_range(mention.span)) > 2
     ]
     return get_concept_keys(names)
+
+
+def _build_compound_tag_keys(parsed: ParsedText, term: Term) -> set[str]:
+    """A user's own tag may be a compound of which term is only one word: 朝活部."""
+    return {
+        build_key(KeyKind.TAG, fold_text(segment.text))
+        for segment in split_segments(parsed)
+        if term.token_range.start in segment.token_range and segment.text != term.text
+    }
 
 
 def _decide_necessity(term: Term, markers: Sequence[Marker]) -> Necessity:

@@ -1,0 +1,90 @@
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from tests.support.diary import build_diary, build_prompt_entry
+
+
+@pytest.fixture(scope="module")
+def diary():
+    return build_diary(
+        build_prompt_entry("味噌ラーメン、950円", "2025-11-03", "札幌市 すすきの"),
+        build_prompt_entry("運河を散歩", "2025-11-04", "小樽市"),
+        build_prompt_entry("中村さんと塩ラーメン", "2026-03-07"),
+        build_prompt_entry("中村さんと水族館へ", "2026-05-02", "品川区"),
+        build_prompt_entry("母と醤油ラーメン", "2026-08-20"),
+        build_prompt_entry("ラーメン食べたい", "2026-10-01"),
+    )
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_sentence"),
+    [
+        ("最後にラーメン食べたのいつ？", "最後にラーメンを食べたのは、8月20日（木）です。"),
+        ("初めてラーメン食べたのは？", "初めてラーメンを食べたのは、2025年11月3日（月）です。"),
+        ("ラーメンは何回食べましたか", "ラーメンを食べたのは、3回です。"),
+        ("北海道に何回行った？", "北海道に行ったのは、1回です。"),
+        ("北海道いつ行った", "北海道に行ったのは、2025年11月3日から11月4日にかけてです。"),
+        ("味噌ラーメンどこで食べた？", "味噌ラーメンを食べたのは、札幌市のすすきのです。"),
+        ("北海道で何食べた？", "北海道で食べたのは、味噌ラーメンです。"),
+        ("水族館は誰と行った？", "水族館に一緒に行ったのは、中村さんです。"),
+        ("味噌ラーメンはいくらだった？", "味噌ラーメンは、950円です。"),
+        ("一番よく会ったのは誰？", "いちばんよく会ったのは、中村さんで、2回です。"),
+        ("水族館に行ったことある？", "はい、水族館に行ったのは、5月2日（土）です。"),
+        (
+            "去年の秋は何してた？",
+            "去年の秋の記録は2件あり、札幌市のすすきのと小樽市に出かけています。",
+        ),
+    ],
+)
+def test_answer_leads_with_the_fact_asked_for(diary, question, expected_sentence):
+    assert diary.answer_question(question).startswith(expected_sentence)
+
+
+def test_last_occurrence_cites_only_that_entry(diary):
+    assert diary.find_notes("最後にラーメン食べたのいつ？") == {"母と醤油ラーメン"}
+
+
+def test_unconfirmed_verb_is_not_asserted(diary):
+    answer = diary.answer_question("水族館ではしゃいだのはいつ？")
+
+    assert (
+        answer == "5月2日（土）のことかもしれません。品川区で「中村さんと水族館へ」と書いています。"
+    )
+
+
+def test_answer_says_that_the_entry_has_no_place(diary):
+    assert diary.answer_question("塩ラーメンはどこで食べた？").startswith(
+        "場所までは書かれていません"
+    )
+
+
+def test_count_includes_matches_beyond_the_entry_limit():
+    diary = build_diary(*["カレーを食べた"] * 45)
+
+    assert diary.answer_question("カレーを何回食べた？").startswith(
+        "カレーを食べたのは、45回です。"
+    )
+
+
+def test_long_note_is_quoted_from_the_matching_sentence():
+    diary = build_diary("朝から片付けに追われた。" * 10 + "夕方に虹が出た。")
+
+    assert diary.answer_question("虹を見たのはいつ？").endswith("「夕方に虹が出た」とあります。")
+
+
+FRAGMENTS = (
+    *("ラーメン", "北海道", "はると", "ちゃんと", "母", "の", "と", "は", "を", "で", "以外", "や"),
+    *("いつ", "どこ", "誰", "何", "何回", "最後に", "一番よく", "去年", "食べ", "行き", "ました"),
+    *("たい", "中止", "ない", "「", "」", "。", " ", "？", "🍜", "3", "円", "iPad", "\n", "記録"),
+)
+fragment_texts = st.lists(st.sampled_from(FRAGMENTS), max_size=8).map("".join)
+
+
+@settings(max_examples=200, derandomize=True, deadline=None)
+@given(notes=st.lists(fragment_texts, min_size=1, max_size=3), question=fragment_texts)
+def test_any_match_is_answered_in_polite_sentences(notes, question):
+    diary = build_diary(*notes, question)
+
+    if diary.find_notes(question):
+        assert diary.answer_question(question).endswith(("です。", "ます。", "でした。"))

@@ -1,0 +1,144 @@
+from dataclasses import replace
+
+import pytest
+
+from hitokoma.text_analysis.entry_analysis import analyze_entry
+from tests.support.diary import build_diary, build_prompt_entry
+
+UNRELATED_NOTES = ("洗濯物がよく乾いた", "会議が長引いた", "駅前で本を買った")
+
+
+@pytest.mark.parametrize(
+    ("question", "note"),
+    [
+        pytest.param("ﾄﾞﾄｰﾙ　いつ　行った", "ドトールで休憩", id="width and spacing"),
+        pytest.param("ikeaで何買った？", "ＩＫＥＡで椅子を買った", id="letter case"),
+        pytest.param("すいぞくかんいったのいつ", "水族館でクラゲを見た", id="kana only"),
+        pytest.param("餃子食うたんいつやったっけ", "ぎょうざ定食", id="Kansai speech"),
+        pytest.param("マクドナルドに行ったのは？", "マクドで休憩", id="abbreviation"),
+        pytest.param("patagoniaで何買った？", "パタゴニアで帽子を買った", id="transliteration"),
+        pytest.param("お寿司を食べたのはいつ？", "今夜は🍣", id="emoji"),
+        pytest.param("甘いものは何を食べた？", "おやつにエクレア", id="concept hierarchy"),
+        pytest.param("サウナに行ったのはいつ？", "ロウリュが熱かった", id="cue"),
+        pytest.param("熱が出たのはいつ？", "38.7度。一日中寝ていた", id="implication"),
+        pytest.param("潮干狩りはいつ？", "熊手を持ってバケツいっぱい", id="typical words"),
+        pytest.param("四国に行ったのはいつ？", "道後温泉に到着", id="gazetteer"),
+        pytest.param("炊飯器を購入したのはいつ？", "炊飯器をポチった", id="verb class"),
+        pytest.param("いつきと何した？", "いつきとキャッチボール", id="hiragana name"),
+        pytest.param("ゆうこと会ったのはいつ？", "ゆうちゃんに会った", id="nickname"),
+    ],
+)
+def test_finds_a_note_in_other_words(question, note):
+    diary = build_diary(note, *UNRELATED_NOTES)
+
+    assert diary.find_notes(question) == {note}
+
+
+@pytest.mark.parametrize(
+    ("question", "note"),
+    [
+        pytest.param("屋久島に行ったのはいつ？", "いつか屋久島に行きたい", id="wish"),
+        pytest.param("遠足はどこに行った？", "遠足は雨で中止", id="cancellation"),
+        pytest.param("金沢に行ったのはいつ？", "同僚に金沢のお土産をもらった", id="souvenir"),
+        pytest.param("パリに行ったことある？", "テレビでパリの街並みを見た", id="broadcast"),
+        pytest.param("長崎に行ったのはいつ？", "夫は今日から長崎", id="another person's trip"),
+        pytest.param("犬の記録を見せて", "猫が膝で寝ている", id="sibling concept"),
+        pytest.param("石田さんと会ったのはいつ？", "石川さんと会った", id="another name"),
+        pytest.param("自転車を買ったのはいつ？", "自転車で川沿いを走った", id="strict action"),
+        pytest.param("こんにちは", "いい天気", id="no question"),
+    ],
+)
+def test_abstains(question, note):
+    diary = build_diary(note, *UNRELATED_NOTES)
+
+    assert diary.find_notes(question) == set()
+
+
+def test_word_inside_a_sentence_is_found_among_300_entries():
+    diary = build_diary("友達と浅草で天ぷらを食べた", *UNRELATED_NOTES * 100)
+
+    assert diary.find_notes("浅草") == {"友達と浅草で天ぷらを食べた"}
+
+
+def test_period_is_applied_before_the_entry_limit():
+    diary = build_diary(build_prompt_entry("港のカフェ", "2026-09-05"), *["カフェで読書"] * 199)
+
+    assert diary.find_notes("先月どこのカフェに行った?") == {"港のカフェ"}
+
+
+def test_date_phrase_can_be_ignored():
+    diary = build_diary(build_prompt_entry("港のカフェ", "2025-02-01"))
+
+    assert diary.find_notes("先月どこのカフェに行った?", use_date_range=False) == {"港のカフェ"}
+
+
+def test_every_named_thing_must_be_in_the_same_entry():
+    diary = build_diary("姉と買い物", "ひとりでカラオケ")
+
+    assert diary.find_notes("姉とカラオケに行ったのはいつ？") == set()
+
+
+def test_question_about_a_wish_finds_the_wish():
+    diary = build_diary("屋久島に行きたい", "鎌倉に行った")
+
+    assert diary.find_notes("行きたいって書いた場所は？") == {"屋久島に行きたい"}
+
+
+def test_excluded_term_removes_its_entries():
+    diary = build_diary("塩ラーメン", "きつねうどん")
+
+    assert diary.find_notes("ラーメン以外で食べた麺類は？") == {"きつねうどん"}
+
+
+def test_either_of_two_alternatives_matches():
+    diary = build_diary("動物園へ", "水族館へ", "美術館へ")
+
+    assert diary.find_notes("動物園や水族館に行ったのはいつ？") == {"動物園へ", "水族館へ"}
+
+
+def test_introduced_name_stands_for_its_role():
+    diary = build_diary("孫の美咲が生まれた", "美咲と動物園へ", "妻と動物園へ")
+
+    assert diary.find_notes("孫と動物園に行ったのはいつ？") == {"美咲と動物園へ"}
+
+
+def test_meal_is_recognized_by_its_hour():
+    diary = build_diary(
+        build_prompt_entry("親子丼", "2026-10-19T12:10"),
+        build_prompt_entry("肉じゃが", "2026-10-19T19:30"),
+    )
+
+    assert diary.find_notes("昨日の晩ごはんは？") == {"肉じゃが"}
+
+
+def test_outings_leave_out_places_of_the_daily_routine():
+    diary = build_diary(
+        build_prompt_entry("のんびり", place_name="自宅"),
+        build_prompt_entry("風が気持ちいい", place_name="横浜市 山下公園"),
+    )
+
+    assert diary.find_notes("6月はどこに行った？") == {"風が気持ちいい"}
+
+
+def test_users_own_tag_matches():
+    diary = build_diary(build_prompt_entry("今日の一枚", tags=("ねこ部",)), *UNRELATED_NOTES)
+
+    assert diary.find_notes("ねこ部") == {"今日の一枚"}
+
+
+def test_replaced_entry_no_longer_matches_its_old_text():
+    entry = build_prompt_entry("動物園へ")
+    diary = build_diary(entry)
+
+    diary.index.put_entry(replace(entry, note="水族館へ"), analyze_entry("水族館へ", None))
+
+    assert diary.find_notes("動物園") == set()
+
+
+def test_removed_entry_no_longer_matches():
+    entry = build_prompt_entry("動物園へ")
+    diary = build_diary(entry)
+
+    diary.index.remove_entry(entry.id)
+
+    assert diary.find_notes("動物園") == set()
