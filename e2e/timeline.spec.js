@@ -34,12 +34,12 @@ test(
 
     await page.getByRole("radio", { name: "カレンダー" }).click();
     await page.getByRole("button", { name: /秋分の日/ }).click();
-    await expect(page.getByRole("button", { name: /逆さ富士/ })).toBeVisible();
+    await expect(page.getByRole("button", { name: /4時起きのごほうび/ })).toBeVisible();
 
     await page.getByRole("radio", { name: "写真" }).click();
     await page.getByRole("switch", { name: "お気に入りだけ見る" }).click();
     await expect(page.getByRole("button", { name: /最後の大玉/ }).locator("img")).toBeVisible();
-    await expect(page.getByRole("button", { name: /逆さ富士/ })).toBeHidden();
+    await expect(page.getByRole("button", { name: /4時起きのごほうび/ })).toBeHidden();
   }
 );
 
@@ -81,7 +81,7 @@ test(
   async ({ page, account, openApp }) => {
     await createSampleEntries(account, ["osmanthus", "fuji", "yearAgo"]);
     await openApp();
-    await page.getByRole("button", { name: /金木犀/ }).click();
+    await page.getByRole("button", { name: /はじめての金木犀/ }).click();
 
     await page.getByRole("button", { name: /帰りたくなくて/ }).click();
     await expect(page.getByRole("heading", { name: "2025年9月26日" })).toBeVisible();

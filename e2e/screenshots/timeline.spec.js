@@ -39,7 +39,7 @@ test("Timeline modes", async ({ page, account, openApp, captureScreen }) => {
   await captureScreen("timeline");
 
   await page.getByTestId("entry-list").evaluate((list) => (list.scrollTop = 860));
-  await waitForPhoto(page, /逆さ富士/);
+  await waitForPhoto(page, /4時起きのごほうび/);
   await captureScreen("timeline-scrolled");
 
   await page.getByRole("radio", { name: "写真" }).click();
@@ -124,10 +124,10 @@ test("saved, uploading and refused", async ({ page, account, openApp, captureScr
 test("entry detail", async ({ page, account, openApp, captureScreen }) => {
   const [entry] = await createSampleEntries(account, ["osmanthus", "cat", "temple", "yearAgo"]);
   await openApp(`/entry/${entry.id}`);
-  await waitForPhoto(page, /五重塔/);
+  await waitForPhoto(page, /五重塔と/);
   await captureScreen("entry-detail-no-photo");
 
-  await page.getByRole("button", { name: /五重塔/ }).click();
+  await page.getByRole("button", { name: /五重塔と/ }).click();
   await waitForPhoto(page, "4枚目の写真を拡大する");
   await expect(page.getByRole("tab").locator("img")).toHaveCount(4);
   await captureScreen("entry-detail");
