@@ -31,30 +31,33 @@ def get_edited_tag_source(tag_source: TagSource, previous_tags: Sequence[str]) -
 
 def apply_ai_tags(
     user: User, entry_id: UUID, tagged_text: EntryText, tags: Sequence[str], now: datetime
-) -> None:
+) -> bool:
     """Store the tags that a provider chose for tagged_text, unless the text has changed since.
 
     They replace `ai` tags, are appended once to `user` tags, and never touch `mixed` tags.
+    Returns whether the entry changed. If so, the caller holds the user's lock and commits.
     """
     entry = begin_entry_change(user, entry_id)
     if entry is None or entry.deleted_at is not None:
         db.session.rollback()
-        return
+        return False
     cipher = get_user_cipher(user)
     text = entry.read_text(cipher)
     if (text.note, text.place_name) != (tagged_text.note, tagged_text.place_name):
         db.session.rollback()
-        return
+        return False
     new_tags, entry.tag_source = _combine_tags(entry.tag_source, text.tags, tuple(tags))
     entry.write_text(cipher, replace(text, tags=new_tags))
-    _commit_tagging_result(user, entry, now)
+    _finish_tagging(user, entry, now)
+    return True
 
 
 def end_pending_tagging(user: User, entry_id: UUID, now: datetime) -> None:
     """Stop phones from waiting for tags after a failed attempt."""
     entry = begin_entry_change(user, entry_id)
     if entry is not None and entry.is_tagging_pending:
-        _commit_tagging_result(user, entry, now)
+        _finish_tagging(user, entry, now)
+        db.session.commit()
     else:
         db.session.rollback()
 
@@ -71,7 +74,6 @@ def _combine_tags(
             return stored_tags, TagSource.MIXED
 
 
-def _commit_tagging_result(user: User, entry: Entry, now: datetime) -> None:
+def _finish_tagging(user: User, entry: Entry, now: datetime) -> None:
     entry.is_tagging_pending = False
     entry.assign_current_revision(user, now)
-    db.session.commit()

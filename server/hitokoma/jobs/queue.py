@@ -1,6 +1,6 @@
 """A job queue in PostgreSQL. A job runs at least once, so handlers must be idempotent."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -22,11 +22,11 @@ def enqueue_job(kind: str, user_id: UUID, run_at: datetime, **payload: str) -> N
     db.session.add(Job(kind=kind, user_id=user_id, run_at=run_at, payload=payload))
 
 
-def claim_job(now: datetime) -> Job | None:
+def claim_job(now: datetime, excluded_user_ids: Collection[UUID] = ()) -> Job | None:
     """Lease the longest-waiting due job. It is due again if the lease ends before it does."""
     job = db.session.scalar(
         select(Job)
-        .where(Job.run_at <= now)
+        .where(Job.run_at <= now, Job.user_id.not_in(excluded_user_ids))
         .order_by(Job.run_at)
         .limit(1)
         .with_for_update(skip_locked=True)

@@ -4,7 +4,8 @@ import logging
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from threading import Event
+from threading import Event, Lock
+from uuid import UUID
 
 from apscheduler.schedulers.background import BackgroundScheduler
 from flask import Flask
@@ -42,6 +43,10 @@ class Worker:
         self._handlers = handlers
         self._periodic_tasks = periodic_tasks
         self._stop_event = Event()
+        # A user's jobs run one at a time. Concurrent ones would occupy every thread, and would
+        # delay the user's requests by competing for the user's lock.
+        self._busy_user_ids: set[UUID] = set()
+        self._claim_lock = Lock()
         self._scheduler = BackgroundScheduler(
             timezone=UTC, job_defaults={"misfire_grace_time": None}
         )
@@ -74,10 +79,15 @@ class Worker:
         """Run jobs on the calling thread until none is due."""
         while not self._stop_event.is_set():
             with self._app.app_context():
-                job = claim_job(get_now())
-                if job is None:
-                    return
-                self._run_job(job)
+                with self._claim_lock:
+                    job = claim_job(get_now(), list(self._busy_user_ids))
+                    if job is None:
+                        return
+                    self._busy_user_ids.add(job.user_id)
+                try:
+                    self._run_job(job)
+                finally:
+                    self._busy_user_ids.remove(job.user_id)
 
     def _poll_queue(self) -> None:
         try:

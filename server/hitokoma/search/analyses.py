@@ -27,6 +27,12 @@ from hitokoma.text_analysis.entry_analysis import EntryAnalysis, analyze_entry, 
 BATCH_SIZE = 1000
 FINGERPRINT_BYTE_COUNT = 8
 
+_INSERT_ANALYSIS = insert(StoredAnalysis)
+_UPSERT_ANALYSIS = _INSERT_ANALYSIS.on_conflict_do_update(
+    index_elements=["user_id", "entry_id"],
+    set_={"encrypted_analysis": _INSERT_ANALYSIS.excluded.encrypted_analysis},
+)
+
 
 @dataclass
 class AnalyzedBatch:
@@ -77,22 +83,18 @@ def store_analyses(user: User, tokens_by_entry_id: Mapping[UUID, bytes]) -> None
         .filter_by(user_id=user.id, deleted_at=None)
         .where(Entry.id == any_(literal(list(tokens_by_entry_id), ARRAY(Uuid))))
     )
+    upsert_analyses(user, {entry_id: tokens_by_entry_id[entry_id] for entry_id in entry_ids})
+    db.session.commit()
+
+
+def upsert_analyses(locked_user: User, tokens_by_entry_id: Mapping[UUID, bytes]) -> None:
+    """Write the encrypted analyses of entries that are not deleted. The caller commits."""
     rows = [
-        {
-            "user_id": user.id,
-            "entry_id": entry_id,
-            "encrypted_analysis": tokens_by_entry_id[entry_id],
-        }
-        for entry_id in entry_ids
+        {"user_id": locked_user.id, "entry_id": entry_id, "encrypted_analysis": token}
+        for entry_id, token in tokens_by_entry_id.items()
     ]
     if rows:
-        statement = insert(StoredAnalysis)
-        upsert = statement.on_conflict_do_update(
-            index_elements=["user_id", "entry_id"],
-            set_={"encrypted_analysis": statement.excluded.encrypted_analysis},
-        )
-        db.session.execute(upsert, rows)
-    db.session.commit()
+        db.session.execute(_UPSERT_ANALYSIS, rows)
 
 
 def _fetch_changed_rows(user: User, after_revision: int) -> Sequence[Row[*tuple[Any, ...]]]:

@@ -18,7 +18,7 @@ from hitokoma.entries.schemas import normalize_tag
 from hitokoma.entries.tagging import apply_ai_tags, end_pending_tagging
 from hitokoma.extensions import db, release_connection
 from hitokoma.jobs.models import Job
-from hitokoma.search.analyses import encrypt_analysis, store_analyses
+from hitokoma.search.analyses import encrypt_analysis, upsert_analyses
 from hitokoma.search.prompt_entries import build_prompt_entry
 from hitokoma.text_analysis.entry_analysis import analyze_entry
 
@@ -37,13 +37,15 @@ def tag_entry(job: Job, now: datetime) -> None:
     prompt_entry = build_prompt_entry(entry, text)
     try:
         analysis = analyze_entry(text.note, text.place_name)
-        store_analyses(user, {entry_id: encrypt_analysis(cipher, prompt_entry, analysis)})
+        token = encrypt_analysis(cipher, prompt_entry, analysis)
         tags = _request_tags(user, cipher, prompt_entry) if text.note or text.place_name else []
     except Exception:
         db.session.rollback()
         end_pending_tagging(user, entry_id, now)
         raise
-    apply_ai_tags(user, entry_id, text, tags, now)
+    if apply_ai_tags(user, entry_id, text, tags, now):
+        upsert_analyses(user, {entry_id: token})
+        db.session.commit()
 
 
 def _request_tags(user: User, cipher: Cipher, entry: PromptEntry) -> list[str]:

@@ -4,6 +4,7 @@ import pytest
 
 from hitokoma.entries.models import EntryText
 from hitokoma.entries.tagging import apply_ai_tags, end_pending_tagging
+from hitokoma.extensions import db
 from hitokoma.jobs.models import Job
 from tests.support.clock import NOW
 from tests.support.entry_requests import (
@@ -22,6 +23,7 @@ def finish_tagging(user, signed_in_client):
 
     def apply_tags(body, tags):
         apply_ai_tags(user, UUID(body["id"]), EntryText(body["note"], body["placeName"]), tags, NOW)
+        db.session.commit()
         return fetch_entry(signed_in_client, body)
 
     return apply_tags

@@ -11,7 +11,7 @@ from hitokoma.jobs.worker import PeriodicTask, Worker
 from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently, wait_until
 from tests.support.database import suspend_database
-from tests.support.factories import update_row
+from tests.support.factories import create_user, update_row
 from tests.support.inspection import count_rows
 
 
@@ -110,14 +110,31 @@ def test_job_of_a_killed_worker_runs_again_when_its_lease_ends(worker, handler, 
     assert [call.args[1] for call in handler.call_args_list] == [NOW + LEASE_DURATION]
 
 
-def test_concurrent_workers_run_each_job_once(worker, handler, user):
+def test_concurrent_workers_run_each_job_once(app, handler, user):
     for index in range(20):
         create_job(user, index=str(index))
 
-    run_concurrently(lambda _: worker.run_due_jobs(), range(4))
+    run_concurrently(lambda _: Worker(app, {"example": handler}).run_due_jobs(), range(4))
 
     indexes = [int(call.args[0].payload["index"]) for call in handler.call_args_list]
     assert sorted(indexes) == list(range(20))
+
+
+def test_running_job_delays_only_the_same_users_jobs(worker, handler, user):
+    for index, owner in enumerate([user, user, create_user()]):
+        create_job(owner, NOW - timedelta(minutes=3 - index), index=str(index))
+    finished_indexes = []
+
+    def poll_during_first_job(job, _now):
+        if job.payload["index"] == "0":
+            worker.run_due_jobs()
+        finished_indexes.append(job.payload["index"])
+
+    handler.side_effect = poll_during_first_job
+
+    worker.run_due_jobs()
+
+    assert finished_indexes == ["2", "0", "1"]
 
 
 @pytest.mark.usefixtures("running_worker")
