@@ -1,12 +1,11 @@
 """Encrypted storage of entry analyses, so that each entry is analyzed once."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from dataclasses import dataclass, field
 from hashlib import blake2b
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Row, Uuid, any_, literal, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from hitokoma.accounts.models import User
@@ -24,8 +23,26 @@ from hitokoma.search.packed_analysis import (
 )
 from hitokoma.text_analysis.entry_analysis import EntryAnalysis, analyze_entry, get_analyzer_version
 
-BATCH_SIZE = 1000
+# While its batch loads, an entry takes about six times the memory that it takes in the index.
+BATCH_SIZE = 200
 FINGERPRINT_BYTE_COUNT = 8
+
+_SELECT_CHANGED_ENTRIES = (
+    select(
+        Entry.id,
+        Entry.revision,
+        Entry.encrypted_text,
+        Entry.occurred_at,
+        Entry.utc_offset_minutes,
+        Entry.deleted_at,
+        select(StoredAnalysis.encrypted_analysis)
+        .filter_by(user_id=Entry.user_id, entry_id=Entry.id)
+        .label("token"),
+    )
+    .where(Entry.user_id == bindparam("user_id"), Entry.revision > bindparam("after_revision"))
+    .order_by(Entry.revision)
+    .limit(bindparam("limit"))
+)
 
 _INSERT_ANALYSIS = insert(StoredAnalysis)
 _UPSERT_ANALYSIS = _INSERT_ANALYSIS.on_conflict_do_update(
@@ -44,7 +61,8 @@ class AnalyzedBatch:
 
 def load_analyzed_batch(user: User, after_revision: int) -> AnalyzedBatch:
     """Return the next changed entries. A missing or outdated analysis is computed and stored."""
-    rows = _fetch_changed_rows(user, after_revision)
+    parameters = {"user_id": user.id, "after_revision": after_revision, "limit": BATCH_SIZE}
+    rows = db.session.execute(_SELECT_CHANGED_ENTRIES, parameters).all()
     release_connection()
     batch = AnalyzedBatch(rows[-1].revision if rows else after_revision, len(rows) < BATCH_SIZE)
     cipher = get_user_cipher(user)
@@ -95,24 +113,6 @@ def upsert_analyses(locked_user: User, tokens_by_entry_id: Mapping[UUID, bytes])
     ]
     if rows:
         db.session.execute(_UPSERT_ANALYSIS, rows)
-
-
-def _fetch_changed_rows(user: User, after_revision: int) -> Sequence[Row[*tuple[Any, ...]]]:
-    token = select(StoredAnalysis.encrypted_analysis).filter_by(user_id=user.id, entry_id=Entry.id)
-    return db.session.execute(
-        select(
-            Entry.id,
-            Entry.revision,
-            Entry.encrypted_text,
-            Entry.occurred_at,
-            Entry.utc_offset_minutes,
-            Entry.deleted_at,
-            token.label("token"),
-        )
-        .where(Entry.user_id == user.id, Entry.revision > after_revision)
-        .order_by(Entry.revision)
-        .limit(BATCH_SIZE)
-    ).all()
 
 
 def _decrypt_analysis(cipher: Cipher, entry: PromptEntry, token: bytes) -> PackedAnalysis | None:
