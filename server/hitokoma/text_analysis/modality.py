@@ -46,7 +46,7 @@ def find_modalities(tokens: Sequence[Token], mentions: Mentions) -> list[Modalit
     cause_indexes = {
         index
         for mention in mentions.concepts
-        if is_in_concept_group(mention.concept, "causes")
+        if not mention.is_implied and is_in_concept_group(mention.concept, "causes")
         for index in get_token_range(mention.span)
     }
     for marker in find_markers(tokens):
@@ -68,13 +68,14 @@ def find_markers(tokens: Sequence[Token]) -> list[Marker]:
 
 
 def _match_marker_patterns(tokens: Sequence[Token]) -> Iterator[Marker]:
+    """A marker may begin inside a compound (ホテル予約), but must end where a token does."""
     text = "".join(token.surface for token in tokens)
-    indexes = {token.start: index for index, token in enumerate(tokens)} | {len(text): len(tokens)}
+    starts = {word.start: i for i, token in enumerate(tokens) for word in (token, *token.parts)}
+    ends = {token.end: index + 1 for index, token in enumerate(tokens)}
     for pattern, modality, is_opening in _load_marker_patterns():
         for match in pattern.finditer(text):
-            if match.start() in indexes and match.end() in indexes:
-                token_range = range(indexes[match.start()], indexes[match.end()])
-                yield Marker(modality, token_range, is_opening)
+            if match.start() in starts and match.end() in ends:
+                yield Marker(modality, range(starts[match.start()], ends[match.end()]), is_opening)
 
 
 def _find_scope(tokens: Sequence[Token], marker: Marker, cause_indexes: set[int]) -> range:

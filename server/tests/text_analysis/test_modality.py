@@ -21,6 +21,8 @@ def test_wish_or_plan_is_intended(note):
     "note",
     [
         "温泉はキャンセル",
+        "温泉はまたの機会に",
+        "温泉どころではない",
         "温泉に行けなかった",
         "温泉に行かれへんかった",
         "楽しみにしていた温泉。台風で中止",
@@ -45,6 +47,7 @@ def test_hearsay_broadcast_or_comparison_is_reported(note):
         "登山は中止になったので温泉へ",
         "散歩のつもりが温泉まで来た",
         "温泉に入った。明日は仕事",
+        "温泉はやっぱり冬がいい",
     ],
 )
 def test_event_beside_a_marker_is_factual(note):
@@ -53,3 +56,7 @@ def test_event_beside_a_marker_is_factual(note):
 
 def test_reason_for_a_cancellation_is_factual():
     assert get_modality("風邪で飲み会は欠席", "風邪") is Modality.FACTUAL
+
+
+def test_activity_that_only_implies_weather_is_no_reason():
+    assert get_modality("スキーは中止", "スキー") is Modality.CANCELLED
