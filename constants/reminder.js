@@ -4,5 +4,4 @@ export const REMINDER_TITLE = "ひとこま";
 export const REMINDER_BODY = "今日のひとこまを、のこしませんか？";
 export const REMINDER_ROUTE = "/compose";
 export const PERMISSION_DENIED_MESSAGE = "設定で通知を許可してください";
-export const SCHEDULING_FAILED_MESSAGE =
-  "お知らせを設定できませんでした。もう一度おためしください。";
+export const SCHEDULING_FAILED_MESSAGE = "お知らせを設定できませんでした。もう一度お試しください。";

@@ -103,12 +103,8 @@ export const fontFamilies = {
   numeral: "Caveat_700Bold"
 };
 
-// Caveat's last glyph overhangs its box, and its contextual alternates make 11 resemble 17.
-const numeral = {
-  fontFamily: fontFamilies.numeral,
-  fontVariant: ["no-contextual"],
-  paddingRight: 3
-};
+// Caveat's last glyph overhangs its box.
+const numeral = { fontFamily: fontFamilies.numeral, paddingRight: 3 };
 
 export const typography = {
   display: { fontFamily: fontFamilies.bold, fontSize: 34, lineHeight: 44 },
@@ -130,8 +126,8 @@ export const typography = {
   numeralS: { ...numeral, fontSize: 20, lineHeight: 22 }
 };
 
-/** Upper bounds for the system text size: running text, and text in a fixed grid or bar. */
-export const maxFontScales = { text: 2, compact: 1.3 };
+/** Upper bounds for the system text size. compact is for numerals and for a fixed grid or bar. */
+export const maxFontScales = { text: 2, title: 1.6, compact: 1.3, screenTitle: 1.15 };
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
 
@@ -154,6 +150,7 @@ export const durations = {
   tagStagger: 60,
   celebration: 1200,
   loadingLoop: 1200,
+  minRefresh: 600,
   skeletonDelay: 200,
   reducedMotion: 120
 };

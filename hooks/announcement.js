@@ -1,9 +1,9 @@
 import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 
-/** Has the screen reader speak message when it appears or changes. */
+/** Has the screen reader speak message, if there is one, when it appears or changes. */
 export function useAnnouncement(message) {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }

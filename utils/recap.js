@@ -7,13 +7,15 @@ const COVER_COUNT = 3;
 export function buildRecap(entries, month) {
   const monthEntries = listEntriesInPeriod(entries, month);
   const rankedEntries = rankCoverEntries(monthEntries);
+  const [centerEntry, ...sideEntries] = rankedEntries.filter(hasPhotos).slice(0, COVER_COUNT);
+  sideEntries.sort((left, right) => left.localDate.localeCompare(right.localDate));
 
   return {
     dayCount: new Set(monthEntries.map((entry) => entry.localDate)).size,
     entryCount: monthEntries.length,
     photoCount: monthEntries.flatMap((entry) => entry.photoIds).length,
     frequentTags: countTags(monthEntries).slice(0, FREQUENT_TAG_COUNT),
-    coverEntries: rankedEntries.filter(hasPhotos).slice(0, COVER_COUNT),
+    coverEntries: centerEntry ? [centerEntry, ...sideEntries] : [],
     favoriteEntry: rankedEntries.find((entry) => entry.isFavorite) ?? null
   };
 }

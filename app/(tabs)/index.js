@@ -1,14 +1,16 @@
 import { useEffect } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Screen from "../../components/common/Screen";
 import ReminderOfferCard from "../../components/reminder/ReminderOfferCard";
 import ComposeButton from "../../components/timeline/ComposeButton";
 import EmptyTimeline from "../../components/timeline/EmptyTimeline";
+import RefreshIndicator from "../../components/timeline/RefreshIndicator";
 import SyncNotice from "../../components/timeline/SyncNotice";
 import TimelineContent from "../../components/timeline/TimelineContent";
 import TimelineHeader from "../../components/timeline/TimelineHeader";
 import TimelineSkeleton from "../../components/timeline/TimelineSkeleton";
 import { sizes, spacing } from "../../constants/theme";
+import { CompactTextProvider } from "../../contexts/FontScaleContext";
 import { useEntries } from "../../hooks/entries";
 import { useSavedEntry, useTimelineParams } from "../../hooks/timeline";
 
@@ -29,17 +31,27 @@ export default function TimelineScreen() {
       edges={["top"]}
       header={<TimelineHeader hasModeControl={!isEmpty} isCelebrating={isCelebrating} />}
     >
-      <SyncNotice style={styles.notice} />
-      {savedEntry && <ReminderOfferCard style={styles.notice} />}
-      {isLoading && <TimelineSkeleton />}
-      {hasEntries && (
-        <TimelineContent entries={entries} savedEntry={savedEntry} isCelebrating={isCelebrating} />
-      )}
-      {isEmpty ? <EmptyTimeline /> : <ComposeButton />}
+      <CompactTextProvider>
+        <SyncNotice style={styles.notice} />
+        {savedEntry && <ReminderOfferCard style={styles.notice} />}
+      </CompactTextProvider>
+      <View style={styles.content}>
+        {isLoading && <TimelineSkeleton />}
+        {hasEntries && (
+          <TimelineContent
+            entries={entries}
+            savedEntry={savedEntry}
+            isCelebrating={isCelebrating}
+          />
+        )}
+        {isEmpty ? <EmptyTimeline /> : <ComposeButton />}
+        <RefreshIndicator />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1 },
   notice: { marginHorizontal: sizes.screenMargin, marginVertical: spacing.xs }
 });

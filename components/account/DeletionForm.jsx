@@ -31,7 +31,7 @@ export default function DeletionForm() {
           role="alert"
           tone="danger"
           title="アカウントを削除できませんでした"
-          message="通信状況をたしかめて、もう一度おためしください。"
+          message="通信状況をたしかめて、もう一度お試しください。"
         />
       )}
       <Button

@@ -6,6 +6,7 @@ import { useAccountQuery } from "../../hooks/account";
 import { useEntries } from "../../hooks/entries";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
+import MessageText from "../common/MessageText";
 import StatRow from "../common/StatRow";
 import ManageSubscriptionButton from "./ManageSubscriptionButton";
 
@@ -34,9 +35,9 @@ export default function DeletionWarning() {
           { label: "質問の履歴", value: account?.searchQueryCount ?? UNKNOWN_COUNT }
         ]}
       />
-      <AppText variant="footnote">
+      <MessageText variant="footnote" color="textPrimary" align="left">
         {"サブスクリプションは自動では解約されません。\nストアの設定から解約してください。"}
-      </AppText>
+      </MessageText>
       {account?.plan === "pro" && <ManageSubscriptionButton variant="surface" />}
     </View>
   );

@@ -25,8 +25,8 @@ export default function ExportStatus({ exportMutation, onClose }) {
       title="書き出せませんでした"
       message={
         error instanceof InsufficientStorageError
-          ? "端末の空き容量がたりません。\n空きをつくって、おためしください。"
-          : "通信状況をたしかめて、\nもう一度おためしください。"
+          ? "端末の空き容量がたりません。\n空きをつくって、お試しください。"
+          : "通信状況をたしかめて、\nもう一度お試しください。"
       }
       onRetry={() => mutate()}
       onClose={onClose}
@@ -102,6 +102,7 @@ function EncryptionNotice() {
   return (
     <Banner
       icon={Info}
+      isAnnounced={false}
       message={"書き出したファイルは暗号化されません。\n保存する場所にご注意ください。"}
     />
   );

@@ -5,7 +5,7 @@ import MessageState from "../common/MessageState";
 
 const OFFLINE_TEXT = {
   title: "オフラインです",
-  message: "つながってから、\nもう一度おためしください。"
+  message: "つながってから、\nもう一度お試しください。"
 };
 
 export default function TransferFailure({

@@ -1,7 +1,7 @@
 import { HTTP_STATUS } from "../../api/client";
 
 const CAUSES_BY_CODE = {
-  storage_full: "サーバーの空き容量がたりません。\n時間をおいて、おためしください。",
+  storage_full: "サーバーの空き容量がたりません。\n時間をおいて、お試しください。",
   archive_damaged: "ファイルがこわれているか、\nZIP形式ではありません。",
   archive_entries_missing:
     "entries.json が見つかりません。\n書き出したファイルをえらんでください。",
@@ -17,5 +17,5 @@ export function getImportErrorMessage(error) {
   // A proxy rejects a large body without the server's error code.
   const code = error.status === HTTP_STATUS.contentTooLarge ? "archive_too_large" : error.code;
   if (code in CAUSES_BY_CODE) return `${CAUSES_BY_CODE[code]}\nいまの日記は、そのままです。`;
-  return "通信状況をたしかめて、おためしください。\nやりなおしても、記録は重複しません。";
+  return "通信状況をたしかめて、お試しください。\nやりなおしても、記録は重複しません。";
 }

@@ -1,6 +1,7 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
+import { CompactTextProvider } from "../../contexts/FontScaleContext";
 import { formatJapaneseYearMonth } from "../../utils/dateFormat";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
@@ -12,19 +13,21 @@ export default function MonthHeader({ month, dayCount, hasNext, onStep, onOpenPi
 
   return (
     <PeriodStepper unitName="月" hasNext={hasNext} onStep={onStep} style={styles.header}>
-      <PressableScale
-        accessibilityLabel={`${title}、月をえらぶ`}
-        style={styles.button}
-        onPress={onOpenPicker}
-      >
-        <View style={styles.title}>
-          <AppText variant="title2">{title}</AppText>
-          <Icon icon={ChevronDown} />
-        </View>
-        {dayCount > 0 && (
-          <AppText variant="caption" color="textSecondary">{`${dayCount}日分のひとこま`}</AppText>
-        )}
-      </PressableScale>
+      <CompactTextProvider>
+        <PressableScale
+          accessibilityLabel={`${title}、月をえらぶ`}
+          style={styles.button}
+          onPress={onOpenPicker}
+        >
+          <View style={styles.title}>
+            <AppText variant="title2">{title}</AppText>
+            <Icon icon={ChevronDown} />
+          </View>
+          {dayCount > 0 && (
+            <AppText variant="caption" color="textSecondary">{`${dayCount}日分のひとこま`}</AppText>
+          )}
+        </PressableScale>
+      </CompactTextProvider>
     </PeriodStepper>
   );
 }

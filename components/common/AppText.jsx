@@ -1,8 +1,7 @@
 import { StyleSheet, Text } from "react-native";
-import { maxFontScales, typography } from "../../constants/theme";
+import { typography } from "../../constants/theme";
+import { useMaxFontScale } from "../../contexts/FontScaleContext";
 import { useTheme } from "../../contexts/ThemeContext";
-
-const LARGE_FONT_SIZE = 20;
 
 /** Text in a `typography` variant. color is the name of a color token. */
 export default function AppText({
@@ -13,11 +12,11 @@ export default function AppText({
   ...textProps
 }) {
   const { colors } = useTheme();
-  const isLarge = typography[variant].fontSize >= LARGE_FONT_SIZE;
+  const maxFontScale = useMaxFontScale(variant);
 
   return (
     <Text
-      maxFontSizeMultiplier={isLarge ? maxFontScales.compact : maxFontScales.text}
+      maxFontSizeMultiplier={maxFontScale}
       style={[styles[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -1,6 +1,7 @@
 import { StyleSheet, TextInput } from "react-native";
 
-import { maxFontScales, typography } from "../../constants/theme";
+import { typography } from "../../constants/theme";
+import { useMaxFontScale } from "../../contexts/FontScaleContext";
 import { useTheme } from "../../contexts/ThemeContext";
 
 /**
@@ -9,10 +10,11 @@ import { useTheme } from "../../contexts/ThemeContext";
  */
 export default function AppTextInput({ style, ...inputProps }) {
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale("note");
 
   return (
     <TextInput
-      maxFontSizeMultiplier={maxFontScales.text}
+      maxFontSizeMultiplier={maxFontScale}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       selectionColor={colors.accent}

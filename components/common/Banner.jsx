@@ -1,7 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { iconSizes, radii, sizes, spacing, tones } from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
+import { useAnnouncement } from "../../hooks/announcement";
+import { useIsNarrow } from "../../hooks/layout";
 import AppText from "./AppText";
+import Decoration from "./Decoration";
 import Icon from "./Icon";
 import Mascot from "./Mascot";
 import PressableScale from "./PressableScale";
@@ -9,6 +12,7 @@ import PressableScale from "./PressableScale";
 /**
  * An inline notice that starts with an icon or, in a larger form, with the mascot in pose.
  * tone is a key of `tones`. With onPress the whole banner is a button.
+ * isAnnounced has screen readers speak it when it appears.
  */
 export default function Banner({
   title,
@@ -17,22 +21,32 @@ export default function Banner({
   icon,
   pose,
   trailingIcon,
+  isAnnounced = tone !== "neutral",
   style,
   ...containerProps
 }) {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const { fill, content } = tones[tone];
   const Container = containerProps.onPress ? PressableScale : View;
+  useAnnouncement(isAnnounced && (title ?? message));
 
   return (
     <Container
       accessible
-      aria-live="polite"
       style={[styles.banner, pose && styles.large, { backgroundColor: colors[fill] }, style]}
       {...containerProps}
     >
-      {icon && <Icon icon={icon} size={iconSizes.bar} color={content} />}
-      {pose && <Mascot pose={pose} size={72} />}
+      {icon && (
+        <Decoration>
+          <Icon icon={icon} size={iconSizes.bar} color={content} />
+        </Decoration>
+      )}
+      {pose && (
+        <Decoration>
+          <Mascot pose={pose} size={72} />
+        </Decoration>
+      )}
       <View style={styles.text}>
         {title && (
           <AppText variant={pose ? "buttonSmall" : "label"} color={content}>
@@ -41,7 +55,7 @@ export default function Banner({
         )}
         {message && (
           <AppText variant={pose ? "footnote" : "caption"} color={content}>
-            {message}
+            {isNarrow ? message.replaceAll("\n", "") : message}
           </AppText>
         )}
       </View>

@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import { radii, sizes, spacing, tones } from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
+import Decoration from "./Decoration";
 import Icon from "./Icon";
 import PressableScale from "./PressableScale";
 import Spinner from "./Spinner";
@@ -49,7 +50,11 @@ export default function Button({
       {...pressableProps}
     >
       {isLoading && <Spinner size={ICON_SIZE} color={contentColor} />}
-      {!isLoading && icon && <Icon icon={icon} size={ICON_SIZE} color={contentColor} />}
+      {!isLoading && icon && (
+        <Decoration>
+          <Icon icon={icon} size={ICON_SIZE} color={contentColor} />
+        </Decoration>
+      )}
       <AppText
         variant={isSmall ? "buttonSmall" : "button"}
         color={contentColor}

@@ -6,6 +6,7 @@ import { formatDottedDate } from "../../utils/dateFormat";
 import { formatEntryLabel, formatEntryText, formatEntryTime } from "../../utils/entryFormat";
 import { openEntry } from "../../utils/navigation";
 import Card from "./Card";
+import Decoration from "./Decoration";
 import EntryCover from "./EntryCover";
 import EntryMetadata from "./EntryMetadata";
 import HighlightedText from "./HighlightedText";
@@ -36,7 +37,9 @@ function CompactEntryCard({ entry, highlightRanges, showsTime = false, style }) 
           style={styles.note}
         />
       </View>
-      <Icon icon={ChevronRight} />
+      <Decoration>
+        <Icon icon={ChevronRight} />
+      </Decoration>
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import MapPin from "lucide-react-native/icons/map-pin";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
+import { shortenPlaceName } from "../../utils/placeName";
 import AppText from "./AppText";
 import IconLabel from "./IconLabel";
 
@@ -14,7 +15,7 @@ export default function EntryMetadata({ timeText, placeName, isPlaceTruncated = 
       {Boolean(placeName) && (
         <IconLabel
           icon={MapPin}
-          label={placeName}
+          label={isPlaceTruncated ? shortenPlaceName(placeName) : placeName}
           variant="footnote"
           numberOfLines={isPlaceTruncated ? 1 : undefined}
         />

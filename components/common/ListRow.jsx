@@ -2,6 +2,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import AppText from "./AppText";
+import Decoration from "./Decoration";
 import Icon from "./Icon";
 import IconTile from "./IconTile";
 import PressableScale from "./PressableScale";
@@ -26,7 +27,11 @@ export default function ListRow({
 
   return (
     <Container style={[styles.row, style]} {...containerProps}>
-      {icon && <IconTile icon={icon} tone={isDestructive ? "danger" : "tonal"} />}
+      {icon && (
+        <Decoration>
+          <IconTile icon={icon} tone={isDestructive ? "danger" : "tonal"} />
+        </Decoration>
+      )}
       <View style={styles.labels}>
         <AppText color={isDestructive ? "danger" : "textPrimary"}>{label}</AppText>
         {Boolean(description) && (

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
-import AppText from "./AppText";
+import Decoration from "./Decoration";
 import MascotCircle from "./MascotCircle";
+import MessageText from "./MessageText";
 
 /**
  * An empty, error or confirmation message: the mascot in pose (or any illustration element),
@@ -19,17 +20,17 @@ export default function MessageState({
 }) {
   return (
     <View style={[styles.state, style]}>
-      {pose && <MascotCircle pose={pose} badgeIcon={badgeIcon} size={mascotSize} />}
+      {pose && (
+        <Decoration>
+          <MascotCircle pose={pose} badgeIcon={badgeIcon} size={mascotSize} />
+        </Decoration>
+      )}
       {illustration && <View style={styles.illustration}>{illustration}</View>}
       <View style={styles.stack}>
-        <AppText role="heading" variant="title2" align="center">
+        <MessageText role="heading" variant="title2" color="textPrimary">
           {title}
-        </AppText>
-        {message && (
-          <AppText color="textSecondary" align="center">
-            {message}
-          </AppText>
-        )}
+        </MessageText>
+        {message && <MessageText>{message}</MessageText>}
       </View>
       {children && <View style={styles.stack}>{children}</View>}
     </View>

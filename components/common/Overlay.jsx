@@ -1,5 +1,5 @@
 import { useLayoutEffect, useState } from "react";
-import { Keyboard, KeyboardAvoidingView, StyleSheet } from "react-native";
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from "react-native";
 import Modal from "react-native-modal";
 import { Portal } from "react-native-paper";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
@@ -62,11 +62,19 @@ export default function Overlay({
         animationInTiming={duration}
         animationOutTiming={duration}
         easing="ease-out-cubic"
-        backdropColor={colors.scrim}
+        // Screen readers would stop on the default backdrop, which has no label.
+        customBackdrop={
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            style={[styles.content, { backgroundColor: colors.scrim }]}
+            onPress={requestClose}
+          />
+        }
         backdropOpacity={1}
         backdropTransitionInTiming={duration}
         backdropTransitionOutTiming={duration}
-        onBackdropPress={requestClose}
         onBackButtonPress={requestClose}
         onModalShow={() => onShown?.()}
         onModalHide={handleHidden}

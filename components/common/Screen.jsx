@@ -2,6 +2,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sizes, spacing } from "../../constants/theme";
+import { CompactTextProvider } from "../../contexts/FontScaleContext";
 import { useTheme, useThemedStyles } from "../../contexts/ThemeContext";
 
 /**
@@ -37,7 +38,7 @@ export default function Screen({
         />
       )}
       <View style={[styles.fill, { paddingTop, paddingBottom: bottomInset - scrollInset }]}>
-        {header}
+        <CompactTextProvider>{header}</CompactTextProvider>
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
@@ -54,7 +55,7 @@ export default function Screen({
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
-        {footer}
+        <CompactTextProvider>{footer}</CompactTextProvider>
       </View>
     </KeyboardAvoidingView>
   );

@@ -15,7 +15,7 @@ const LEADING_BUTTONS = {
 export default function ScreenHeader({ title, leading = "back", onClose = closeScreen, trailing }) {
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={[styles.side, trailing && styles.leadingBesideAction]}>
         <RoundButton {...LEADING_BUTTONS[leading]} onPress={() => onClose()} />
       </View>
       {title && (
@@ -23,7 +23,7 @@ export default function ScreenHeader({ title, leading = "back", onClose = closeS
           role="heading"
           variant="headline"
           align="center"
-          maxFontSizeMultiplier={maxFontScales.compact}
+          maxFontSizeMultiplier={maxFontScales.screenTitle}
           style={styles.title}
         >
           {title}
@@ -42,8 +42,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.screenMargin,
     paddingVertical: spacing.sm
   },
-  // Equal minimum widths keep the title centered beside a short button.
-  side: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minWidth: "20%" },
+  side: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    minWidth: sizes.touchTarget
+  },
+  // Keeps the title centered beside a short trailing button.
+  leadingBesideAction: { minWidth: "20%" },
   trailing: { justifyContent: "flex-end" },
   title: { flex: 1 }
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { CompactTextProvider } from "../../contexts/FontScaleContext";
 import { useThemedStyles } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
 
@@ -7,27 +8,29 @@ export default function StatRow({ stats, isCompact = false, style }) {
   const styles = useThemedStyles(createStyles);
 
   return (
-    <View style={[styles.row, style]}>
-      {stats.map(({ label, value }, index) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label} ${value}`}
-          style={[styles.stat, !isCompact && index > 0 && styles.divided]}
-        >
-          <AppText
-            variant={isCompact ? "numeralM" : "numeralL"}
-            color={isCompact ? "textPrimary" : "primary"}
+    <CompactTextProvider>
+      <View style={[styles.row, style]}>
+        {stats.map(({ label, value }, index) => (
+          <View
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${label} ${value}`}
+            style={[styles.stat, !isCompact && index > 0 && styles.divided]}
           >
-            {value}
-          </AppText>
-          <AppText variant="caption" color="textSecondary" align="center">
-            {label}
-          </AppText>
-        </View>
-      ))}
-    </View>
+            <AppText
+              variant={isCompact ? "numeralM" : "numeralL"}
+              color={isCompact ? "textPrimary" : "primary"}
+            >
+              {value}
+            </AppText>
+            <AppText variant="caption" color="textSecondary" align="center">
+              {label}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </CompactTextProvider>
   );
 }
 

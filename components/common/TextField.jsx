@@ -1,11 +1,10 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "../../constants/theme";
 import { useThemedStyles } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
 import AppTextInput from "./AppTextInput";
-import IconLabel from "./IconLabel";
+import FieldError from "./FieldError";
 
 /**
  * Mirrors value in local state. Inside a portal, props arrive one commit late; TextInput would
@@ -63,17 +62,7 @@ export default function TextField({
         />
         {trailing}
       </View>
-      {hasError && (
-        <IconLabel
-          accessible
-          role="alert"
-          aria-live="polite"
-          icon={CircleAlert}
-          label={errorMessage}
-          variant="footnote"
-          color="danger"
-        />
-      )}
+      {hasError && <FieldError message={errorMessage} variant="footnote" />}
     </View>
   );
 }

@@ -2,10 +2,10 @@ import { useActionSheet } from "@expo/react-native-action-sheet";
 import Camera from "lucide-react-native/icons/camera";
 import Images from "lucide-react-native/icons/images";
 import X from "lucide-react-native/icons/x";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard, StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { radii, spacing, typography } from "../../constants/theme";
+import { maxFontScales, radii, spacing, typography } from "../../constants/theme";
 import { useTheme, useThemedStyles } from "../../contexts/ThemeContext";
 import IconTile from "../common/IconTile";
 
@@ -15,12 +15,23 @@ const OPTIONS = [
   { label: "キャンセル", icon: X, tone: "neutral" }
 ];
 
+/** The library's rows have a fixed height, and its text takes no maxFontSizeMultiplier. */
+function limitFontScale(textStyle, fontScale) {
+  const ratio = Math.min(maxFontScales.compact / fontScale, 1);
+  return {
+    ...textStyle,
+    fontSize: textStyle.fontSize * ratio,
+    lineHeight: textStyle.lineHeight * ratio
+  };
+}
+
 /** Returns a function that asks for "camera" or "library". iOS draws its own sheet, unstyled. */
 export function usePhotoSourceSheet() {
   const { showActionSheetWithOptions } = useActionSheet();
   const { colors, isDark } = useTheme();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
 
   return (freeSlotCount, onSelect) => {
     Keyboard.dismiss();
@@ -37,9 +48,9 @@ export function usePhotoSourceSheet() {
         tintColor: colors.onPrimaryContainer,
         cancelButtonTintColor: colors.textPrimary,
         containerStyle: { ...styles.container, paddingBottom: insets.bottom + spacing.lg },
-        titleTextStyle: styles.title,
-        messageTextStyle: styles.message,
-        textStyle: typography.button
+        titleTextStyle: limitFontScale(styles.title, fontScale),
+        messageTextStyle: limitFontScale(styles.message, fontScale),
+        textStyle: limitFontScale(typography.button, fontScale)
       },
       (index) => {
         const { source } = OPTIONS[index];

@@ -3,30 +3,36 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { maxFontScales, sizes, spacing } from "../../constants/theme";
+import { sizes, spacing } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import { useEntries } from "../../hooks/entries";
-import { formatDottedMonthDay, formatJapaneseDate } from "../../utils/dateFormat";
+import { useIsNarrow } from "../../hooks/layout";
+import { getYear } from "../../utils/calendar";
+import { formatDayNumeral, formatJapaneseDate } from "../../utils/dateFormat";
 import { findAdjacentEntries } from "../../utils/entryQueries";
 import AppText from "../common/AppText";
+import Decoration from "../common/Decoration";
 import Icon from "../common/Icon";
 import PressableScale from "../common/PressableScale";
 
 /** Links that replace the shown entry, so that Back still returns to the list in one step. */
-export default function AdjacentEntryLinks({ entryId }) {
+export default function AdjacentEntryLinks({ entry: { id, localDate } }) {
   const { entries } = useEntries();
   const { previousEntry, nextEntry } = useMemo(
-    () => findAdjacentEntries(entries, entryId),
-    [entries, entryId]
+    () => findAdjacentEntries(entries, id),
+    [entries, id]
   );
 
   return (
     <View style={styles.links}>
-      {previousEntry && <EntryLink entry={previousEntry} label="前のひとこま" icon={ChevronLeft} />}
+      {previousEntry && (
+        <EntryLink entry={previousEntry} shownDate={localDate} direction="前" icon={ChevronLeft} />
+      )}
       {nextEntry && (
         <EntryLink
           entry={nextEntry}
-          label="次のひとこま"
+          shownDate={localDate}
+          direction="次"
           icon={ChevronRight}
           style={styles.nextLink}
         />
@@ -35,8 +41,12 @@ export default function AdjacentEntryLinks({ entryId }) {
   );
 }
 
-function EntryLink({ entry, label, icon, style }) {
+/** The date has its year when that differs from the year of shownDate. */
+function EntryLink({ entry, shownDate, direction, icon, style }) {
   const { haptics } = useServices();
+  const isNarrow = useIsNarrow();
+  const label = `${direction}のひとこま`;
+  const hasShortLabel = isNarrow || getYear(entry.localDate) !== getYear(shownDate);
 
   const showEntry = () => {
     haptics.playSelection();
@@ -51,16 +61,13 @@ function EntryLink({ entry, label, icon, style }) {
     >
       <Icon icon={icon} />
       <AppText variant="numeralS" color="textSecondary">
-        {formatDottedMonthDay(entry.localDate)}
+        {formatDayNumeral(entry.localDate, shownDate)}
       </AppText>
-      <AppText
-        variant="footnote"
-        color="textSecondary"
-        maxFontSizeMultiplier={maxFontScales.compact}
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      <Decoration>
+        <AppText variant="footnote" color="textSecondary" style={styles.label}>
+          {hasShortLabel ? `${direction}へ` : label}
+        </AppText>
+      </Decoration>
     </PressableScale>
   );
 }

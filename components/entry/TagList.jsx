@@ -23,6 +23,8 @@ export default function TagList({
           <Chip
             key={index}
             label={formatTag(tag)}
+            accessibilityLabel={`${formatTag(tag)} でしぼりこむ`}
+            aria-selected={tag === activeTag}
             variant={tag === activeTag ? "filled" : "tonal"}
             size={size}
             onPress={() => onSelect(tag)}

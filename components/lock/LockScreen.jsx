@@ -15,7 +15,9 @@ import { formatDottedMonthDay, formatLatinWeekday } from "../../utils/dateFormat
 import AppText from "../common/AppText";
 import Banner from "../common/Banner";
 import Button from "../common/Button";
+import Decoration from "../common/Decoration";
 import MascotCircle from "../common/MascotCircle";
+import MessageText from "../common/MessageText";
 import Screen from "../common/Screen";
 
 const BIOMETRIC_BUTTONS = {
@@ -73,14 +75,14 @@ export default function LockScreen({ onUnlock }) {
             {formatLatinWeekday(today)}
           </AppText>
         </View>
-        <MascotCircle pose="sleeping" fill="surface" badgeIcon={Lock} size={windowHeight / 4} />
+        <Decoration>
+          <MascotCircle pose="sleeping" fill="surface" badgeIcon={Lock} size={windowHeight / 4} />
+        </Decoration>
         <View style={styles.stack}>
           <AppText role="heading" variant="title1" align="center">
             日記はロック中です
           </AppText>
-          <AppText color="textSecondary" align="center">
-            {"あなたのひとこまは、\nここで静かに待っています。"}
-          </AppText>
+          <MessageText>{"あなたのひとこまは、\nここで静かに待っています。"}</MessageText>
         </View>
       </View>
       <View style={styles.stack}>

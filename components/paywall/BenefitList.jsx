@@ -4,6 +4,7 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import AppText from "../common/AppText";
+import Decoration from "../common/Decoration";
 import IconTile from "../common/IconTile";
 
 const SEARCH = {
@@ -26,7 +27,9 @@ export default function BenefitList({ firstBenefit }) {
     <View style={styles.list}>
       {benefits.map(({ icon, title, detail }) => (
         <View key={title} accessible style={styles.benefit}>
-          <IconTile icon={icon} size={44} isRound />
+          <Decoration>
+            <IconTile icon={icon} size={44} isRound />
+          </Decoration>
           <View style={styles.text}>
             <AppText variant="buttonSmall">{title}</AppText>
             <AppText variant="footnote" color="textSecondary">

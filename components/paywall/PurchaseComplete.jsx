@@ -11,6 +11,7 @@ import Button from "../common/Button";
 import Chip from "../common/Chip";
 import ChipGroup from "../common/ChipGroup";
 import Mascot from "../common/Mascot";
+import MessageText from "../common/MessageText";
 import Screen from "../common/Screen";
 import ScenePrint from "./ScenePrint";
 
@@ -47,9 +48,9 @@ export default function PurchaseComplete({ account }) {
         <AppText role="heading" variant="title1" align="center">
           プラスへようこそ
         </AppText>
-        <AppText color="textSecondary" align="center">
-          {"ありがとうございます。\nこれからは上限を気にせずのこせます。"}
-        </AppText>
+        <MessageText>
+          {"ありがとうございます。\nこれからは、上限を気にせずのこせます。"}
+        </MessageText>
         <ChipGroup isCentered style={styles.chips}>
           <Chip size="large" icon={InfinityIcon} label="AI検索" />
           <Chip size="large" icon={InfinityIcon} label="写真の保存" />

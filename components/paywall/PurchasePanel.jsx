@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
-import { useAnnouncement } from "../../hooks/announcement";
 import { useStoreStatusQuery, useSubscriptionMutation } from "../../hooks/billing";
 import { useIsOnline } from "../../hooks/network";
 import OfflineNotice from "../account/OfflineNotice";
 import AppText from "../common/AppText";
 import Banner from "../common/Banner";
 import Button from "../common/Button";
+import MessageText from "../common/MessageText";
 import Skeleton from "../common/Skeleton";
 import PaywallLinks from "./PaywallLinks";
 import { getPurchaseNotice, STORE_UNAVAILABLE_NOTICE } from "./purchaseNotices";
@@ -30,7 +30,7 @@ export default function PurchasePanel() {
   return (
     <View style={styles.panel}>
       <OfflineNotice message="つながると、購入や復元ができます。" />
-      {isOnline && notice && <PurchaseNotice notice={notice} />}
+      {isOnline && notice && <Banner isAnnounced {...notice} />}
       {(isStoreAvailable || storeStatus.isLoading) && (
         <PriceRow price={storeStatus.data?.monthlyPrice} />
       )}
@@ -41,9 +41,7 @@ export default function PurchasePanel() {
         onPress={() => subscription.mutate("purchase")}
       />
       <View>
-        <AppText variant="caption" color="textSecondary" align="center">
-          {RENEWAL_TERMS}
-        </AppText>
+        <MessageText variant="caption">{RENEWAL_TERMS}</MessageText>
         <PaywallLinks
           canRestore={canUseStore && !subscription.isPending}
           onRestore={() => subscription.mutate("restore")}
@@ -51,11 +49,6 @@ export default function PurchasePanel() {
       </View>
     </View>
   );
-}
-
-function PurchaseNotice({ notice }) {
-  useAnnouncement(notice.title);
-  return <Banner aria-live="off" {...notice} />;
 }
 
 function PriceRow({ price }) {

@@ -1,6 +1,7 @@
 import X from "lucide-react-native/icons/x";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sizes, spacing } from "../../constants/theme";
 import { closeScreen } from "../../utils/navigation";
 import AppText from "../common/AppText";
@@ -17,9 +18,18 @@ const RIGHT_SCENE = require("../../assets/scenes/cherry-blossoms.jpg");
 
 /** reason is the limit that opened the paywall: "photos", "search" or undefined. */
 export default function SubscriptionOffer({ reason }) {
+  const top = useSafeAreaInsets().top + spacing.xs;
+  const closeButton = (
+    <RoundButton
+      icon={X}
+      label="とじる"
+      style={[styles.closeButton, { top }]}
+      onPress={closeScreen}
+    />
+  );
+
   return (
-    <Screen hasGradient isScrollable contentStyle={styles.content}>
-      <RoundButton icon={X} label="とじる" style={styles.closeButton} onPress={closeScreen} />
+    <Screen hasGradient isScrollable header={closeButton} contentStyle={styles.content}>
       <View>
         <View style={styles.illustration}>
           <ScenePrint source={LEFT_SCENE} caption="9.23" width={66} rotation={-12} />
@@ -42,8 +52,8 @@ export default function SubscriptionOffer({ reason }) {
 }
 
 const styles = StyleSheet.create({
-  closeButton: { position: "absolute", top: spacing.sm, left: sizes.screenMargin, zIndex: 1 },
-  content: { paddingTop: spacing.xxxl },
+  closeButton: { position: "absolute", left: sizes.screenMargin, zIndex: 1 },
+  content: { paddingTop: 28 },
   illustration: {
     flexDirection: "row",
     alignItems: "flex-end",

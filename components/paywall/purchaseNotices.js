@@ -51,6 +51,6 @@ export function getPurchaseNotice({ data: outcome, error, variables: action }) {
   return {
     tone: "danger",
     title: action === "restore" ? "購入を復元できませんでした" : "購入できませんでした",
-    message: "ストアの設定をたしかめて、もう一度おためしください。"
+    message: "ストアの設定をたしかめて、もう一度お試しください。"
   };
 }

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radii, sizes, spacing } from "../../constants/theme";
 import { useThemedStyles } from "../../contexts/ThemeContext";
+import { useAnnouncement } from "../../hooks/announcement";
 import { openPaywall } from "../../utils/navigation";
 import { countIncludedPhotos, getIncludedDays } from "../../utils/photoImport";
 import AppText from "../common/AppText";
@@ -26,16 +27,12 @@ export default function ReviewFooter({ draft, quota, onSave }) {
   const dayCount = getIncludedDays(draft).length;
   const photoCount = countIncludedPhotos(draft);
   const isOverLimit = Math.max(photoCount, 1) > quota.remainingCount;
+  useAnnouncement(isOverLimit && describeLimit(photoCount, quota));
 
   return (
     <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
       {(isOverLimit || dayCount > 0) && (
-        <AppText
-          aria-live="polite"
-          variant="caption"
-          color={isOverLimit ? "danger" : "textSecondary"}
-          align="center"
-        >
+        <AppText variant="caption" color={isOverLimit ? "danger" : "textSecondary"} align="center">
           {isOverLimit
             ? describeLimit(photoCount, quota)
             : describeSelection(photoCount, draft.undatedPhotos.length, quota)}

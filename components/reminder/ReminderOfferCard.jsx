@@ -7,6 +7,7 @@ import { useReminder, useReminderOffer } from "../../hooks/reminder";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import Card from "../common/Card";
+import Decoration from "../common/Decoration";
 import IconTile from "../common/IconTile";
 
 /** Offers the daily reminder the first time it mounts on this phone, and is empty afterwards. */
@@ -30,7 +31,9 @@ export default function ReminderOfferCard({ style }) {
   return (
     <Card style={[styles.card, style]}>
       <View style={styles.heading}>
-        <IconTile icon={Bell} size={44} isRound />
+        <Decoration>
+          <IconTile icon={Bell} size={44} isRound />
+        </Decoration>
         <View style={styles.text}>
           <AppText role="heading" variant="buttonSmall">
             毎日、お知らせしますか？

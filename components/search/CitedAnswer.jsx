@@ -5,6 +5,7 @@ import { useEntry } from "../../hooks/entries";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import CompactEntryCard from "../common/CompactEntryCard";
+import Decoration from "../common/Decoration";
 import Mascot from "../common/Mascot";
 import SectionHeading from "../common/SectionHeading";
 import AnswerCard from "./AnswerCard";
@@ -17,7 +18,9 @@ export default function CitedAnswer({ searchQuery, onAskAnother }) {
     <>
       <AnswerCard>
         <View style={styles.summary}>
-          <Mascot pose="waving" size={56} />
+          <Decoration>
+            <Mascot pose="waving" size={56} style={styles.mascot} />
+          </Decoration>
           <View style={styles.summaryText}>
             <AppText variant="label">{`${citedEntryIds.length}件の記録から見つけました`}</AppText>
             <DateRangeBadge dateRange={dateRange} />
@@ -44,7 +47,8 @@ function CitedEntry({ entryId }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginLeft: -6 },
+  summary: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  mascot: { marginLeft: -6 },
   summaryText: { flex: 1, alignItems: "flex-start", gap: spacing.xs },
   answer: { lineHeight: 28 },
   citations: { gap: spacing.sm }

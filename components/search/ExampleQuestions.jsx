@@ -12,9 +12,11 @@ import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "../../constants/theme";
 import { useEntries } from "../../hooks/entries";
 import { useToday } from "../../hooks/clock";
+import { useIsNarrow } from "../../hooks/layout";
 import { listExampleQuestions } from "../../utils/exampleQuestions";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
+import Decoration from "../common/Decoration";
 import Icon from "../common/Icon";
 import IconTile from "../common/IconTile";
 import Mascot from "../common/Mascot";
@@ -33,12 +35,15 @@ const TILES = {
 export default function ExampleQuestions({ onSubmit, onFill }) {
   const entries = useDeferredValue(useEntries().entries);
   const today = useToday();
+  const isNarrow = useIsNarrow();
   const examples = useMemo(() => listExampleQuestions(entries, today), [entries, today]);
 
   return (
     <View style={styles.examples}>
       <View style={styles.introduction}>
-        <Mascot pose="searching" size={76} />
+        <Decoration>
+          <Mascot pose="searching" size={isNarrow ? 52 : 76} />
+        </Decoration>
         <View style={styles.text}>
           <AppText role="heading" variant="headline">
             あの日のこと、さがします
@@ -55,9 +60,11 @@ export default function ExampleQuestions({ onSubmit, onFill }) {
           style={styles.example}
           onPress={() => (isAnswerable ? onSubmit(question) : onFill(question))}
         >
-          <IconTile {...TILES[kind]} size={36} isRound />
+          <Decoration>
+            <IconTile {...TILES[kind]} size={36} isRound />
+          </Decoration>
           <AppText style={styles.text}>{question}</AppText>
-          <Icon icon={ArrowUpRight} />
+          {!isNarrow && <Icon icon={ArrowUpRight} />}
         </Card>
       ))}
     </View>

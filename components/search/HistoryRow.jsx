@@ -2,14 +2,17 @@ import { router } from "expo-router";
 import History from "lucide-react-native/icons/history";
 import { StyleSheet } from "react-native";
 
-import { spacing } from "../../constants/theme";
+import { maxFontScales, spacing } from "../../constants/theme";
 import { useToday } from "../../hooks/clock";
+import { useIsNarrow } from "../../hooks/layout";
 import { formatQuestionDate } from "../../utils/searchFormat";
 import AppText from "../common/AppText";
+import Decoration from "../common/Decoration";
 import Icon from "../common/Icon";
 import PressableScale from "../common/PressableScale";
 
 export default function HistoryRow({ searchQuery, style }) {
+  const isNarrow = useIsNarrow();
   const dateText = formatQuestionDate(searchQuery.createdAt, useToday());
   const openAnswer = () =>
     router.navigate({ pathname: "/answer/[queryId]", params: { queryId: searchQuery.id } });
@@ -20,11 +23,17 @@ export default function HistoryRow({ searchQuery, style }) {
       style={[styles.row, style]}
       onPress={openAnswer}
     >
-      <Icon icon={History} />
-      <AppText numberOfLines={1} style={styles.question}>
+      <Decoration>
+        <Icon icon={History} />
+      </Decoration>
+      <AppText numberOfLines={isNarrow ? 3 : 1} style={styles.question}>
         {searchQuery.question}
       </AppText>
-      <AppText variant="caption" color="textSecondary">
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={maxFontScales.compact}
+      >
         {dateText}
       </AppText>
     </PressableScale>
@@ -33,5 +42,5 @@ export default function HistoryRow({ searchQuery, style }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, minHeight: 55 },
-  question: { flex: 1 }
+  question: { flex: 1, marginVertical: spacing.sm }
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { iconSizes, radii, spacing } from "../../constants/theme";
 import { useThemedStyles } from "../../contexts/ThemeContext";
+import { useIsNarrow } from "../../hooks/layout";
 import AppTextInput from "../common/AppTextInput";
 import Icon from "../common/Icon";
 import RoundButton from "../common/RoundButton";
@@ -12,6 +13,7 @@ import RoundButton from "../common/RoundButton";
 /** form is the result of useQuestionForm. */
 export default function QuestionField({ form, inputRef }) {
   const styles = useThemedStyles(createStyles);
+  const isNarrow = useIsNarrow();
 
   return (
     <View style={styles.field}>
@@ -19,7 +21,7 @@ export default function QuestionField({ form, inputRef }) {
       <AppTextInput
         ref={inputRef}
         accessibilityLabel="質問"
-        placeholder="思い出について、きいてみよう"
+        placeholder={isNarrow ? "きいてみよう" : "思い出について、きいてみよう"}
         enterKeyHint="search"
         readOnly={form.isPending}
         value={form.text}

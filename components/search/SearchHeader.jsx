@@ -1,13 +1,14 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MAX_QUESTION_LENGTH } from "../../constants/limits";
 import { radii, sizes, spacing } from "../../constants/theme";
+import { CompactTextProvider } from "../../contexts/FontScaleContext";
 import { useThemedStyles } from "../../contexts/ThemeContext";
 import { useAccountQuery } from "../../hooks/account";
 import AppText from "../common/AppText";
+import FieldError from "../common/FieldError";
 import IconLabel from "../common/IconLabel";
 
 const TEXT_ERROR_MESSAGES = {
@@ -22,34 +23,33 @@ export default function SearchHeader({ textError, children }) {
   const { data: account } = useAccountQuery();
 
   return (
-    <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
-      <View style={styles.titleRow}>
-        <AppText role="heading" variant="title1">
-          さがす
-        </AppText>
-        {account?.plan === "free" && (
-          <IconLabel
-            icon={Sparkles}
-            label={`今日の検索 残り ${account.searchesLeftToday}/${account.dailySearchLimit}`}
+    <CompactTextProvider>
+      <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
+        <View style={styles.titleRow}>
+          <AppText role="heading" variant="title1">
+            さがす
+          </AppText>
+          {account?.plan === "free" && (
+            <IconLabel
+              icon={Sparkles}
+              label={`今日の検索 残り ${account.searchesLeftToday}/${account.dailySearchLimit}`}
+              variant="label"
+              color="textPrimary"
+              iconColor="primary"
+              style={styles.counter}
+            />
+          )}
+        </View>
+        {children}
+        {textError && (
+          <FieldError
+            message={TEXT_ERROR_MESSAGES[textError]}
             variant="label"
-            color="textPrimary"
-            iconColor="primary"
-            style={styles.counter}
+            color="onPrimaryContainer"
           />
         )}
       </View>
-      {children}
-      {textError && (
-        <IconLabel
-          accessible
-          role="alert"
-          icon={CircleAlert}
-          label={TEXT_ERROR_MESSAGES[textError]}
-          variant="label"
-          color="onPrimaryContainer"
-        />
-      )}
-    </View>
+    </CompactTextProvider>
   );
 }
 
@@ -67,7 +67,8 @@ const createStyles = ({ colors }) =>
       flexDirection: "row",
       flexWrap: "wrap",
       alignItems: "center",
-      justifyContent: "space-between"
+      justifyContent: "space-between",
+      rowGap: spacing.xs
     },
     counter: {
       minHeight: 34,

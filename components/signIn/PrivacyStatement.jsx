@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
+import Decoration from "../common/Decoration";
 import IconTile from "../common/IconTile";
 
 const STATEMENTS = [
@@ -19,7 +20,9 @@ export default function PrivacyStatement() {
     <Card style={styles.card}>
       {STATEMENTS.map(({ icon, title, detail }) => (
         <View key={title} style={styles.row}>
-          <IconTile icon={icon} size={44} isRound />
+          <Decoration>
+            <IconTile icon={icon} size={44} isRound />
+          </Decoration>
           <View style={styles.text}>
             <AppText variant="buttonSmall">{title}</AppText>
             <AppText variant="footnote" color="textSecondary">

@@ -27,7 +27,7 @@ export default function SignInHeader() {
       {height >= MIN_HEIGHT_FOR_PRINTS && <PhotoFan prints={PRINTS} />}
       <View style={styles.logo}>
         <Mascot pose="waving" size={88} />
-        <AppText variant="display" role="heading" style={styles.name}>
+        <AppText variant="display" role="heading" allowFontScaling={false} style={styles.name}>
           ひとこま
         </AppText>
       </View>

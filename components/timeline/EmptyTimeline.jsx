@@ -5,10 +5,11 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import { useIsNarrow } from "../../hooks/layout";
 import { openCompose } from "../../utils/navigation";
-import AppText from "../common/AppText";
 import Button from "../common/Button";
+import Decoration from "../common/Decoration";
 import Icon from "../common/Icon";
 import MascotCircle from "../common/MascotCircle";
+import MessageText from "../common/MessageText";
 import PhotoFrame from "../common/PhotoFrame";
 import PhotoImportButton from "./PhotoImportButton";
 import SyncRefreshControl from "./SyncRefreshControl";
@@ -21,16 +22,18 @@ export default function EmptyTimeline() {
       refreshControl={<SyncRefreshControl />}
       contentContainerStyle={[styles.content, isNarrow && styles.narrowContent]}
     >
-      <Illustration size={isNarrow ? 120 : 232} />
+      <Decoration>
+        <Illustration size={isNarrow ? 120 : 232} />
+      </Decoration>
       <View style={styles.text}>
-        <AppText role="heading" variant="title1" align="center">
+        <MessageText role="heading" variant={isNarrow ? "title2" : "title1"} color="textPrimary">
           {"最初のひとこまを\nのこしましょう"}
-        </AppText>
-        <AppText variant={isNarrow ? "footnote" : "body"} color="textSecondary" align="center">
+        </MessageText>
+        <MessageText variant={isNarrow ? "caption" : "body"}>
           {"写真1枚でも、ひとことだけでも。\n今日のことが、いつかの宝ものになります。"}
-        </AppText>
+        </MessageText>
       </View>
-      <View style={styles.actions}>
+      <View style={[styles.actions, isNarrow && styles.narrowActions]}>
         <Button label="ひとこまをのこす" icon={Plus} onPress={() => openCompose()} />
         <PhotoImportButton />
       </View>
@@ -58,6 +61,7 @@ const styles = StyleSheet.create({
   narrowContent: { gap: spacing.md },
   text: { gap: spacing.sm },
   actions: { gap: spacing.md, paddingHorizontal: spacing.xxl },
+  narrowActions: { paddingHorizontal: spacing.xs },
   leftFrame: { position: "absolute", top: "27%", left: "-18%" },
   rightFrame: { position: "absolute", top: "36%", right: "-18%" }
 });

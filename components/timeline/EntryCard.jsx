@@ -22,8 +22,10 @@ import PhotoCollage from "./PhotoCollage";
 export default function EntryCard({ entry, activeTag, hasAnimatedTags, style, onSelectTag }) {
   const { note, tags, syncState } = entry;
   const hasFailed = syncState === "error";
+  // The server starts tagging when it first stores an entry, which gives the entry a revision.
+  const isTaggingExpected = entry.isTaggingPending || (!entry.revision && Boolean(note));
   const isAwaitingTags =
-    entry.isTaggingPending && tags.length === 0 && syncState !== "local" && !hasFailed;
+    isTaggingExpected && tags.length === 0 && syncState !== "local" && !hasFailed;
   const hasFooter = tags.length > 0 || isAwaitingTags || hasFailed;
 
   return (

@@ -6,7 +6,7 @@ import TimelineMessage from "./TimelineMessage";
 const NO_FAVORITES = {
   badgeIcon: Heart,
   title: "お気に入りは\nまだありません",
-  message: "ひとこまをひらいてハートを押すと、\nここにならびます。"
+  message: "ひとこまのハートを押すと、\nここにならびます。"
 };
 const NO_MATCHES = { title: "あてはまるひとこまは\nありません" };
 

@@ -1,11 +1,13 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "../../constants/theme";
+import { CompactTextProvider } from "../../contexts/FontScaleContext";
 import { useThemedStyles } from "../../contexts/ThemeContext";
 import { formatDottedDate } from "../../utils/dateFormat";
 import { formatEntryLabel, formatEntryText } from "../../utils/entryFormat";
 import { openEntry } from "../../utils/navigation";
 import AppText from "../common/AppText";
+import Decoration from "../common/Decoration";
 import EntryCover from "../common/EntryCover";
 import Icon from "../common/Icon";
 import PhotoFrame from "../common/PhotoFrame";
@@ -24,19 +26,23 @@ export default function OnThisDayCard({ entry, label }) {
         <EntryCover entry={entry} style={StyleSheet.absoluteFill} />
       </PhotoFrame>
       <View style={styles.text}>
-        <View style={styles.title}>
-          <AppText variant="label" color="onPrimaryContainer">
-            {label}
-          </AppText>
-          <AppText variant="numeralS" color="onPrimaryContainer">
-            {formatDottedDate(entry.localDate)}
-          </AppText>
-        </View>
+        <CompactTextProvider>
+          <View style={styles.title}>
+            <AppText variant="label" color="onPrimaryContainer">
+              {label}
+            </AppText>
+            <AppText variant="numeralS" color="onPrimaryContainer">
+              {formatDottedDate(entry.localDate)}
+            </AppText>
+          </View>
+        </CompactTextProvider>
         <AppText numberOfLines={2} style={styles.note}>
           {formatEntryText(entry)}
         </AppText>
       </View>
-      <Icon icon={ChevronRight} color="onPrimaryContainer" />
+      <Decoration>
+        <Icon icon={ChevronRight} color="onPrimaryContainer" />
+      </Decoration>
     </PressableScale>
   );
 }

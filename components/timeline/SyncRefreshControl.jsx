@@ -1,30 +1,31 @@
-import { useState } from "react";
-import { RefreshControl } from "react-native";
-import { useTheme } from "../../contexts/ThemeContext";
+import { Platform, RefreshControl } from "react-native";
 import { useToast } from "../../contexts/ToastContext";
-import { useSyncStatus } from "../../hooks/sync";
+import { useRefreshMutation } from "../../hooks/sync";
 
-/** Pull-to-refresh that runs a sync. On Android the scroll view passes itself in controlProps. */
+// Android's indicator casts a shadow even when transparent, so it moves above the clipped area.
+const HIDDEN_INDICATOR_PROPS = Platform.select({
+  ios: { tintColor: "transparent" },
+  android: { progressViewOffset: -1000 }
+});
+
+/**
+ * The pull-to-refresh gesture, which runs a sync; RefreshIndicator shows its progress.
+ * On Android the scroll view passes itself in controlProps.
+ */
 export default function SyncRefreshControl(controlProps) {
-  const { colors } = useTheme();
   const { showToast } = useToast();
-  const { requestSync } = useSyncStatus();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { mutateAsync: requestSync, isPending } = useRefreshMutation();
 
   const refreshEntries = async () => {
-    setIsRefreshing(true);
     const isSynced = await requestSync();
-    setIsRefreshing(false);
     if (!isSynced) showToast("同期できませんでした。あとでもう一度お試しください", "error");
   };
 
   return (
     <RefreshControl
-      refreshing={isRefreshing}
-      tintColor={colors.primary}
-      colors={[colors.primary]}
-      progressBackgroundColor={colors.surface}
+      refreshing={isPending}
       onRefresh={refreshEntries}
+      {...HIDDEN_INDICATOR_PROPS}
       {...controlProps}
     />
   );

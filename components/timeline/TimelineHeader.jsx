@@ -5,6 +5,7 @@ import { useIsNarrow } from "../../hooks/layout";
 import { useIsOnline } from "../../hooks/network";
 import { formatDottedDate, formatJapaneseDate, formatWeekday } from "../../utils/dateFormat";
 import AppText from "../common/AppText";
+import Decoration from "../common/Decoration";
 import Mascot from "../common/Mascot";
 import ModeControl from "./ModeControl";
 
@@ -26,7 +27,9 @@ export default function TimelineHeader({ hasModeControl, isCelebrating }) {
 
   return (
     <View style={styles.header}>
-      <Mascot pose={getPose(isCelebrating, isOnline)} size={isNarrow ? 36 : 52} />
+      <Decoration>
+        <Mascot pose={getPose(isCelebrating, isOnline)} size={isNarrow ? 36 : 52} />
+      </Decoration>
       <View style={styles.text}>
         <AppText
           role="heading"

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "expo-router/testing-library";
+import { AccessibilityInfo } from "react-native";
 
 import {
   changeOnAnotherPhone,
@@ -68,6 +69,16 @@ describe("the note", () => {
 
     expect(screen.getByDisplayValue(`${PREFIX}とうきょう`)).not.toHaveProp("maxLength");
     expect(screen.getByText("ひとことは200文字までです")).toBeOnTheScreen();
+  });
+
+  test("announces its error", async () => {
+    await renderRoute("/compose");
+
+    await typeText("ひとこと", `${PREFIX}とうきょう`);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      "ひとことは200文字までです"
+    );
   });
 
   test.each(["東京", "𠮷🍣"])(

@@ -56,7 +56,7 @@ test("a tag with URL characters opens Timeline filtered by it", async () => {
   await renderRouteToday("/?mode=grid", { entries });
   await pressControl(/五重塔と紅葉/);
 
-  await pressControl("#r&b 50%");
+  await pressControl("#r&b 50% でしぼりこむ");
 
   expect(screen.getByText("1件")).toBeOnTheScreen();
   expect(screen.getByRole("radio", { name: "リスト" })).toBeChecked();
@@ -66,7 +66,7 @@ test("a tag opens Timeline when the entry was opened from another tab", async ()
   await renderRouteToday("/search", { entries });
   act(() => openEntry(templeEntry.id));
 
-  await pressControl("#秋");
+  await pressControl("#秋 でしぼりこむ");
 
   expect(screen.getByText("2件")).toBeOnTheScreen();
 });
@@ -121,6 +121,14 @@ describe("other entries", () => {
     await pressControl(label);
 
     expect(screen).toHavePathname(`/entry/${expectedEntry.id}`);
+  });
+
+  test("a link into another year shows that year", async () => {
+    const [newYear, yearEnd] = ["2026-01-01", "2025-12-31"].map((date) => buildEntryOn(date));
+
+    await renderRouteToday(`/entry/${newYear.id}`, { entries: [newYear, yearEnd] });
+
+    expect(screen.getByRole("button", { name: /前のひとこま/ })).toHaveTextContent(/2025\.12\.31/);
   });
 
   test("the newest entry has no next link", async () => {

@@ -120,7 +120,7 @@ describe("filters", () => {
   test("a tag leaves only its entries", async () => {
     await renderRouteToday("/", { entries });
 
-    await pressControl("#カフェ");
+    await pressControl("#カフェ でしぼりこむ");
 
     expect(screen.getByText("1件")).toBeOnTheScreen();
     expect(screen.queryByText("川ぞいを散歩")).toBeNull();
@@ -154,7 +154,7 @@ describe("filters", () => {
   test("a change plays the selection haptic", async () => {
     const { services } = await renderRouteToday("/", { entries });
 
-    await pressControl("#カフェ");
+    await pressControl("#カフェ でしぼりこむ");
 
     expect(services.haptics.playSelection).toHaveBeenCalledTimes(1);
   });

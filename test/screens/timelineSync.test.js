@@ -1,5 +1,6 @@
 import { act, screen } from "expo-router/testing-library";
-import { RefreshControl } from "react-native";
+import { AccessibilityInfo, RefreshControl } from "react-native";
+import { durations } from "../../constants/theme";
 import { buildErrorResponse } from "../fakes/api";
 import { pressControl } from "../support/pressControl";
 import { buildEntryOn } from "../support/datedEntry";
@@ -19,7 +20,7 @@ async function pullToRefresh() {
   act(() => {
     screen.UNSAFE_getByType(RefreshControl).props.onRefresh();
   });
-  await advanceTime();
+  await advanceTime(2 * durations.minRefresh);
 }
 
 test("shows the offline banner when the network drops", async () => {
@@ -28,6 +29,12 @@ test("shows the offline banner when the network drops", async () => {
   act(() => services.network.setConnected(false));
 
   expect(await screen.findByText("オフラインです")).toBeOnTheScreen();
+});
+
+test("the offline banner is announced", async () => {
+  await renderRouteToday("/", { entries: [entry], isConnected: false });
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("オフラインです");
 });
 
 test.each([
@@ -75,6 +82,23 @@ test("pull-to-refresh shows an entry from another phone", async () => {
   await pullToRefresh();
 
   expect(screen.getByText("海でかき氷")).toBeOnTheScreen();
+});
+
+test("the refresh indicator stays while the sync runs", async () => {
+  const { api } = await renderRouteToday("/", { entries: [entry] });
+  api.setRoute("GET /entries", neverRespond);
+
+  await pullToRefresh();
+
+  expect(screen.getByRole("progressbar", { name: "同期しています…" })).toBeOnTheScreen();
+});
+
+test("the refresh indicator disappears after the sync", async () => {
+  await renderRouteToday("/", { entries: [entry] });
+
+  await pullToRefresh();
+
+  expect(screen.queryByRole("progressbar")).toBeNull();
 });
 
 test("a failed pull-to-refresh shows a toast", async () => {

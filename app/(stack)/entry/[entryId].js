@@ -51,7 +51,7 @@ export default function EntryDetailScreen() {
       key={entryId}
       isScrollable
       header={<ScreenHeader trailing={actions} />}
-      footer={<AdjacentEntryLinks entryId={entryId} />}
+      footer={<AdjacentEntryLinks entry={entry} />}
     >
       {hasPhotos(entry) ? (
         <>
