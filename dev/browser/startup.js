@@ -2,7 +2,9 @@ import { registerRootComponent } from "expo";
 import { maybeCompleteAuthSession } from "expo-web-browser";
 
 import { saveSession } from "../../storage/storedSession";
+import { emulateFontScale } from "./fontScale";
 
+const FONT_SCALE_KEY = "hitokoma.dev.fontScale";
 const INITIAL_SESSION_KEY = "hitokoma.dev.initialSession";
 const IMPORTED_SESSION_KEY = "hitokoma.dev.importedSession";
 
@@ -30,6 +32,8 @@ export async function startInBrowser(services, RootComponent) {
   // The sign-in popup returns to this page only to pass its URL to the opener.
   if (window.opener && maybeCompleteAuthSession().type === "success") return;
   preloadMascots();
+  const fontScale = localStorage.getItem(FONT_SCALE_KEY);
+  if (fontScale) emulateFontScale(Number(fontScale));
   await importInitialSession(services);
   registerRootComponent(RootComponent);
 }

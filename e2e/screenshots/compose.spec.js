@@ -1,4 +1,10 @@
-const { POSITIONS, buildPhotoFile, choosePhotos, fillPhotoStorage } = require("../support/photos");
+const {
+  POSITIONS,
+  buildPanoramaFile,
+  buildPhotoFile,
+  choosePhotos,
+  fillPhotoStorage
+} = require("../support/photos");
 const { test, expect } = require("../support/screenshotFixtures");
 
 const SCENES = ["beach-sunset", "shaved-ice-by-the-sea", "cafe-latte", "ramen"];
@@ -32,6 +38,7 @@ test("new entry", async ({ page, account, openApp, captureScreen }) => {
 
   await clickButton(page, "写真を追加");
   await choosePhotos(page, buildPhotoFiles(SCENES.slice(2)), "ライブラリから");
+  await expect(page.getByText("4/4")).toBeVisible();
   await clickButton(page, "タグを追加");
   const tagField = page.getByRole("textbox", { name: "新しいタグ" });
   await tagField.fill("海、夕日、かき氷");
@@ -87,6 +94,25 @@ test("longest content", async ({ page, account, openApp, captureScreen }) => {
   await page.getByRole("textbox", { name: "ひとこと" }).fill(NOTE.repeat(11));
   await page.getByRole("button", { name: "このひとこまを削除" }).scrollIntoViewIfNeeded();
   await captureScreen("compose-long-content");
+});
+
+test("panorama", async ({ page, openApp, captureScreen }) => {
+  await openApp();
+  await clickButton(page, "ひとこまをのこす");
+  await choosePhotos(page, [await buildPanoramaFile(page, "beach-sunset")]);
+  await page.getByRole("textbox", { name: "ひとこと" }).fill(NOTE);
+  await expect(page.getByText("1/4")).toBeVisible();
+  await captureScreen("panorama-compose");
+
+  await clickButton(page, "保存");
+  await clickButton(page, "今はしない");
+  await captureScreen("panorama-timeline");
+
+  await clickButton(page, /夏の終わりの/);
+  await captureScreen("panorama-detail");
+
+  await clickButton(page, "1枚目の写真を拡大する");
+  await captureScreen("panorama-viewer");
 });
 
 test("denied permission", async ({ page, openApp, captureScreen }) => {

@@ -1,5 +1,6 @@
 const { setSampleClock } = require("../support/clock");
 const { API_URL } = require("../support/environment");
+const { buildPhotoFile, choosePhotos } = require("../support/photos");
 const { createSampleEntries } = require("../support/sampleEntries");
 const { test, expect } = require("../support/screenshotFixtures");
 
@@ -26,9 +27,13 @@ test.beforeEach(({ page }) => setSampleClock(page));
 const waitForPhoto = (page, name) =>
   expect(page.getByRole("button", { name }).locator("img").first()).toBeVisible();
 
-async function saveNote(page, note) {
+async function saveNote(page, note, scene) {
   await page.getByRole("button", { name: "ひとこまをのこす" }).click();
   await page.getByRole("textbox", { name: "ひとこと" }).fill(note);
+  if (scene) {
+    await choosePhotos(page, [buildPhotoFile(scene)]);
+    await expect(page.getByText("1/4")).toBeVisible();
+  }
   await page.getByRole("button", { name: "保存", exact: true }).click();
 }
 
@@ -38,7 +43,10 @@ test("Timeline modes", async ({ page, account, openApp, captureScreen }) => {
   await waitForPhoto(page, /母の誕生日/);
   await captureScreen("timeline");
 
-  await page.getByTestId("entry-list").evaluate((list) => (list.scrollTop = 860));
+  // The list mounts a card only when the one before it is near the visible area.
+  for (const name of [/^2026年9月26日 今日/, /^2026年9月25日/, /^2026年9月24日/]) {
+    await page.getByRole("heading", { name }).evaluate((heading) => heading.scrollIntoView());
+  }
   await waitForPhoto(page, /4時起きのごほうび/);
   await captureScreen("timeline-scrolled");
 
@@ -116,7 +124,7 @@ test("saved, uploading and refused", async ({ page, account, openApp, captureScr
   await page.getByRole("button", { name: "今はしない" }).click();
 
   await page.route(`${API_URL}/entries/*`, () => {});
-  await saveNote(page, "母の誕生日に、乾杯！");
+  await saveNote(page, "母の誕生日に、乾杯！", "birthday-cake");
   await expect(page.getByText("同期中")).toBeVisible();
   await captureScreen("timeline-sync-states");
 });
@@ -149,6 +157,7 @@ test("longest text and a photo that fails to load", async ({
   await captureScreen("timeline-longest-text");
 
   await page.getByRole("button", { name: /朝から電車/ }).click();
+  await expect(page.getByRole("button", { name: "編集" })).toBeVisible();
   await page.getByRole("button", { name: "#はじめての場所" }).scrollIntoViewIfNeeded();
   await captureScreen("entry-detail-longest-text");
 });

@@ -9,9 +9,11 @@ const { getScenePath } = require("./scenes");
 const JST_OFFSET_MINUTES = 540;
 
 /** Creates a user on the real server, with functions that arrange and read its data. */
-async function createAccount(request) {
+async function createAccount(request, { hasDemoDiary = false } = {}) {
   const email = `${randomUUID().slice(0, 8)}@example.com`;
-  const signInResponse = await request.post(`${API_URL}/dev/sessions`, { data: { email } });
+  const signInResponse = await request.post(`${API_URL}/dev/sessions`, {
+    data: { email, hasDemoDiary }
+  });
   const session = await signInResponse.json();
 
   async function sendRequest(method, path, options = {}) {

@@ -11,8 +11,12 @@ function setLocalStorageItem(context, key, value) {
 }
 
 const test = baseTest.extend({
-  async context({ context }, use) {
+  /** The emulated system text size, as a multiplier. */
+  fontScale: [undefined, { option: true }],
+
+  async context({ context, fontScale }, use) {
     await setLocalStorageItem(context, "hitokoma.dev.apiBaseUrl", API_URL);
+    if (fontScale) await setLocalStorageItem(context, "hitokoma.dev.fontScale", fontScale);
     await use(context);
   },
 
@@ -24,8 +28,10 @@ const test = baseTest.extend({
     expect(errors).toEqual([]);
   },
 
-  async account({ request }, use) {
-    await use(await createAccount(request));
+  hasDemoDiary: [false, { option: true }],
+
+  async account({ request, hasDemoDiary }, use) {
+    await use(await createAccount(request, { hasDemoDiary }));
   },
 
   /** Opens a route, signed in to `account`. */

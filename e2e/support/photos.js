@@ -29,6 +29,25 @@ function buildPhotoFile(scene, { takenAt, position, orientation = 1 } = {}) {
   return { name: `${scene}.jpg`, mimeType: "image/jpeg", buffer: Buffer.from(jpeg, "binary") };
 }
 
+/** Returns a horizontal strip of a scene, enlarged to 6000×1200 by the page's canvas. */
+async function buildPanoramaFile(page, scene) {
+  const dataUrl = await page.evaluate(
+    async (base64) => {
+      const image = Object.assign(new Image(), { src: `data:image/jpeg;base64,${base64}` });
+      await image.decode();
+      const canvas = Object.assign(document.createElement("canvas"), { width: 6000, height: 1200 });
+      const height = (image.height * canvas.width) / image.width;
+      canvas
+        .getContext("2d")
+        .drawImage(image, 0, (canvas.height - height) / 2, canvas.width, height);
+      return canvas.toDataURL("image/jpeg");
+    },
+    fs.readFileSync(getScenePath(scene), "base64")
+  );
+  const buffer = Buffer.from(dataUrl.split(",")[1], "base64");
+  return { name: "panorama.jpg", mimeType: "image/jpeg", buffer };
+}
+
 function truncatePhotoFile(file) {
   return { ...file, buffer: file.buffer.subarray(0, file.buffer.length / 2) };
 }
@@ -48,4 +67,11 @@ async function fillPhotoStorage(account, photoCount) {
   }
 }
 
-module.exports = { POSITIONS, buildPhotoFile, truncatePhotoFile, choosePhotos, fillPhotoStorage };
+module.exports = {
+  POSITIONS,
+  buildPhotoFile,
+  buildPanoramaFile,
+  truncatePhotoFile,
+  choosePhotos,
+  fillPhotoStorage
+};
