@@ -11,6 +11,7 @@ export const HTTP_STATUS = {
   requestTimeout: 408,
   conflict: 409,
   contentTooLarge: 413,
+  unprocessableContent: 422,
   tooManyRequests: 429,
   internalServerError: 500
 };

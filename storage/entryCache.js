@@ -1,21 +1,25 @@
+import { Mutex } from "async-mutex";
+
 import { CACHE_PREFIX } from "./userStorage";
 
 const CHECKPOINT_NAME = `${CACHE_PREFIX}checkpoint`;
 const PARTITION_PREFIX = `${CACHE_PREFIX}entries/`;
 
-/**
- * Android cannot read a value above 2 MB, so entries are partitioned by UTC month and tombstones
- * by the first digit of their id. In descending name order the newest month is first.
- */
-function getPartitionName(entry) {
+// Android cannot read a value above 2 MB. An encrypted entry takes less than 8 KB.
+const MAX_PARTITION_ENTRY_COUNT = 250;
+
+/** Partitions are numbered within a UTC month. In descending name order the newest month is first. */
+function getPartitionPrefix(entry) {
   return entry.deletedAt
-    ? `${PARTITION_PREFIX}deleted/${entry.id[0]}`
-    : `${PARTITION_PREFIX}month/${entry.occurredAt.slice(0, 7)}`;
+    ? `${PARTITION_PREFIX}deleted/`
+    : `${PARTITION_PREFIX}month/${entry.occurredAt.slice(0, 7)}/`;
 }
 
-/** Opens the phone's copy of the server's entries. Callers run one write at a time. */
+/** Opens the phone's copy of the server's entries. */
 export async function openEntryCache(userStorage) {
+  const mutex = new Mutex();
   const entriesById = new Map();
+  const partitionNamesById = new Map();
   const partitions = new Map();
   // Partitions that are unreadable or hold a superseded copy. The next write replaces them.
   const outdatedNames = new Set();
@@ -38,11 +42,13 @@ export async function openEntryCache(userStorage) {
   }
 
   /** An interrupted move between partitions leaves two copies of an entry. */
-  function indexEntry(entry) {
+  function indexEntry(entry, partitionName) {
     const otherCopy = entriesById.get(entry.id);
     const isLatest = !otherCopy || otherCopy.revision < entry.revision;
-    if (isLatest) entriesById.set(entry.id, entry);
-    if (otherCopy) outdatedNames.add(getPartitionName(isLatest ? otherCopy : entry));
+    if (otherCopy) outdatedNames.add(isLatest ? partitionNamesById.get(entry.id) : partitionName);
+    if (!isLatest) return;
+    entriesById.set(entry.id, entry);
+    partitionNamesById.set(entry.id, partitionName);
   }
 
   /** Reads the partitions newest first and passes the entry ids of each to onPartitionLoaded. */
@@ -50,27 +56,48 @@ export async function openEntryCache(userStorage) {
     for (const name of storedNames.sort().reverse()) {
       const entries = (await readPartition(name)) ?? [];
       partitions.set(name, entries);
-      entries.forEach(indexEntry);
+      entries.forEach((entry) => indexEntry(entry, name));
       onPartitionLoaded(entries.map((entry) => entry.id));
     }
   }
 
+  /** Returns each entry's current partition, or the first one of its month that is not full. */
+  function selectPartitionNames(entries) {
+    const entryCounts = new Map([...partitions].map(([name, { length }]) => [name, length]));
+    return entries.map((entry) => {
+      const prefix = getPartitionPrefix(entry);
+      const currentName = partitionNamesById.get(entry.id);
+      if (currentName?.startsWith(prefix)) return currentName;
+      let index = 0;
+      while (entryCounts.get(prefix + index) >= MAX_PARTITION_ENTRY_COUNT) index += 1;
+      const name = prefix + index;
+      entryCounts.set(name, (entryCounts.get(name) ?? 0) + 1);
+      return name;
+    });
+  }
+
   async function putEntries(entries) {
     const changedIds = new Set(entries.map((entry) => entry.id));
-    const previousEntries = entries.flatMap((entry) => entriesById.get(entry.id) ?? []);
     const isKept = (entry) => !changedIds.has(entry.id) && entriesById.get(entry.id) === entry;
+    const destinationNames = selectPartitionNames(entries);
+    const sourceNames = entries.flatMap((entry) => partitionNamesById.get(entry.id) ?? []);
 
     // Destinations precede sources, so that an interrupted move duplicates rather than drops.
-    const names = [...[...entries, ...previousEntries].map(getPartitionName), ...outdatedNames];
+    const names = new Set([...destinationNames, ...sourceNames, ...outdatedNames]);
     const changedPartitions = new Map(
-      [...new Set(names)].map((name) => [name, (partitions.get(name) ?? []).filter(isKept)])
+      [...names].map((name) => [name, (partitions.get(name) ?? []).filter(isKept)])
     );
-    entries.forEach((entry) => changedPartitions.get(getPartitionName(entry)).push(entry));
+    entries.forEach((entry, index) => changedPartitions.get(destinationNames[index]).push(entry));
 
     if (cursor === null) await userStorage.removeValue(CHECKPOINT_NAME);
+    // If a write fails, the partitions written before it differ from those in memory.
+    names.forEach((name) => outdatedNames.add(name));
     for (const [name, partition] of changedPartitions) await userStorage.setValue(name, partition);
     changedPartitions.forEach((partition, name) => partitions.set(name, partition));
-    entries.forEach((entry) => entriesById.set(entry.id, entry));
+    entries.forEach((entry, index) => {
+      entriesById.set(entry.id, entry);
+      partitionNamesById.set(entry.id, destinationNames[index]);
+    });
     outdatedNames.clear();
   }
 
@@ -87,6 +114,7 @@ export async function openEntryCache(userStorage) {
     for (const name of partitions.keys()) await userStorage.setValue(name, []);
     partitions.forEach((_, name) => partitions.set(name, []));
     entriesById.clear();
+    partitionNamesById.clear();
   }
 
   return {
@@ -94,8 +122,9 @@ export async function openEntryCache(userStorage) {
     listEntries: () => [...entriesById.values()],
     getCursor: () => cursor,
     loadEntries,
-    putEntries,
-    saveCursor,
-    clearEntries
+    // A write replaces whole partitions, so concurrent writes would undo each other.
+    putEntries: (entries) => mutex.runExclusive(() => putEntries(entries)),
+    saveCursor: (nextCursor) => mutex.runExclusive(() => saveCursor(nextCursor)),
+    clearEntries: () => mutex.runExclusive(clearEntries)
   };
 }

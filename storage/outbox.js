@@ -1,3 +1,5 @@
+import { Mutex } from "async-mutex";
+
 const OUTBOX_PREFIX = "outbox/";
 
 /**
@@ -6,9 +8,13 @@ const OUTBOX_PREFIX = "outbox/";
  *
  * @typedef {object} OutboxItem
  * @property {string} entryId
- * @property {{ mutationId: string, entry: object } | null} change the phone's copy of the entry;
- *   null once the server has merged it.
+ * @property {OutboxChange | null} change null once the server has merged it.
  * @property {PendingPhoto[]} photos
+ *
+ * @typedef {object} OutboxChange
+ * @property {string} mutationId
+ * @property {object} entry the phone's whole copy.
+ * @property {boolean} [includesEarlierEdit] whether it replaced an unacknowledged change.
  *
  * @typedef {{ id: string, width: number, height: number, takenAt?: string, isBlocked?: boolean }}
  *   PendingPhoto
@@ -17,24 +23,40 @@ const OUTBOX_PREFIX = "outbox/";
 export async function openOutbox(userStorage) {
   /** @type {Map<string, OutboxItem>} */
   const itemsByEntryId = new Map();
+  const unreadableEntryIds = new Set();
+  const mutex = new Mutex();
 
-  async function loadItem(name) {
+  const listItems = () => [...itemsByEntryId.values()];
+
+  async function loadItem(entryId) {
     try {
-      const item = await userStorage.getValue(name);
+      const item = await userStorage.getValue(OUTBOX_PREFIX + entryId);
       itemsByEntryId.set(item.entryId, item);
     } catch (error) {
-      // The value stays stored, and the next launch reads it again.
-      console.warn(`Skipped the unreadable outbox value name=${name}: ${error.name}`);
+      // The value stays stored. The next launch, or a change of the entry, reads it again.
+      unreadableEntryIds.add(entryId);
+      console.warn(`Skipped the unreadable outbox value of entryId=${entryId}: ${error.name}`);
     }
   }
-  await Promise.all((await userStorage.listNames(OUTBOX_PREFIX)).map(loadItem));
+  const storedNames = await userStorage.listNames(OUTBOX_PREFIX);
+  await Promise.all(storedNames.map((name) => loadItem(name.slice(OUTBOX_PREFIX.length))));
 
   return {
     getItem: (entryId) => itemsByEntryId.get(entryId),
+    listItems,
+    listEntryIds: () => [...itemsByEntryId.keys()],
 
-    listItems: () => [...itemsByEntryId.values()],
+    /** Runs callback with the entry's item, or an empty one, while no other callback runs. */
+    lockItem: (entryId, callback) =>
+      mutex.runExclusive(async () => {
+        if (unreadableEntryIds.delete(entryId)) await loadItem(entryId);
+        return callback(itemsByEntryId.get(entryId) ?? { entryId, change: null, photos: [] });
+      }),
 
-    /** Stores item, or removes it when nothing is left to send. */
+    /** Runs callback with all items, while no other callback runs. */
+    lockItems: (callback) => mutex.runExclusive(() => callback(listItems())),
+
+    /** Stores item, or removes it when nothing is left to send. Call inside lockItem. */
     async putItem(item) {
       const name = OUTBOX_PREFIX + item.entryId;
       if (item.change === null && item.photos.length === 0) {

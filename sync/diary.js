@@ -65,8 +65,11 @@ export async function openDiary(services, { userId, token }, onUnauthorized) {
     },
 
     async deleteLocalData() {
-      await userStorage.deleteAll();
-      await photoStorage.deleteAll();
+      try {
+        await userStorage.deleteAll();
+      } finally {
+        await photoStorage.deleteAll();
+      }
     }
   };
 }

@@ -1,5 +1,6 @@
 import { getLocalDate } from "../utils/entryTime";
 import { createObservableState } from "../utils/observableState";
+import { isPhotoUploaded } from "./photoLists";
 
 /** The local date comes first, so that a day stays contiguous when the user crosses time zones. */
 function compareNewestFirst(first, second) {
@@ -18,10 +19,6 @@ function mergeSortedEntries(firstEntries, secondEntries) {
     mergedEntries.push(entry);
   }
   return mergedEntries.concat(firstEntries.slice(index));
-}
-
-export function isPhotoUploaded(entry, photoId) {
-  return entry.uploadedPhotos.some((photo) => photo.id === photoId);
 }
 
 /**
@@ -99,8 +96,8 @@ export function createEntryView({ cache, outbox, transfers }) {
     refreshEntries,
     markCacheLoaded: () => updateState({ isCacheLoaded: true }),
     getEntry: (entryId) => entriesById.get(entryId) ?? null,
-    /** Returns the last shown copy of an entry that was deleted since launch. */
-    getRemovedEntry: (entryId) => removedEntriesById.get(entryId),
+    /** Also returns an entry that was deleted since launch. */
+    getLastShownEntry: (entryId) => entriesById.get(entryId) ?? removedEntriesById.get(entryId),
     getPhotoState: (photoId) => photoStatesById.get(photoId) ?? "uploaded"
   };
 }

@@ -2,6 +2,7 @@ import { getAccount } from "../api/account";
 import { ApiError, HTTP_STATUS } from "../api/client";
 import { deleteEntry, listEntryChanges, putEntry } from "../api/entries";
 import { uploadPhoto } from "../api/photos";
+import { hasServerContent } from "./stamps";
 
 const CHANGES_PER_ROUND = 8;
 const MAX_CONCURRENT_UPLOADS = 3;
@@ -15,6 +16,24 @@ function getFailureStatus(error) {
   const isRejected =
     error instanceof ApiError && !error.isRetryable && error.status !== HTTP_STATUS.conflict;
   return isRejected ? "rejected" : "failed";
+}
+
+/**
+ * Resolves the merged entry. Edits that preceded a deletion are merged into its tombstone, because
+ * another phone's later edit can restore the entry. They follow the deletion, so that deleted text
+ * is not tagged, and the text of an entry that the server never received is not sent at all.
+ */
+async function sendChange(apiClient, { entry, includesEarlierEdit }, options) {
+  if (!entry.deletedAt) return putEntry(apiClient, entry, options);
+  const serverEntry = await deleteEntry(apiClient, entry, options);
+  if (!includesEarlierEdit || !hasServerContent(serverEntry)) return serverEntry;
+  try {
+    return await putEntry(apiClient, entry, options);
+  } catch (error) {
+    // The user can no longer correct an invalid edit of a deleted entry.
+    if (error.status === HTTP_STATUS.unprocessableContent) return serverEntry;
+    throw error;
+  }
 }
 
 /**
@@ -47,6 +66,8 @@ export async function runSync(context) {
       .filter((item) => !item.change)
       .flatMap(({ entryId, photos }) => photos.map((photo) => ({ entryId, photo })));
 
+  const listDueUploads = () => listUploads().filter(({ photo }) => isDue(photo.id));
+
   /** sendTransfer resolves the transfer's next status. */
   async function attemptTransfer(entryId, transferId, sendTransfer) {
     attemptedIds.add(transferId);
@@ -60,10 +81,10 @@ export async function runSync(context) {
     }
   }
 
-  function pushChange({ mutationId, entry }) {
-    return attemptTransfer(entry.id, mutationId, async () => {
-      const sendEntry = entry.deletedAt ? deleteEntry : putEntry;
-      await entryStore.acknowledgeChange(mutationId, await sendEntry(apiClient, entry, { signal }));
+  function pushChange(change) {
+    return attemptTransfer(change.entry.id, change.mutationId, async () => {
+      const serverEntry = await sendChange(apiClient, change, { signal });
+      await entryStore.acknowledgeChange(change.mutationId, serverEntry);
       return null;
     });
   }
@@ -93,7 +114,7 @@ export async function runSync(context) {
 
   /** Blocked photos follow the others, and only as many as the account has room for. */
   async function selectUploads() {
-    const uploads = listUploads().filter(({ photo }) => isDue(photo.id));
+    const uploads = listDueUploads();
     const unblockedUploads = uploads.filter(({ photo }) => !photo.isBlocked);
     if (unblockedUploads.length > 0) return unblockedUploads;
     if (uploads.length === 0 || uploadsInFlight.size > 0) return [];
@@ -126,9 +147,13 @@ export async function runSync(context) {
 
     // Listed before the pull, so that another pull follows the end of every upload.
     const unconfirmedUploads = [...uploadsInFlight];
+    const duePhotoIds = new Set(listDueUploads().map(({ photo }) => photo.id));
     const { remainingCount } = await pullPage();
     if (remainingCount > 0 || listDueChanges().length > 0) return true;
-    if (unconfirmedUploads.length === 0) return false;
+    if (unconfirmedUploads.length === 0) {
+      // The pull can queue a retained photo again.
+      return listDueUploads().some(({ photo }) => !duePhotoIds.has(photo.id));
+    }
     await Promise.race([...unconfirmedUploads, nextRequest]);
     return true;
   }

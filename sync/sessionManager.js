@@ -1,3 +1,4 @@
+import { onlineManager } from "@tanstack/react-query";
 import { Mutex } from "async-mutex";
 
 import { removeAccountQueries } from "../api/queryClient";
@@ -5,6 +6,23 @@ import { revokeSession } from "../api/session";
 import { loadSession, removeSession, saveSession } from "../storage/storedSession";
 import { createObservableState } from "../utils/observableState";
 import { openDiary, removeOtherAccountCaches } from "./diary";
+
+/**
+ * Repeats the revocation at each reconnect until the server answers. The token is in memory only:
+ * a stored copy would leave a valid credential on a signed-out phone.
+ */
+function scheduleRevocation(apiClient) {
+  async function attemptRevocation() {
+    try {
+      await revokeSession(apiClient);
+    } catch (error) {
+      if (error.isRetryable) return;
+    }
+    unsubscribe();
+  }
+  const unsubscribe = onlineManager.subscribe((isOnline) => isOnline && attemptRevocation());
+  attemptRevocation();
+}
 
 /**
  * Opens the diary at sign-in and closes it at sign-out, one transition at a time. The state keeps a
@@ -70,8 +88,7 @@ export function createSessionManager(services) {
         activeSession = null;
         try {
           await diary.closeDiary();
-          // Offline, the token stays valid until it expires, but no copy of it remains.
-          revokeSession(diary.apiClient).catch(() => {});
+          scheduleRevocation(diary.apiClient);
           await diary.deleteLocalData();
         } finally {
           updateState({ status: "signedOut", isSessionExpired: false });

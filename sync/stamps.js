@@ -75,3 +75,15 @@ export function stampDeletion(entry, mutation) {
   const deletedAt = new Date(mutation.now).toISOString();
   return { ...entry, deletedAt, stamps: { ...entry.stamps, deletion } };
 }
+
+/** Removes photoId with the lowest stamp that takes effect, so that a user's photo edit wins. */
+export function stampPhotoRemoval(entry, photoId, mutationId) {
+  const stamp = createStamp({ now: 0, mutationId }, [entry.stamps.photoIds]);
+  const photoIds = entry.photoIds.filter((id) => id !== photoId);
+  return { ...entry, photoIds, stamps: { ...entry.stamps, photoIds: stamp } };
+}
+
+/** False for the tombstone of an entry that the server has purged or never received. */
+export function hasServerContent(serverEntry) {
+  return serverEntry.stamps.note.updatedAt > 0;
+}

@@ -1,4 +1,4 @@
-import { buildAccount, buildEntry } from "../support/factories";
+import { buildAccount, buildEntry, buildStamps } from "../support/factories";
 import { PHOTO_BYTES } from "./photoFiles";
 
 export const API_BASE_URL = "https://api.hitokoma.test";
@@ -61,9 +61,16 @@ function createDefaultRoutes(api) {
 
   function deleteEntry({ params, query }) {
     const deletion = { updatedAt: Number(query.updatedAt), mutationId: query.mutationId };
-    const stamps = { ...api.entries.get(params.id)?.stamps, deletion };
+    const stamps = { ...(api.entries.get(params.id)?.stamps ?? buildStamps(0)), deletion };
     const deletedAt = new Date().toISOString();
     return changeEntry(params.id, { note: "", photoIds: [], tags: [], stamps, deletedAt });
+  }
+
+  function putEntry({ params, body }) {
+    const entry = api.entries.get(params.id);
+    const precedesDeletion = ({ updatedAt }) => updatedAt < entry.stamps.deletion.updatedAt;
+    if (entry?.deletedAt && Object.values(body.stamps).every(precedesDeletion)) return entry;
+    return changeEntry(params.id, { ...body, deletedAt: null });
   }
 
   function uploadPhoto({ query: { entryId, photoId, width, height } }) {
@@ -91,7 +98,7 @@ function createDefaultRoutes(api) {
     "DELETE /account": () => undefined,
     "DELETE /session": () => undefined,
     "GET /entries": listEntries,
-    "PUT /entries/{id}": ({ params, body }) => changeEntry(params.id, { ...body, deletedAt: null }),
+    "PUT /entries/{id}": putEntry,
     "DELETE /entries/{id}": deleteEntry,
     "POST /photos": uploadPhoto,
     "POST /photos/urls": ({ body }) => ({ photos: body.photoIds.map(buildPhotoUrls) }),

@@ -33,10 +33,14 @@ export function buildPhoto(overrides = {}) {
   return { id: randomUUID(), width: 1200, height: 900, ...overrides };
 }
 
+export function buildStamps(updatedAt) {
+  const stamp = { updatedAt, mutationId: randomUUID() };
+  return Object.fromEntries(STAMP_NAMES.map((name) => [name, stamp]));
+}
+
 /** Builds a synced entry. Its photos count as uploaded unless uploadedPhotos is given. */
 export function buildEntry(overrides = {}) {
   const { occurredAt = "2026-08-10T03:00:00.000Z", utcOffsetMinutes = 540 } = overrides;
-  const stamp = { updatedAt: Date.parse(occurredAt), mutationId: randomUUID() };
   return {
     id: randomUUID(),
     revision: 1,
@@ -50,7 +54,7 @@ export function buildEntry(overrides = {}) {
     tagSource: "ai",
     isTaggingPending: false,
     isFavorite: false,
-    stamps: Object.fromEntries(STAMP_NAMES.map((name) => [name, stamp])),
+    stamps: buildStamps(Date.parse(occurredAt)),
     createdAt: occurredAt,
     updatedAt: occurredAt,
     deletedAt: null,

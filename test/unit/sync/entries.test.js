@@ -1,15 +1,10 @@
 import { buildErrorResponse } from "../../fakes/api";
+import { dropResponse, replaceNextResponse } from "../../support/apiScenarios";
 import { buildEntry, buildSession } from "../../support/factories";
 import { runPendingWork, startSync } from "../../support/startSync";
 
 const PUT_ROUTE = "PUT /entries/{id}";
 const TEN_MINUTES_MS = 10 * 60 * 1000;
-
-function deleteOnAnotherPhone(api, { id, stamps }) {
-  const deletion = { ...stamps.note, updatedAt: Date.now() };
-  const deletedAt = new Date().toISOString();
-  api.updateEntry({ id, note: "", placeName: null, deletedAt, stamps: { ...stamps, deletion } });
-}
 
 test("an entry saved offline is sent on reconnect", async () => {
   const phone = await startSync({ isConnected: false });
@@ -35,11 +30,7 @@ test("saving the same entry twice sends it once", async () => {
 
 test("a retry after a dropped response repeats the request unchanged", async () => {
   const phone = await startSync();
-  phone.api.setRoute(PUT_ROUTE, ({ callDefault }) => {
-    phone.api.removeRoute(PUT_ROUTE);
-    callDefault();
-    throw new Error("Connection reset");
-  });
+  replaceNextResponse(phone.api, PUT_ROUTE, dropResponse);
 
   await phone.saveEntry({ note: "雨の鎌倉" });
   await runPendingWork(TEN_MINUTES_MS);
@@ -64,8 +55,7 @@ test("tagging that completes during an offline edit does not overwrite the edit"
 
 test("an edit made while the previous one is in flight is sent too", async () => {
   const phone = await startSync();
-  phone.api.setRoute(PUT_ROUTE, async ({ params, callDefault }) => {
-    phone.api.removeRoute(PUT_ROUTE);
+  replaceNextResponse(phone.api, PUT_ROUTE, async ({ params, callDefault }) => {
     await phone.getDiary().entryStore.saveEntry({ id: params.id, note: "ランチは蕎麦" });
     return callDefault();
   });
@@ -73,29 +63,6 @@ test("an edit made while the previous one is in flight is sent too", async () =>
   const { id } = await phone.saveEntry({ note: "ランチ" });
 
   expect(phone.api.entries.get(id).note).toBe("ランチは蕎麦");
-});
-
-test("an unedited copy does not restore an entry that was deleted 40 days earlier", async () => {
-  const entry = buildEntry();
-  const phone = await startSync({ entries: [entry], isConnected: false });
-  deleteOnAnotherPhone(phone.api, entry);
-  await runPendingWork(40 * 24 * 60 * 60 * 1000);
-
-  await phone.setConnected(true);
-
-  expect(phone.listEntries()).toEqual([]);
-  expect(phone.api.listRequests(PUT_ROUTE)).toEqual([]);
-});
-
-test("saving an edit of an entry that another phone just deleted keeps its other fields", async () => {
-  const entry = buildEntry({ placeName: "由比ヶ浜" });
-  const phone = await startSync({ entries: [entry] });
-  deleteOnAnotherPhone(phone.api, entry);
-  await phone.syncNow();
-
-  await phone.saveEntry({ id: entry.id, note: "雨の鎌倉" });
-
-  expect(phone.api.entries.get(entry.id)).toMatchObject({ placeName: "由比ヶ浜", deletedAt: null });
 });
 
 test("a live update delivers tags without a refresh", async () => {

@@ -1,4 +1,4 @@
-import { buildEntry } from "../../support/factories";
+import { buildEntry, buildPhoto } from "../../support/factories";
 import { runPendingWork, startSync } from "../../support/startSync";
 
 const ANDROID_MAX_VALUE_BYTES = 2 * 1024 * 1024;
@@ -81,9 +81,43 @@ test("3,000 entries of 200 characters and the outbox load after a relaunch", asy
 
   await phone.relaunchApp();
 
-  const valueSizes = [...phone.services.keyValueStore.values.values()].map(({ length }) => length);
   expect(phone.listEntries()).toHaveLength(3001);
+});
+
+test("3,000 entries of one month are stored in values that Android can read", async () => {
+  const entries = Array.from({ length: 3000 }, () =>
+    buildEntry({
+      note: "🍣".repeat(200),
+      placeName: "𠮷".repeat(100),
+      tags: Array(8).fill("𠮷".repeat(30)),
+      photoIds: Array.from({ length: 4 }, () => buildPhoto().id)
+    })
+  );
+  const phone = await startSync();
+  entries.forEach(phone.api.updateEntry);
+
+  await phone.syncNow();
+
+  const valueSizes = [...phone.services.keyValueStore.values.values()].map(({ length }) => length);
+  expect(phone.listEntries()).toHaveLength(3000);
   expect(Math.max(...valueSizes)).toBeLessThan(ANDROID_MAX_VALUE_BYTES);
+});
+
+test("an edit does not overwrite an outbox value that was unreadable at launch", async () => {
+  const { id } = buildEntry();
+  const phone = await startSync({ entries: [buildEntry({ id })], isConnected: false });
+  await phone.saveEntry({ id, note: "雨の鎌倉" });
+  const { values } = phone.services.keyValueStore;
+  const key = findKey(phone.services, id);
+  const readableValue = values.get(key);
+  values.set(key, "damaged");
+  jest.spyOn(console, "warn").mockImplementation(() => {});
+  await phone.relaunchApp();
+  values.set(key, readableValue);
+
+  const entry = await phone.saveEntry({ id, isFavorite: true });
+
+  expect(entry).toMatchObject({ note: "雨の鎌倉", isFavorite: true });
 });
 
 test("the newest month is shown while older months are still loading", async () => {
@@ -92,7 +126,7 @@ test("the newest month is shown while older months are still loading", async () 
   const { getItem } = keyValueStore;
   const julyRead = new Promise((resolve) => setTimeout(resolve, 1000));
   keyValueStore.getItem = (key) =>
-    key.endsWith("2026-07") ? julyRead.then(() => getItem(key)) : getItem(key);
+    key.endsWith("2026-07/0") ? julyRead.then(() => getItem(key)) : getItem(key);
 
   await phone.relaunchApp();
   const firstMonths = new Set(phone.listEntries().map((entry) => entry.occurredAt.slice(0, 7)));
@@ -107,7 +141,7 @@ test.each([
   ["missing", (values, key) => values.delete(key)]
 ])("a month that is %s is downloaded again", async (_, damageValue) => {
   const phone = await startSync({ entries: buildDailyEntries(200) });
-  damageValue(phone.services.keyValueStore.values, findKey(phone.services, "2026-07"));
+  damageValue(phone.services.keyValueStore.values, findKey(phone.services, "2026-07/0"));
   jest.spyOn(console, "warn").mockImplementation(() => {});
 
   await phone.relaunchApp();
@@ -147,4 +181,15 @@ test("a local day stays contiguous after a flight across the date line", async (
   const phone = await startSync({ entries });
 
   expect(phone.listNotes()).toEqual(["5/5 東京", "5/4 ハワイ", "5/4 東京"]);
+});
+
+test("edits that the server acknowledges at the same time all survive a relaunch", async () => {
+  const entries = buildDailyEntries(3);
+  const phone = await startSync({ entries, isConnected: false });
+  for (const { id } of entries) await phone.saveEntry({ id, isFavorite: true });
+  await phone.setConnected(true);
+
+  await phone.relaunchApp();
+
+  expect(phone.listEntries().map((entry) => entry.isFavorite)).toEqual([true, true, true]);
 });

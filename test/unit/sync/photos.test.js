@@ -1,22 +1,11 @@
 import { UPLOAD_TIMEOUT_MS } from "../../../sync/runSync";
 import { buildErrorResponse } from "../../fakes/api";
+import { dropResponse, replaceNextResponse } from "../../support/apiScenarios";
 import { buildAccount, buildEntry, buildPhoto } from "../../support/factories";
 import { runPendingWork, startSync } from "../../support/startSync";
 
 const UPLOAD_ROUTE = "POST /photos";
 const TEN_MINUTES_MS = 10 * 60 * 1000;
-
-function replaceNextResponse(api, route, handler) {
-  api.setRoute(route, (request) => {
-    api.removeRoute(route);
-    return handler(request);
-  });
-}
-
-function dropResponse({ callDefault }) {
-  callDefault();
-  throw new Error("Connection reset");
-}
 
 test("a photo whose upload response is dropped is not uploaded again", async () => {
   const phone = await startSync();
@@ -91,7 +80,6 @@ test("a photo that is removed before its upload is never sent", async () => {
   await phone.setConnected(true);
 
   expect(phone.api.listRequests(UPLOAD_ROUTE)).toEqual([]);
-  expect(phone.services.photoFiles.files.size).toBe(0);
 });
 
 test("discarding a draft keeps a photo that a saved entry has yet to upload", async () => {

@@ -94,6 +94,26 @@ test("signing out revokes the token", async () => {
   expect(phone.api.listRequests("DELETE /session")).toHaveLength(1);
 });
 
+test("signing out offline revokes the token on reconnect", async () => {
+  const phone = await startSync({ isConnected: false });
+  await phone.manager.signOut();
+  await runPendingWork();
+
+  await phone.setConnected(true);
+
+  expect(phone.api.listRequests("DELETE /session")).toHaveLength(1);
+});
+
+test("signing out deletes the photos even when SecureStore fails", async () => {
+  const phone = await startSync();
+  await phone.saveEntry({ photoCount: 1 });
+  jest.spyOn(phone.services.secureStore, "removeItem").mockRejectedValueOnce(new Error("Keystore"));
+
+  await expect(phone.manager.signOut()).rejects.toThrow("Keystore");
+
+  expect(phone.services.photoFiles.files.size).toBe(0);
+});
+
 test("signing out does not wait for a request in flight", async () => {
   const phone = await startSync({ routes: { "POST /photos": () => new Promise(() => {}) } });
   await phone.saveEntry({ photoCount: 1 });
