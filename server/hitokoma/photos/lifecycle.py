@@ -38,9 +38,13 @@ def reconcile_entry_photos(locked_user: User, entry: Entry, now: datetime) -> bo
     return bool(removed)
 
 
-def mark_deleted_photos_purged(entry: Entry) -> list[Photo]:
-    """Make the entry's deleted photos unrestorable, and return them. The caller commits."""
-    photos = [photo for photo in _list_entry_photos(entry) if photo.deleted_at]
+def mark_deleted_photos_purged(entry: Entry, cutoff_time: datetime) -> list[Photo]:
+    """Make the photos deleted by cutoff_time unrestorable, and return them. The caller commits."""
+    photos = [
+        photo
+        for photo in _list_entry_photos(entry)
+        if photo.deleted_at and photo.deleted_at <= cutoff_time
+    ]
     for photo in photos:
         photo.is_purged = True
         photo.taken_at = None

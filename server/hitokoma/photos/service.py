@@ -87,17 +87,22 @@ def list_stored_photo_ids(user: User, photo_ids: Sequence[UUID]) -> Sequence[UUI
 def _insert_photo(user: User, photo: Photo, now: datetime) -> Photo:
     lock_user(user)
     stored_photo = db.session.get(Photo, (user.id, photo.id))
-    if stored_photo is not None:
-        if stored_photo.entry_id != photo.entry_id:
-            raise InvalidPhotoError(f"photoId={photo.id} belongs to another entry")
-        return stored_photo
+    if stored_photo is not None and stored_photo.entry_id != photo.entry_id:
+        raise InvalidPhotoError(f"photoId={photo.id} belongs to another entry")
     entry = db.session.get(Entry, (user.id, photo.entry_id))
-    if entry is None or entry.deleted_at is not None or photo.id not in entry.photo_ids:
+    is_listed = entry is not None and entry.deleted_at is None and photo.id in entry.photo_ids
+    if stored_photo is not None and (stored_photo.deleted_at is None or not is_listed):
+        return stored_photo
+    if entry is None or not is_listed:
         raise PhotoNotReferencedError(f"entryId={photo.entry_id} does not list photoId={photo.id}")
     if not can_add_photos(user, 1, now):
         raise PhotoLimitReachedError(
             f"photoCount={user.photo_count}; the free plan's limit is {FREE_PHOTO_LIMIT}"
         )
+    # An import past the limit lists a deleted photo again. The orphan sweep erases its objects.
+    if stored_photo is not None:
+        db.session.delete(stored_photo)
+        db.session.flush()
     db.session.add(photo)
     user.photo_count += 1
     entry.record_uploaded_photo(photo)

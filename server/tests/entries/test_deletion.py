@@ -128,6 +128,30 @@ def test_purge_spares_a_restored_entry(signed_in_client, run_purge_jobs):
     assert len(list_object_paths()) == 2
 
 
+def test_purge_of_an_earlier_removal_spares_a_recent_deletion(signed_in_client, clock, run_jobs):
+    body = save_new_entry_with_photos(signed_in_client, 2)
+    body = edit_entry_body(body, 2, photoIds=body["photoIds"][1:])
+    put_entry(signed_in_client, edit_entry_body(body, 2, placeName="江の島"))
+    clock.advance_time(hours=11)
+    delete_entry(signed_in_client, body, updated_at=3)
+    clock.advance_time(hours=2)
+    run_jobs()
+
+    entry = put_entry(signed_in_client, edit_entry_body(body, 4, note="書きなおした")).json
+
+    assert (entry["placeName"], entry["photoIds"]) == ("江の島", body["photoIds"])
+
+
+def test_edit_that_reaches_the_tombstone_survives_a_restoration(signed_in_client):
+    body = save_new_entry(signed_in_client)
+    delete_entry(signed_in_client, body, updated_at=3)
+    put_entry(signed_in_client, edit_entry_body(body, 2, placeName="江の島"))
+
+    entry = put_entry(signed_in_client, edit_entry_body(body, 4, note="書きなおした")).json
+
+    assert entry["placeName"] == "江の島"
+
+
 def test_purge_erases_text_and_photos_within_24_hours(signed_in_client, user, run_purge_jobs):
     body = save_new_entry_with_photos(signed_in_client, 2, placeName="江の島", tags=["海"])
     delete_entry(signed_in_client, body, updated_at=2)

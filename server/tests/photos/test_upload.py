@@ -11,6 +11,7 @@ from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
 from tests.support.entry_requests import (
     delete_entry,
+    fetch_entry,
     generate_ids,
     post_photo,
     save_new_entry,
@@ -53,6 +54,20 @@ def test_twenty_concurrent_uploads_at_99_photos_store_one(signed_in_client, user
 
     assert Counter(response.status_code for response in responses) == {200: 1, 402: 19}
     assert (user.photo_count, count_rows(Photo), len(list_object_paths())) == (100, 1, 2)
+
+
+def test_deleted_photo_that_an_import_lists_again_can_be_uploaded(signed_in_client, user):
+    body = save_new_entry_with_photos(signed_in_client, 1)
+    archive = signed_in_client.get("/archive").data
+    delete_entry(signed_in_client, body, updated_at=2)
+    update_row(user, photo_count=100)
+    assert signed_in_client.post("/archive", data=archive, content_type="application/zip").data
+    update_row(user, photo_count=99)
+
+    post_photo(signed_in_client, body["id"], body["photoIds"][0])
+
+    assert len(fetch_entry(signed_in_client, body)["uploadedPhotos"]) == 1
+    assert user.photo_count == 100
 
 
 def test_retry_of_the_hundredth_photo_is_acknowledged(signed_in_client, user):
