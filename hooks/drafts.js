@@ -2,19 +2,30 @@ import { router, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { useUserStorage } from "../contexts/SessionContext";
+import { useDiaryData, useUserStorage } from "../contexts/SessionContext";
 import { useToast } from "../contexts/ToastContext";
 import { loadDraft, storeDraft } from "../storage/drafts";
+import { isDraftSaved } from "../utils/draft";
 import { usePhotoPreparation } from "./photoCapture";
+
+async function loadUnsavedDraft({ userStorage, entryStore }, kind) {
+  const draft = await loadDraft(userStorage, kind);
+  if (!draft?.entryId) return draft;
+  await entryStore.waitUntilLoaded();
+  if (!isDraftSaved(draft, entryStore.getEntry(draft.entryId))) return draft;
+  // If the removal fails, the next load repeats it.
+  await storeDraft(userStorage, kind, null).catch(() => {});
+  return null;
+}
 
 /** Reads the draft of `kind` that an earlier process left behind. */
 export function useStoredDraft(kind) {
-  const userStorage = useUserStorage();
+  const diary = useDiaryData();
   const [result, setResult] = useState(null);
 
   useEffect(() => {
-    loadDraft(userStorage, kind).then((draft) => setResult({ kind, draft }));
-  }, [userStorage, kind]);
+    loadUnsavedDraft(diary, kind).then((draft) => setResult({ kind, draft }));
+  }, [diary, kind]);
 
   return { storedDraft: result?.draft, isLoading: result?.kind !== kind };
 }
@@ -65,16 +76,16 @@ export function useDraftProtection({ kind, draft, hasChanges, photos }) {
   };
 }
 
-async function findDraftRoute(userStorage) {
-  const editDraft = await loadDraft(userStorage, "edit");
+async function findDraftRoute(diary) {
+  const editDraft = await loadUnsavedDraft(diary, "edit");
   if (editDraft) return { pathname: "/compose", params: { entryId: editDraft.entryId } };
-  if (await loadDraft(userStorage, "new")) return "/compose";
-  return (await loadDraft(userStorage, "import")) ? "/photo-import" : null;
+  if (await loadUnsavedDraft(diary, "new")) return "/compose";
+  return (await loadUnsavedDraft(diary, "import")) ? "/photo-import" : null;
 }
 
 /** Reopens the editor of a stored draft, unless a link or a reminder has opened another screen. */
 export function useDraftRestoration() {
-  const userStorage = useUserStorage();
+  const diary = useDiaryData();
   const navigation = useNavigation();
   const { showToast } = useToast();
 
@@ -84,6 +95,6 @@ export function useDraftRestoration() {
     showToast("書きかけのひとこまをひらきました");
   });
   useEffect(() => {
-    findDraftRoute(userStorage).then((route) => openDraft(route));
-  }, [userStorage]);
+    findDraftRoute(diary).then((route) => openDraft(route));
+  }, [diary]);
 }

@@ -105,6 +105,12 @@ export function hasChanges(draft) {
   return Object.keys(getChangedFields(draft)).length > 0;
 }
 
+/** Whether entry already holds the draft, as after a crash between Save and the draft's removal. */
+export function isDraftSaved(draft, entry) {
+  if (!entry) return false;
+  return draft.isNew || (hasChanges(draft) && !hasChanges(rebaseDraft(draft, entry)));
+}
+
 export function editDraft(draft, changes) {
   // A chosen time or place stays an edit even when it equals the base value: it blocks the default.
   const { time, placeName, ...otherEdits } = { ...draft.edits, ...changes };

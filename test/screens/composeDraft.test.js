@@ -78,6 +78,18 @@ test("a saved draft does not reopen", async () => {
   expect(screen).toHavePathname("/");
 });
 
+test("a draft that was saved just before the process ended is not edited again", async () => {
+  const { services, relaunchApp } = await startDraft();
+  const { values } = services.keyValueStore;
+  const [draftKey, draftValue] = [...values].find(([key]) => key.endsWith("draft/new"));
+  await pressControl("保存");
+  values.set(draftKey, draftValue);
+
+  await relaunchApp("/compose");
+
+  expect(await screen.findByLabelText("ひとこと")).toHaveDisplayValue("");
+});
+
 test("going back asks first, and the user can keep editing", async () => {
   await startDraft();
 
