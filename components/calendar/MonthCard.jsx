@@ -70,6 +70,7 @@ export default function MonthCard({
                       entries={entriesByDate.get(date)}
                       coverHeight={isNarrow ? 36 : 48}
                       isFuture={date > today}
+                      isToday={date === today}
                       isSelected={date === selectedDate}
                       onPress={() => pressDate(date)}
                     />

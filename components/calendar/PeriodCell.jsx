@@ -1,9 +1,11 @@
+import Plus from "lucide-react-native/icons/plus";
 import { StyleSheet, View } from "react-native";
 import { maxFontScales, radii } from "../../constants/theme";
 import { useThemedStyles } from "../../contexts/ThemeContext";
 import { findCoverEntry, hasPhotos } from "../../utils/entryQueries";
 import AppText from "../common/AppText";
 import EntryCover from "../common/EntryCover";
+import Icon from "../common/Icon";
 import PressableScale from "../common/PressableScale";
 
 const OUTLINE_WIDTH = 2;
@@ -19,6 +21,7 @@ export default function PeriodCell({
   coverHeight,
   radius = radii.small,
   isSelected,
+  isToday = false,
   ...pressableProps
 }) {
   const styles = useThemedStyles(createStyles);
@@ -39,7 +42,8 @@ export default function PeriodCell({
       <View
         style={[styles.cell, { borderRadius: radius }, fill, isSelected && styles.selectedFill]}
       >
-        <View style={{ height: coverHeight }}>
+        <View style={[styles.cover, { height: coverHeight }]}>
+          {isToday && !coverEntry && <Icon icon={Plus} color="primary" />}
           {coverEntry && (
             <EntryCover entry={coverEntry} tone="tonal" style={StyleSheet.absoluteFill} />
           )}
@@ -62,6 +66,7 @@ const createStyles = ({ colors }) =>
   StyleSheet.create({
     outline: { padding: OUTLINE_WIDTH },
     cell: { overflow: "hidden", backgroundColor: colors.background },
+    cover: { alignItems: "center", justifyContent: "center" },
     photoFill: { backgroundColor: colors.surfaceMuted },
     noteFill: { backgroundColor: colors.primaryContainer },
     selectedFill: { backgroundColor: colors.primary }

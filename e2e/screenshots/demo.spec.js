@@ -1,23 +1,39 @@
 const { test, expect } = require("../support/screenshotFixtures");
 const { getAnswerCard, submitQuestion } = require("../support/search");
 
+const PHOTO_IDLE_DURATION_MS = 1500;
+
+/** Returns a function that waits until the page has stopped requesting photos. */
+function trackPhotoRequests(page) {
+  const pendingRequests = new Set();
+  let lastActivityAt = 0;
+
+  page.on("request", (request) => {
+    if (request.url().includes("/photos/")) pendingRequests.add(request);
+  });
+  page.on("requestfinished", (request) => {
+    if (pendingRequests.delete(request)) lastActivityAt = Date.now();
+  });
+
+  return () => {
+    lastActivityAt = Date.now();
+    const getIdleDuration = () => (pendingRequests.size > 0 ? 0 : Date.now() - lastActivityAt);
+    return expect.poll(getIdleDuration).toBeGreaterThan(PHOTO_IDLE_DURATION_MS);
+  };
+}
+
 test.use({ hasDemoDiary: true });
 
 test("demo diary", async ({ page, openApp, captureScreen }) => {
-  const pendingPhotoRequests = new Set();
-  page.on(
-    "request",
-    (request) => request.url().includes("/photos/") && pendingPhotoRequests.add(request)
-  );
-  page.on("requestfinished", (request) => pendingPhotoRequests.delete(request));
+  const waitForPhotos = trackPhotoRequests(page);
 
   async function captureWithPhotos(name) {
-    await expect(page.getByRole("button").locator("img[src^=blob]").first()).toBeAttached();
-    await expect.poll(() => pendingPhotoRequests.size).toBe(0);
+    await waitForPhotos();
     await captureScreen(name);
   }
 
   await openApp();
+  await expect(page.getByRole("article").first()).toBeVisible();
   await captureWithPhotos("demo-timeline");
 
   await page.getByRole("radio", { name: "写真" }).click();
