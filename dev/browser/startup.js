@@ -28,10 +28,23 @@ function preloadMascots() {
   }
 }
 
+/**
+ * A phone keeps the layout of a screen that another covers. In a browser the router sets it to
+ * `display: none`, where FlashList measures every item as 0 points high and so mounts all of them.
+ */
+function keepCoveredScreenLayout() {
+  const textContent = `[aria-hidden="true"][style*="display: none"] {
+    display: flex !important;
+    visibility: hidden;
+  }`;
+  document.head.append(Object.assign(document.createElement("style"), { textContent }));
+}
+
 export async function startInBrowser(services, RootComponent) {
   // The sign-in popup returns to this page only to pass its URL to the opener.
   if (window.opener && maybeCompleteAuthSession().type === "success") return;
   preloadMascots();
+  keepCoveredScreenLayout();
   const fontScale = localStorage.getItem(FONT_SCALE_KEY);
   if (fontScale) emulateFontScale(Number(fontScale));
   await importInitialSession(services);
