@@ -11,6 +11,7 @@ from dev.database import create_temporary_database
 from dev.mail_inbox import run_mail_inbox
 from dev.server import create_dev_app, serve_app
 from hitokoma.production import create_provider
+from tests.support.backups import create_backup_blueprint
 from tests.support.recording_provider import RecordingProvider
 
 
@@ -43,6 +44,7 @@ def main():
         provider = RecordingProvider(create_provider(config))
         app = create_dev_app(config, provider)
         app.register_blueprint(create_inspection_blueprint(inbox, provider))
+        app.register_blueprint(create_backup_blueprint(config.object_directory))
         serve_app(app, LOOPBACK_HOST, port)
 
 

@@ -20,7 +20,7 @@ async function observeAction({ phone }, entryId, changeEntry) {
   await changeEntry(entryStore);
   const { change } = entryStore.listOutboxItems().find((item) => item.entryId === entryId);
   const { mutationId } = change;
-  return { phoneName: phone.name, entryId, mutationId, clockTime: phone.getNow(), shownStamps };
+  return { entryId, mutationId, clockTime: phone.getNow(), shownStamps };
 }
 
 async function saveEntry(context, entryId, changedValues, newPhotos) {
@@ -100,6 +100,7 @@ async function startSync({ phone }) {
 async function editDuringSync(context, entry) {
   await editEntry(context, entry);
   await startSync(context);
+  await context.phone.waitForWrites();
   const shownEntry = context.phone.diary.entryStore.getEntry(entry.id);
   if (shownEntry) await editEntry(context, shownEntry);
 }
@@ -127,6 +128,8 @@ const WEIGHTED_ACTIONS = [
 ].flatMap(([weight, action]) => Array(weight).fill(action));
 
 export async function runRandomAction(context) {
+  // The oracle needs the stamps that an action replaces, which a write in progress can change.
+  await context.phone.waitForWrites();
   try {
     await context.random.drawItem(WEIGHTED_ACTIONS)(context);
   } catch (error) {

@@ -1,5 +1,4 @@
-import { timeoutManager } from "@tanstack/react-query";
-
+import { disableBackoffTimers } from "./phone";
 import { createAccount, startServer } from "./server";
 import { runSimulation } from "./simulation";
 
@@ -25,14 +24,7 @@ function listCopies(entries) {
 }
 
 beforeAll(async () => {
-  // Backoff timers never fire: the seed decides when a phone syncs.
-  const ignoreTimer = () => 0;
-  timeoutManager.setTimeoutProvider({
-    setTimeout: ignoreTimer,
-    clearTimeout: ignoreTimer,
-    setInterval: ignoreTimer,
-    clearInterval: ignoreTimer
-  });
+  disableBackoffTimers();
   server = await startServer();
   // Another account's cursor has a different epoch, as every cursor does after a restore.
   const otherAccount = await createAccount(server.baseUrl);
@@ -62,13 +54,15 @@ describe.each(SEEDS)("seed %i:", (seed) => {
 
   test("each entry lists the photos of its latest photo edit", () => {
     // At the limit, the server does not restore a photo that was removed in between.
-    const selectPhotoIds = ({ id, photoIds }) =>
-      photoIds.filter(
-        (photoId) => !isNearPhotoLimit || !result.oracle.wasPhotoRemoved(id, photoId)
-      );
+    const isDropped = (entryId, photoId) =>
+      isNearPhotoLimit &&
+      result.oracle.wasPhotoRemoved(entryId, photoId) &&
+      !result.storedPhotoIds.includes(photoId);
 
-    expect(indexEntries(result.serverEntries, selectPhotoIds)).toEqual(
-      indexEntries(result.oracle.predictEntries(), selectPhotoIds)
+    expect(indexEntries(result.serverEntries, ({ photoIds }) => photoIds)).toEqual(
+      indexEntries(result.oracle.predictEntries(), ({ id, photoIds }) =>
+        photoIds.filter((photoId) => !isDropped(id, photoId))
+      )
     );
   });
 
@@ -91,12 +85,10 @@ describe.each(SEEDS)("seed %i:", (seed) => {
     expect(result.phoneStates.flatMap((state) => state.outboxItems)).toEqual([]);
   });
 
-  test("every photo that no user removed is stored", () => {
-    const keptPhotoIds = result.serverEntries.flatMap(({ id, photoIds }) =>
-      photoIds.filter((photoId) => !result.oracle.wasPhotoRemoved(id, photoId))
-    );
+  test("exactly the photos that an entry lists are stored", () => {
+    const listedPhotoIds = result.serverEntries.flatMap((entry) => entry.photoIds);
 
-    expect(result.storedPhotoIds).toEqual(expect.arrayContaining(keptPhotoIds));
+    expect(result.storedPhotoIds.toSorted()).toEqual(listedPhotoIds.toSorted());
   });
 
   test("photoCount equals the stored photos, all of which belong to an entry", () => {

@@ -5,14 +5,13 @@ const OUTDATED_CURSOR_PROBABILITY = 0.03;
  * A connection to the real server that drops requests, drops responses and delivers requests late.
  * Occasionally it sends outdatedCursor, which the server answers as it would after a restore.
  */
-export function createFaultyNetwork({ random, outdatedCursor, onEntryDelivered }) {
+export function createFaultyNetwork({ random, outdatedCursor }) {
   const delayedRequests = [];
 
   async function deliverRequest({ url, ...options }) {
     const response = await fetch(url, options);
     const body = await response.text();
     if (response.status >= 500) network.serverErrors.push(`${options.method} ${url}`);
-    if (options.method === "PUT" && response.ok) onEntryDelivered(JSON.parse(options.body));
     return new Response(body, { status: response.status });
   }
 

@@ -15,9 +15,6 @@ function compareEdits(first, second) {
  */
 export function createOracle() {
   const edits = [];
-  const deliveredKeys = new Set();
-
-  const getKey = (field, { mutationId }) => `${field}:${mutationId}`;
 
   function findEdit(field, stamp) {
     return edits.find((edit) => edit.field === field && edit.mutationId === stamp?.mutationId);
@@ -31,18 +28,14 @@ export function createOracle() {
     edits.push({ ...edit, time });
   }
 
-  /** A phone does not send the edits that it still held when its user deleted the entry. */
-  function listEffectiveEdits(entryId) {
-    return edits
-      .filter((edit) => edit.entryId === entryId)
-      .filter((edit) => !edit.isWithdrawn || deliveredKeys.has(getKey(edit.field, edit)))
-      .sort(compareEdits);
+  function listEdits(entryId) {
+    return edits.filter((edit) => edit.entryId === entryId).sort(compareEdits);
   }
 
   function predictEntry(entryId) {
     const values = {};
     let isDeleted = true;
-    for (const { field, value } of listEffectiveEdits(entryId)) {
+    for (const { field, value } of listEdits(entryId)) {
       if (field !== DELETION) values[field] = value;
       if (field === DELETION || RESTORING_FIELDS.includes(field)) isDeleted = field === DELETION;
     }
@@ -50,7 +43,7 @@ export function createOracle() {
   }
 
   return {
-    /** action is { phoneName, entryId, mutationId, clockTime, shownStamps }. */
+    /** action is { entryId, mutationId, clockTime, shownStamps }. */
     recordSave(action, changedValues) {
       for (const [field, value] of Object.entries(changedValues)) {
         recordEdit({ ...action, field, value }, [field, DELETION]);
@@ -58,15 +51,7 @@ export function createOracle() {
     },
 
     recordDeletion(action) {
-      for (const edit of edits) {
-        const isOwnEdit = edit.entryId === action.entryId && edit.phoneName === action.phoneName;
-        if (isOwnEdit && edit.field !== DELETION) edit.isWithdrawn = true;
-      }
       recordEdit({ ...action, field: DELETION }, Object.keys(action.shownStamps));
-    },
-
-    recordDelivery({ stamps }) {
-      Object.entries(stamps).forEach(([field, stamp]) => deliveredKeys.add(getKey(field, stamp)));
     },
 
     /** Returns the id and the latest value of each field, for the entries that are not deleted. */
@@ -76,11 +61,10 @@ export function createOracle() {
       ...new Set(edits.flatMap(({ field, value }) => (field === "photoIds" ? value : [])))
     ],
 
-    /** Whether a later deletion or edit removed the photo, so that it may have been erased. */
+    /** Whether a later deletion or edit removed the photo, even if another edit listed it again. */
     wasPhotoRemoved(entryId, photoId) {
-      const listings = edits
-        .filter((edit) => edit.entryId === entryId && ["photoIds", DELETION].includes(edit.field))
-        .sort(compareEdits)
+      const listings = listEdits(entryId)
+        .filter((edit) => ["photoIds", DELETION].includes(edit.field))
         .map(({ value = [] }) => value.includes(photoId));
       return listings.includes(false, listings.indexOf(true));
     }

@@ -5,6 +5,16 @@ import path from "node:path";
 
 const SERVER_DIRECTORY = path.join(__dirname, "../../server");
 
+async function fetchJson(method, url, { token, body } = {}) {
+  const response = await fetch(url, {
+    method,
+    headers: { "Content-Type": "application/json", Authorization: `Bearer ${token}` },
+    body: JSON.stringify(body)
+  });
+  if (!response.ok) throw new Error(`${method} ${url} returned status=${response.status}`);
+  return JSON.parse(await response.text());
+}
+
 /** Starts the real API and worker on a free port, with a temporary database. */
 export async function startServer() {
   const child = spawn(".venv/bin/python", ["-m", "tests.e2e_server", "--port", "0"], {
@@ -25,37 +35,38 @@ export async function startServer() {
     await once(child, "exit");
   }
 
-  return { baseUrl, stopServer };
+  return {
+    baseUrl,
+    stopServer,
+    createBackup: () => fetchJson("POST", `${baseUrl}/test/backup`),
+    /** Also runs `finish-restore`, which revokes every session. */
+    restoreBackup: () => fetchJson("POST", `${baseUrl}/test/restore`)
+  };
 }
 
 /** Creates an account, and reads its server state without the code under test. */
 export async function createAccount(baseUrl) {
-  const headers = { "Content-Type": "application/json" };
-
-  async function sendRequest(method, urlPath, body) {
-    const response = await fetch(baseUrl + urlPath, {
-      method,
-      headers,
-      body: JSON.stringify(body)
-    });
-    if (!response.ok) throw new Error(`${method} ${urlPath} returned status=${response.status}`);
-    return JSON.parse(await response.text());
-  }
-
   const email = `${randomUUID()}@example.com`;
-  const { access_token: token, user_id: userId } = await sendRequest("POST", "/dev/sessions", {
-    email
-  });
-  headers.Authorization = `Bearer ${token}`;
+  const session = {};
+
+  const sendRequest = (method, urlPath, body) =>
+    fetchJson(method, baseUrl + urlPath, { token: session.token, body });
+
+  async function renewSession() {
+    const body = await sendRequest("POST", "/dev/sessions", { email });
+    Object.assign(session, { token: body.access_token, userId: body.user_id });
+  }
+  await renewSession();
 
   return {
-    session: { token, userId },
+    session,
+    renewSession,
     getFirstPage: () => sendRequest("GET", "/entries"),
     getPhotoCount: async () => (await sendRequest("GET", "/account")).photoCount,
     purchaseSubscription: () =>
       sendRequest("POST", "/billing/receipts", {
         store: "app_store",
-        receipt: `dev-receipt:${userId}`
+        receipt: `dev-receipt:${session.userId}`
       }),
 
     /** Returns those of photoIds that the server can serve. */

@@ -20,7 +20,7 @@ async function drainOutboxes(phones) {
 }
 
 /** Syncs until the server, whose tagging job may still run, did not change during a whole pass. */
-async function syncUntilUnchanged(phones, account) {
+export async function syncUntilUnchanged(phones, account) {
   const { cursor } = await account.getFirstPage();
   await Promise.all(phones.map((phone) => phone.requestSync()));
   const page = await account.getFirstPage();
@@ -57,8 +57,7 @@ export async function runSimulation({ baseUrl, seed, outdatedCursor, isNearPhoto
         getTrueTime: () => trueTime,
         network: createFaultyNetwork({
           random: createRandom(`${seed}/${name}/network`),
-          outdatedCursor,
-          onEntryDelivered: oracle.recordDelivery
+          outdatedCursor
         })
       })
     )
