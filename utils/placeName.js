@@ -27,7 +27,7 @@ export function formatPlaceName(address) {
 
 /** Drops the prefecture and city that precede a spot: 「神奈川県 藤沢市 江の島」 becomes 「江の島」. */
 export function shortenPlaceName(placeName) {
-  return placeName.replace(/^(\S+[都道府県市区町村] )+(?=\S)/, "");
+  return placeName.replace(/^(\S+[都道府県郡市区町村] )+(?=\S)/, "");
 }
 
 /** Returns the distinct place names of the newest entries. `entries` is sorted newest first. */

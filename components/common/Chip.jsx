@@ -62,7 +62,8 @@ const createStyles = ({ colors }) =>
       justifyContent: "center",
       minWidth: sizes.touchTarget,
       minHeight: sizes.touchTarget,
-      maxWidth: "100%"
+      maxWidth: "100%",
+      paddingVertical: spacing.xs
     },
     chip: {
       flexDirection: "row",

@@ -20,12 +20,10 @@ export default function MessageState({
 }) {
   return (
     <View style={[styles.state, style]}>
-      {pose && (
-        <Decoration>
-          <MascotCircle pose={pose} badgeIcon={badgeIcon} size={mascotSize} />
-        </Decoration>
-      )}
-      {illustration && <View style={styles.illustration}>{illustration}</View>}
+      <Decoration>
+        {pose && <MascotCircle pose={pose} badgeIcon={badgeIcon} size={mascotSize} />}
+        {illustration && <View style={styles.illustration}>{illustration}</View>}
+      </Decoration>
       <View style={styles.stack}>
         <MessageText role="heading" variant="title2" color="textPrimary">
           {title}

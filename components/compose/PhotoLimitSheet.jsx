@@ -4,7 +4,6 @@ import Lock from "lucide-react-native/icons/lock";
 import { StyleSheet, View } from "react-native";
 
 import { radii, spacing } from "../../constants/theme";
-import { useHasLargeText } from "../../hooks/layout";
 import { openPaywall } from "../../utils/navigation";
 import AppText from "../common/AppText";
 import Badge from "../common/Badge";
@@ -17,9 +16,7 @@ import Meter from "../common/Meter";
 const MAX_LABELLED_PHOTO_COUNT = 2;
 
 function PickedPhotos({ addedPhotoIds, refusedPhotos }) {
-  const hasLargeText = useHasLargeText();
-  const hasLabels =
-    !hasLargeText && addedPhotoIds.length + refusedPhotos.length <= MAX_LABELLED_PHOTO_COUNT;
+  const hasLabels = addedPhotoIds.length + refusedPhotos.length <= MAX_LABELLED_PHOTO_COUNT;
   const renderBadge = (icon, label) => (
     <Badge tone="photo" icon={icon} label={hasLabels ? label : undefined} style={styles.badge} />
   );

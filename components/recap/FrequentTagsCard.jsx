@@ -27,7 +27,7 @@ export default function FrequentTagsCard({ frequentTags }) {
               value={count}
               max={frequentTags[0].count}
               valueText={`${count}件`}
-              style={styles.bar}
+              style={isNarrow ? styles.narrowBar : styles.bar}
             />
             <AppText aria-hidden variant="numeralS" align="right" style={styles.count}>
               {count}
@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
   chart: { flex: 1, gap: spacing.sm },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   tag: { flex: 2 },
-  bar: { flex: 3 },
+  bar: { flex: 2.5 },
+  narrowBar: { flex: 1 },
   count: { minWidth: 22 }
 });

@@ -28,7 +28,11 @@ export default function TimelineHeader({ hasModeControl, isCelebrating }) {
   return (
     <View style={styles.header}>
       <Decoration>
-        <Mascot pose={getPose(isCelebrating, isOnline)} size={isNarrow ? 36 : 52} />
+        <Mascot
+          pose={getPose(isCelebrating, isOnline)}
+          size={isNarrow ? 36 : 52}
+          style={styles.mascot}
+        />
       </Decoration>
       <View style={styles.text}>
         <AppText
@@ -60,9 +64,9 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.xs,
     minHeight: 64,
-    paddingLeft: 14,
-    paddingRight: sizes.screenMargin
+    paddingHorizontal: sizes.screenMargin
   },
+  mascot: { marginLeft: -6 },
   text: { flex: 1 },
   greeting: { marginTop: -spacing.xs }
 });

@@ -103,6 +103,7 @@ function Wheel({ column, value, maximumDate, onChange }) {
         <View key={offset} aria-hidden style={styles.row}>
           {numbers.includes(selectedNumber + offset) && (
             <AppText
+              allowFontScaling={false}
               variant={ROW_VARIANTS[Math.abs(offset)]}
               color={offset === 0 ? "onPrimaryContainer" : "textSecondary"}
               style={styles.number}
@@ -112,7 +113,12 @@ function Wheel({ column, value, maximumDate, onChange }) {
             </AppText>
           )}
           {offset === 0 && separator && (
-            <AppText variant="title2" color="onPrimaryContainer" style={styles.separator}>
+            <AppText
+              allowFontScaling={false}
+              variant="title2"
+              color="onPrimaryContainer"
+              style={styles.separator}
+            >
               {separator}
             </AppText>
           )}
