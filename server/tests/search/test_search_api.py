@@ -36,6 +36,16 @@ def test_edited_text_replaces_the_cached_and_stored_analysis(signed_in_client, r
     assert ask_question(signed_in_client).json["answer"] == NO_MATCH_ANSWER
 
 
+def test_stale_copy_of_a_deleted_entry_is_not_searched(signed_in_client):
+    body = save_new_entry(signed_in_client)
+    assert ask_question(signed_in_client).json["citedEntryIds"] == [body["id"]]
+    delete_entry(signed_in_client, body, updated_at=2)
+
+    put_entry(signed_in_client, body)
+
+    assert ask_question(signed_in_client).json["answer"] == NO_MATCH_ANSWER
+
+
 def test_entry_deleted_during_the_model_call_is_not_cited(user, signed_in_client, provider):
     entry_id = create_entry(user).id
 
