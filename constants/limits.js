@@ -8,7 +8,6 @@ export const MAX_TAGS_PER_ENTRY = 8;
 export const MAX_PHOTOS_PER_ENTRY = 4;
 
 export const MAX_PHOTO_EDGE_PIXELS = 2048;
-export const MAX_PHOTO_BYTES = 8 * 1024 ** 2;
 export const MAX_ARCHIVE_BYTES = 64 * 1024 ** 3;
 
 export const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;

@@ -12,7 +12,6 @@ const REFRESH_MUTATION_KEY = ["refresh"];
 export function useSyncStatus() {
   const { entryStore, syncScheduler } = useDiaryData();
   return {
-    isSyncing: useStoreValue(syncScheduler, "isSyncing"),
     restoreProgress: useStoreValue(syncScheduler, "restoreProgress"),
     unsyncedEntryCount: useStoreValue(entryStore, "unsyncedEntryCount"),
     pendingPhotoCount: useStoreValue(entryStore, "pendingPhotoCount"),

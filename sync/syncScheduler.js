@@ -27,7 +27,6 @@ export function createSyncScheduler({ queryClient, onServerChanged, ...syncConte
   let notifyRunningSync = () => {};
   let isStopped = false;
   const { getState, updateState, subscribe } = createObservableState({
-    isSyncing: false,
     isAwaitingFirstPage: entryStore.getCursor() === null && onlineManager.isOnline(),
     restoreProgress: null,
     shouldOfferPaywall: false
@@ -53,10 +52,9 @@ export function createSyncScheduler({ queryClient, onServerChanged, ...syncConte
   }
 
   /** Resolves the error of the run, or null. */
-  async function runOnce(signal) {
+  async function attemptSync(signal) {
     const requests = waitingRequests;
     waitingRequests = [];
-    updateState({ isSyncing: true });
     const listeners = { onPagePulled: trackPage, onPhotoLimitReached: offerPaywall };
     let syncError = null;
     try {
@@ -65,15 +63,15 @@ export function createSyncScheduler({ queryClient, onServerChanged, ...syncConte
     } catch (error) {
       syncError = error;
     }
-    updateState({ isSyncing: false, isAwaitingFirstPage: false });
+    updateState({ isAwaitingFirstPage: false });
     requests.forEach((resolve) => resolve(syncError === null));
     return syncError;
   }
 
-  async function runUntilIdle(signal) {
+  async function syncUntilIdle(signal) {
     let syncError;
     do {
-      syncError = await mutex.runExclusive(() => runOnce(signal));
+      syncError = await mutex.runExclusive(() => attemptSync(signal));
     } while (waitingRequests.length > 0 && !signal.aborted);
     if (syncError) throw syncError;
     return null;
@@ -81,7 +79,7 @@ export function createSyncScheduler({ queryClient, onServerChanged, ...syncConte
 
   const observer = new QueryObserver(queryClient, {
     queryKey: SYNC_QUERY_KEY,
-    queryFn: ({ signal }) => runUntilIdle(signal),
+    queryFn: ({ signal }) => syncUntilIdle(signal),
     enabled: false,
     // refetch interrupts a backoff delay only when the query has data.
     initialData: null,

@@ -18,11 +18,6 @@ export function getLocalDate(entryTime) {
   return formatWallClock(entryTime).slice(0, 10);
 }
 
-/** Returns "HH:mm". */
-export function getLocalTime(entryTime) {
-  return formatWallClock(entryTime).slice(11, 16);
-}
-
 /** @returns {EntryTime} the instant date with the device's offset at that instant. */
 export function getDeviceEntryTime(date) {
   // Subtraction avoids the negative zero that negation produces in UTC.

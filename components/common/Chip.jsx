@@ -18,7 +18,6 @@ export default function Chip({
   variant = "tonal",
   size = "small",
   onPress,
-  style,
   ...pressableProps
 }) {
   const { colors } = useTheme();
@@ -27,7 +26,7 @@ export default function Chip({
   const surface = fill ? { backgroundColor: colors[fill] } : styles.dashed;
 
   const chip = (
-    <View style={[styles.chip, styles[size], surface, !onPress && style]}>
+    <View style={[styles.chip, styles[size], surface]}>
       {icon && <Icon icon={icon} size={iconSizes.inline} color={content} />}
       {Boolean(label) && (
         <AppText
@@ -48,7 +47,7 @@ export default function Chip({
     <PressableScale
       accessibilityLabel={label}
       onPress={onPress}
-      style={[styles.target, style]}
+      style={styles.target}
       {...pressableProps}
     >
       {chip}

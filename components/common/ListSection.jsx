@@ -6,9 +6,9 @@ import Card from "./Card";
 import SectionHeading from "./SectionHeading";
 
 /** A card of rows with a divider between its direct children, under an optional title. */
-export default function ListSection({ title, style, children }) {
+export default function ListSection({ title, children }) {
   return (
-    <View style={[styles.section, style]}>
+    <View style={styles.section}>
       {title && <SectionHeading>{title}</SectionHeading>}
       <Card style={styles.rows}>
         {Children.toArray(children).map((row, index) => (

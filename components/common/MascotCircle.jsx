@@ -16,7 +16,6 @@ export default function MascotCircle({
   size = 132,
   fill = "primaryContainer",
   badgeIcon,
-  style,
   children,
   ...mascotProps
 }) {
@@ -24,9 +23,7 @@ export default function MascotCircle({
   const styles = useThemedStyles(createStyles);
 
   return (
-    <View
-      style={[styles.circle, { width: size, height: size, backgroundColor: colors[fill] }, style]}
-    >
+    <View style={[styles.circle, { width: size, height: size, backgroundColor: colors[fill] }]}>
       {children}
       <Mascot size={size * MASCOT_RATIO} {...mascotProps} />
       {badgeIcon && (

@@ -18,11 +18,11 @@ const LAYOUTS_BY_PRINT_COUNT = {
  * One to three overlapping prints. prints lists `{ key, caption, picture }` in the order center,
  * left, right, where picture is a PhotoFrame's child.
  */
-export default function PhotoFan({ prints, style }) {
+export default function PhotoFan({ prints }) {
   const scale = Math.min(useWindowDimensions().width / DESIGN_WIDTH, 1);
 
   return (
-    <View style={[styles.fan, { height: CENTER.height * scale + 56 }, style]}>
+    <View style={[styles.fan, { height: CENTER.height * scale + 56 }]}>
       {prints.map(({ key, caption, picture }, index) => {
         const { width, height, rotation, offset, zIndex } =
           LAYOUTS_BY_PRINT_COUNT[prints.length][index];

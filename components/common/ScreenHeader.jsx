@@ -12,11 +12,11 @@ const LEADING_BUTTONS = {
 };
 
 /** The bar of a stack route. leading is "back" or "close"; trailing holds the route's actions. */
-export default function ScreenHeader({ title, leading = "back", onClose = closeScreen, trailing }) {
+export default function ScreenHeader({ title, leading = "back", trailing }) {
   return (
     <View style={styles.header}>
       <View style={[styles.side, trailing && styles.leadingBesideAction]}>
-        <RoundButton {...LEADING_BUTTONS[leading]} onPress={() => onClose()} />
+        <RoundButton {...LEADING_BUTTONS[leading]} onPress={closeScreen} />
       </View>
       {title && (
         <AppText

@@ -4,12 +4,7 @@ import { iconSizes } from "../../constants/theme";
 import { useLoopProgress } from "../../hooks/motion";
 import Icon from "./Icon";
 
-export default function Spinner({
-  size = iconSizes.bar,
-  color = "primary",
-  label = "読み込み中",
-  style
-}) {
+export default function Spinner({ size = iconSizes.bar, color = "primary", label = "読み込み中" }) {
   const progress = useLoopProgress();
   const rotation = useAnimatedStyle(() => ({
     transform: [{ rotate: `${progress.get() * 360}deg` }]
@@ -20,7 +15,7 @@ export default function Spinner({
       accessible
       role="progressbar"
       aria-label={label}
-      style={[{ width: size, height: size }, style, rotation]}
+      style={[{ width: size, height: size }, rotation]}
     >
       <Icon icon={LoaderCircle} size={size} color={color} />
     </Animated.View>

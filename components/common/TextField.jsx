@@ -27,8 +27,6 @@ export default function TextField({
   errorMessage,
   trailing,
   onChangeText,
-  onFocus,
-  onBlur,
   style,
   ...inputProps
 }) {
@@ -50,14 +48,8 @@ export default function TextField({
             setText(newText);
             onChangeText(newText);
           }}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           {...inputProps}
         />
         {trailing}
