@@ -3,7 +3,7 @@ import holidayJp from "@holiday-jp/holiday_jp";
 import { add } from "date-fns/add";
 import { getDaysInMonth } from "date-fns/getDaysInMonth";
 import { parseISO } from "date-fns/parseISO";
-import { formatIsoDate } from "./dateFormat";
+import { formatIsoDate, formatWeekday } from "./dateFormat";
 
 const DAYS_PER_WEEK = 7;
 const SUNDAY = 0;
@@ -48,6 +48,16 @@ export function getHolidayName(date) {
   if (!name) return null;
   if (name.endsWith("振替休日")) return "振替休日";
   return name === "休日" ? "国民の休日" : name;
+}
+
+export function getRelativeDayName(date, today) {
+  if (date === today) return "今日";
+  return date === shiftDate(today, { days: -1 }) ? "きのう" : undefined;
+}
+
+/** 水曜日・秋分の日. relativeName, such as 今日, replaces the weekday. */
+export function formatDayName(date, relativeName) {
+  return [relativeName ?? formatWeekday(date), getHolidayName(date)].filter(Boolean).join("・");
 }
 
 /** Returns the color token for weekday (0 is Sunday), or defaultColor from Monday to Friday. */

@@ -2,6 +2,7 @@ import {
   MAX_NOTE_LENGTH,
   MAX_PHOTOS_PER_ENTRY,
   MAX_PLACE_NAME_LENGTH,
+  MAX_QUESTION_LENGTH,
   MAX_TAG_LENGTH,
   MAX_TAGS_PER_ENTRY
 } from "../constants/limits";
@@ -27,6 +28,8 @@ export const FIELD_MESSAGES = {
   photoIds: { tooMany: `写真は${MAX_PHOTOS_PER_ENTRY}枚までです` },
   occurredAt: { future: "未来の日時はえらべません" }
 };
+
+export const QUESTION_MESSAGES = buildTextMessages("質問", MAX_QUESTION_LENGTH);
 
 /** Returns the text for the first error in a `validateEntry` result, or undefined. */
 export function getFirstErrorMessage(errorCodes) {

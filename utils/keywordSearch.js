@@ -1,3 +1,4 @@
+import { formatTag } from "./entryFormat";
 import { foldText } from "./text";
 
 // A character with the voiced sound marks that follow it, as in the half-width ｶﾞ.
@@ -9,9 +10,7 @@ const foldedTextCache = new WeakMap();
 export function getSearchableText(entry) {
   let text = foldedTextCache.get(entry);
   if (text === undefined) {
-    text = foldText(
-      [entry.note, entry.placeName, ...entry.tags.map((tag) => `#${tag}`)].join("\n")
-    );
+    text = foldText([entry.note, entry.placeName, ...entry.tags.map(formatTag)].join("\n"));
     foldedTextCache.set(entry, text);
   }
   return text;

@@ -15,6 +15,10 @@ export function openCompose(params) {
   router.navigate({ pathname: "/compose", params });
 }
 
+export function openPhotoImport() {
+  router.navigate("/photo-import");
+}
+
 export function openRecap(month) {
   router.navigate({ pathname: "/recap/[month]", params: { month } });
 }

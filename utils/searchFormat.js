@@ -1,4 +1,4 @@
-import { getYear, shiftDate } from "./calendar";
+import { getRelativeDayName, getYear } from "./calendar";
 import { formatIsoDate, formatJapaneseDate, formatJapaneseMonthDay } from "./dateFormat";
 
 // The API's startDate for a range without a start.
@@ -19,6 +19,9 @@ export function formatDateRange({ startDate, endDate }) {
 /** 今日, きのう, 9月20日 or 2025年9月20日 */
 export function formatQuestionDate(createdAt, today) {
   const date = formatIsoDate(createdAt);
-  if (date === today) return "今日";
-  return date === shiftDate(today, { days: -1 }) ? "きのう" : formatDateNear(date, today);
+  return getRelativeDayName(date, today) ?? formatDateNear(date, today);
+}
+
+export function formatSearchQuota({ searchesLeftToday, dailySearchLimit }) {
+  return `今日の検索 残り ${searchesLeftToday}/${dailySearchLimit}`;
 }

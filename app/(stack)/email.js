@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import EmailAddressForm from "../../components/account/EmailAddressForm";
 import EmailCodeForm from "../../components/account/EmailCodeForm";
-import OfflineNotice from "../../components/account/OfflineNotice";
+import OfflineNotice from "../../components/common/OfflineNotice";
 import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
 import { spacing } from "../../constants/theme";

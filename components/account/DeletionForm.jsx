@@ -5,8 +5,8 @@ import { useDeleteAccountMutation } from "../../hooks/accountActions";
 import { useIsOnline } from "../../hooks/network";
 import Banner from "../common/Banner";
 import Button from "../common/Button";
+import OfflineNotice from "../common/OfflineNotice";
 import TextField from "../common/TextField";
-import OfflineNotice from "./OfflineNotice";
 
 const CONFIRMATION_WORD = "削除";
 

@@ -1,11 +1,11 @@
 import Check from "lucide-react-native/icons/check";
 import Lock from "lucide-react-native/icons/lock";
 import { useAnnouncement } from "../../hooks/announcement";
-import { openPaywall } from "../../utils/navigation";
 import Banner from "../common/Banner";
 import Button from "../common/Button";
 import MessageState from "../common/MessageState";
 import StatRow from "../common/StatRow";
+import PhotoUpgradeButton from "../paywall/PhotoUpgradeButton";
 
 export default function ImportReport({ report, onClose }) {
   const { addedEntryCount, skippedEntryCount, addedPhotoCount, overLimitPhotoCount } = report;
@@ -13,11 +13,6 @@ export default function ImportReport({ report, onClose }) {
   const isOverLimit = overLimitPhotoCount > 0;
   const title = hasAdditions ? "データを読み込みました" : "追加した記録はありません";
   useAnnouncement(title);
-
-  function offerPaidPlan() {
-    onClose();
-    openPaywall("photos");
-  }
 
   return (
     <>
@@ -42,7 +37,7 @@ export default function ImportReport({ report, onClose }) {
             title={`写真${overLimitPhotoCount}枚は、無料プランの上限をこえました`}
             message="プラスで同じファイルを読み込むと、追加できます。"
           />
-          <Button label="ひとこま プラスを見る" onPress={offerPaidPlan} />
+          <PhotoUpgradeButton onBeforeOpen={onClose} />
         </>
       )}
       <Button variant={isOverLimit ? "text" : "filled"} label="とじる" onPress={onClose} />

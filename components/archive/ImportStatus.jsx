@@ -1,9 +1,9 @@
 import Upload from "lucide-react-native/icons/upload";
 import { useServices } from "../../contexts/ServicesContext";
 import { useIsOnline } from "../../hooks/network";
-import OfflineNotice from "../account/OfflineNotice";
 import Button from "../common/Button";
 import MessageState from "../common/MessageState";
+import OfflineNotice from "../common/OfflineNotice";
 import { getImportErrorMessage } from "./importErrors";
 import ImportReport from "./ImportReport";
 import TransferFailure from "./TransferFailure";

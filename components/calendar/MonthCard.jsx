@@ -4,11 +4,16 @@ import Animated, { useSharedValue } from "react-native-reanimated";
 import { maxFontScales, spacing } from "../../constants/theme";
 import { useIsNarrow } from "../../hooks/layout";
 import { useCrossFadeStyle } from "../../hooks/motion";
-import { getDateColor, getDayOfMonth, getWeekdayColor, listWeeks } from "../../utils/calendar";
+import {
+  formatDayName,
+  getDateColor,
+  getDayOfMonth,
+  getWeekdayColor,
+  listWeeks
+} from "../../utils/calendar";
 import { formatJapaneseDate } from "../../utils/dateFormat";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
-import { formatDayName } from "../entry/DayName";
 import PeriodCell from "./PeriodCell";
 
 const WEEKDAY_NAMES = [..."日月火水木金土"];

@@ -2,13 +2,14 @@ import PenLine from "lucide-react-native/icons/pen-line";
 import { StyleSheet, View } from "react-native";
 import { iconSizes, tones } from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
+import { hasPhotos } from "../../utils/entryQueries";
 import EntryPhoto from "./EntryPhoto";
 import Icon from "./Icon";
 
 /** The entry's first photo or, when it has none, a pen in tone. */
 export default function EntryCover({ entry, tone = "neutral", style }) {
   const { colors } = useTheme();
-  if (entry.photoIds.length > 0) return <EntryPhoto photoId={entry.photoIds[0]} style={style} />;
+  if (hasPhotos(entry)) return <EntryPhoto photoId={entry.photoIds[0]} style={style} />;
 
   return (
     <View style={[styles.cover, { backgroundColor: colors[tones[tone].fill] }, style]}>

@@ -4,7 +4,6 @@ import Lock from "lucide-react-native/icons/lock";
 import { StyleSheet, View } from "react-native";
 
 import { radii, spacing } from "../../constants/theme";
-import { openPaywall } from "../../utils/navigation";
 import AppText from "../common/AppText";
 import Badge from "../common/Badge";
 import BottomSheet from "../common/BottomSheet";
@@ -12,6 +11,7 @@ import Button from "../common/Button";
 import EntryPhoto from "../common/EntryPhoto";
 import MessageState from "../common/MessageState";
 import Meter from "../common/Meter";
+import PhotoUpgradeButton from "../paywall/PhotoUpgradeButton";
 
 const MAX_LABELLED_PHOTO_COUNT = 2;
 
@@ -57,11 +57,6 @@ export default function PhotoLimitSheet({
       ? `${addedCount + refusedPhotos.length}枚のうち${addedCount}枚だけ追加しました。`
       : "写真を追加できませんでした。";
 
-  function showPlan() {
-    onClose();
-    openPaywall("photos");
-  }
-
   return (
     <BottomSheet isVisible={isVisible} label={title} onClose={onClose}>
       <MessageState
@@ -75,7 +70,7 @@ export default function PhotoLimitSheet({
           写真を削除すると、そのぶん空きができます。
         </AppText>
       </View>
-      <Button label="ひとこま プラスを見る" onPress={showPlan} />
+      <PhotoUpgradeButton onBeforeOpen={onClose} />
       <Button
         label={draftPhotoCount > 0 ? `${draftPhotoCount}枚のまま続ける` : "写真なしで続ける"}
         variant="text"

@@ -3,9 +3,7 @@ import Images from "lucide-react-native/icons/images";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
-import AppText from "../common/AppText";
-import Decoration from "../common/Decoration";
-import IconTile from "../common/IconTile";
+import FeatureRow from "../common/FeatureRow";
 
 const SEARCH = {
   icon: Sparkles,
@@ -25,18 +23,8 @@ export default function BenefitList({ firstBenefit }) {
 
   return (
     <View style={styles.list}>
-      {benefits.map(({ icon, title, detail }) => (
-        <View key={title} accessible style={styles.benefit}>
-          <Decoration>
-            <IconTile icon={icon} size={44} isRound />
-          </Decoration>
-          <View style={styles.text}>
-            <AppText variant="buttonSmall">{title}</AppText>
-            <AppText variant="footnote" color="textSecondary">
-              {detail}
-            </AppText>
-          </View>
-        </View>
+      {benefits.map((benefit) => (
+        <FeatureRow key={benefit.title} {...benefit} />
       ))}
     </View>
   );
@@ -49,7 +37,5 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs
-  },
-  benefit: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  text: { flex: 1 }
+  }
 });

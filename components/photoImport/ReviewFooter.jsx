@@ -4,10 +4,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radii, sizes, spacing } from "../../constants/theme";
 import { useThemedStyles } from "../../contexts/ThemeContext";
 import { useAnnouncement } from "../../hooks/announcement";
-import { openPaywall } from "../../utils/navigation";
 import { countIncludedPhotos, getIncludedDays } from "../../utils/photoImport";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
+import PhotoUpgradeButton from "../paywall/PhotoUpgradeButton";
 
 function describeLimit(photoCount, { photoLimit, remainingCount }) {
   return remainingCount > 0
@@ -39,7 +39,7 @@ export default function ReviewFooter({ draft, quota, onSave }) {
         </AppText>
       )}
       {isOverLimit ? (
-        <Button label="ひとこま プラスを見る" onPress={() => openPaywall("photos")} />
+        <PhotoUpgradeButton />
       ) : (
         <Button
           label={dayCount > 0 ? `${dayCount}日分をのこす` : "のこす日をえらんでください"}

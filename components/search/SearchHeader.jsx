@@ -2,19 +2,15 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { MAX_QUESTION_LENGTH } from "../../constants/limits";
 import { radii, sizes, spacing } from "../../constants/theme";
 import { CompactTextProvider } from "../../contexts/FontScaleContext";
 import { useThemedStyles } from "../../contexts/ThemeContext";
 import { useAccountQuery } from "../../hooks/account";
+import { QUESTION_MESSAGES } from "../../utils/inputMessages";
+import { formatSearchQuota } from "../../utils/searchFormat";
 import AppText from "../common/AppText";
 import FieldError from "../common/FieldError";
 import IconLabel from "../common/IconLabel";
-
-const TEXT_ERROR_MESSAGES = {
-  tooLong: `質問は${MAX_QUESTION_LENGTH}文字までです`,
-  invalidCharacters: "使えない文字がふくまれています"
-};
 
 /** The title and the search counter above children, the question field. */
 export default function SearchHeader({ textError, children }) {
@@ -32,7 +28,7 @@ export default function SearchHeader({ textError, children }) {
           {account?.plan === "free" && (
             <IconLabel
               icon={Sparkles}
-              label={`今日の検索 残り ${account.searchesLeftToday}/${account.dailySearchLimit}`}
+              label={formatSearchQuota(account)}
               variant="label"
               color="textPrimary"
               iconColor="primary"
@@ -43,7 +39,7 @@ export default function SearchHeader({ textError, children }) {
         {children}
         {textError && (
           <FieldError
-            message={TEXT_ERROR_MESSAGES[textError]}
+            message={QUESTION_MESSAGES[textError]}
             variant="label"
             color="onPrimaryContainer"
           />

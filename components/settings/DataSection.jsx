@@ -1,5 +1,5 @@
-import { router } from "expo-router";
 import Images from "lucide-react-native/icons/images";
+import { openPhotoImport } from "../../utils/navigation";
 import ExportRow from "../archive/ExportRow";
 import ImportRow from "../archive/ImportRow";
 import ListRow from "../common/ListRow";
@@ -10,11 +10,7 @@ export default function DataSection() {
   return (
     <ListSection title="プライバシーとデータ">
       <AppLockRow />
-      <ListRow
-        icon={Images}
-        label="写真からふりかえる"
-        onPress={() => router.navigate("/photo-import")}
-      />
+      <ListRow icon={Images} label="写真からふりかえる" onPress={openPhotoImport} />
       <ExportRow />
       <ImportRow />
     </ListSection>

@@ -5,6 +5,7 @@ import { spacing } from "../../constants/theme";
 import { useAccountQuery } from "../../hooks/account";
 import { formatDottedDate, formatJapaneseDate } from "../../utils/dateFormat";
 import { openPaywall } from "../../utils/navigation";
+import { formatSearchQuota } from "../../utils/searchFormat";
 import AccountPlaceholder from "../account/AccountPlaceholder";
 import { getExpiryLabel } from "../account/expiryLabel";
 import ManageSubscriptionButton from "../account/ManageSubscriptionButton";
@@ -29,7 +30,7 @@ export default function PlanCard() {
 }
 
 function FreePlan({ account }) {
-  const { photoCount, photoLimit, searchesLeftToday, dailySearchLimit } = account;
+  const { photoCount, photoLimit } = account;
   return (
     <>
       <View style={styles.row}>
@@ -37,7 +38,7 @@ function FreePlan({ account }) {
           無料プラン
         </AppText>
         <AppText variant="footnote" color="textSecondary">
-          今日の検索 残り {searchesLeftToday}/{dailySearchLimit}
+          {formatSearchQuota(account)}
         </AppText>
       </View>
       <View>

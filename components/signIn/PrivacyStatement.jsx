@@ -1,13 +1,11 @@
 import ImageOff from "lucide-react-native/icons/image-off";
 import Lock from "lucide-react-native/icons/lock";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { spacing } from "../../constants/theme";
-import AppText from "../common/AppText";
 import Card from "../common/Card";
-import Decoration from "../common/Decoration";
-import IconTile from "../common/IconTile";
+import FeatureRow from "../common/FeatureRow";
 
 const STATEMENTS = [
   { icon: Lock, title: "見られるのは、あなただけ", detail: "公開や共有の機能はありません" },
@@ -18,25 +16,13 @@ const STATEMENTS = [
 export default function PrivacyStatement() {
   return (
     <Card style={styles.card}>
-      {STATEMENTS.map(({ icon, title, detail }) => (
-        <View key={title} style={styles.row}>
-          <Decoration>
-            <IconTile icon={icon} size={44} isRound />
-          </Decoration>
-          <View style={styles.text}>
-            <AppText variant="buttonSmall">{title}</AppText>
-            <AppText variant="footnote" color="textSecondary">
-              {detail}
-            </AppText>
-          </View>
-        </View>
+      {STATEMENTS.map((statement) => (
+        <FeatureRow key={statement.title} {...statement} />
       ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg, padding: spacing.xl },
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  text: { flex: 1 }
+  card: { gap: spacing.lg, padding: spacing.xl }
 });

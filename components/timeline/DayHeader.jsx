@@ -1,18 +1,13 @@
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 import { sizes, spacing } from "../../constants/theme";
-import { shiftDate } from "../../utils/calendar";
+import { formatDayName, getRelativeDayName } from "../../utils/calendar";
 import { formatDayNumeral, formatJapaneseDate } from "../../utils/dateFormat";
 import AppText from "../common/AppText";
-import DayName, { formatDayName } from "../entry/DayName";
-
-function getRelativeName(date, today) {
-  if (date === today) return "今日";
-  return date === shiftDate(today, { days: -1 }) ? "きのう" : undefined;
-}
+import DayName from "../entry/DayName";
 
 export default function DayHeader({ date, today, trailing }) {
-  const relativeName = getRelativeName(date, today);
+  const relativeName = getRelativeDayName(date, today);
 
   return (
     <View style={styles.header}>

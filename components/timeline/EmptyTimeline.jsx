@@ -11,7 +11,7 @@ import Icon from "../common/Icon";
 import MascotCircle from "../common/MascotCircle";
 import MessageText from "../common/MessageText";
 import PhotoFrame from "../common/PhotoFrame";
-import PhotoImportButton from "./PhotoImportButton";
+import PhotoImportButton from "../photoImport/PhotoImportButton";
 import SyncRefreshControl from "./SyncRefreshControl";
 
 export default function EmptyTimeline() {

@@ -1,6 +1,6 @@
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useIsOnline } from "../../hooks/network";
-import Banner from "../common/Banner";
+import Banner from "./Banner";
 
 /** Shown only while offline. message says what the user can do. */
 export default function OfflineNotice({ message }) {
