@@ -6,6 +6,7 @@ const TOOLING_DIRECTORIES = ["./dev", "./test", "./e2e", "./benchmarks"];
 
 // A directory may import only from its own row and the rows below it.
 const LAYERS = [
+  ["./services"],
   ["./app"],
   ["./components"],
   ["./hooks"],

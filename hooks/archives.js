@@ -11,9 +11,9 @@ export class InsufficientStorageError extends Error {}
 
 /**
  * A mutation with an integer percentage and cancelTransfer. Unmounting cancels it too.
- * transfer receives { signal, reportProgress(ratio) }, then the argument of mutate.
+ * runTransfer receives { signal, reportProgress(ratio) }, then the argument of mutate.
  */
-function useTransferMutation(transfer, mutationOptions) {
+function useTransferMutation(runTransfer, mutationOptions) {
   const abortControllerRef = useRef(null);
   const [percentage, setPercentage] = useState(0);
   const mutation = useMutation({
@@ -27,7 +27,7 @@ function useTransferMutation(transfer, mutationOptions) {
       const reportProgress = (ratio) => setPercentage(Math.min(Math.floor(ratio * 100), 100));
       const abortController = abortControllerRef.current;
       try {
-        return await transfer({ signal: abortController.signal, reportProgress }, variables);
+        return await runTransfer({ signal: abortController.signal, reportProgress }, variables);
       } catch (error) {
         // Only an abort stops expo/fetch, which otherwise buffers the unread body in memory.
         abortController.abort();

@@ -21,7 +21,7 @@ import { createPhotoProcessor } from "./photoProcessor";
 import { createReminders } from "./reminders";
 import { createSecureStore } from "./secureStore";
 
-/** Builds the adapters for a phone. Screens reach the device only through this object. */
+/** Builds the device adapters that useServices returns. */
 export function createDeviceServices(apiBaseUrl) {
   return {
     config: createConfig(apiBaseUrl),

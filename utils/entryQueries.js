@@ -41,7 +41,7 @@ export const findCoverEntry = (entries) => rankCoverEntries(entries)[0] ?? null;
 
 /**
  * Returns `{ entry, label }` for the latest earlier year with an entry on today's date, or null.
- * A diary younger than a year looks one month back, then one week back.
+ * In a diary's first year, the date one month earlier is used, then one week earlier.
  */
 export function findOnThisDay(entries, today) {
   for (const { date, label } of listOnThisDayCandidates(entries, today)) {
@@ -61,9 +61,9 @@ function listOnThisDayCandidates(entries, today) {
     return [{ date, label: `${getYear(today) - getYear(date)}年前の今日` }];
   }
 
-  const isYoungDiary =
+  const isInFirstYear =
     entries.length > 0 && entries.at(-1).localDate > shiftDate(today, { years: -1 });
-  if (!isYoungDiary) return [];
+  if (!isInFirstYear) return [];
 
   const monthAgo = { date: shiftDate(today, { months: -1 }), label: "1か月前の今日" };
   const weekAgo = { date: shiftDate(today, { weeks: -1 }), label: "1週間前の今日" };

@@ -15,7 +15,7 @@ function findScanOffset(bytes) {
 
 /**
  * Reports whether `bytes` are the start of a JPEG that stops before the end-of-image marker.
- * Platform decoders accept such a file and fill the missing rows with grey.
+ * Platform decoders accept such a file and fill the missing rows with gray.
  */
 export function isTruncatedJpeg(bytes) {
   if (bytes.length < 2) return true;

@@ -1,6 +1,6 @@
 import { useHasLargeText } from "../../hooks/layout";
 
-/** Wraps nonessential content, such as a mascot or an icon, that is omitted when large text needs its space. */
+/** Wraps a mascot, an icon or other nonessential content, which large text omits. */
 export default function Decoration({ children }) {
   return useHasLargeText() ? null : children;
 }

@@ -81,7 +81,7 @@ const COLUMNS = {
   datetime: [...DATE_COLUMNS, ...TIME_COLUMNS]
 };
 
-/** A click on a neighbouring row turns the wheel; a transparent select covers the middle row. */
+/** A click on a neighboring row turns the wheel; a transparent select covers the middle row. */
 function Wheel({ column, value, maximumDate, onChange }) {
   const styles = useThemedStyles(createStyles);
   const { name, suffix = "", separator, digitCount = 1, width, setNumber, getStart } = column;

@@ -1,5 +1,5 @@
 const DELETION = "deletion";
-// Marking a favourite does not restore a deleted entry.
+// Marking a favorite does not restore a deleted entry.
 const RESTORING_FIELDS = ["note", "occurredAt", "placeName", "photoIds", "tags"];
 
 function compareEdits(first, second) {

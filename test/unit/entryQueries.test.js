@@ -13,8 +13,8 @@ describe("findOnThisDay", () => {
   test.each([
     ["the latest earlier year", ["2024-09-26", "2021-09-26"], "2年前の今日"],
     ["a year over a month", ["2026-08-26", "2025-09-26"], "1年前の今日"],
-    ["a month over a week in a young diary", ["2026-09-19", "2026-08-26"], "1か月前の今日"],
-    ["a week in a young diary", ["2026-09-19"], "1週間前の今日"]
+    ["a month over a week in the first year", ["2026-09-19", "2026-08-26"], "1か月前の今日"],
+    ["a week in the first year", ["2026-09-19"], "1週間前の今日"]
   ])("picks %s", (_, dates, expectedLabel) => {
     expect(findOnThisDay(buildDiary(dates), "2026-09-26").label).toBe(expectedLabel);
   });
