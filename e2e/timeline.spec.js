@@ -117,14 +117,15 @@ test.describe("the photo viewer", () => {
 
   test("zooms with a pinch", async ({ page, context }) => {
     const devTools = await context.newCDPSession(page);
-    const touchAt = (type, distance) =>
+    const dispatchPinchEvent = (type, distance) =>
       devTools.send("Input.dispatchTouchEvent", {
         type,
         touchPoints: [-1, 1].map((side) => ({ x: 195 + side * distance, y: 420 }))
       });
 
-    await touchAt("touchStart", 20);
-    for (let distance = 30; distance <= 150; distance += 10) await touchAt("touchMove", distance);
+    await dispatchPinchEvent("touchStart", 20);
+    for (let distance = 30; distance <= 150; distance += 10)
+      await dispatchPinchEvent("touchMove", distance);
 
     const photo = page.getByRole("img", { name: "1枚目の写真" });
     await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(700);

@@ -8,8 +8,8 @@ import {
   rejectWithFullDisk,
   typeText
 } from "../support/compose";
-import { pressControl } from "../support/pressControl";
 import { buildEntry } from "../support/factories";
+import { pressControl } from "../support/pressControl";
 import { renderRoute } from "../support/renderRoute";
 
 async function openEditor(entry) {
@@ -25,14 +25,22 @@ describe("a new entry", () => {
     expect(getButton("保存")).toBeDisabled();
   });
 
-  test("is saved offline with haptic feedback and shown on Timeline", async () => {
-    const { services } = await renderRoute("/compose", { isConnected: false });
+  test("is saved offline and shown on Timeline", async () => {
+    await renderRoute("/compose", { isConnected: false });
 
     await typeText("ひとこと", "雨の鎌倉");
     await pressControl("保存");
 
     expect(screen).toHavePathname("/");
     expect(screen.getByText("雨の鎌倉")).toBeOnTheScreen();
+  });
+
+  test("plays the success haptic when saved", async () => {
+    const { services } = await renderRoute("/compose");
+    await typeText("ひとこと", "雨の鎌倉");
+
+    await pressControl("保存");
+
     expect(services.haptics.playSuccess).toHaveBeenCalled();
   });
 

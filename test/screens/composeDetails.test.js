@@ -7,11 +7,11 @@ import {
   getButton,
   listServerEntries,
   pickPhotos,
-  turnDatePicker,
+  setPickerDate,
   typeText
 } from "../support/compose";
-import { pressControl } from "../support/pressControl";
 import { buildEntry } from "../support/factories";
+import { pressControl } from "../support/pressControl";
 import { renderRoute } from "../support/renderRoute";
 
 describe("the date", () => {
@@ -44,7 +44,7 @@ describe("the date", () => {
     const { api } = await renderRoute(`/compose?entryId=${entry.id}`, { entries: [entry] });
 
     await pressControl(/^時刻/);
-    turnDatePicker("2026-05-05T20:00");
+    setPickerDate("2026-05-05T20:00");
     await pressControl("この日時にする");
     await pressControl("保存");
 
@@ -57,7 +57,7 @@ describe("the date", () => {
     await renderRoute("/compose");
 
     await pressControl(/^日付/);
-    turnDatePicker("2099-01-01T00:00");
+    setPickerDate("2099-01-01T00:00");
 
     expect(getButton("この日時にする")).toBeDisabled();
   });

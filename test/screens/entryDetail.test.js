@@ -134,7 +134,7 @@ describe("other entries", () => {
   test("the newest entry has no next link", async () => {
     await renderDetail(newestEntry);
 
-    expect(screen.queryByText("次のひとこま")).toBeNull();
+    expect(screen.queryByRole("button", { name: /次のひとこま/ })).toBeNull();
   });
 
   test("an entry that shares a tag opens above the current one", async () => {

@@ -7,7 +7,7 @@ import {
   listServerEntries,
   pickPhotos,
   rejectWithFullDisk,
-  turnDatePicker,
+  setPickerDate,
   typeText
 } from "../support/compose";
 import { pressControl } from "../support/pressControl";
@@ -83,7 +83,7 @@ test("a photo without a date is saved on the date that the user gives", async ()
   const { api } = await importPhotos([buildPickedPhoto()]);
 
   await pressControl("1枚目の写真の日付をえらぶ");
-  turnDatePicker("2025-04-02T12:00");
+  setPickerDate("2025-04-02T12:00");
   await pressControl("この日時にする");
   await pressControl("1日分をのこす");
 

@@ -2,12 +2,10 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { API_BASE_URL, buildErrorResponse } from "../fakes/api";
 import { buildEntry } from "../support/factories";
+import { pressControl } from "../support/pressControl";
 import { advanceTime, renderRoute } from "../support/renderRoute";
 
-async function pressSignIn() {
-  fireEvent.press(screen.getByRole("button", { name: "サインインしてはじめる" }));
-  await advanceTime();
-}
+const pressSignIn = () => pressControl("サインインしてはじめる");
 
 test("a signed-out launch shows the privacy statement", async () => {
   await renderRoute("/", { isSignedIn: false });

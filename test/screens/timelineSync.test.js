@@ -2,13 +2,13 @@ import { act, screen } from "expo-router/testing-library";
 import { AccessibilityInfo, RefreshControl } from "react-native";
 import { durations } from "../../constants/theme";
 import { buildErrorResponse } from "../fakes/api";
-import { pressControl } from "../support/pressControl";
 import { buildEntryOn } from "../support/datedEntry";
+import { pressControl } from "../support/pressControl";
 import { advanceTime } from "../support/renderRoute";
 import { renderRouteToday, TODAY } from "../support/renderRouteToday";
 
 const entry = buildEntryOn(TODAY);
-const neverRespond = () => new Promise(() => {});
+const stallResponse = () => new Promise(() => {});
 
 async function editEntryAndReturn() {
   await pressControl(/海でかき氷/);
@@ -39,7 +39,7 @@ test("the offline banner is announced", async () => {
 
 test.each([
   ["同期待ち", { isConnected: false }],
-  ["同期中", { routes: { "PUT /entries/{id}": neverRespond } }],
+  ["同期中", { routes: { "PUT /entries/{id}": stallResponse } }],
   [
     "同期できませんでした",
     { routes: { "PUT /entries/{id}": () => buildErrorResponse(422, "invalid_request") } }
@@ -86,7 +86,7 @@ test("pull-to-refresh shows an entry from another phone", async () => {
 
 test("the refresh indicator stays while the sync runs", async () => {
   const { api } = await renderRouteToday("/", { entries: [entry] });
-  api.setRoute("GET /entries", neverRespond);
+  api.setRoute("GET /entries", stallResponse);
 
   await pullToRefresh();
 
@@ -111,7 +111,7 @@ test("a failed pull-to-refresh shows a toast", async () => {
 });
 
 test("a new phone shows the skeleton, not the empty state, until the first page arrives", async () => {
-  await renderRouteToday("/", { isSignedIn: false, routes: { "GET /entries": neverRespond } });
+  await renderRouteToday("/", { isSignedIn: false, routes: { "GET /entries": stallResponse } });
 
   await pressControl("サインインしてはじめる");
 
@@ -124,7 +124,7 @@ test("a download of several pages shows its progress", async () => {
   ["2026-09-01", "2026-09-02", "2026-09-03"].forEach((date) => api.updateEntry(buildEntryOn(date)));
   api.pageSize = 2;
   api.setRoute("GET /entries", ({ callDefault }) => {
-    api.setRoute("GET /entries", neverRespond);
+    api.setRoute("GET /entries", stallResponse);
     return callDefault();
   });
 

@@ -27,8 +27,8 @@ export async function pickPhotos(services, pickedPhotos, buttonName = "写真を
   await pressControl(buttonName);
 }
 
-/** Turns the open date picker to wallClockTime, "yyyy-MM-ddTHH:mm". */
-export function turnDatePicker(wallClockTime) {
+/** Sets the open date picker to wallClockTime, "yyyy-MM-ddTHH:mm". */
+export function setPickerDate(wallClockTime) {
   fireEvent(screen.getByTestId("date-time-picker"), "change", new Date(wallClockTime));
 }
 

@@ -27,7 +27,7 @@ export async function startSync(options) {
 
   const getDiary = () => manager.getState().diary;
 
-  async function syncNow() {
+  async function runSync() {
     getDiary().syncScheduler.requestSync();
     await runPendingWork();
   }
@@ -45,7 +45,7 @@ export async function startSync(options) {
     for (const photo of photos) await photoStorage.storePhoto("file:///camera.jpg", photo.id);
     const photoIds = photoCount > 0 ? photos.map((photo) => photo.id) : undefined;
     await entryStore.saveEntry({ id, photoIds, ...fields }, photos);
-    await syncNow();
+    await runSync();
     return entryStore.getEntry(id);
   }
 
@@ -55,7 +55,7 @@ export async function startSync(options) {
     services,
     manager,
     getDiary,
-    syncNow,
+    runSync,
     relaunchApp,
     saveEntry,
     getEntry: (entryId) => getDiary().entryStore.getEntry(entryId),

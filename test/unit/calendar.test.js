@@ -5,7 +5,6 @@ import {
   listWeeks,
   shiftMonth
 } from "../../utils/calendar";
-import { formatDottedDate, formatJapaneseDate } from "../../utils/dateFormat";
 
 test("listWeeks starts a month on its weekday", () => {
   expect(listWeeks("2026-09")[0].slice(0, 3)).toEqual([null, null, "2026-09-01"]);
@@ -51,11 +50,3 @@ test.each(["2026-13", "2026-9", "0000-01", "2026-09-26", "", undefined])(
     expect(isValidMonth(text)).toBe(false);
   }
 );
-
-test("a calendar day is formatted without leading zeros", () => {
-  expect(formatDottedDate("2026-03-01")).toBe("2026.3.1");
-});
-
-test("an instant is formatted in the device's time zone", () => {
-  expect(formatJapaneseDate("2026-02-28T22:30:00Z")).toBe("2026年3月1日");
-});

@@ -12,7 +12,6 @@ import {
   setDraftPhotoPlace
 } from "../../utils/draft";
 import { getDeviceEntryTime, getLocalDate } from "../../utils/entryTime";
-import { addTypedTags } from "../../utils/tagInput";
 import { buildEntry } from "../support/factories";
 
 const NOW = new Date("2026-09-26T21:04:00+09:00");
@@ -89,14 +88,4 @@ test("stray spaces are not saved", () => {
     note: "海",
     placeName: null
   });
-});
-
-test.each([
-  ["夕日、かき氷", ["海", "夕日", "かき氷"]],
-  ["＃夕日　＃Ｃａｆｅ", ["海", "夕日", "cafe"]],
-  ["New York", ["海", "new york"]],
-  [" #海 ", ["海"]],
-  ["#、", ["海"]]
-])("typing the tags %j gives %j", (text, expected) => {
-  expect(addTypedTags(["海"], text)).toEqual(expected);
 });

@@ -23,7 +23,7 @@ test("saving an edit of an entry that another phone just deleted keeps its other
   const entry = buildEntry({ placeName: "由比ヶ浜" });
   const phone = await startSync({ entries: [entry] });
   deleteOnAnotherPhone(phone.api, entry);
-  await phone.syncNow();
+  await phone.runSync();
 
   await phone.saveEntry({ id: entry.id, note: "雨の鎌倉" });
 
@@ -40,7 +40,7 @@ test("an edit saved while another phone's deletion is being stored keeps the oth
     return setItem(key, value);
   };
   deleteOnAnotherPhone(phone.api, entry);
-  await phone.syncNow();
+  await phone.runSync();
 
   phone.getDiary().entryStore.saveEntry({ id: entry.id, placeName: "長谷寺" });
   await runPendingWork(1000);
@@ -101,13 +101,13 @@ describe("a photo whose entry another phone deletes before the upload", () => {
     const entry = phone.api.entries.get(id);
     deleteOnAnotherPhone(phone.api, entry);
     phone.api.removeRoute(UPLOAD_ROUTE);
-    await phone.syncNow();
+    await phone.runSync();
     return { phone, entry };
   }
 
   async function expireRetention(phone) {
     await runPendingWork(RETENTION_MS);
-    await phone.syncNow();
+    await phone.runSync();
   }
 
   test("is uploaded when a later edit restores the entry", async () => {
@@ -145,7 +145,7 @@ describe("a photo whose entry another phone deletes before the upload", () => {
     await expireRetention(phone);
     phone.api.updateEntry(entry);
 
-    await phone.syncNow();
+    await phone.runSync();
 
     expect(phone.api.entries.get(entry.id)).toMatchObject({ note: "雨の鎌倉", photoIds: [] });
   });

@@ -22,7 +22,7 @@ test("saving the same entry twice sends it once", async () => {
   const fields = { id: buildEntry().id, note: "雨の鎌倉" };
 
   await Promise.all([saveEntry(fields), saveEntry(fields)]);
-  await phone.syncNow();
+  await phone.runSync();
 
   expect(phone.api.listRequests(PUT_ROUTE)).toHaveLength(1);
   expect(phone.listNotes()).toEqual(["雨の鎌倉"]);
@@ -111,7 +111,7 @@ describe("an entry that the server rejects", () => {
   test("keeps its text in the error state and is not retried", async () => {
     const { phone, id } = await saveRejectedEntry();
 
-    await phone.syncNow();
+    await phone.runSync();
     await runPendingWork(TEN_MINUTES_MS);
 
     expect(phone.getEntry(id)).toMatchObject({ note: "雨の鎌倉", syncState: "error" });
@@ -137,7 +137,7 @@ describe("an entry that the server rejects", () => {
     const { phone, id } = await saveRejectedEntry();
 
     phone.getDiary().entryStore.clearSyncErrors(id);
-    await phone.syncNow();
+    await phone.runSync();
 
     expect(phone.getEntry(id).syncState).toBe("synced");
   });
@@ -168,7 +168,7 @@ test("after the server is restored from a backup, the phone sends the lost entry
   phone.api.entries.clear();
   phone.api.epoch += 1;
 
-  await phone.syncNow();
+  await phone.runSync();
 
   expect(phone.api.entries.get(id)).toMatchObject({
     note: "雨の鎌倉",

@@ -4,7 +4,8 @@ import { runPendingWork, startSync } from "../../support/startSync";
 const ANDROID_MAX_VALUE_BYTES = 2 * 1024 * 1024;
 const EIGHT_HOURS_MS = 8 * 60 * 60 * 1000;
 
-function buildDailyEntries(entryCount, overrides) {
+/** Builds entries eight hours apart, newest first. */
+function buildEntrySeries(entryCount, overrides) {
   return Array.from({ length: entryCount }, (_, index) => {
     const occurredAt = new Date(Date.parse("2026-08-31") - index * EIGHT_HOURS_MS).toISOString();
     return buildEntry({ occurredAt, ...overrides });
@@ -28,7 +29,7 @@ function failWritesAfter({ keyValueStore }, writeCount) {
 }
 
 test("offline creations, edits and deletions survive a relaunch", async () => {
-  const [editedEntry, deletedEntry] = buildDailyEntries(2);
+  const [editedEntry, deletedEntry] = buildEntrySeries(2);
   const phone = await startSync({ entries: [editedEntry, deletedEntry], isConnected: false });
   await phone.saveEntry({ note: "雨の鎌倉", occurredAt: "2026-09-01T00:00:00Z" });
   await phone.saveEntry({ id: editedEntry.id, note: "ランチは蕎麦" });
@@ -75,7 +76,7 @@ test.each([0, 1, 2, 3, 4, 5, 6])(
 );
 
 test("3,000 entries of 200 characters and the outbox load after a relaunch", async () => {
-  const entries = buildDailyEntries(3000, { note: "あ".repeat(200) });
+  const entries = buildEntrySeries(3000, { note: "あ".repeat(200) });
   const phone = await startSync({ entries, isConnected: false });
   await phone.saveEntry({ note: "雨の鎌倉" });
 
@@ -96,7 +97,7 @@ test("3,000 entries of one month are stored in values that Android can read", as
   const phone = await startSync();
   entries.forEach(phone.api.updateEntry);
 
-  await phone.syncNow();
+  await phone.runSync();
 
   const valueSizes = [...phone.services.keyValueStore.values.values()].map(({ length }) => length);
   expect(phone.listEntries()).toHaveLength(3000);
@@ -121,7 +122,7 @@ test("an edit does not overwrite an outbox value that was unreadable at launch",
 });
 
 test("the newest month is shown while older months are still loading", async () => {
-  const phone = await startSync({ entries: buildDailyEntries(200) });
+  const phone = await startSync({ entries: buildEntrySeries(200) });
   const { keyValueStore } = phone.services;
   const { getItem } = keyValueStore;
   const julyRead = new Promise((resolve) => setTimeout(resolve, 1000));
@@ -140,7 +141,7 @@ test.each([
   ["unreadable", (values, key) => values.set(key, "damaged")],
   ["missing", (values, key) => values.delete(key)]
 ])("a month that is %s is downloaded again", async (_, damageValue) => {
-  const phone = await startSync({ entries: buildDailyEntries(200) });
+  const phone = await startSync({ entries: buildEntrySeries(200) });
   damageValue(phone.services.keyValueStore.values, findKey(phone.services, "2026-07/0"));
   jest.spyOn(console, "warn").mockImplementation(() => {});
 
@@ -159,7 +160,7 @@ test("stored values contain no diary text", async () => {
 });
 
 test("a change to one entry keeps the identity of the others", async () => {
-  const phone = await startSync({ entries: buildDailyEntries(2) });
+  const phone = await startSync({ entries: buildEntrySeries(2) });
   const [changedEntry, otherEntry] = phone.listEntries();
 
   await phone.saveEntry({ id: changedEntry.id, isFavorite: true });
@@ -184,7 +185,7 @@ test("a local day stays contiguous after a flight across the date line", async (
 });
 
 test("edits that the server acknowledges at the same time all survive a relaunch", async () => {
-  const entries = buildDailyEntries(3);
+  const entries = buildEntrySeries(3);
   const phone = await startSync({ entries, isConnected: false });
   for (const { id } of entries) await phone.saveEntry({ id, isFavorite: true });
   await phone.setConnected(true);

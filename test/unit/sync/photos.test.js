@@ -57,19 +57,39 @@ test("an uploaded photo moves from durable storage to the image cache", async ()
   expect([...phone.services.photoFiles.files.keys()]).toEqual([expect.stringContaining("cache")]);
 });
 
-test("a deletion that is sent twice removes the entry's four photos once", async () => {
-  const phone = await startSync({ account: { photoCount: 10 } });
+test("deleting an entry deletes its photo files", async () => {
+  const phone = await startSync();
   const { id } = await phone.saveEntry({ photoCount: 4 });
-  replaceNextResponse(phone.api, "DELETE /entries/{id}", dropResponse);
 
   await phone.getDiary().entryStore.deleteEntry(id);
-  await phone.syncNow();
-  await runPendingWork(TEN_MINUTES_MS);
+  await phone.runSync();
 
-  const [firstRequest, secondRequest] = phone.api.listRequests("DELETE /entries/{id}");
-  expect(secondRequest.query).toEqual(firstRequest.query);
-  expect(phone.services.queryClient.getQueryData(["account"]).photoCount).toBe(10);
   expect(phone.services.photoFiles.files.size).toBe(0);
+});
+
+describe("a deletion whose response is dropped", () => {
+  async function deleteWithDroppedResponse() {
+    const phone = await startSync({ account: { photoCount: 10 } });
+    const { id } = await phone.saveEntry({ photoCount: 4 });
+    replaceNextResponse(phone.api, "DELETE /entries/{id}", dropResponse);
+    await phone.getDiary().entryStore.deleteEntry(id);
+    await phone.runSync();
+    await runPendingWork(TEN_MINUTES_MS);
+    return phone;
+  }
+
+  test("is repeated with the same stamp", async () => {
+    const { api } = await deleteWithDroppedResponse();
+
+    const [firstRequest, secondRequest] = api.listRequests("DELETE /entries/{id}");
+    expect(secondRequest.query).toEqual(firstRequest.query);
+  });
+
+  test("still updates the cached photo count", async () => {
+    const { services } = await deleteWithDroppedResponse();
+
+    expect(services.queryClient.getQueryData(["account"]).photoCount).toBe(10);
+  });
 });
 
 test("a photo that is removed before its upload is never sent", async () => {
@@ -132,7 +152,7 @@ describe("with three photos queued and 99 on the server", () => {
     const phone = await reachPhotoLimit();
 
     await phone.getDiary().entryStore.deleteEntry(storedEntry.id);
-    await phone.syncNow();
+    await phone.runSync();
 
     expect(phone.api.listRequests(UPLOAD_ROUTE)).toHaveLength(4);
     expect(phone.getDiary().entryStore.getState().blockedPhotoCount).toBe(1);

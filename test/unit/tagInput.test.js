@@ -1,0 +1,11 @@
+import { addTypedTags } from "../../utils/tagInput";
+
+test.each([
+  ["夕日、かき氷", ["海", "夕日", "かき氷"]],
+  ["＃夕日　＃Ｃａｆｅ", ["海", "夕日", "cafe"]],
+  ["New York", ["海", "new york"]],
+  [" #海 ", ["海"]],
+  ["#、", ["海"]]
+])("typing the tags %j gives %j", (text, expected) => {
+  expect(addTypedTags(["海"], text)).toEqual(expected);
+});
