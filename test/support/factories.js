@@ -63,3 +63,8 @@ export function buildEntry(overrides = {}) {
     ...overrides
   };
 }
+
+/** Builds an entry at noon in Japan on date ("yyyy-MM-dd"). */
+export function buildEntryOn(date, overrides) {
+  return buildEntry({ occurredAt: `${date}T03:00:00.000Z`, ...overrides });
+}

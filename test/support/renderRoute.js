@@ -5,6 +5,9 @@ import { SessionProvider } from "../../contexts/SessionContext";
 import { createTestQueryClient } from "../fakes/syncServices";
 import { createPhone } from "./phone";
 
+/** A Saturday, three days after 秋分の日. */
+export const TODAY = "2026-09-26";
+
 /** Advances the fake timers by durationMs and renders what the promises due by then change. */
 export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -39,4 +42,10 @@ async function launchApp(url, { api, services }) {
 /** Starts the whole app at url, under fake timers. options are those of createPhone. */
 export async function renderRoute(url, options) {
   return launchApp(url, await createPhone(options));
+}
+
+/** renderRoute with the clock at 21:04 on TODAY. */
+export function renderRouteToday(url, options) {
+  jest.useFakeTimers({ now: new Date(`${TODAY}T21:04:00+09:00`) });
+  return renderRoute(url, options);
 }

@@ -4,8 +4,7 @@ import {
   findOnThisDay,
   findRelatedEntries
 } from "../../utils/entryQueries";
-import { buildEntryOn } from "../support/datedEntry";
-import { buildEntry } from "../support/factories";
+import { buildEntry, buildEntryOn } from "../support/factories";
 
 const buildDiary = (dates) => dates.map((date) => buildEntryOn(date));
 

@@ -1,5 +1,5 @@
 import { buildGridItems } from "../../utils/photoGrid";
-import { buildEntryOn } from "../support/datedEntry";
+import { buildEntryOn } from "../support/factories";
 
 const entries = ["2026-09-04", "2026-09-03", "2026-09-02", "2026-09-01", "2026-08-31"].map((date) =>
   buildEntryOn(date, { photoIds: [date] })

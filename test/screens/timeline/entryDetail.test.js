@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { openEntry } from "../../utils/navigation";
-import { buildEntryOn } from "../support/datedEntry";
-import { pressControl } from "../support/pressControl";
-import { renderRouteToday } from "../support/renderRouteToday";
+import { openEntry } from "../../../utils/navigation";
+import { buildEntryOn } from "../../support/factories";
+import { pressControl } from "../../support/pressControl";
+import { renderRouteToday } from "../../support/renderRoute";
 
 const newestEntry = buildEntryOn("2026-09-24", { note: "金木犀の香り", tags: ["秋"] });
 const templeEntry = buildEntryOn("2025-11-23", {

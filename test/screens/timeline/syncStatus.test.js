@@ -1,11 +1,10 @@
 import { act, screen } from "expo-router/testing-library";
 import { AccessibilityInfo, RefreshControl } from "react-native";
-import { durations } from "../../constants/theme";
-import { buildErrorResponse } from "../fakes/api";
-import { buildEntryOn } from "../support/datedEntry";
-import { pressControl } from "../support/pressControl";
-import { advanceTime } from "../support/renderRoute";
-import { renderRouteToday, TODAY } from "../support/renderRouteToday";
+import { durations } from "../../../constants/theme";
+import { buildErrorResponse } from "../../fakes/api";
+import { buildEntryOn } from "../../support/factories";
+import { pressControl } from "../../support/pressControl";
+import { advanceTime, renderRouteToday, TODAY } from "../../support/renderRoute";
 
 const entry = buildEntryOn(TODAY);
 const stallResponse = () => new Promise(() => {});

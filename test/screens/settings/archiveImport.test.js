@@ -1,8 +1,8 @@
 import { screen } from "expo-router/testing-library";
 
-import { API_BASE_URL } from "../fakes/api";
-import { pressControl } from "../support/pressControl";
-import { renderRoute } from "../support/renderRoute";
+import { API_BASE_URL } from "../../fakes/api";
+import { pressControl } from "../../support/pressControl";
+import { renderRoute } from "../../support/renderRoute";
 
 const REPORT = {
   addedEntryCount: 50,

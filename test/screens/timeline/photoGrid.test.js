@@ -1,7 +1,7 @@
 import { screen } from "expo-router/testing-library";
-import { buildEntryOn } from "../support/datedEntry";
-import { pressControl } from "../support/pressControl";
-import { renderRouteToday, TODAY } from "../support/renderRouteToday";
+import { buildEntryOn } from "../../support/factories";
+import { pressControl } from "../../support/pressControl";
+import { renderRouteToday, TODAY } from "../../support/renderRoute";
 
 const cakeEntry = buildEntryOn(TODAY, {
   note: "誕生日ケーキ",

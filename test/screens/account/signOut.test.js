@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
-import { pressControl } from "../support/pressControl";
-import { advanceTime, renderRoute } from "../support/renderRoute";
+import { pressControl } from "../../support/pressControl";
+import { advanceTime, renderRoute } from "../../support/renderRoute";
 
 async function signOut() {
   await pressControl("サインアウト");

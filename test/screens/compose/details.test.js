@@ -1,7 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
-import { PermissionDeniedError } from "../../utils/captureErrors";
-import { buildPickedPhoto } from "../fakes/photoPicker";
+import { PermissionDeniedError } from "../../../utils/captureErrors";
+import { buildPickedPhoto } from "../../fakes/photoPicker";
 import {
   COORDINATES,
   getButton,
@@ -9,10 +9,10 @@ import {
   pickPhotos,
   setPickerDate,
   typeText
-} from "../support/compose";
-import { buildEntry } from "../support/factories";
-import { pressControl } from "../support/pressControl";
-import { renderRoute } from "../support/renderRoute";
+} from "../../support/compose";
+import { buildEntry } from "../../support/factories";
+import { pressControl } from "../../support/pressControl";
+import { renderRoute } from "../../support/renderRoute";
 
 describe("the date", () => {
   test("defaults to the first photo's capture time", async () => {

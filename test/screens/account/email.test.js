@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
-import { buildErrorResponse } from "../fakes/api";
-import { pressControl } from "../support/pressControl";
-import { buildAccount } from "../support/factories";
-import { renderRoute } from "../support/renderRoute";
+import { buildErrorResponse } from "../../fakes/api";
+import { buildAccount } from "../../support/factories";
+import { pressControl } from "../../support/pressControl";
+import { renderRoute } from "../../support/renderRoute";
 
 const CODE_ROUTE = "POST /account/email/code";
 const CHANGE_ROUTE = "PUT /account/email";

@@ -1,13 +1,13 @@
-import { buildPickedPhoto } from "../fakes/photoPicker";
+import { buildPickedPhoto } from "../../fakes/photoPicker";
 import {
   changeOnAnotherPhone,
   COORDINATES,
   listServerEntries,
   pickPhotos,
   typeText
-} from "../support/compose";
-import { pressControl } from "../support/pressControl";
-import { advanceTime, renderRoute } from "../support/renderRoute";
+} from "../../support/compose";
+import { pressControl } from "../../support/pressControl";
+import { advanceTime, renderRoute } from "../../support/renderRoute";
 
 const GEOCODER_DELAY_MS = 5000;
 

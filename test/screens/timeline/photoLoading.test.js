@@ -1,11 +1,11 @@
 import { act, screen } from "expo-router/testing-library";
 
-import { openOutbox } from "../../storage/outbox";
-import { openPhotoStorage } from "../../storage/photoStorage";
-import { openUserStorage } from "../../storage/userStorage";
-import { buildErrorResponse } from "../fakes/api";
-import { buildEntry, buildPhoto } from "../support/factories";
-import { advanceTime, renderRoute } from "../support/renderRoute";
+import { openOutbox } from "../../../storage/outbox";
+import { openPhotoStorage } from "../../../storage/photoStorage";
+import { openUserStorage } from "../../../storage/userStorage";
+import { buildErrorResponse } from "../../fakes/api";
+import { buildEntry, buildPhoto } from "../../support/factories";
+import { advanceTime, renderRoute } from "../../support/renderRoute";
 
 const URL_ROUTE = "POST /photos/urls";
 

@@ -2,8 +2,8 @@ import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 import { DeviceEventEmitter, Platform } from "react-native";
 
-import { buildErrorResponse } from "../fakes/api";
-import { buildPickedPhoto } from "../fakes/photoPicker";
+import { buildErrorResponse } from "../../fakes/api";
+import { buildPickedPhoto } from "../../fakes/photoPicker";
 import {
   buildPickedPhotos,
   getButton,
@@ -11,10 +11,10 @@ import {
   queryPhotoSlots,
   rejectWithFullDisk,
   typeText
-} from "../support/compose";
-import { pressControl } from "../support/pressControl";
-import { buildEntry } from "../support/factories";
-import { advanceTime, renderRoute } from "../support/renderRoute";
+} from "../../support/compose";
+import { buildEntry } from "../../support/factories";
+import { pressControl } from "../../support/pressControl";
+import { advanceTime, renderRoute } from "../../support/renderRoute";
 
 async function startDraft() {
   const app = await renderRoute("/");

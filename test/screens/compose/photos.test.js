@@ -1,16 +1,16 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
-import { buildPickedPhoto } from "../fakes/photoPicker";
+import { buildPickedPhoto } from "../../fakes/photoPicker";
 import {
   buildPickedPhotos,
   listServerEntries,
   pickPhotos,
   queryPhotoSlots,
   rejectWithFullDisk
-} from "../support/compose";
-import { pressControl } from "../support/pressControl";
-import { buildAccount, buildEntry, buildPhoto } from "../support/factories";
-import { advanceTime, renderRoute } from "../support/renderRoute";
+} from "../../support/compose";
+import { buildAccount, buildEntry, buildPhoto } from "../../support/factories";
+import { pressControl } from "../../support/pressControl";
+import { advanceTime, renderRoute } from "../../support/renderRoute";
 
 test("a library photo is saved from Timeline in three taps", async () => {
   const { api, services } = await renderRoute("/");

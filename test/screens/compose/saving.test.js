@@ -7,10 +7,10 @@ import {
   listServerEntries,
   rejectWithFullDisk,
   typeText
-} from "../support/compose";
-import { buildEntry } from "../support/factories";
-import { pressControl } from "../support/pressControl";
-import { renderRoute } from "../support/renderRoute";
+} from "../../support/compose";
+import { buildEntry } from "../../support/factories";
+import { pressControl } from "../../support/pressControl";
+import { renderRoute } from "../../support/renderRoute";
 
 async function openEditor(entry) {
   return renderRoute(`/compose?entryId=${entry.id}`, { entries: [entry] });

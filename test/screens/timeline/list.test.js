@@ -1,10 +1,9 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { durations } from "../../constants/theme";
-import * as entryFormat from "../../utils/entryFormat";
-import { buildEntryOn } from "../support/datedEntry";
-import { advanceTime } from "../support/renderRoute";
-import { renderRouteToday, TODAY } from "../support/renderRouteToday";
-import { pressControl } from "../support/pressControl";
+import { durations } from "../../../constants/theme";
+import * as entryFormat from "../../../utils/entryFormat";
+import { buildEntryOn } from "../../support/factories";
+import { pressControl } from "../../support/pressControl";
+import { advanceTime, renderRouteToday, TODAY } from "../../support/renderRoute";
 
 const cafeEntry = buildEntryOn("2026-09-25", { note: "窓ぎわでラテ", tags: ["カフェ"] });
 const walkEntry = buildEntryOn("2026-09-23", {

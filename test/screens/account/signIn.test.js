@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
-import { API_BASE_URL, buildErrorResponse } from "../fakes/api";
-import { buildEntry } from "../support/factories";
-import { pressControl } from "../support/pressControl";
-import { advanceTime, renderRoute } from "../support/renderRoute";
+import { API_BASE_URL, buildErrorResponse } from "../../fakes/api";
+import { buildEntry } from "../../support/factories";
+import { pressControl } from "../../support/pressControl";
+import { advanceTime, renderRoute } from "../../support/renderRoute";
 
 const pressSignIn = () => pressControl("サインインしてはじめる");
 

@@ -1,11 +1,11 @@
 import { screen } from "expo-router/testing-library";
 
-import { createBilling } from "../../services/billing";
-import { buildErrorResponse } from "../fakes/api";
-import { createFakeBilling, PURCHASE } from "../fakes/billing";
-import { pressControl } from "../support/pressControl";
-import { buildAccount, USER_ID } from "../support/factories";
-import { advanceTime, renderRoute } from "../support/renderRoute";
+import { createBilling } from "../../../services/billing";
+import { buildErrorResponse } from "../../fakes/api";
+import { createFakeBilling, PURCHASE } from "../../fakes/billing";
+import { buildAccount, USER_ID } from "../../support/factories";
+import { pressControl } from "../../support/pressControl";
+import { advanceTime, renderRoute } from "../../support/renderRoute";
 
 const RECEIPT_ROUTE = "POST /billing/receipts";
 const SUBSCRIBE_LABEL = "プラスをはじめる";

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
-import { buildPickedPhoto } from "../fakes/photoPicker";
+import { buildPickedPhoto } from "../../fakes/photoPicker";
 import {
   COORDINATES,
   getButton,
@@ -9,9 +9,9 @@ import {
   rejectWithFullDisk,
   setPickerDate,
   typeText
-} from "../support/compose";
-import { pressControl } from "../support/pressControl";
-import { advanceTime, renderRoute } from "../support/renderRoute";
+} from "../../support/compose";
+import { pressControl } from "../../support/pressControl";
+import { advanceTime, renderRoute } from "../../support/renderRoute";
 
 const MORNING = buildPickedPhoto({
   localDateTime: "2026-08-15T07:10:00",

@@ -1,9 +1,9 @@
 import { act, screen } from "expo-router/testing-library";
 
-import { createFakeDeviceAuthentication } from "../fakes/deviceAuthentication";
-import { pressControl } from "../support/pressControl";
-import { buildEntry } from "../support/factories";
-import { advanceTime, renderRoute } from "../support/renderRoute";
+import { createFakeDeviceAuthentication } from "../../fakes/deviceAuthentication";
+import { buildEntry } from "../../support/factories";
+import { pressControl } from "../../support/pressControl";
+import { advanceTime, renderRoute } from "../../support/renderRoute";
 
 const NOTE = "海でかき氷";
 const LOCK_TITLE = "日記はロック中です";

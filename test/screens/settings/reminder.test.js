@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
-import { createFakeReminders } from "../fakes/reminders";
-import { pressControl } from "../support/pressControl";
-import { advanceTime, renderRoute } from "../support/renderRoute";
+import { createFakeReminders } from "../../fakes/reminders";
+import { pressControl } from "../../support/pressControl";
+import { advanceTime, renderRoute } from "../../support/renderRoute";
 
 const SWITCH_LABEL = "毎日のお知らせ";
 

@@ -1,7 +1,7 @@
 import { screen } from "expo-router/testing-library";
-import { buildEntryOn } from "../support/datedEntry";
-import { pressControl } from "../support/pressControl";
-import { renderRouteToday } from "../support/renderRouteToday";
+import { buildEntryOn } from "../../support/factories";
+import { pressControl } from "../../support/pressControl";
+import { renderRouteToday } from "../../support/renderRoute";
 
 const favoriteEntry = buildEntryOn("2026-08-22", {
   photoIds: ["a", "b", "c"],

@@ -1,8 +1,8 @@
 import { screen } from "expo-router/testing-library";
 
-import { buildErrorResponse } from "../fakes/api";
-import { pressControl } from "../support/pressControl";
-import { advanceTime, renderRoute } from "../support/renderRoute";
+import { buildErrorResponse } from "../../fakes/api";
+import { pressControl } from "../../support/pressControl";
+import { advanceTime, renderRoute } from "../../support/renderRoute";
 
 const ESTIMATED_BYTE_COUNT = 1000;
 const EXPORT_LABEL = "データを書き出す";

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
-import { buildErrorResponse } from "../fakes/api";
-import { pressControl } from "../support/pressControl";
-import { buildEntry, USER_ID } from "../support/factories";
-import { renderRoute } from "../support/renderRoute";
+import { buildErrorResponse } from "../../fakes/api";
+import { buildEntry, USER_ID } from "../../support/factories";
+import { pressControl } from "../../support/pressControl";
+import { renderRoute } from "../../support/renderRoute";
 
 const DELETE_LABEL = "アカウントを完全に削除";
 

@@ -1,9 +1,9 @@
 import { act, screen } from "expo-router/testing-library";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { buildEntryOn } from "../support/datedEntry";
-import { pressControl } from "../support/pressControl";
-import { renderRouteToday } from "../support/renderRouteToday";
+import { buildEntryOn } from "../../support/factories";
+import { pressControl } from "../../support/pressControl";
+import { renderRouteToday } from "../../support/renderRoute";
 
 const entries = [
   buildEntryOn("2026-09-24", { note: "金木犀の香り" }),
