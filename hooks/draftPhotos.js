@@ -15,9 +15,9 @@ import {
   useExtraPhotoRefusal,
   usePendingPhotos,
   usePhotoPicker,
-  usePhotoPreparation,
-  usePhotoQuota
+  usePhotoPreparation
 } from "./photoCapture";
+import { usePhotoQuota } from "./photoQuota";
 import { usePlaceLookups } from "./placeLookups";
 
 const NO_REFUSAL = { isVisible: false, addedPhotoIds: [], refusedPhotos: [] };

@@ -7,7 +7,6 @@ import { resolveCaptureTime } from "../utils/captureTime";
 import { FIELD_MESSAGES } from "../utils/inputMessages";
 import { useAccountQuery } from "./account";
 import { usePhotoFiles } from "./photos";
-import { useSyncStatus } from "./sync";
 
 const PICKER_ERROR_MESSAGES = {
   camera: "カメラを使えませんでした。もう一度お試しください。",
@@ -101,17 +100,4 @@ export function usePhotoPreparation() {
     discardPhotos: (photos) =>
       Promise.allSettled(photos.map(({ id }) => photoFiles.deletePhoto(id)))
   };
-}
-
-/**
- * usedCount includes photos that are not uploaded yet. photoLimit is null on the paid plan, and
- * also before the account is first known, when only the server applies the limit.
- */
-export function usePhotoQuota() {
-  const account = useAccountQuery().data;
-  const { pendingPhotoCount } = useSyncStatus();
-  const photoLimit = account?.photoLimit ?? null;
-  const usedCount = (account?.photoCount ?? 0) + pendingPhotoCount;
-
-  return { photoLimit, usedCount, remainingCount: (photoLimit ?? Infinity) - usedCount };
 }

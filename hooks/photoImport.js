@@ -28,12 +28,8 @@ import {
 import { useBatch } from "./batch";
 import { useDraftProtection } from "./drafts";
 import { useEntries, useEntryActions } from "./entries";
-import {
-  usePendingPhotos,
-  usePhotoPicker,
-  usePhotoPreparation,
-  usePhotoQuota
-} from "./photoCapture";
+import { usePendingPhotos, usePhotoPicker, usePhotoPreparation } from "./photoCapture";
+import { usePhotoQuota } from "./photoQuota";
 import { usePlaceLookups } from "./placeLookups";
 
 /** The state and actions of 写真からふりかえる. */
