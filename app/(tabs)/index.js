@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { StyleSheet, View } from "react-native";
 import Screen from "../../components/common/Screen";
 import ReminderOfferCard from "../../components/reminder/ReminderOfferCard";
@@ -16,15 +16,18 @@ import { useSavedEntry, useTimelineParams } from "../../hooks/timeline";
 
 export default function TimelineScreen() {
   const { entries, isLoading } = useEntries();
-  const { clearFilter } = useTimelineParams();
+  const { isFiltered, clearFilter } = useTimelineParams();
   const { savedEntry, isCelebrating } = useSavedEntry(entries);
   const hasEntries = entries.length > 0;
   const isEmpty = !hasEntries && !isLoading;
 
   // An active filter would hide the entry that the user has just saved.
+  const revealSavedEntry = useEffectEvent(() => {
+    if (isFiltered) clearFilter();
+  });
   useEffect(() => {
-    if (savedEntry) clearFilter();
-  }, [clearFilter, savedEntry]);
+    if (savedEntry) revealSavedEntry();
+  }, [savedEntry]);
 
   return (
     <Screen

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { iconSizes, maxFontScales, radii, sizes, spacing } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
@@ -9,9 +10,32 @@ import PressableScale from "../common/PressableScale";
 /** The tab navigator's bar. Each screen's options give its title and a Lucide tabBarIcon. */
 export default function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useThemedStyles(createStyles);
-  const { haptics } = useServices();
 
-  const selectTab = (route, isSelected) => {
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) }]}
+    >
+      {state.routes.map((route, index) => (
+        <Tab
+          key={route.key}
+          route={route}
+          navigation={navigation}
+          title={descriptors[route.key].options.title}
+          icon={descriptors[route.key].options.tabBarIcon}
+          isSelected={index === state.index}
+        />
+      ))}
+    </View>
+  );
+}
+
+const Tab = memo(function Tab({ route, navigation, title, icon, isSelected }) {
+  const styles = useThemedStyles(createStyles);
+  const { haptics } = useServices();
+  const color = isSelected ? "onPrimaryContainer" : "textSecondary";
+
+  const selectTab = () => {
     // Lists listen for this event to scroll to the top.
     navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
     if (isSelected) return;
@@ -20,40 +44,26 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
   };
 
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) }]}
+    <PressableScale
+      role="tab"
+      accessibilityLabel={title}
+      aria-selected={isSelected}
+      style={styles.tab}
+      onPress={selectTab}
     >
-      {state.routes.map((route, index) => {
-        const { title, tabBarIcon } = descriptors[route.key].options;
-        const isSelected = index === state.index;
-        const color = isSelected ? "onPrimaryContainer" : "textSecondary";
-
-        return (
-          <PressableScale
-            key={route.key}
-            role="tab"
-            accessibilityLabel={title}
-            aria-selected={isSelected}
-            style={styles.tab}
-            onPress={() => selectTab(route, isSelected)}
-          >
-            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-              <Icon icon={tabBarIcon} size={iconSizes.bar} color={color} />
-            </View>
-            <AppText
-              variant={isSelected ? "chip" : "caption"}
-              color={color}
-              maxFontSizeMultiplier={maxFontScales.compact}
-            >
-              {title}
-            </AppText>
-          </PressableScale>
-        );
-      })}
-    </View>
+      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+        <Icon icon={icon} size={iconSizes.bar} color={color} />
+      </View>
+      <AppText
+        variant={isSelected ? "chip" : "caption"}
+        color={color}
+        maxFontSizeMultiplier={maxFontScales.compact}
+      >
+        {title}
+      </AppText>
+    </PressableScale>
   );
-}
+});
 
 const createStyles = ({ colors }) =>
   StyleSheet.create({

@@ -1,4 +1,5 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "../../constants/theme";
 import { CompactTextProvider } from "../../contexts/FontScaleContext";
@@ -13,7 +14,7 @@ import Icon from "../common/Icon";
 import PhotoFrame from "../common/PhotoFrame";
 import PressableScale from "../common/PressableScale";
 
-export default function OnThisDayCard({ entry, label }) {
+function OnThisDayCard({ entry, label }) {
   const styles = useThemedStyles(createStyles);
 
   return (
@@ -46,6 +47,8 @@ export default function OnThisDayCard({ entry, label }) {
     </PressableScale>
   );
 }
+
+export default memo(OnThisDayCard);
 
 const createStyles = ({ colors }) =>
   StyleSheet.create({

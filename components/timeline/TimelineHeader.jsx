@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { maxFontScales, sizes, spacing } from "../../constants/theme";
 import { useCurrentHour, useToday } from "../../hooks/clock";
@@ -19,7 +20,7 @@ function getPose(isCelebrating, isOnline) {
   return isOnline ? "default" : "sleeping";
 }
 
-export default function TimelineHeader({ hasModeControl, isCelebrating }) {
+function TimelineHeader({ hasModeControl, isCelebrating }) {
   const today = useToday();
   const hour = useCurrentHour();
   const isOnline = useIsOnline();
@@ -57,6 +58,8 @@ export default function TimelineHeader({ hasModeControl, isCelebrating }) {
     </View>
   );
 }
+
+export default memo(TimelineHeader);
 
 const styles = StyleSheet.create({
   header: {
