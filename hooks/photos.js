@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQueries } from "@tanstack/react-query";
 import { useMemo, useSyncExternalStore } from "react";
 
 import { useDiaryData } from "../contexts/SessionContext";
@@ -6,6 +6,11 @@ import { getAccountQueryOptions } from "../sync/accountQuery";
 
 function isPhotoLimitReached({ photoCount, photoLimit }) {
   return photoLimit !== null && photoCount >= photoLimit;
+}
+
+/** Unlike a disabled useQuery, creates no query or observer: a screen mounts dozens of photos. */
+function useOptionalQuery(isNeeded, options) {
+  return useQueries({ queries: isNeeded ? [options] : [] })[0] ?? {};
 }
 
 /**
@@ -24,7 +29,7 @@ export function usePhotoSource(photoId, size) {
   const photoState = useSyncExternalStore(entryStore.subscribe, () =>
     entryStore.getPhotoState(photoId)
   );
-  const { data: isAtLimit } = useQuery({
+  const { data: isAtLimit } = useOptionalQuery(photoState === "notUploaded", {
     ...getAccountQueryOptions(apiClient),
     select: isPhotoLimitReached,
     enabled: false
@@ -35,15 +40,14 @@ export function usePhotoSource(photoId, size) {
     const uri = photoStorage.getPhotoUri(photoId, size);
     return {
       storedUri: uri,
-      thumbnailUri: uri ?? photoStorage.getPhotoUri(photoId, "thumbnail"),
+      thumbnailUri: size === "full" ? photoStorage.getPhotoUri(photoId, "thumbnail") : null,
       needsDownload: uri === null && photoState === "uploaded"
     };
   }, [photoStorage, photoId, size, photoState]);
 
-  const download = useQuery({
+  const download = useOptionalQuery(needsDownload, {
     queryKey: ["photo", photoId, size],
     queryFn: ({ signal }) => photoDownloader.cachePhoto(photoId, size, { signal }),
-    enabled: needsDownload,
     staleTime: Infinity,
     gcTime: 0
   });
