@@ -5,8 +5,8 @@ import { useEntries } from "./entries";
 
 /** Returns the entries on this phone that contain every word of text, newest first. */
 export function useKeywordMatches(text) {
-  const entries = useDeferredValue(useEntries().entries);
-  // Computed before the first keystroke, so that typing only compares strings.
+  const entries = useDeferredValue(useEntries().entries, []);
+  // Computed between the tab's first frame and the first keystroke, so typing only compares strings.
   const searchableTexts = useMemo(() => entries.map(getSearchableText), [entries]);
 
   return useMemo(() => {
