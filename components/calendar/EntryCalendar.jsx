@@ -11,7 +11,7 @@ import { groupEntries, listEntriesInPeriod } from "../../utils/entryQueries";
 import { openCompose, openRecap } from "../../utils/navigation";
 import Banner from "../common/Banner";
 import Button from "../common/Button";
-import CompactEntryCard from "../common/CompactEntryCard";
+import CompactEntryCard from "../entry/CompactEntryCard";
 import { COMPOSE_BUTTON_CLEARANCE } from "../timeline/ComposeButton";
 import DayHeader from "../timeline/DayHeader";
 import SyncRefreshControl from "../timeline/SyncRefreshControl";

@@ -4,9 +4,9 @@ import { maxFontScales, radii } from "../../constants/theme";
 import { useThemedStyles } from "../../contexts/ThemeContext";
 import { findCoverEntry, hasPhotos } from "../../utils/entryQueries";
 import AppText from "../common/AppText";
-import EntryCover from "../common/EntryCover";
 import Icon from "../common/Icon";
 import PressableScale from "../common/PressableScale";
+import EntryCover from "../entry/EntryCover";
 
 const OUTLINE_WIDTH = 2;
 

@@ -6,8 +6,8 @@ import { formatDottedMonthDay } from "../../utils/dateFormat";
 import { getLocalDate } from "../../utils/entryTime";
 import Button from "../common/Button";
 import Dialog from "../common/Dialog";
-import EntryCover from "../common/EntryCover";
-import PhotoFrame from "../common/PhotoFrame";
+import EntryCover from "../entry/EntryCover";
+import PhotoFrame from "../photo/PhotoFrame";
 
 function describeContent({ photoIds, note }) {
   return [photoIds.length > 0 && `写真${photoIds.length}枚`, note && "ひとこと"]

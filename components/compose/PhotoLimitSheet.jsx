@@ -8,10 +8,10 @@ import AppText from "../common/AppText";
 import Badge from "../common/Badge";
 import BottomSheet from "../common/BottomSheet";
 import Button from "../common/Button";
-import EntryPhoto from "../common/EntryPhoto";
 import MessageState from "../common/MessageState";
 import Meter from "../common/Meter";
 import PhotoUpgradeButton from "../paywall/PhotoUpgradeButton";
+import EntryPhoto from "../photo/EntryPhoto";
 
 const MAX_LABELLED_PHOTO_COUNT = 2;
 

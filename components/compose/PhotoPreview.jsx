@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 
 import { iconSizes, radii, spacing } from "../../constants/theme";
 import Badge from "../common/Badge";
-import EntryPhoto from "../common/EntryPhoto";
-import PhotoViewer from "../common/PhotoViewer";
 import PressableScale from "../common/PressableScale";
 import RoundButton from "../common/RoundButton";
+import EntryPhoto from "../photo/EntryPhoto";
+import PhotoViewer from "../photo/PhotoViewer";
 
 export default function PhotoPreview({ photoIds, index, style, onRemove }) {
   const [isViewerVisible, setIsViewerVisible] = useState(false);

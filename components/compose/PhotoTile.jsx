@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "../../constants/theme";
 import { useThemedStyles } from "../../contexts/ThemeContext";
 import Badge from "../common/Badge";
-import EntryPhoto from "../common/EntryPhoto";
 import PressableScale from "../common/PressableScale";
+import EntryPhoto from "../photo/EntryPhoto";
 
 const RING_OFFSET = 4;
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import { formatEntryTime } from "../../utils/entryFormat";
 import { openFilteredTimeline } from "../../utils/navigation";
-import EntryMetadata from "../common/EntryMetadata";
+import EntryMetadata from "./EntryMetadata";
 import SyncBadge from "./SyncBadge";
 import TagList from "./TagList";
 

@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { radii, sizes, spacing } from "../../constants/theme";
 import { useTheme, useThemedStyles } from "../../contexts/ThemeContext";
 import Badge from "../common/Badge";
-import EntryPhoto from "../common/EntryPhoto";
-import PhotoViewer from "../common/PhotoViewer";
 import PressableScale from "../common/PressableScale";
+import EntryPhoto from "../photo/EntryPhoto";
+import PhotoViewer from "../photo/PhotoViewer";
 
 const PAGE_GAP = spacing.sm;
 

@@ -4,8 +4,8 @@ import { spacing } from "../../constants/theme";
 import { useEntries } from "../../hooks/entries";
 import { formatTag } from "../../utils/entryFormat";
 import { findRelatedEntries } from "../../utils/entryQueries";
-import CompactEntryCard from "../common/CompactEntryCard";
 import SectionHeading from "../common/SectionHeading";
+import CompactEntryCard from "./CompactEntryCard";
 
 export default function RelatedEntries({ entry }) {
   const { entries } = useEntries();

@@ -7,8 +7,8 @@ import { formatEntryLabel } from "../../utils/entryFormat";
 import { openEntry } from "../../utils/navigation";
 import { COLUMN_COUNT } from "../../utils/photoGrid";
 import Badge from "../common/Badge";
-import EntryCover from "../common/EntryCover";
 import PressableScale from "../common/PressableScale";
+import EntryCover from "../entry/EntryCover";
 
 const GAP = spacing.xs;
 

@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import { StyleSheet } from "react-native";
-import PhotoFrame from "../common/PhotoFrame";
+import PhotoFrame from "../photo/PhotoFrame";
 
 export default function ScenePrint({ source, ...frameProps }) {
   return (

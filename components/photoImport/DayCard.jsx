@@ -10,10 +10,10 @@ import { getDayFields } from "../../utils/photoImport";
 import AppText from "../common/AppText";
 import AppTextInput from "../common/AppTextInput";
 import Card from "../common/Card";
-import EntryPhoto from "../common/EntryPhoto";
 import Icon from "../common/Icon";
 import PressableScale from "../common/PressableScale";
 import NoteError from "../compose/NoteError";
+import EntryPhoto from "../photo/EntryPhoto";
 import DayCardHeader from "./DayCardHeader";
 
 function SelectedPhotos({ photoIds, totalCount, dateLabel, onPress }) {

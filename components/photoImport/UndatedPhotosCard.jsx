@@ -5,10 +5,10 @@ import { FlatList, StyleSheet } from "react-native";
 import { radii, spacing } from "../../constants/theme";
 import { getDeviceEntryTime } from "../../utils/entryTime";
 import Card from "../common/Card";
-import EntryPhoto from "../common/EntryPhoto";
 import ListRow from "../common/ListRow";
 import DateTimeSheet from "../compose/DateTimeSheet";
 import PhotoTile from "../compose/PhotoTile";
+import EntryPhoto from "../photo/EntryPhoto";
 
 const THUMBNAIL_SIZE = 72;
 

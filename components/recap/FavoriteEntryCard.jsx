@@ -6,9 +6,9 @@ import { formatEntryLabel, formatEntryText } from "../../utils/entryFormat";
 import { openEntry } from "../../utils/navigation";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
-import EntryCover from "../common/EntryCover";
-import EntryMetadata from "../common/EntryMetadata";
 import Icon from "../common/Icon";
+import EntryCover from "../entry/EntryCover";
+import EntryMetadata from "../entry/EntryMetadata";
 
 export default function FavoriteEntryCard({ entry }) {
   const title = `${formatJapaneseMonth(entry.localDate)}のお気に入り`;

@@ -7,9 +7,9 @@ import {
   formatLatinMonth
 } from "../../utils/dateFormat";
 import AppText from "../common/AppText";
-import EntryCover from "../common/EntryCover";
 import MascotCircle from "../common/MascotCircle";
-import PhotoFan from "../common/PhotoFan";
+import EntryCover from "../entry/EntryCover";
+import PhotoFan from "../photo/PhotoFan";
 
 export default function RecapCover({ month, coverEntries }) {
   const prints = coverEntries.map((entry) => ({

@@ -4,10 +4,10 @@ import { spacing } from "../../constants/theme";
 import { useEntry } from "../../hooks/entries";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
-import CompactEntryCard from "../common/CompactEntryCard";
 import Decoration from "../common/Decoration";
 import Mascot from "../common/Mascot";
 import SectionHeading from "../common/SectionHeading";
+import CompactEntryCard from "../entry/CompactEntryCard";
 import AnswerCard from "./AnswerCard";
 import DateRangeBadge from "./DateRangeBadge";
 

@@ -5,8 +5,8 @@ import { sizes, spacing } from "../../constants/theme";
 import { useIsOnline } from "../../hooks/network";
 import { findKeywordRanges } from "../../utils/keywordSearch";
 import Banner from "../common/Banner";
-import CompactEntryCard from "../common/CompactEntryCard";
 import SectionHeading from "../common/SectionHeading";
+import CompactEntryCard from "../entry/CompactEntryCard";
 import SearchOfflineBanner from "./SearchOfflineBanner";
 
 /** matches is the result of useKeywordMatches for text. */

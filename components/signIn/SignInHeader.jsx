@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import AppText from "../common/AppText";
 import Mascot from "../common/Mascot";
-import PhotoFan from "../common/PhotoFan";
+import PhotoFan from "../photo/PhotoFan";
 
 // On a shorter screen the prints would push the privacy statement out of view.
 const MIN_HEIGHT_FOR_PRINTS = 760;

@@ -10,7 +10,7 @@ import Decoration from "../common/Decoration";
 import Icon from "../common/Icon";
 import MascotCircle from "../common/MascotCircle";
 import MessageText from "../common/MessageText";
-import PhotoFrame from "../common/PhotoFrame";
+import PhotoFrame from "../photo/PhotoFrame";
 import PhotoImportButton from "../photoImport/PhotoImportButton";
 import SyncRefreshControl from "./SyncRefreshControl";
 

@@ -9,10 +9,10 @@ import { formatEntryLabel, formatEntryText } from "../../utils/entryFormat";
 import { openEntry } from "../../utils/navigation";
 import AppText from "../common/AppText";
 import Decoration from "../common/Decoration";
-import EntryCover from "../common/EntryCover";
 import Icon from "../common/Icon";
-import PhotoFrame from "../common/PhotoFrame";
 import PressableScale from "../common/PressableScale";
+import EntryCover from "../entry/EntryCover";
+import PhotoFrame from "../photo/PhotoFrame";
 
 function OnThisDayCard({ entry, label }) {
   const styles = useThemedStyles(createStyles);

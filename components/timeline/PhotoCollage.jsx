@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
-import EntryPhoto from "../common/EntryPhoto";
+import EntryPhoto from "../photo/EntryPhoto";
 
 export const COLLAGE_HEIGHT = 196;
 export const COLLAGE_INSET = 6;

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { iconSizes, tones } from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 import { hasPhotos } from "../../utils/entryQueries";
-import EntryPhoto from "./EntryPhoto";
-import Icon from "./Icon";
+import Icon from "../common/Icon";
+import EntryPhoto from "../photo/EntryPhoto";
 
 /** The entry's first photo or, when it has none, a pen in tone. */
 export default function EntryCover({ entry, tone = "neutral", style }) {

@@ -5,12 +5,12 @@ import { radii, spacing } from "../../constants/theme";
 import { formatDottedDate } from "../../utils/dateFormat";
 import { formatEntryLabel, formatEntryText, formatEntryTime } from "../../utils/entryFormat";
 import { openEntry } from "../../utils/navigation";
-import Card from "./Card";
-import Decoration from "./Decoration";
+import Card from "../common/Card";
+import Decoration from "../common/Decoration";
+import HighlightedText from "../common/HighlightedText";
+import Icon from "../common/Icon";
 import EntryCover from "./EntryCover";
 import EntryMetadata from "./EntryMetadata";
-import HighlightedText from "./HighlightedText";
-import Icon from "./Icon";
 
 /**
  * A row that opens entry. highlightRanges marks parts of the note (see HighlightedText).

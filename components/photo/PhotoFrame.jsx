@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useThemedStyles } from "../../contexts/ThemeContext";
-import AppText from "./AppText";
+import AppText from "../common/AppText";
 
 const BORDER_RATIO = 0.06;
 

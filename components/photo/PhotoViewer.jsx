@@ -7,10 +7,10 @@ import { scheduleOnRN } from "react-native-worklets";
 import { fitContainer, Gallery } from "react-native-zoom-toolkit";
 import { sizes, spacing } from "../../constants/theme";
 import { useThemedStyles } from "../../contexts/ThemeContext";
-import Badge from "./Badge";
+import Badge from "../common/Badge";
+import Overlay from "../common/Overlay";
+import RoundButton from "../common/RoundButton";
 import EntryPhoto from "./EntryPhoto";
-import Overlay from "./Overlay";
-import RoundButton from "./RoundButton";
 
 const DISMISS_DISTANCE = 120;
 

@@ -7,9 +7,9 @@ import { StyleSheet, View } from "react-native";
 import { durations, iconSizes, spacing } from "../../constants/theme";
 import { useThemedStyles } from "../../contexts/ThemeContext";
 import { usePhotoSource } from "../../hooks/photos";
-import AppText from "./AppText";
-import Badge from "./Badge";
-import Icon from "./Icon";
+import AppText from "../common/AppText";
+import Badge from "../common/Badge";
+import Icon from "../common/Icon";
 
 const NOTICES = {
   notUploaded: { icon: CloudUpload, label: "写真の同期を待っています" },

@@ -2,8 +2,8 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import { shortenPlaceName } from "../../utils/placeName";
-import AppText from "./AppText";
-import IconLabel from "./IconLabel";
+import AppText from "../common/AppText";
+import IconLabel from "../common/IconLabel";
 
 /** A handwritten time or date, followed by the place when there is one. */
 export default function EntryMetadata({ timeText, placeName, isPlaceTruncated = true, style }) {
