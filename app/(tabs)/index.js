@@ -12,7 +12,8 @@ import TimelineSkeleton from "../../components/timeline/TimelineSkeleton";
 import { sizes, spacing } from "../../constants/theme";
 import { CompactTextProvider } from "../../contexts/FontScaleContext";
 import { useEntries } from "../../hooks/entries";
-import { useSavedEntry, useTimelineParams } from "../../hooks/timeline";
+import { useTimelineParams } from "../../hooks/timeline";
+import { useSavedEntry } from "../../hooks/timelineTransitions";
 
 export default function TimelineScreen() {
   const { entries, isLoading } = useEntries();

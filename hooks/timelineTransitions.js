@@ -1,0 +1,67 @@
+import { useIsFocused } from "expo-router";
+import { useEffect, useMemo, useState } from "react";
+import { durations } from "../constants/theme";
+
+/**
+ * Returns savedEntry, the last entry created on this phone since the screen mounted (or null),
+ * and isCelebrating, which stays true until the screen has been visible for a moment.
+ */
+export function useSavedEntry(entries) {
+  const isFocused = useIsFocused();
+  const [mountedAt] = useState(() => new Date().toISOString());
+  const [savedEntry, setSavedEntry] = useState(null);
+  const [celebratedEntry, setCelebratedEntry] = useState(null);
+
+  const lastCreatedAt = savedEntry?.createdAt ?? mountedAt;
+  // Only an entry that the server has never stored has no revision.
+  const newEntry = useMemo(
+    () => entries.find((entry) => !entry.revision && entry.createdAt > lastCreatedAt),
+    [entries, lastCreatedAt]
+  );
+  if (newEntry) setSavedEntry(newEntry);
+
+  const isCelebrating = isFocused && savedEntry !== celebratedEntry;
+  useEffect(() => {
+    if (!isCelebrating) return;
+    const timeoutId = setTimeout(() => setCelebratedEntry(savedEntry), durations.celebration);
+    return () => clearTimeout(timeoutId);
+  }, [isCelebrating, savedEntry]);
+
+  return { savedEntry, isCelebrating };
+}
+
+/**
+ * Returns entries with a just-deleted entry still at its index, marked isCollapsing, until its
+ * card has collapsed on the visible screen. A change of filter is not a deletion.
+ */
+export function useEntriesWithRemoval(entries, filter) {
+  const isFocused = useIsFocused();
+  const [previous, setPrevious] = useState({ entries, filter });
+  const [removal, setRemoval] = useState(null);
+
+  if (entries !== previous.entries) {
+    setPrevious({ entries, filter });
+    const removedCount =
+      filter === previous.filter ? previous.entries.length - entries.length : null;
+    if (removedCount === 1) {
+      const index = previous.entries.findIndex(({ id }, index) => id !== entries[index]?.id);
+      setRemoval({ index, entry: { ...previous.entries[index], isCollapsing: true } });
+    } else if (removedCount !== 0) {
+      setRemoval(null);
+    }
+  }
+
+  useEffect(() => {
+    if (!removal || !isFocused) return;
+    const timeoutId = setTimeout(() => setRemoval(null), durations.sheet + durations.cardCollapse);
+    return () => clearTimeout(timeoutId);
+  }, [isFocused, removal]);
+
+  return useMemo(
+    () =>
+      removal
+        ? [...entries.slice(0, removal.index), removal.entry, ...entries.slice(removal.index)]
+        : entries,
+    [entries, removal]
+  );
+}
