@@ -3,7 +3,6 @@
 import re
 from dataclasses import dataclass
 from datetime import datetime
-from enum import StrEnum
 
 from hitokoma.text_analysis.actions import ActionMention
 from hitokoma.text_analysis.concepts import Concept, ConceptMention, load_concepts
@@ -11,6 +10,7 @@ from hitokoma.text_analysis.entry_analysis import analyze_entry
 from hitokoma.text_analysis.gazetteer import Place
 from hitokoma.text_analysis.index_keys import KeyKind, get_key_value, select_keys
 from hitokoma.text_analysis.modality import Modality
+from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.parsed_text import ParsedText, parse_place_name, parse_text
 from hitokoma.text_analysis.term_matcher import Span
 from hitokoma.text_analysis.visits import get_place_modality
@@ -19,18 +19,15 @@ from hitokoma.text_analysis.words import join_surfaces
 _QUOTATION = re.compile("「.*?」|『.*?』")
 
 
-class Location(StrEnum):
-    UNKNOWN = "unknown"
-    HOME = "home"
-    AWAY = "away"
-
-
 @dataclass(frozen=True)
 class EntryFacts:
     """Wishes, plans and cancelled events remain only in `note`."""
 
     note: ParsedText
+    # Empty for an entry at home, which says nothing about the topic.
     place_name: ParsedText
+    # The note and the place name.
+    folded_text: str
     # In the entry's own UTC offset.
     occurred_at: datetime
     mentions: list[ConceptMention]
@@ -43,23 +40,13 @@ class EntryFacts:
     entry_places: list[Place]
     actions: list[ActionMention]
 
-    def has_concept(self, names: str) -> bool:
-        """Return whether the entry shows a kind of one of the space-separated `names`."""
-        mentions = (*self.mentions, *self.place_name.concepts)
-        concepts = (*(mention.concept for mention in mentions), *self.implied_concepts)
-        return any(is_kind_of_any(concept, names) for concept in concepts)
-
-    def has_venue(self, names: str) -> bool:
-        return any(is_kind_of_any(item.concept, names) for item in self.place_name.concepts)
-
-    @property
-    def location(self) -> Location:
-        if self.has_venue("家 実家"):
-            return Location.HOME
-        return Location.AWAY if self.place_name.tokens else Location.UNKNOWN
+    def contains_word(self, word: str) -> bool:
+        return fold_text(word) in self.folded_text
 
 
 def extract_facts(note: str, place_name: str, occurred_at: datetime) -> EntryFacts:
+    home = load_concepts()["家"]
+    place_name = "" if place_name.strip() in (home.name, *home.variants) else place_name
     parsed_note, parsed_place_name = parse_text(note), parse_place_name(place_name)
     entry_places = [item.place for item in parsed_place_name.places if item.is_location]
     venue_names = {item.concept.name for item in parsed_place_name.concepts}
@@ -72,6 +59,7 @@ def extract_facts(note: str, place_name: str, occurred_at: datetime) -> EntryFac
     return EntryFacts(
         note=parsed_note,
         place_name=parsed_place_name,
+        folded_text=fold_text(f"{note} {place_name}"),
         occurred_at=occurred_at,
         mentions=[item for item in parsed_note.concepts if is_factual(parsed_note, item.span)],
         implied_concepts=select_concepts(KeyKind.IMPLIED_CONCEPT),
@@ -93,8 +81,3 @@ def is_factual(text: ParsedText, span: Span) -> bool:
 def is_quoted(text: ParsedText, span: Span) -> bool:
     quotations = _QUOTATION.finditer(join_surfaces(text.tokens))
     return any(match.start() < span.start < match.end() for match in quotations)
-
-
-def is_kind_of_any(concept: Concept, names: str) -> bool:
-    """Return whether `concept` is a kind of one of the space-separated `names`."""
-    return any(map(concept.is_kind_of, names.split()))

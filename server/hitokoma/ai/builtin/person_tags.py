@@ -54,6 +54,8 @@ def _get_relation_tag(note: ParsedText, mention: ConceptMention) -> str:
     preceding_tokens = note.tokens[: mention.span.token_start][-1:]
     if any(token.part_of_speech[3] == "姓" for token in preceding_tokens):
         return join_surfaces(preceding_tokens) + mention.span.text
+    if mention.concept.name in load_grammar("tagging")["verbatim_relations"].split():
+        return mention.span.text
     return mention.concept.name
 
 
@@ -63,6 +65,6 @@ def _is_relation(note: ParsedText, mention: ConceptMention) -> bool:
         mention.is_implied
         or is_quoted(note, mention.span)
         or any(name.span.contains(mention.span) for name in note.names)
-        or mention.concept.name in rules["vague_concepts"].split()
+        or mention.concept.name in rules["vague_tags"].split()
         or mention.span.text in rules["ambiguous_relations"].split()
     )

@@ -1,4 +1,4 @@
-"""Tags and answers composed by rules from the entries themselves."""
+"""Tags from the bundled models, and answers composed by rules from the entries themselves."""
 
 from typing import overload
 

@@ -6,7 +6,7 @@ from datetime import datetime
 
 from hitokoma.ai.builtin.entry_facts import EntryFacts, extract_facts, is_factual
 from hitokoma.ai.builtin.person_tags import find_person_tags
-from hitokoma.ai.builtin.topics import score_topics
+from hitokoma.ai.builtin.tag_ranker import rank_tags
 from hitokoma.ai.prompts import MAX_AI_TAG_COUNT
 from hitokoma.text_analysis.concepts import Concept
 from hitokoma.text_analysis.gazetteer import Place
@@ -20,14 +20,13 @@ from hitokoma.text_analysis.words import join_surfaces
 # What a tag stands for; a string is the spelling key of a tag that names nothing known.
 Meaning = Concept | Place | str
 
-FREQUENT_TAG_COUNT = 30
 MAX_TOPIC_COUNT = 3
 MAX_PERSON_COUNT = 2
-# A main topic scores at least STRONG_SCORE, or WEAK_SCORE and MIN_SCORE_RATIO of the best score.
-STRONG_SCORE = 0.8
-WEAK_SCORE = 0.45
-MIN_SCORE_RATIO = 0.8
-MIN_CATEGORY_SCORE = 0.25
+MIN_PROBABILITY = 0.55
+# A tag that the diary has not used yet needs more confidence, which keeps its tag list short.
+MIN_NEW_TAG_PROBABILITY = 0.7
+# For the likeliest and the second likeliest tag that the text does not contain.
+MIN_CATEGORY_PROBABILITIES = (0.25, 0.45)
 # Letters only, which excludes a street address.
 _SPOT_NAME = re.compile(r"[^\W\d]{2,15}")
 
@@ -41,8 +40,9 @@ def select_tags(
     same meaning (ねこ for 猫). One that names nothing known comes first if it occurs in the entry.
     """
     facts = extract_facts(note, place_name or "", occurred_at)
-    scores = _drop_superseded_tags(score_topics(facts, existing_tags[:FREQUENT_TAG_COUNT]))
-    topic_tags = _select_topic_tags(facts, scores) or _find_fallback_tags(facts)
+    if not (facts.note.tokens or place_name):
+        return []
+    topic_tags = _select_topic_tags(facts, existing_tags) or _find_fallback_tags(facts)
     person_tags = find_person_tags(facts.note, existing_tags)[:MAX_PERSON_COUNT]
     found_tags = [*topic_tags, *person_tags, *_find_spot_tags(facts)]
     tags_by_meaning = {_resolve_meaning(tag): tag for tag in reversed(existing_tags)}
@@ -51,29 +51,30 @@ def select_tags(
     return list(dict.fromkeys(tag.lower() for tag in (*custom_tags, *tags)))[:MAX_AI_TAG_COUNT]
 
 
-def _drop_superseded_tags(scores: Mapping[str, float]) -> dict[str, float]:
-    superseded_tags = {
-        superseded_tag
-        for tag, tags in load_grammar("tagging")["superseded_tags"].items()
-        if scores.get(tag, 0) >= WEAK_SCORE
-        for superseded_tag in tags.split()
-    }
-    return {tag: score for tag, score in scores.items() if tag not in superseded_tags}
-
-
-def _select_topic_tags(facts: EntryFacts, scores: Mapping[str, float]) -> list[str]:
-    """Return the main topics and a category, which groups entries that share no keyword."""
-    ranked_tags = sorted(scores, key=lambda tag: -scores[tag])
-    best_score = max(scores.values(), default=0)
-    min_score = min(STRONG_SCORE, max(WEAK_SCORE, MIN_SCORE_RATIO * best_score))
-    main_tags = [tag for tag in ranked_tags if scores[tag] >= min_score]
-    text = build_spelling_key(join_surfaces([*facts.note.tokens, *facts.place_name.tokens]))
+def _select_topic_tags(facts: EntryFacts, existing_tags: Sequence[str]) -> list[str]:
+    """Return the main topics and the categories, which group entries that share no keyword."""
+    probabilities = _drop_redundant_tags(rank_tags(facts, existing_tags))
+    main_tags = [
+        tag
+        for tag, probability in probabilities.items()
+        if probability >= (MIN_PROBABILITY if tag in existing_tags else MIN_NEW_TAG_PROBABILITY)
+    ]
+    unnamed_tags = (tag for tag in probabilities if not facts.contains_word(tag))
     category_tags = [
         tag
-        for tag in ranked_tags
-        if scores[tag] >= MIN_CATEGORY_SCORE and build_spelling_key(tag) not in text
+        for tag, min_probability in zip(unnamed_tags, MIN_CATEGORY_PROBABILITIES, strict=False)
+        if probabilities[tag] >= min_probability
     ]
-    return [*main_tags[:MAX_TOPIC_COUNT], *category_tags[:1]]
+    return [*main_tags[:MAX_TOPIC_COUNT], *category_tags]
+
+
+def _drop_redundant_tags(probabilities: Mapping[str, float]) -> dict[str, float]:
+    settings = load_grammar("tagging")
+    dropped_tags = set(settings["vague_tags"].split())
+    for tag, superseded_tags in settings["superseded_tags"].items():
+        if probabilities.get(tag, 0) >= MIN_PROBABILITY:
+            dropped_tags.update(superseded_tags.split())
+    return {tag: value for tag, value in probabilities.items() if tag not in dropped_tags}
 
 
 def _find_fallback_tags(facts: EntryFacts) -> list[str]:

@@ -1,0 +1,32 @@
+from datetime import datetime
+
+import numpy as np
+import pytest
+
+from hitokoma.ai.builtin.tag_ranker import predict_topics
+from hitokoma.ai.builtin.topic_model import compute_sigmoid
+
+OCCURRED_AT = datetime.fromisoformat("2026-06-10T15:00+09:00")
+
+
+def test_implied_topic_is_likely():
+    assert predict_topics("会議が長引いて終電", None, OCCURRED_AT)["仕事"] > 0.5
+
+
+def test_unrelated_topic_is_omitted():
+    assert "温泉" not in predict_topics("会議が長引いて終電", None, OCCURRED_AT)
+
+
+def test_wished_topic_is_omitted():
+    assert "温泉" not in predict_topics("温泉行きたい", None, OCCURRED_AT)
+
+
+def test_topics_are_sorted_by_probability():
+    probabilities = list(predict_topics("海でかき氷", None, OCCURRED_AT).values())
+
+    assert probabilities == sorted(probabilities, reverse=True)
+
+
+@pytest.mark.filterwarnings("error")
+def test_sigmoid_does_not_overflow():
+    assert compute_sigmoid(np.array([-1000, 0, 1000], dtype=np.float32)).tolist() == [0, 0.5, 1]
