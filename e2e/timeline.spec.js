@@ -112,7 +112,11 @@ test.describe("the photo viewer", () => {
     const [entry] = await createSampleEntries(account, ["ramen"]);
     await openApp(`/entry/${entry.id}`);
     await page.getByRole("button", { name: "1枚目の写真を拡大する" }).click();
-    await expect(page.getByRole("img", { name: "1枚目の写真" })).toBeVisible();
+    // The full photo replaces the thumbnail, which would cancel a pointer gesture on that element.
+    const images = page.getByRole("img", { name: "1枚目の写真" });
+    await expect
+      .poll(() => images.evaluateAll((elements) => elements.map((image) => image.naturalWidth)))
+      .toEqual([1200]);
   });
 
   test("zooms with a pinch", async ({ page, context }) => {
