@@ -1,11 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import { useThemedStyles } from "../../contexts/ThemeContext";
-import { getYear } from "../../utils/calendar";
+import { formatDayName, getYear } from "../../utils/calendar";
 import { formatDottedMonthDay, formatJapaneseDate } from "../../utils/dateFormat";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
-import { formatDayName } from "./DayName";
 import EntryFacts from "./EntryFacts";
 
 /** An entry without photos, drawn as a taped sheet of paper. */
