@@ -51,7 +51,6 @@ export function useEntryEditor({ entry, date, storedDraft }) {
   const { showToast } = useToast();
   const entryActions = useEntryActions();
   const [draft, updateDraft] = useDraftState({ entry, date, storedDraft });
-  const [isSaving, setIsSaving] = useState(false);
   const isSaved = useEntry(draft.entryId).entry !== null;
   const photos = useDraftPhotos(draft, updateDraft);
   const isLoadingPhotos = photos.loadingCount > 0;
@@ -64,15 +63,15 @@ export function useEntryEditor({ entry, date, storedDraft }) {
   });
   const fields = getDraftFields(draft);
 
+  /** Resolves whether the entry was saved. */
   async function saveDraft() {
     const errorMessage = getFirstErrorMessage(validateEntry(buildEntryFields(fields), new Date()));
     if (errorMessage) {
       haptics.playWarning();
       showToast(errorMessage, "error");
-      return;
+      return false;
     }
     const changes = isSaved ? getChangedFields(draft) : getInitialFields(draft);
-    setIsSaving(true);
     try {
       await entryActions.saveEntry(
         { id: draft.entryId, ...buildEntryFields(changes) },
@@ -82,9 +81,10 @@ export function useEntryEditor({ entry, date, storedDraft }) {
       haptics.playSuccess();
       showToast(draft.isNew ? "ひとこまをのこしました" : "ひとこまを保存しました", "success");
       returnToTimeline();
+      return true;
     } catch {
-      setIsSaving(false);
       showToast(STORAGE_ERROR_MESSAGE, "error");
+      return false;
     }
   }
 
@@ -104,7 +104,7 @@ export function useEntryEditor({ entry, date, storedDraft }) {
     fields,
     savedFields: draft.baseFields,
     captureTime: findCaptureTime(draft),
-    canSave: !isEntryEmpty(fields) && !isLoadingPhotos && !isSaving,
+    canSave: !isEntryEmpty(fields) && !isLoadingPhotos,
     photos,
     discardDialog,
     hasStorageError,

@@ -5,7 +5,6 @@ import { StyleSheet } from "react-native";
 import { spacing } from "../../constants/theme";
 import { useEntryEditor } from "../../hooks/entryEditor";
 import { useKeyboardScroll } from "../../hooks/keyboard";
-import Button from "../common/Button";
 import IconLabel from "../common/IconLabel";
 import Screen from "../common/Screen";
 import ScreenHeader from "../common/ScreenHeader";
@@ -17,6 +16,7 @@ import NoteCard from "./NoteCard";
 import PermissionSheet from "./PermissionSheet";
 import PhotoLimitSheet from "./PhotoLimitSheet";
 import PhotoSection from "./PhotoSection";
+import SaveButton from "./SaveButton";
 
 export default function EntryEditor({ entry, date, storedDraft }) {
   const editor = useEntryEditor({ entry, date, storedDraft });
@@ -34,9 +34,7 @@ export default function EntryEditor({ entry, date, storedDraft }) {
     <ScreenHeader
       title={isNew ? "新しいひとこま" : "ひとこまを編集"}
       leading="close"
-      trailing={
-        <Button label="保存" size="small" disabled={!editor.canSave} onPress={editor.saveDraft} />
-      }
+      trailing={<SaveButton disabled={!editor.canSave} onSave={editor.saveDraft} />}
     />
   );
 
