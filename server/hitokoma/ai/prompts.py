@@ -43,13 +43,14 @@ class Evidence:
 
     values are the places, people, things or amounts that were asked for, in the entry's own
     words. excerpt is the note from the sentence that matches the question best, and place is the
-    place name as it reads in a sentence.
+    place name as it reads in a sentence. topics are the note's main nouns, the most telling first.
     """
 
     entry_id: UUID
     values: tuple[str, ...]
     excerpt: str
     place: str
+    topics: tuple[str, ...]
 
 
 @dataclass(frozen=True)

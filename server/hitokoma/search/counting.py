@@ -14,14 +14,17 @@ from hitokoma.text_analysis.questions.terms import TermKind
 
 # A trip or an illness continues over one day without an entry.
 MAX_GAP_DAYS_IN_OCCASION = 2
+_OCCASION_COUNTERS = ("回", "日", "社")
 
 
 def count_occasions(question: Question, matches: Sequence[IndexedEntry]) -> int:
     """Count matches, which are in time order. Entries of one day or one stay count once."""
     counter = question.get_counter()
-    if counter not in ("回", "日") or (counter == "回" and question.has_action("eat", "drink")):
+    if counter not in _OCCASION_COUNTERS or (
+        counter == "回" and question.has_action("eat", "drink")
+    ):
         return len(matches)
-    max_gap_days = MAX_GAP_DAYS_IN_OCCASION if counter == "回" and _is_multi_day(question) else 0
+    max_gap_days = MAX_GAP_DAYS_IN_OCCASION if counter != "日" and _is_multi_day(question) else 0
     return 1 + sum(
         (later.local_date - earlier.local_date).days > max_gap_days
         for earlier, later in pairwise(matches)

@@ -8,6 +8,7 @@ from hitokoma.search.index import IndexedEntry
 from hitokoma.search.matching import get_accepted_modalities, qualify_keys
 from hitokoma.text_analysis.aliases import Alias
 from hitokoma.text_analysis.entry_analysis import Sentence
+from hitokoma.text_analysis.grammar import get_concept_group
 from hitokoma.text_analysis.index_keys import (
     OUTING_KEY,
     KeyKind,
@@ -23,6 +24,8 @@ from hitokoma.text_analysis.questions.parser import Question
 from hitokoma.text_analysis.questions.terms import Term, TermKind
 
 _PHRASE_KINDS = {Intent.WHO: PhraseKind.PERSON, Intent.WHAT: PhraseKind.THING}
+_TRAILING_SYMBOLS = re.compile(r"(?<=\w)[^\w」』)]+$")
+_PREFECTURE = re.compile(r"^\S{2,3}[都道府県]\s+(?=\S)")
 _SPACE_IN_ADDRESS = re.compile("(?<=[都道府県市郡]) (?=[^ ]+[市区町村郡]( |$))")
 _SPACE_AFTER_ADDRESS = re.compile("(?<=[都道府県市区町村]) ")
 
@@ -53,6 +56,7 @@ class EvidenceExtractor:
             values=tuple(self.extract_values(indexed)),
             excerpt=note[note.find(sentences[0].text) :] if sentences else "",
             place=_format_place_name(indexed.entry.place_name or ""),
+            topics=tuple(self._list_topics(indexed)),
         )
 
     def extract_values(self, indexed: IndexedEntry) -> list[str]:
@@ -68,11 +72,12 @@ class EvidenceExtractor:
         place_name = indexed.entry.place_name
         is_about_facts = self._question.modalities == {Modality.FACTUAL}
         if place_name and is_about_facts and self._question.intent not in _PHRASE_KINDS:
+            if self._question.intent is Intent.SUMMARY:
+                return [_format_place_name(_PREFECTURE.sub("", place_name))]
             place = _format_place_name(place_name)
             venues = [item.text for item in self._select_instances(phrases, TermKind.PLACE)]
             return [f"{venue}（{place}）" for venue in venues[:1] if venue not in place] or [place]
-        texts = [phrase.text for phrase in phrases]
-        return [text for text in dict.fromkeys(texts) if not _is_modifier_of_any(text, texts)]
+        return _list_distinct_texts(phrases)
 
     def find_phrases(self, indexed: IndexedEntry) -> list[NounPhrase]:
         """Return the people for who, the things for what, and otherwise the places."""
@@ -80,11 +85,36 @@ class EvidenceExtractor:
         phrases = [
             phrase
             for phrase in indexed.analysis.phrases
-            if phrase.kind == kind
-            and self._excluded_keys.isdisjoint(phrase.keys)
-            and fold_text(phrase.text) not in self._excluded_texts
+            if phrase.kind == kind and self._is_new_information(phrase)
         ]
         return self._select_things(phrases) if kind is PhraseKind.THING else phrases
+
+    def _list_topics(self, indexed: IndexedEntry) -> list[str]:
+        """Return the note's things: events first, then other known concepts, then the rest."""
+        home_keys = get_concept_keys(get_concept_group("home"))
+        phrases = [
+            phrase
+            for phrase in indexed.analysis.phrases
+            if phrase.kind != PhraseKind.PERSON
+            and self._is_new_information(phrase)
+            and home_keys.isdisjoint(phrase.keys)
+            and phrase.text not in (indexed.entry.place_name or "")
+            and (len(phrase.text) > 2 or select_keys(phrase.keys, KeyKind.CONCEPT))
+        ]
+        notable_keys = get_concept_keys(get_concept_group("notable"))
+        phrases.sort(
+            key=lambda phrase: (
+                notable_keys.isdisjoint(phrase.keys),
+                not select_keys(phrase.keys, KeyKind.CONCEPT),
+            )
+        )
+        return _list_distinct_texts(phrases)
+
+    def _is_new_information(self, phrase: NounPhrase) -> bool:
+        return (
+            self._excluded_keys.isdisjoint(phrase.keys)
+            and fold_text(phrase.text) not in self._excluded_texts
+        )
 
     def _select_things(self, things: Sequence[NounPhrase]) -> list[NounPhrase]:
         """Return instances of the category asked for (どんな鍋), or else objects of the verb."""
@@ -143,6 +173,11 @@ def _format_place_name(place_name: str) -> str:
     """Return place_name as it reads in a sentence: 鎌倉市 明月院 becomes 鎌倉市の明月院."""
     address = _SPACE_IN_ADDRESS.sub("", normalize_text(place_name))
     return _SPACE_AFTER_ADDRESS.sub("の", address, count=1)
+
+
+def _list_distinct_texts(phrases: Iterable[NounPhrase]) -> list[str]:
+    texts = [_TRAILING_SYMBOLS.sub("", phrase.text) for phrase in phrases]
+    return [text for text in dict.fromkeys(texts) if not _is_modifier_of_any(text, texts)]
 
 
 def _is_modifier_of_any(text: str, texts: Iterable[str]) -> bool:

@@ -3,10 +3,17 @@
 from typing import Any
 
 from hitokoma.search.index import DiaryIndex, IndexedEntry
+from hitokoma.search.presence import select_adjacent_entries
 from hitokoma.search.subjects import find_entries_by_name
 from hitokoma.text_analysis.gazetteer import Place, load_places
 from hitokoma.text_analysis.grammar import get_concept_group, load_grammar
-from hitokoma.text_analysis.index_keys import get_concept_keys, get_place_keys
+from hitokoma.text_analysis.index_keys import (
+    AWAY_KEY,
+    LOCATED_KEY,
+    OUTING_KEY,
+    get_concept_keys,
+    get_place_keys,
+)
 from hitokoma.text_analysis.questions.terms import Term, TermKind
 from hitokoma.text_analysis.visits import list_prefectures_and_countries
 
@@ -19,6 +26,8 @@ MAX_TRIP_AREA_MONTH_COUNT = 5
 def find_inferred_entries(index: DiaryIndex, term: Term) -> set[IndexedEntry]:
     if term.place and term.place.concept_names:
         return _find_entries_near_sight(index, term.place)
+    if term.place:
+        return _find_entries_of_same_trip(index, term.place)
     if term.concept is None:
         return set()
     if term.concept.name in get_concept_group("travel"):
@@ -54,9 +63,20 @@ def _find_entries_near_sight(index: DiaryIndex, sight: Place) -> set[IndexedEntr
     area = load_places()[sight.ancestor_names[0]]
     at_sight = index.find_entries(get_place_keys(sight))
     elsewhere = index.find_entries(get_place_keys(area)) - at_sight
-    if len(elsewhere) > len(at_sight):
+    if len(elsewhere) >= len(at_sight):
         return set()
     return {item for item in elsewhere if (item.entry.place_name or "").endswith(area.name)}
+
+
+def _find_entries_of_same_trip(index: DiaryIndex, area: Place) -> set[IndexedEntry]:
+    """Return the entries at spots that the gazetteer lacks, within a day of a stay abroad."""
+    if not area.is_within("海外"):
+        return set()
+    located = index.find_entries([LOCATED_KEY])
+    return select_adjacent_entries(
+        index.find_entries([AWAY_KEY]) & index.find_entries([OUTING_KEY]) - located,
+        index.find_entries(get_place_keys(area)) & located,
+    )
 
 
 def _apply_calendar_rule(index: DiaryIndex, rule: dict[str, Any]) -> set[IndexedEntry]:

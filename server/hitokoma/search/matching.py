@@ -5,17 +5,28 @@ from collections.abc import Collection, Iterable
 
 from hitokoma.search.index import DiaryIndex, IndexedEntry, build_tag_key
 from hitokoma.search.inference import find_inferred_entries
+from hitokoma.search.kana_spellings import find_entries_in_kana
+from hitokoma.search.presence import find_absent_entries
 from hitokoma.text_analysis.grammar import is_in_concept_group
-from hitokoma.text_analysis.index_keys import KeyKind, build_key, qualify_key
+from hitokoma.text_analysis.index_keys import (
+    KeyKind,
+    build_key,
+    get_key_value,
+    qualify_key,
+    select_keys,
+)
 from hitokoma.text_analysis.modality import Modality
 from hitokoma.text_analysis.questions.parser import Question
 from hitokoma.text_analysis.questions.terms import Term, TermKind
 
 MIN_SUBSTRING_LENGTH = 4
+MIN_CATEGORY_SIZE = 7
 
 
 def match_term(index: DiaryIndex, question: Question, term: Term) -> set[IndexedEntry]:
     """Return the entries that state term or a kind of it, in any period."""
+    if term.alternatives:
+        return set().union(*(match_term(index, question, item) for item in term.alternatives))
     modalities = get_accepted_modalities(question, term)
     matches = index.find_entries(qualify_keys(term.keys, modalities))
     if term.kind is not TermKind.PERSON:
@@ -29,17 +40,19 @@ def match_term(index: DiaryIndex, question: Question, term: Term) -> set[Indexed
         days = {entry.local_date for entry in matches}
         matches = {entry for entry in index.get_entries() if entry.local_date in days}
     # Tags and substrings have no modality, so they cannot overrule a mention that has one.
-    if unqualified := _match_tags_and_substrings(index, term, has_matches=bool(matches)) - matches:
-        matches |= unqualified - find_unrealized_mentions(index, question, term)
-    return matches
+    unqualified = _match_tags_and_substrings(index, term, has_matches=bool(matches))
+    if additions := (unqualified | _find_suggested_members(index, term, matches)) - matches:
+        matches |= additions - find_unrealized_mentions(index, question, term)
+    return matches - find_absent_entries(index, question, term, matches)
 
 
 def find_unrealized_mentions(
     index: DiaryIndex, question: Question, term: Term
 ) -> set[IndexedEntry]:
-    """Return the entries that mention term under a modality that the question rules out."""
+    """Return the entries that only mention term, as a wish or a cancellation does."""
     modalities = set(Modality) - get_accepted_modalities(question, term)
-    return index.find_entries(qualify_keys(term.keys, modalities))
+    mentions = index.find_entries(qualify_keys(term.keys, modalities))
+    return mentions | find_absent_entries(index, question, term, index.find_entries(term.keys))
 
 
 def _find_unrealized_topics(
@@ -74,13 +87,25 @@ def qualify_keys(keys: Collection[str], modalities: Collection[Modality]) -> Ite
     return (qualify_key(key, modality) for modality in modalities for key in keys)
 
 
+def _find_suggested_members(
+    index: DiaryIndex, term: Term, matches: set[IndexedEntry]
+) -> set[IndexedEntry]:
+    """Add to a category's matches the notes that describe a kind of it without naming it."""
+    names = list(map(get_key_value, select_keys(term.keys, KeyKind.CONCEPT)))
+    if not matches or len(names) < MIN_CATEGORY_SIZE:
+        return set()
+    return index.find_entries(build_key(KeyKind.SUGGESTED_CONCEPT, name) for name in names)
+
+
 def _match_tags_and_substrings(
     index: DiaryIndex, term: Term, *, has_matches: bool
 ) -> set[IndexedEntry]:
     matches = index.find_entries([build_tag_key(term.text)])
     if has_matches and (term.concept or term.place):
         return matches
-    if term.place:
+    if term.kind is not TermKind.PREDICATE:
+        matches |= find_entries_in_kana(index, term)
+    if term.kind is TermKind.PLACE and not term.concept:
         # The name may begin a spot that the gazetteer lacks: 知床峠.
         pattern = re.compile(f"(?:^|[ 都道府県市区町村郡]){re.escape(term.text)}")
         matches.update(

@@ -6,6 +6,8 @@ from hitokoma.ai.provider import AiProvider
 from hitokoma.search.index import DiaryIndex, IndexedEntry
 from hitokoma.search.matching import find_unrealized_mentions
 from hitokoma.search.similarity import find_related_entries, find_similar_entries
+from hitokoma.text_analysis.index_keys import KeyKind, build_key
+from hitokoma.text_analysis.intents import Intent
 from hitokoma.text_analysis.questions.parser import Question
 from hitokoma.text_analysis.questions.terms import Necessity, Term, TermKind
 
@@ -71,7 +73,8 @@ class Narrowing:
     def _find_paraphrases(
         self, term: Term, candidates: set[IndexedEntry], is_in_vocabulary: bool
     ) -> set[IndexedEntry]:
-        related = find_related_entries(self.index, term, candidates, is_narrow=self._is_specific())
+        is_narrow = self._is_specific() or (bool(self.topics) and not is_in_vocabulary)
+        related = find_related_entries(self.index, term, candidates, is_narrow=is_narrow)
         # A diarist who uses the noun elsewhere would have used it, not a similar one, here too.
         if related or (is_in_vocabulary and term.kind is not TermKind.PREDICATE):
             return related
@@ -83,6 +86,8 @@ class Narrowing:
         """People, proper nouns and strict actions are never waived: their absence is the answer."""
         things = [topic for topic in self.topics if topic.kind is not TermKind.PERSON]
         if term.kind is TermKind.PREDICATE:
+            if self._names_shop() or (self._states_amount() and self._is_specific()):
+                return True
             is_plain_verb = bool(term.text) and not term.concept
             is_incidental = is_plain_verb and any(topic.concept or topic.place for topic in things)
             return term.necessity is Necessity.EXPECTED and (is_incidental or self._is_specific())
@@ -101,6 +106,21 @@ class Narrowing:
         # As in 簿記の試験, the concept may be only an aspect of the thing before it.
         is_aspect = any(_precedes(topic, term) and topic.particle in ("", "の") for topic in things)
         return (is_aspect or term.is_in_concept_group("meals")) and self._is_specific()
+
+    def _names_shop(self) -> bool:
+        """…で何を買った takes the purchase for granted, and a note at a shop rarely states it."""
+        return (
+            self.question.intent is Intent.WHAT
+            and self.question.has_action("buy")
+            and any(topic.particle == "で" and not topic.place for topic in self.topics)
+        )
+
+    def _states_amount(self) -> bool:
+        dimension = self.question.dimension
+        if dimension is None or dimension.can_count_occasions:
+            return False
+        key = build_key(KeyKind.DIMENSION, dimension.name)
+        return not self.candidates.isdisjoint(self.index.find_entries([key]))
 
     def _is_specific(self) -> bool:
         candidates = self.candidates

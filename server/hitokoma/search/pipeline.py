@@ -8,6 +8,7 @@ from hitokoma.ai.provider import AiProvider
 from hitokoma.search.counting import count_occasions, group_by_value
 from hitokoma.search.evidence import EvidenceExtractor
 from hitokoma.search.index import DiaryIndex, IndexedEntry
+from hitokoma.search.kana_spellings import respell_question
 from hitokoma.search.ranking import rank_entries, select_answering_entries
 from hitokoma.search.retrieval import retrieve_entries
 from hitokoma.text_analysis.index_keys import KeyKind, build_key
@@ -25,7 +26,7 @@ def build_answer_prompt(
 
     With use_date_range false, the question's date phrase is ignored.
     """
-    parsed = parse_question(question, today, use_date_range=use_date_range)
+    parsed = parse_question(respell_question(index, question), today, use_date_range=use_date_range)
     if parsed is None:
         return AnswerPrompt(question, Intent.SUMMARY, today, None, AnswerFacts(), ())
     extractor = EvidenceExtractor(parsed, index.get_aliases())

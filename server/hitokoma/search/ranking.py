@@ -8,6 +8,8 @@ from hitokoma.search.index import DiaryIndex, IndexedEntry
 from hitokoma.search.inference import find_trip_entries
 from hitokoma.text_analysis.grammar import get_concept_group, get_word_class
 from hitokoma.text_analysis.index_keys import (
+    LOCATED_KEY,
+    OTHER_SUBJECT_KEY,
     OUTING_KEY,
     PERSON_KEY,
     PLACE_KEY,
@@ -18,7 +20,7 @@ from hitokoma.text_analysis.index_keys import (
 from hitokoma.text_analysis.intents import Intent, Occurrence
 from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.questions.parser import Question
-from hitokoma.text_analysis.questions.terms import TermKind
+from hitokoma.text_analysis.questions.terms import Necessity, TermKind
 
 
 def select_answering_entries(
@@ -32,6 +34,10 @@ def select_answering_entries(
     if question.has_action("meet"):
         remote_keys = get_concept_keys(get_concept_group("remote_contact"))
         matches = matches - index.find_entries(remote_keys) or matches
+    if any(term.place and term.necessity is Necessity.EXCLUDED for term in question.terms):
+        matches = matches & index.find_entries([LOCATED_KEY])
+    if question.is_about_self:
+        matches = matches - index.find_entries([OTHER_SUBJECT_KEY]) or matches
     for keys in _list_preferred_keys(question):
         matches = matches & index.find_entries(keys) or matches
     return sorted(matches, key=attrgetter("sort_key"))

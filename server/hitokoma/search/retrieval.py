@@ -1,10 +1,11 @@
 """Combines the matches of a question's terms into the entries that answer it, or abstains."""
 
 from dataclasses import dataclass, replace
+from itertools import permutations
 
 from hitokoma.ai.provider import AiProvider
 from hitokoma.search.index import DiaryIndex, IndexedEntry
-from hitokoma.search.matching import match_term
+from hitokoma.search.matching import find_unrealized_mentions, match_term
 from hitokoma.search.narrowing import Narrowing
 from hitokoma.search.similarity import find_related_entries
 from hitokoma.search.subjects import find_entries_about_others, is_omissible_subject
@@ -12,6 +13,8 @@ from hitokoma.search.topical_scores import find_closest_entries
 from hitokoma.text_analysis.intents import Intent
 from hitokoma.text_analysis.questions.parser import Question
 from hitokoma.text_analysis.questions.terms import Term, TermKind
+
+MIN_BACKGROUND_SIMILARITY = 0.35
 
 
 @dataclass(frozen=True)
@@ -27,6 +30,9 @@ def retrieve_entries(index: DiaryIndex, question: Question, provider: AiProvider
     retrieval = _retrieve_among(index, question, provider, candidates)
     if not retrieval.entries:
         retrieval = _retrieve_without_subject(index, question, provider, candidates)
+    if not retrieval.entries or retrieval.is_approximate:
+        entries = _retrieve_without_background(index, question, provider, candidates)
+        retrieval = Retrieval(entries or retrieval.entries, is_approximate=True)
     if retrieval.is_approximate and _expects_one_event(question) and len(retrieval.entries) > 2:
         text = " ".join(term.text for term in question.terms if not term.is_proper_noun)
         closest = find_closest_entries(index, text, retrieval.entries, provider)
@@ -40,17 +46,59 @@ def _retrieve_among(
     matches = {term: match_term(index, question, term) for term in question.terms}
     narrowing = Narrowing(index, question, provider, matches, candidates)
     narrowing.apply_terms()
-    if narrowing.candidates:
-        return Retrieval(narrowing.candidates, narrowing.is_approximate)
+    if _is_called_off(index, question, matches, candidates):
+        return Retrieval(set(), is_approximate=False)
+    if narrowing.candidates and not narrowing.is_approximate:
+        return Retrieval(narrowing.candidates, is_approximate=False)
 
     # Together the words may name an event that a note describes in others: 育休から復帰 is 復職.
     for term in question.terms:
         if term.is_proper_noun or term.kind is TermKind.PERSON:
             candidates = candidates & matches[term]
     event = Term("", TermKind.THING, frozenset(), related_keys=question.paraphrase_keys)
-    return Retrieval(
-        find_related_entries(index, event, candidates, is_narrow=False), is_approximate=True
-    )
+    paraphrases = find_related_entries(index, event, candidates, is_narrow=False)
+    entries = paraphrases & narrowing.candidates or paraphrases or narrowing.candidates
+    return Retrieval(entries, is_approximate=True)
+
+
+def _is_called_off(
+    index: DiaryIndex,
+    question: Question,
+    matches: dict[Term, set[IndexedEntry]],
+    candidates: set[IndexedEntry],
+) -> bool:
+    """Return whether the period's only entries with every noun say that it did not happen."""
+    nouns = [term for term in question.terms if term.kind is not TermKind.PREDICATE]
+    if question.includes_mentions or not question.date_range:
+        return False
+    if candidates.intersection(*(matches[term] for term in nouns)):
+        return False
+    mentions = (matches[term] | find_unrealized_mentions(index, question, term) for term in nouns)
+    return bool(candidates.intersection(*mentions))
+
+
+def _retrieve_without_background(
+    index: DiaryIndex, question: Question, provider: AiProvider, candidates: set[IndexedEntry]
+) -> set[IndexedEntry]:
+    """A rider's note about 整備 leaves out バイク: drop a frequent term related to a rarer one."""
+    topics = [
+        term
+        for term in question.terms
+        if term.text and not term.is_proper_noun and term.kind is not TermKind.PERSON
+    ]
+    if question.date_range or len(topics) < 2:
+        return set()
+    for background, topic in permutations(topics[-2:]):
+        similarity = provider.embed_text(background.text) @ provider.embed_text(topic.text)
+        background_count, topic_count = (
+            len(match_term(index, question, term)) for term in (background, topic)
+        )
+        if similarity >= MIN_BACKGROUND_SIMILARITY and background_count > max(topic_count, 2):
+            terms = tuple(term for term in question.terms if term is not background)
+            return _retrieve_among(
+                index, replace(question, terms=terms), provider, candidates
+            ).entries
+    return set()
 
 
 def _retrieve_without_subject(

@@ -4,6 +4,7 @@ import re
 
 from hitokoma.ai.provider import AiProvider
 from hitokoma.search.index import DiaryIndex, IndexedEntry
+from hitokoma.search.variants import find_variant_keys
 from hitokoma.text_analysis.index_keys import (
     KeyKind,
     build_key,
@@ -21,7 +22,7 @@ MIN_SIMILARITY_IN_CONTEXT = 0.55
 SIMILARITY_MARGIN = 0.03
 MIN_NICKNAME_LENGTH = 2
 MIN_PRONUNCIATION_LENGTH = 4
-_DISTINCTIVE_SPELLING = re.compile("[一-龥].|[a-z0-9]{3}")
+_DISTINCTIVE_SPELLING = re.compile("[一-龥]|[a-z0-9]{3}")
 _DISTINCTIVE_SPELLING_IN_CONTEXT = re.compile("[一-龥]|.{3}")
 
 
@@ -51,22 +52,27 @@ def find_similar_entries(
         return index.find_entries(_find_nickname_keys(index, term)) & candidates
     if term.place or not term.text:
         return set()
-    spelled_entries = _match_spellings(
-        term, candidates, has_context=has_context
-    ) or _match_pronunciation(term, candidates)
-    if spelled_entries or term.is_proper_noun:
+    spelled_entries = (
+        _match_spellings(term, candidates, has_context=has_context)
+        or _match_pronunciation(term, candidates)
+        or index.find_entries(find_variant_keys(index, term)) & candidates
+    )
+    if spelled_entries or term.is_proper_noun or (term.concept and not has_context):
         return spelled_entries
     min_similarity = (
         MIN_SIMILARITY_IN_CONTEXT if has_context and not term.concept else MIN_SIMILARITY
     )
     similar_rows = find_similar_rows(provider.embed_text(term.text), min_similarity)
-    return _match_vector_rows(index, term, candidates - _find_siblings(index, term), similar_rows)
+    return _match_vector_rows(
+        index, term, candidates - find_sibling_entries(index, term), similar_rows
+    )
 
 
-def _find_siblings(index: DiaryIndex, term: Term) -> set[IndexedEntry]:
-    """Return the entries about another kind of the term's parent: スノボ for スキー."""
+def find_sibling_entries(index: DiaryIndex, term: Term) -> set[IndexedEntry]:
+    """Return the entries that name another kind of the term's parent: スノボ for スキー."""
     parent_names = term.concept.ancestor_names[:1] if term.concept else ()
-    return index.find_entries(get_concept_keys(parent_names))
+    keys = set(select_keys(get_concept_keys(parent_names), KeyKind.CONCEPT))
+    return index.find_entries(keys - {build_key(KeyKind.CONCEPT, name) for name in parent_names})
 
 
 def _match_spellings(

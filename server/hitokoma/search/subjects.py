@@ -47,7 +47,11 @@ def find_entries_about_others(index: DiaryIndex, subject: Term) -> set[IndexedEn
     """息子 may be any name but no other relative or pet; a name is no other person."""
     if subject.is_in_concept_group("called_by_name") or subject.is_in_concept_group("pets"):
         other_keys = get_concept_keys(get_concept_group("people") + get_concept_group("pets"))
-        return index.find_entries(other_keys) - index.find_entries(subject.keys)
+        own_keys = [*subject.keys, *index.find_keys(KeyKind.NAME)]
+        # A companion is never left out, so an entry without any name is not about one.
+        is_companion = subject.particle == "と" and not subject.is_in_concept_group("dependents")
+        others = set(index.get_entries()) if is_companion else index.find_entries(other_keys)
+        return others - index.find_entries(own_keys)
     return index.find_entries([PERSON_KEY])
 
 

@@ -16,9 +16,13 @@ from hitokoma.text_analysis.entry_keys import build_token_keys
 from hitokoma.text_analysis.grammar import get_concept_group
 from hitokoma.text_analysis.implications import find_implied_keys
 from hitokoma.text_analysis.index_keys import (
+    AWAY_KEY,
+    LOCATED_KEY,
+    OTHER_SUBJECT_KEY,
     OUTING_KEY,
     PERSON_KEY,
     PLACE_KEY,
+    PRESENCE_KEY,
     KeyKind,
     build_key,
     get_concept_keys,
@@ -28,7 +32,8 @@ from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.noun_phrases import NounPhrase, PhraseKind, find_noun_phrases
 from hitokoma.text_analysis.parsed_text import ParsedText, parse_place_name, parse_text
 from hitokoma.text_analysis.quantities import find_stated_dimensions
-from hitokoma.text_analysis.words import join_surfaces, transcribe_tokens
+from hitokoma.text_analysis.visits import states_presence
+from hitokoma.text_analysis.words import get_surface, join_surfaces, transcribe_tokens
 
 _MODEL_PACKAGES = ("SudachiPy", "SudachiDict-core", "ja-ginza")
 
@@ -75,6 +80,7 @@ def analyze_entry(note: str, place_name: str | None) -> EntryAnalysis:
             *find_implied_keys(factual_text, stated_keys),
             *find_associated_keys(factual_text),
             *_find_trait_keys(phrases, place_keys),
+            *_find_presence_keys(parsed_note, place_keys),
         ],
         folded_text=fold_text(f"{note} {place_name or ''}"),
         pronunciation=transcribe_tokens(parsed_note.tokens),
@@ -140,6 +146,21 @@ def _find_trait_keys(phrases: Sequence[NounPhrase], place_keys: Sequence[str]) -
     routine_keys = get_concept_keys(get_concept_group("routine_places"))
     if any(routine_keys.isdisjoint(keys) for keys in keys_by_place):
         yield OUTING_KEY
+
+
+def _find_presence_keys(note: ParsedText, place_keys: Sequence[str]) -> Iterator[str]:
+    if place_keys and get_concept_keys(get_concept_group("home")).isdisjoint(place_keys):
+        yield AWAY_KEY
+    if select_keys(place_keys, KeyKind.PLACE):
+        yield LOCATED_KEY
+    if states_presence(note):
+        yield PRESENCE_KEY
+    if any(
+        span.start == 0
+        and get_surface(note.tokens, span.token_end) not in ("と", "に", "から", "の")
+        for span in note.get_person_spans()
+    ):
+        yield OTHER_SUBJECT_KEY
 
 
 def _merge_keys(key_groups: Iterable[Sequence[str]]) -> list[str]:

@@ -1,12 +1,14 @@
 """The index keys of each token of an entry's note or place name."""
 
+import re
 from collections.abc import Iterator, Sequence
 from functools import cache
 
 from hitokoma.text_analysis.concepts import load_concepts
 from hitokoma.text_analysis.gazetteer import Place
-from hitokoma.text_analysis.grammar import get_concept_group
+from hitokoma.text_analysis.grammar import get_concept_group, load_grammar
 from hitokoma.text_analysis.index_keys import (
+    FOREIGN_WORD,
     KeyKind,
     build_concept_keys,
     build_consonant_keys,
@@ -28,6 +30,7 @@ from hitokoma.text_analysis.words import (
     is_content_word,
     is_negated,
     is_numeral,
+    join_surfaces,
 )
 
 MIN_CATEGORIZED_LENGTH = 3
@@ -45,7 +48,11 @@ def build_token_keys(parsed: ParsedText, entry_places: Sequence[Place]) -> list[
         [] if modality is Modality.FACTUAL else [build_key(KeyKind.MODALITY, modality)]
         for modality in modalities
     ]
-    for index, key in (*_find_mention_keys(parsed), *_find_word_keys(parsed)):
+    for index, key in (
+        *_find_mention_keys(parsed),
+        *_find_word_keys(parsed),
+        *_find_consonant_keys(parsed),
+    ):
         token_keys[index].append(qualify_key(key, modalities[index]))
     return token_keys
 
@@ -68,6 +75,9 @@ def _find_mention_keys(parsed: ParsedText) -> Iterator[tuple[int, str]]:
 def _find_word_keys(parsed: ParsedText) -> Iterator[tuple[int, str]]:
     tokens = parsed.tokens
     known_indexes = {index for item in parsed.concepts for index in get_token_range(item.span)}
+    name_indexes = {item.span.token_start for item in parsed.names} | {
+        index for item in parsed.places for index in get_token_range(item.span)
+    }
     for index, token in enumerate(tokens):
         if token.part_of_speech[0] in ("副詞", "接頭辞"):
             yield index, build_word_key(token)
@@ -77,12 +87,39 @@ def _find_word_keys(parsed: ParsedText) -> Iterator[tuple[int, str]]:
             build_word_key(token, is_negated=is_negated(tokens, index)),
             *(build_word_key(part) for part in token.parts if len(part.surface) > 1),
             *build_entry_reading_keys(token),
-            *build_consonant_keys(token),
             *build_synonym_keys(token),
             *_build_vector_keys(token, is_known=index in known_indexes),
+            *([] if index in known_indexes | name_indexes else _build_head_keys(token)),
         ]
         for key in keys:
             yield index, key
+
+
+def _find_consonant_keys(parsed: ParsedText) -> Iterator[tuple[int, str]]:
+    """Yield keys for each foreign word, each run of them (snow peak) and each proper noun."""
+    text = join_surfaces(parsed.tokens)
+    runs = {match.start(): match[0] for match in FOREIGN_WORD.finditer(text)}
+    for index, token in enumerate(parsed.tokens):
+        words = [token.surface, runs.get(token.start, "")] if token.is_noun else []
+        if token.is_proper_noun and not token.surface.isascii():
+            words.append(token.reading)
+        for word in dict.fromkeys(words):
+            for key in build_consonant_keys(word):
+                yield index, key
+
+
+def _build_head_keys(token: Token) -> Sequence[str]:
+    for pattern, concept_name in _load_head_patterns() if token.is_noun else ():
+        if pattern.search(token.surface):
+            return build_concept_keys(load_concepts()[concept_name], is_implied=False)
+    return ()
+
+
+@cache
+def _load_head_patterns() -> list[tuple[re.Pattern[str], str]]:
+    return [
+        (re.compile(f".({ending})$"), name) for name, ending in load_grammar("word_heads").items()
+    ]
 
 
 def _build_vector_keys(token: Token, *, is_known: bool) -> list[str]:

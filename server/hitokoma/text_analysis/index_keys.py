@@ -18,8 +18,9 @@ from hitokoma.text_analysis.transliteration import extract_consonants
 # Shorter readings have too many homophones (はし: 橋, 箸).
 MIN_READING_LENGTH = 3
 MIN_CONSONANT_COUNT = 3
-_FOREIGN_WORD = re.compile("[A-Za-z]+|[ァ-ヶー]+")
+FOREIGN_WORD = re.compile("[A-Za-z]+(?:[ -][A-Za-z]+)*|[ァ-ヶー]+")
 _KANA = re.compile("[ァ-ヶー]+")
+_KANJI_VARIANTS = str.maketrans("髙﨑嵜濵濱德栁邊邉齋齊澤嶋廣國", "高崎崎浜浜徳柳辺辺斎斉沢島広国")
 _SMALL_VOWELS = str.maketrans("ァィゥェォヂヅ", "アイウエオジズ")
 _LONG_VOWEL = re.compile(
     "(?<=[オコゴソゾトドノホボポモヨョロユュ])ウ|(?<=[エケゲセゼテデネヘベペメレ])イ"
@@ -63,6 +64,13 @@ def build_key(kind: KeyKind, value: str | int) -> str:
 PERSON_KEY = build_key(KeyKind.TRAIT, "person")
 PLACE_KEY = build_key(KeyKind.TRAIT, "place")
 OUTING_KEY = build_key(KeyKind.TRAIT, "outing")
+# The entry has a place name other than home, and has one that the gazetteer knows.
+AWAY_KEY = build_key(KeyKind.TRAIT, "away")
+LOCATED_KEY = build_key(KeyKind.TRAIT, "location")
+# The note begins with someone else as its subject.
+OTHER_SUBJECT_KEY = build_key(KeyKind.TRAIT, "subject")
+# The note says that the diarist went somewhere.
+PRESENCE_KEY = build_key(KeyKind.TRAIT, "presence")
 
 
 def get_key_value(key: str) -> str:
@@ -101,27 +109,28 @@ def build_synonym_keys(token: Token) -> list[str]:
 
 
 def build_name_keys(mention: NameMention) -> list[str]:
-    spellings = dict.fromkeys(fold_text(text) for text in (mention.name, mention.reading) if text)
+    name = mention.name.translate(_KANJI_VARIANTS)
+    spellings = dict.fromkeys(fold_text(text) for text in (name, mention.reading) if text)
     return [build_key(KeyKind.NAME, spelling) for spelling in spellings]
 
 
 def build_entry_reading_keys(token: Token) -> list[str]:
     kind = KeyKind.KANA if _is_written_in_kana(token) else KeyKind.READING
-    return _build_reading_keys(token, [kind])
+    return _build_noun_reading_keys(token, [kind])
 
 
 def build_question_reading_keys(token: Token) -> list[str]:
     """Kana matches every spelling of its reading. Kanji matches only kana, not its homophones."""
     kinds = [KeyKind.KANA, KeyKind.READING] if _is_written_in_kana(token) else [KeyKind.KANA]
-    return _build_reading_keys(token, kinds)
+    return _build_noun_reading_keys(token, kinds)
 
 
-def build_consonant_keys(token: Token, *, is_transliterated: bool = False) -> list[str]:
+def build_consonant_keys(word: str, *, is_transliterated: bool = False) -> list[str]:
     """Return the key of a foreign word, or with is_transliterated its key in the other script."""
-    if not (token.is_noun and _FOREIGN_WORD.fullmatch(token.surface)):
+    if not FOREIGN_WORD.fullmatch(word):
         return []
-    consonants = extract_consonants(token.surface)
-    kind = KeyKind.LATIN if token.surface.isascii() != is_transliterated else KeyKind.LOANWORD
+    consonants = extract_consonants(word)
+    kind = KeyKind.LATIN if word.isascii() != is_transliterated else KeyKind.LOANWORD
     return [build_key(kind, consonants)] if len(consonants) >= MIN_CONSONANT_COUNT else []
 
 
@@ -162,9 +171,13 @@ def _index_descendant_keys(
     return {name: frozenset(keys) for name, keys in keys_by_name.items()}
 
 
-def _build_reading_keys(token: Token, kinds: list[KeyKind]) -> list[str]:
+def _build_noun_reading_keys(token: Token, kinds: list[KeyKind]) -> list[str]:
     reading = fold_text(token.surface) if _is_written_in_kana(token) else token.reading
-    if not token.is_noun or len(reading) < MIN_READING_LENGTH:
+    return build_reading_keys(reading, kinds) if token.is_noun else []
+
+
+def build_reading_keys(reading: str, kinds: list[KeyKind]) -> list[str]:
+    if len(reading) < MIN_READING_LENGTH:
         return []
     pronunciation = _LONG_VOWEL.sub("ー", reading.translate(_SMALL_VOWELS)).rstrip("ー")
     return [build_key(kind, pronunciation) for kind in kinds]

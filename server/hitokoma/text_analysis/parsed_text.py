@@ -24,9 +24,9 @@ class ParsedText:
     actions: list[ActionMention]
 
     def get_factual_text(self) -> str:
-        """Return the text with a space for each token that is not factual."""
+        """Return the text with spaces in place of each token that is not factual."""
         return "".join(
-            token.surface if modality is Modality.FACTUAL else " "
+            token.surface if modality is Modality.FACTUAL else " " * len(token.surface)
             for token, modality in zip(self.tokens, self.modalities, strict=True)
         )
 

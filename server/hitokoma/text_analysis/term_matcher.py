@@ -113,7 +113,7 @@ class TermMatcher(Generic[Value]):
 
 def build_spelling_key(text: str) -> str:
     """Return the key under which two spellings count as the same term."""
-    return _SEPARATORS.sub("", fold_text(text))
+    return _SEPARATORS.sub("", fold_text(text)).replace("ヶ", "ケ")
 
 
 def _is_grammatical(text: str, tokens: Sequence[Token]) -> bool:

@@ -7,9 +7,10 @@ import unicodedata
 _CONSONANT_RULES = [
     (re.compile(pattern), replacement)
     for pattern, replacement in (
-        ("(?<=[aeiou])r(?![aeiou])|gh|[wy]", ""),
+        ("(?<=[aeiou])r(?![aeiou])|gh|[wy -]", ""),
         ("t?ch|ts", "t"),
         ("sh|th|c(?=[ei])", "s"),
+        ("^x", "z"),
         ("x", "ks"),
         ("[cq]", "k"),
         ("ph|f", "h"),
@@ -17,8 +18,8 @@ _CONSONANT_RULES = [
         ("v", "b"),
         ("j", "z"),
         ("^[aeiou]+", "_"),
-        ("[aeiou]", ""),
         (r"(.)\1+", r"\1"),
+        ("[aeiou]", ""),
     )
 ]
 

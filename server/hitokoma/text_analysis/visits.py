@@ -31,6 +31,19 @@ def get_place_modality(
     return Modality.REPORTED if is_only_mentioned else Modality.FACTUAL
 
 
+def states_presence(note: ParsedText) -> bool:
+    """Return whether note says that the diarist was somewhere, beyond naming the place."""
+    text = note.get_factual_text()
+    spans = [mention.span for mention in note.places] + [
+        mention.span for mention in note.concepts if is_in_concept_group(mention.concept, "away")
+    ]
+    return _compile_pattern("outing").search(text) is not None or any(
+        _compile_pattern(name).match(text, span.end)
+        for span in spans
+        for name in ("presence", "visit")
+    )
+
+
 @cache
 def list_prefectures_and_countries() -> list[Place]:
     """北海道 counts as four areas. A country lies directly in an area of 海外, such as 東アジア."""

@@ -48,9 +48,27 @@ def test_last_occurrence_cites_only_that_entry(diary):
 def test_unconfirmed_verb_is_not_asserted(diary):
     answer = diary.answer_question("水族館ではしゃいだのはいつ？")
 
-    assert (
-        answer == "5月2日（土）のことかもしれません。品川区で「中村さんと水族館へ」と書いています。"
+    assert answer.startswith("水族館ではしゃいだのは、5月2日（土）かもしれません。")
+
+
+def test_unconfirmed_event_is_not_answered_with_yes(diary):
+    assert not diary.answer_question("水族館ではしゃいだことある？").startswith("はい")
+
+
+def test_summary_names_topics_instead_of_quoting_every_note():
+    diary = build_diary(
+        build_prompt_entry("カレーを作った", "2026-09-01"),
+        build_prompt_entry("やっと衣替え", "2026-09-10"),
+        build_prompt_entry("ギターを弾いた", "2026-09-20"),
     )
+
+    assert "カレー、衣替え、ギターなどの話" in diary.answer_question("先月は何をした？")
+
+
+def test_repeated_value_is_listed_once():
+    diary = build_diary(*["プリンを食べた"] * 3, "羊羹を食べた")
+
+    assert diary.answer_question("どんな甘いものを食べた？").count("プリン") == 1
 
 
 def test_answer_says_that_the_entry_has_no_place(diary):

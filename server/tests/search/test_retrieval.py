@@ -26,6 +26,19 @@ UNRELATED_NOTES = ("洗濯物がよく乾いた", "会議が長引いた", "駅�
         pytest.param("炊飯器を購入したのはいつ？", "炊飯器をポチった", id="verb class"),
         pytest.param("いつきと何した？", "いつきとキャッチボール", id="hiragana name"),
         pytest.param("ゆうこと会ったのはいつ？", "ゆうちゃんに会った", id="nickname"),
+        pytest.param("高田さんと会ったのは？", "髙田さんとお茶", id="kanji variant"),
+        pytest.param("最後のしゃけんはいつ？", "車検に出した", id="hiragana in a question"),
+        pytest.param("毛布を出したのはいつ？", "もうふを出した", id="hiragana in a note"),
+        pytest.param("ニトリで何買った？", "NITORIでカーテン", id="romanized shop"),
+        pytest.param("モルカリンタを見たのはいつ？", "モルカリを見た", id="unlisted abbreviation"),
+        pytest.param("餃子を食べたのはいつかのう", "ぎょうざ定食", id="regional particle"),
+        pytest.param(
+            "フードコートに行ったのは？", "フードコートで昼", id="interrogative in a word"
+        ),
+        pytest.param("病気をしたのはいつ？", "髄膜炎だった", id="compound head"),
+        pytest.param("テニスの道具は何を買った？", "ラケットを買った", id="equipment"),
+        pytest.param("加湿器を買ったのはいつ？", "加湿器、6800円", id="price as purchase"),
+        pytest.param("買ったりもらったりした食器は？", "急須を買った", id="either action"),
     ],
 )
 def test_finds_a_note_in_other_words(question, note):
@@ -46,6 +59,9 @@ def test_finds_a_note_in_other_words(question, note):
         pytest.param("石田さんと会ったのはいつ？", "石川さんと会った", id="another name"),
         pytest.param("自転車を買ったのはいつ？", "自転車で川沿いを走った", id="strict action"),
         pytest.param("こんにちは", "いい天気", id="no question"),
+        pytest.param("水族館に行ったのはいつ？", "水族館のお誘い", id="invitation"),
+        pytest.param("マラソンに出たのはいつ？", "マラソンは欠場", id="withdrawal"),
+        pytest.param("遊園地に行ったのは？", "遊園地の件。父の都合で延期", id="distant marker"),
     ],
 )
 def test_abstains(question, note):
@@ -118,6 +134,67 @@ def test_outings_leave_out_places_of_the_daily_routine():
     )
 
     assert diary.find_notes("6月はどこに行った？") == {"風が気持ちいい"}
+
+
+def test_place_without_a_visit_is_ignored_in_a_diary_that_records_places():
+    outings = [build_prompt_entry("散歩", place_name="横浜市") for _ in range(20)]
+    diary = build_diary("クイズの答えは函館", *outings)
+
+    assert diary.find_notes("函館に行ったのはいつ？") == set()
+
+
+def test_stated_visit_needs_no_place_name():
+    outings = [build_prompt_entry("散歩", place_name="横浜市") for _ in range(20)]
+    diary = build_diary("函館でイカ刺し", *outings)
+
+    assert diary.find_notes("函館に行ったのはいつ？") == {"函館でイカ刺し"}
+
+
+def test_event_called_off_in_the_period_is_not_replaced_by_a_similar_one():
+    diary = build_diary("将棋大会は中止", "父と将棋")
+
+    assert diary.find_notes("今年の将棋大会はどうだった？") == set()
+
+
+def test_rural_district_locates_an_unlisted_town():
+    diary = build_diary(build_prompt_entry("川がきれい", place_name="吾川郡仁淀川町"))
+
+    assert diary.find_notes("高知県に行ったのはいつ？") == {"川がきれい"}
+
+
+def test_unlisted_spot_belongs_to_the_surrounding_trip_abroad():
+    diary = build_diary(
+        build_prompt_entry("到着", "2026-03-01", "ヘルシンキ"),
+        build_prompt_entry("旧市街", "2026-03-02", "ポルヴォー"),
+    )
+
+    assert diary.find_notes("フィンランドではどこに行った？") == {"到着", "旧市街"}
+
+
+def test_question_about_oneself_leaves_out_other_people():
+    diary = build_diary("風邪で寝込む", "息子が風邪")
+
+    assert diary.find_notes("私が風邪をひいたのはいつ？") == {"風邪で寝込む"}
+
+
+def test_counted_holiday_spans_every_year():
+    diary = build_diary(
+        build_prompt_entry("実家に帰る", "2025-08-14"), build_prompt_entry("帰省", "2026-08-14")
+    )
+
+    assert diary.find_notes("お盆に何回帰省した？") == {"実家に帰る", "帰省"}
+
+
+def test_category_includes_a_member_that_is_only_described():
+    diary = build_diary("風邪で寝込む", "天井がぐるぐる")
+
+    assert diary.find_notes("体調不良だったのはいつ？") == {"風邪で寝込む", "天井がぐるぐる"}
+
+
+def test_frequent_background_term_may_be_left_out():
+    diary = build_diary("オイル交換", *["バイクで海へ"] * 4)
+
+    assert diary.find_notes("バイクのオイル交換はいつ？") == {"オイル交換"}
 
 
 def test_users_own_tag_matches():

@@ -22,7 +22,7 @@ def test_actions_name_defined_concepts():
 
 def test_groups_name_defined_concepts():
     groups = dict(load_grammar("concept_groups"))
-    contexts = groups.pop("name_contexts")
+    contexts = groups.pop("name_contexts") | groups.pop("equipment")
 
     assert find_undefined_concepts([*groups.values(), *contexts, *contexts.values()]) == set()
 
@@ -43,6 +43,10 @@ def test_calendar_names_defined_concepts():
 
 def test_associations_name_defined_concepts():
     assert find_undefined_concepts(load_grammar("associations")) == set()
+
+
+def test_word_heads_name_defined_concepts():
+    assert find_undefined_concepts(load_grammar("word_heads")) == set()
 
 
 def test_associated_words_are_short_enough_to_be_found():

@@ -1,6 +1,7 @@
 """Composes an answer of up to three polite sentences that leads with the fact asked for."""
 
 from collections.abc import Callable, Sequence
+from itertools import chain, zip_longest
 
 from hitokoma.ai.builtin.quotations import Source, quote_dated_sources, quote_sources, sort_by_time
 from hitokoma.ai.builtin.wording import (
@@ -19,20 +20,30 @@ MAX_PLACE_COUNT_IN_SUMMARY = 3
 MAX_VALUES_PER_ENTRY = 3
 # With more entries than this, a list of dates or values stands without quotations.
 MAX_DETAILED_COUNT = 3
+MAX_QUOTED_SUMMARY_COUNT = 2
+MAX_TOPIC_COUNT = 8
+MAX_TOPICS_PER_ENTRY = 2
+# Replaces です when the entries do not confirm all of the question.
+UNCERTAIN_ENDING = "かもしれません。"
 
 
 def compose_answer(prompt: AnswerPrompt) -> str:
     """Return the answer to prompt, which has at least one entry."""
     sources = list(map(Source, prompt.entries, prompt.facts.evidence))
-    compose = _compose_approximate if prompt.facts.is_approximate else _COMPOSERS[prompt.intent]
-    return compose(prompt, sources)
+    answer = _COMPOSERS[prompt.intent](prompt, sources)
+    if prompt.facts.is_approximate and UNCERTAIN_ENDING not in answer:
+        quotation = quote_dated_sources(sources, prompt.today, includes_place=len(sources) == 1)
+        return f"はっきりとは書かれていませんが、{quotation}"
+    return answer
 
 
 def _compose_when(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     days = sorted({source.local_date for source in sources})
     if (days[-1] - days[0]).days < len(days) and not _has_unlisted_matches(prompt):
         dates = format_date_range(days[0], days[-1], prompt.today)
-        return _state_fact(prompt, dates) + quote_sources(sources)
+        return _state_fact(prompt, dates) + quote_sources(
+            sources, includes_place=not _names_place(prompt)
+        )
     date_texts = format_dates(days[-MAX_DATE_COUNT:], prompt.today)
     if len(days) > MAX_DATE_COUNT or _has_unlisted_matches(prompt):
         return _state_fact(prompt, list_words(date_texts, is_partial=True)) + _state_match_count(
@@ -45,7 +56,8 @@ def _compose_when(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
 def _compose_yes_no(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     places = _join_values(sources, MAX_PLACE_COUNT_IN_SUMMARY) if len(sources) > 1 else ""
     where = f"場所は{places}でした。" if places else ""
-    return f"はい、{_compose_when(prompt, sources)}{where}"
+    confirmation = "" if prompt.facts.is_approximate else "はい、"
+    return f"{confirmation}{_compose_when(prompt, sources)}{where}"
 
 
 def _compose_count(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
@@ -76,8 +88,7 @@ def _compose_names(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     values = _join_values(sources, MAX_LISTED_COUNT)
     if not values:
         return f"{'場所' if asks_place else '名前'}までは書かれていませんが、{quotation}"
-    details = quotation if len(sources) <= MAX_DETAILED_COUNT else _state_match_count(prompt)
-    return _state_fact(prompt, values) + details
+    return _state_fact(prompt, values) + (_state_topics(sources) or quotation)
 
 
 def _compose_things(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
@@ -87,17 +98,24 @@ def _compose_things(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     if len(with_values) <= 1:
         values = _join_values(with_values, MAX_LISTED_COUNT)
         quotation = quote_dated_sources(sources, prompt.today, includes_place=len(sources) == 1)
-        return (
-            _state_fact(prompt, values + ("など" if others else "")) if values else ""
-        ) + quotation
+        if not values or prompt.facts.is_approximate:
+            return (
+                _compose_summary(prompt, sources)
+                if len(sources) > MAX_DETAILED_COUNT
+                else quotation
+            )
+        return _state_fact(prompt, values + ("など" if others else "")) + quotation
 
-    listed = sort_by_time(with_values[:MAX_LISTED_COUNT])
+    distinct: dict[tuple[str, ...], Source] = {}
+    for source in with_values:
+        distinct.setdefault(source.evidence.values, source)
+    listed = sort_by_time(list(distinct.values())[:MAX_LISTED_COUNT])
     date_texts = format_dates((source.local_date for source in listed), prompt.today)
     items = [
         f"{'・'.join(source.evidence.values[:MAX_VALUES_PER_ENTRY])}（{date_text}）"
         for source, date_text in zip(listed, date_texts, strict=True)
     ]
-    is_partial = len(listed) < prompt.facts.match_count
+    is_partial = bool(others) or len(listed) < len(distinct) or _has_unlisted_matches(prompt)
     statement = _state_fact(prompt, list_words(items, is_partial=is_partial))
     if others and len(with_values) < MAX_LISTED_COUNT:
         quotation = quote_dated_sources(
@@ -110,26 +128,24 @@ def _compose_things(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
 
 
 def _compose_summary(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
-    is_one_day = prompt.facts.first_date == prompt.facts.last_date
-    quotation = quote_dated_sources(sources, prompt.today, includes_place=is_one_day)
-    if len(sources) == 1 or (is_one_day and len(sources) <= MAX_DETAILED_COUNT):
-        return quotation
+    if prompt.facts.first_date == prompt.facts.last_date and len(sources) <= MAX_DETAILED_COUNT:
+        return quote_dated_sources(sources, prompt.today, includes_place=True)
     subject = prompt.facts.subject
     topic = f"{subject}の" if subject and not subject.endswith("の") else subject[:-1]
     places = _join_values(sources, MAX_PLACE_COUNT_IN_SUMMARY)
     ending = f"あり、{places}に出かけています。" if places else "あります。"
-    return f"{topic}記録は{prompt.facts.match_count}件{ending}{quotation}"
-
-
-def _compose_approximate(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
-    """Present the entries without asserting that they are what the question describes."""
-    if len(sources) == 1:
-        date_text = format_date(sources[0].local_date, prompt.today)
-        return f"{date_text}のことかもしれません。{quote_sources(sources)}"
-    quotation = quote_dated_sources(
-        sources, prompt.today, includes_place=prompt.intent is Intent.WHERE
+    topics = _state_topics(sources)
+    highlight = quote_dated_sources(
+        sources[:1] if topics else sources, prompt.today, includes_place=False
     )
-    return f"関係がありそうな記録が{prompt.facts.match_count}件あります。{quotation}"
+    return f"{topic}記録は{prompt.facts.match_count}件{ending}{topics}{highlight}"
+
+
+def _names_place(prompt: AnswerPrompt) -> bool:
+    """Return whether the answer's subject already names the spot of its first entry."""
+    return any(
+        spot in prompt.facts.subject for spot in (prompt.entries[0].place_name or "").split()[-1:]
+    )
 
 
 def _has_unlisted_matches(prompt: AnswerPrompt) -> bool:
@@ -137,11 +153,26 @@ def _has_unlisted_matches(prompt: AnswerPrompt) -> bool:
 
 
 def _state_fact(prompt: AnswerPrompt, fact: str) -> str:
-    return f"{prompt.facts.subject or '記録にあるの'}は、{fact}です。"
+    ending = UNCERTAIN_ENDING if prompt.facts.is_approximate else "です。"
+    return f"{prompt.facts.subject or '記録にあるの'}は、{fact}{ending}"
 
 
 def _state_match_count(prompt: AnswerPrompt) -> str:
     return f"記録は全部で{prompt.facts.match_count}件あります。"
+
+
+def _state_topics(sources: Sequence[Source]) -> str:
+    """Name what sources are about, if they are too many to quote."""
+    topics = _list_topics(sources) if len(sources) > MAX_QUOTED_SUMMARY_COUNT else []
+    return f"日記には、{list_words(topics, is_partial=True)}の話が出てきます。" if topics else ""
+
+
+def _list_topics(sources: Sequence[Source]) -> list[str]:
+    """Take the first topic of each source, then the second, and list them in time order."""
+    topic_rows = zip_longest(*(source.evidence.topics[:MAX_TOPICS_PER_ENTRY] for source in sources))
+    ranked = list(dict.fromkeys(filter(None, chain.from_iterable(topic_rows))))[:MAX_TOPIC_COUNT]
+    ordered = (topic for source in sort_by_time(sources) for topic in source.evidence.topics)
+    return [topic for topic in dict.fromkeys(ordered) if topic in ranked]
 
 
 def _join_values(sources: Sequence[Source], max_count: int) -> str:

@@ -28,6 +28,7 @@ class QuestionFrame:
     # The question ends like one of yes or no (行ったっけ), not with a topic (行ったのは).
     asks_confirmation: bool
     includes_mentions: bool
+    is_about_self: bool
 
 
 def parse_frame(text: str) -> QuestionFrame:
@@ -43,10 +44,12 @@ def parse_frame(text: str) -> QuestionFrame:
 
     remove_matches(grammar["fillers"])
     includes_mentions = remove_matches(grammar["mentions"])
+    is_about_self = remove_matches(grammar["first_person"])
     asks_most_frequent = remove_matches(grammar["most_frequent"])
     occurrences = [
         Occurrence(name) for name, rule in grammar["occurrences"].items() if remove_matches(rule)
     ]
+    remove_matches(grammar["writing"])
     interrogatives = grammar["interrogatives"]
     intents = [
         Intent(name)
@@ -66,6 +69,7 @@ def parse_frame(text: str) -> QuestionFrame:
         asks_experience=asks_experience,
         asks_confirmation=not _compile_patterns(tuple(grammar["topic_endings"])).search(content),
         includes_mentions=includes_mentions,
+        is_about_self=is_about_self,
     )
 
 

@@ -6,7 +6,7 @@ from datetime import date
 
 from hitokoma.text_analysis.actions import Action, load_actions
 from hitokoma.text_analysis.dates import DateRange, find_date_phrase
-from hitokoma.text_analysis.grammar import get_word_class, is_in_word_class
+from hitokoma.text_analysis.grammar import get_word_class, is_in_word_class, load_grammar
 from hitokoma.text_analysis.intents import Intent, Occurrence
 from hitokoma.text_analysis.modality import Modality, find_markers
 from hitokoma.text_analysis.parsed_text import ParsedText, parse_text
@@ -19,6 +19,7 @@ from hitokoma.text_analysis.questions.spelling import standardize_spelling
 from hitokoma.text_analysis.questions.term_selection import (
     create_action_terms,
     find_paraphrase_keys,
+    merge_action_alternatives,
     select_action_mentions,
     select_content_terms,
 )
@@ -41,6 +42,8 @@ class Question:
     modalities: frozenset[Modality]
     # The question is about what was written, so a wish will do if nothing happened.
     includes_mentions: bool
+    # The diarist is the stated subject: 私が風邪をひいたのは?
+    is_about_self: bool
     # The question as a noun phrase, with which the answer begins.
     subject: str
 
@@ -58,6 +61,8 @@ def parse_question(text: str, today: date, *, use_date_range: bool = True) -> Qu
     text = standardize_spelling(text)
     date_phrase = find_date_phrase(text, today)
     frame = parse_frame(date_phrase.remaining_text if date_phrase else text)
+    if date_phrase and _names_every_year(date_phrase.text, frame):
+        date_phrase, frame = None, parse_frame(text)
     period = date_phrase if use_date_range else None
 
     parsed = parse_text(frame.content)
@@ -70,7 +75,7 @@ def parse_question(text: str, today: date, *, use_date_range: bool = True) -> Qu
     ends_with_venue = len(terms) > 1 and terms[-1].text in get_word_class("generic_venues")
     if intent is Intent.WHERE and ends_with_venue:
         terms.pop()
-    terms += create_action_terms(actions, terms, intent)
+    terms += merge_action_alternatives(parsed, list(create_action_terms(actions, terms, intent)))
     if not date_phrase and all(term.necessity is Necessity.OPTIONAL for term in terms):
         terms = [replace(term, necessity=Necessity.EXPECTED) for term in terms]
 
@@ -88,7 +93,19 @@ def parse_question(text: str, today: date, *, use_date_range: bool = True) -> Qu
         paraphrase_keys=find_paraphrase_keys(parsed),
         modalities=frozenset([Modality.FACTUAL] if is_about_facts else Modality),
         includes_mentions=frame.includes_mentions or is_keyword,
+        is_about_self=frame.is_about_self,
         subject=restate_question(parsed, frame, intent, period.text if period else ""),
+    )
+
+
+def _names_every_year(date_text: str, frame: QuestionFrame) -> bool:
+    """お盆に何した means the latest one, but 初めてのお盆 and お盆は何回 span the diary."""
+    counts_times = frame.intent is Intent.COUNT or (
+        frame.dimension is not None and frame.dimension.name == "回"
+    )
+    return (counts_times or frame.asks_experience or frame.occurrence is not None) and any(
+        mention.span.text == date_text and mention.concept.name in load_grammar("calendar")
+        for mention in parse_text(date_text).concepts
     )
 
 

@@ -90,7 +90,7 @@ def _relativize_object(arguments: Sequence[Segment], verb: Segment) -> str:
 
 def _choose_particle(parsed: ParsedText, segment: Segment, following: Segment) -> str:
     """Supply the case particle that casual speech omits or replaces with は or って."""
-    particle = re.sub("(は|って)$", "", segment.particle)
+    particle = re.sub("(は|って|(?<=で)と)$", "", segment.particle)
     if particle or not segment.is_noun or is_adverbial_noun(parsed.tokens[segment.token_range[-1]]):
         return particle
     is_person = any(
@@ -98,6 +98,8 @@ def _choose_particle(parsed: ParsedText, segment: Segment, following: Segment) -
     )
     if following.is_noun:
         return "が" if is_person and segment.particle else "の"
+    if parsed.tokens[following.token_range.start].normalized_form == "出来る":
+        return ""
     for mention in parsed.actions:
         if mention.span.token_start == following.token_range.start and not mention.is_cue:
             is_agent = is_person and "person" not in mention.action.presumed_term_kinds

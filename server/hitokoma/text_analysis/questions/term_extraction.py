@@ -48,6 +48,9 @@ from hitokoma.text_analysis.words import (
 MIN_CLIPPED_LENGTH = 3
 EXCLUDING_PARTICLES = ("以外", "のほか", "の他", "を除", "じゃない")
 _COMPOUND_PARTICLE = re.compile("|".join(["とか", *EXCLUDING_PARTICLES]))
+_UNLISTED_NAME = re.compile(
+    "[A-Za-z]+([ -][A-Za-z]+)+|^[ぁ-ゖ]{2,5}(?<![のなたい])[峡岳湖滝岬峠渓浜亭庵堂軒]"
+)
 
 
 def extract_terms(parsed: ParsedText, ignored_indexes: Set[int] = frozenset()) -> list[Term]:
@@ -60,10 +63,12 @@ def extract_terms(parsed: ParsedText, ignored_indexes: Set[int] = frozenset()) -
         if indexes <= ignored_indexes or indexes & used_indexes:
             continue
         used_indexes |= indexes
+        words = tokens[span.token_start : span.token_end]
         terms.append(
             replace(
-                _attach_components(term, tokens[span.token_start : span.token_end]),
-                pronunciation=transcribe_tokens(tokens[span.token_start : span.token_end]),
+                _attach_transliteration(_attach_components(term, words), words),
+                reading="".join(word.reading for word in words),
+                pronunciation=transcribe_tokens(words),
                 token_range=get_token_range(span),
                 particle=_find_particle(tokens[span.token_end :]),
             )
@@ -92,9 +97,19 @@ def _propose_terms(parsed: ParsedText) -> Iterator[tuple[Span, Term]]:
         words = tokens[mention.span.token_start : mention.span.token_end]
         if len(words) > 1 and is_nominal(words[-1]) and words[0].surface not in load_places():
             yield mention.span, _create_cue_term(mention)
+    for span in _find_split_names(tokens):
+        yield span, Term(span.text, TermKind.THING, frozenset(), spellings=(fold_text(span.text),))
     for index in range(len(tokens)):
         if is_content_word(tokens, index):
             yield create_span(tokens, index, index + 1), _create_word_term(index, parsed)
+
+
+def _find_split_names(tokens: Sequence[Token]) -> Iterator[Span]:
+    """Yield the unlisted names that Sudachi splits into several tokens."""
+    for match in _UNLISTED_NAME.finditer(join_surfaces(tokens)):
+        indexes = [i for i, token in enumerate(tokens) if token.start in range(*match.span())]
+        if len(indexes) > 1:
+            yield create_span(tokens, indexes[0], indexes[-1] + 1)
 
 
 def _create_name_term(name: NameMention, tokens: Sequence[Token]) -> Term:
@@ -190,9 +205,7 @@ def _create_word_term(index: int, parsed: ParsedText) -> Term:
         kind,
         frozenset([word_key, *build_question_reading_keys(token), *build_synonym_keys(token)]),
         necessity,
-        related_keys=get_concept_keys(related_names).union(
-            build_consonant_keys(token, is_transliterated=True)
-        ),
+        related_keys=get_concept_keys(related_names),
         spellings=_list_spellings(token),
         is_proper_noun=token.is_proper_noun,
     )
@@ -237,13 +250,22 @@ def _classify_word(tokens: Sequence[Token], index: int) -> tuple[TermKind, Neces
 
 def _attach_components(term: Term, tokens: Sequence[Token]) -> Term:
     """Add the words of a compound noun to term. 海外旅行 is reduced to its place."""
-    words = tokens if len(tokens) > 1 else tokens[0].parts
+    words = [item for item in tokens if item.surface != " "] if len(tokens) > 1 else tokens[0].parts
     if term.is_proper_noun or not all(word.is_noun and len(word.surface) > 1 for word in words):
         return term
     components = [part for word in words for part in extract_terms(parse_text(word.surface))]
     if components and components[0].place:
         return components[0] if is_in_word_class(words[-1], "trip_nouns") else term
     return replace(term, components=tuple(components))
+
+
+def _attach_transliteration(term: Term, tokens: Sequence[Token]) -> Term:
+    """Add the key of term in the other script: ニトリ may be written NITORI."""
+    word = fold_text(term.text)
+    if term.is_proper_noun and not word.isascii():
+        word = "".join(token.reading for token in tokens)
+    keys = build_consonant_keys(word, is_transliterated=True) if tokens[-1].is_noun else []
+    return replace(term, related_keys=term.related_keys.union(keys))
 
 
 def _covers_whole_tokens(span: Span, tokens: Sequence[Token]) -> bool:

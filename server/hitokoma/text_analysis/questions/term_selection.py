@@ -5,7 +5,13 @@ from dataclasses import replace
 
 from hitokoma.text_analysis.actions import Action, ActionMention
 from hitokoma.text_analysis.associations import find_associated_keys
-from hitokoma.text_analysis.grammar import get_concept_group, get_word_class, is_in_word_class
+from hitokoma.text_analysis.concepts import load_concepts
+from hitokoma.text_analysis.grammar import (
+    get_concept_group,
+    get_word_class,
+    is_in_word_class,
+    load_grammar,
+)
 from hitokoma.text_analysis.implications import find_implied_keys
 from hitokoma.text_analysis.index_keys import (
     KeyKind,
@@ -69,7 +75,10 @@ def select_content_terms(
         for term in terms
         if not _is_redundant(term, terms)
     ]
-    return [*_merge_alternatives(terms), *map(_create_modality_term, markers[-1:])]
+    return [
+        *_merge_alternatives(_resolve_equipment(terms)),
+        *map(_create_modality_term, markers[-1:]),
+    ]
 
 
 def create_action_terms(
@@ -82,7 +91,9 @@ def create_action_terms(
     for action in actions:
         is_presumed = not term_kinds.isdisjoint(action.presumed_term_kinds)
         # Going somewhere shows in an entry's place, and doing something in any entry.
-        if action.name in ("do", "go") or (is_presumed and intent is not Intent.WHAT):
+        selects_objects = intent is Intent.WHAT and action.name != "attend"
+        is_sightseeing = action.name == "see" and TermKind.PLACE in term_kinds
+        if action.name in ("do", "go") or is_sightseeing or (is_presumed and not selects_objects):
             continue
         necessity = Necessity.REQUIRED if action.is_strict else Necessity.EXPECTED
         yield Term(
@@ -91,6 +102,14 @@ def create_action_terms(
             keys=frozenset([build_key(KeyKind.ACTION, action.name)]),
             necessity=Necessity.OPTIONAL if is_presumed else necessity,
         )
+
+
+def merge_action_alternatives(parsed: ParsedText, action_terms: list[Term]) -> list[Term]:
+    """Join 買ったりもらったり into one term that either action satisfies."""
+    if not any(token.normalized_form == "たり" for token in parsed.tokens):
+        return action_terms
+    keys = frozenset(key for term in action_terms for key in term.keys)
+    return [replace(term, keys=keys) for term in action_terms[1:2]]
 
 
 def find_paraphrase_keys(parsed: ParsedText) -> frozenset[str]:
@@ -158,6 +177,21 @@ def _is_redundant(term: Term, terms: Sequence[Term]) -> bool:
     )
 
 
+def _resolve_equipment(terms: Sequence[Term]) -> list[Term]:
+    """Read 野球道具 as sporting goods, and 陶芸の道具 as anything in an entry about 陶芸."""
+    resolved: list[Term] = []
+    for term in terms:
+        if not (resolved and term.text in get_word_class("equipment_nouns")):
+            resolved.append(term)
+            continue
+        field = resolved[-1]
+        for field_name, name in load_grammar("concept_groups")["equipment"].items():
+            if field.concept and field.concept.is_kind_of(field_name):
+                concept, keys = load_concepts()[name], get_concept_keys([name])
+                resolved[-1] = replace(term, text=name, keys=keys, concept=concept)
+    return resolved
+
+
 def _merge_alternatives(terms: Sequence[Term]) -> list[Term]:
     """Join 神社やお寺 into one term that either word satisfies."""
     merged: list[Term] = []
@@ -166,7 +200,10 @@ def _merge_alternatives(terms: Sequence[Term]) -> list[Term]:
             previous = merged.pop()
             merged.append(
                 replace(
-                    term, keys=previous.keys | term.keys, concept=term.concept or previous.concept
+                    term,
+                    keys=previous.keys | term.keys,
+                    concept=term.concept or previous.concept,
+                    alternatives=(previous, term),
                 )
             )
         else:

@@ -37,9 +37,13 @@ class Term:
     related_keys: frozenset[str] = frozenset()
     # Folded spellings, for words that the tokenizer splits differently in an entry.
     spellings: tuple[str, ...] = ()
+    reading: str = ""
+    # The reading without voicing marks.
     pronunciation: str = ""
     # The words of a compound: an entry with all of them also matches.
     components: tuple["Term", ...] = ()
+    # The words of a disjunction: an entry with any of them matches.
+    alternatives: tuple["Term", ...] = ()
     concept: Concept | None = None
     place: Place | None = None
     is_proper_noun: bool = False
