@@ -21,6 +21,11 @@ def test_wished_topic_is_omitted():
     assert "温泉" not in predict_topics("温泉行きたい", None, OCCURRED_AT)
 
 
+@pytest.mark.parametrize(("note", "is_expected"), [("バス旅行", True), ("歯医者に行った", False)])
+def test_prefecture_is_a_candidate_only_on_a_journey(note, is_expected):
+    assert ("岐阜" in predict_topics(note, "高山市", OCCURRED_AT)) is is_expected
+
+
 def test_topics_are_sorted_by_probability():
     probabilities = list(predict_topics("海でかき氷", None, OCCURRED_AT).values())
 
