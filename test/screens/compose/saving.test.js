@@ -128,7 +128,12 @@ describe("an edit", () => {
     const entry = buildEntry({ note: "ランチ" });
     const app = await openEditor(entry);
     await typeText("ひとこと", "ランチは蕎麦");
-    await changeOnAnotherPhone(app, { id: entry.id, note: "", deletedAt: entry.occurredAt });
+    await changeOnAnotherPhone(app, {
+      id: entry.id,
+      note: "",
+      deletedAt: entry.occurredAt,
+      stamps: { ...entry.stamps, deletion: entry.stamps.note }
+    });
 
     await pressControl("保存");
 
