@@ -155,9 +155,9 @@ test("a new phone restores the diary page by page and reports its progress", asy
   await phone.setConnected(true);
 
   expect([...progressValues]).toEqual([
-    null,
     { loadedCount: 2, totalCount: 5 },
-    { loadedCount: 4, totalCount: 5 }
+    { loadedCount: 4, totalCount: 5 },
+    null
   ]);
   expect(phone.listEntries()).toHaveLength(5);
 });
