@@ -24,6 +24,8 @@ from hitokoma.text_analysis.questions.parser import Question
 from hitokoma.text_analysis.questions.terms import Term, TermKind
 
 _PHRASE_KINDS = {Intent.WHO: PhraseKind.PERSON, Intent.WHAT: PhraseKind.THING}
+# Their answers give dates and have no use for topics.
+_DATED_INTENTS = (Intent.WHEN, Intent.YES_NO, Intent.COUNT, Intent.QUANTITY)
 _TRAILING_SYMBOLS = re.compile(r"(?<=\w)[^\w」』)]+$")
 _PREFECTURE = re.compile(r"^\S{2,3}[都道府県]\s+(?=\S)")
 _SPACE_IN_ADDRESS = re.compile("(?<=[都道府県市郡]) (?=[^ ]+[市区町村郡]( |$))")
@@ -56,7 +58,9 @@ class EvidenceExtractor:
             values=tuple(self.extract_values(indexed)),
             excerpt=note[note.find(sentences[0].text) :] if sentences else "",
             place=_format_place_name(indexed.entry.place_name or ""),
-            topics=tuple(self._list_topics(indexed)),
+            topics=tuple(self._list_topics(indexed))
+            if self._question.intent not in _DATED_INTENTS
+            else (),
         )
 
     def extract_values(self, indexed: IndexedEntry) -> list[str]:
@@ -157,7 +161,7 @@ class EvidenceExtractor:
 
     def _qualify_term_keys(self, term: Term) -> frozenset[str]:
         modalities = get_accepted_modalities(self._question, term)
-        return frozenset(qualify_keys(term.keys | term.related_keys, modalities))
+        return qualify_keys(term.keys, modalities) | qualify_keys(term.related_keys, modalities)
 
 
 def _collect_excluded_keys(question: Question) -> set[str]:

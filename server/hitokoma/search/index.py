@@ -1,7 +1,7 @@
 """An in-memory inverted index of one user's entries."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
@@ -86,7 +86,7 @@ class DiaryIndex:
     def estimate_byte_count(self) -> int:
         return self._entry_byte_count + len(self._postings) * BYTES_PER_KEY
 
-    def get_entries(self) -> Iterable[IndexedEntry]:
+    def get_entries(self) -> Collection[IndexedEntry]:
         return self._entries.values()
 
     def get_aliases(self) -> set[Alias]:
@@ -94,7 +94,7 @@ class DiaryIndex:
 
     def find_entries(self, keys: Iterable[str]) -> set[IndexedEntry]:
         """Return the entries that have any of keys."""
-        return set().union(*(self._postings.get(key, ()) for key in keys))
+        return set().union(*filter(None, map(self._postings.get, keys)))
 
     def find_entries_in_range(self, date_range: DateRange | None) -> set[IndexedEntry]:
         """Return the entries whose own local date is in date_range, or all entries for None."""

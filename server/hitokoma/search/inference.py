@@ -53,7 +53,8 @@ def find_trip_entries(index: DiaryIndex) -> set[IndexedEntry]:
         entries
         for entries in other_areas
         if len(entries) <= max_entry_count
-        or len({entry.local_date.replace(day=1) for entry in entries}) <= MAX_TRIP_AREA_MONTH_COUNT
+        or len({(day.year, day.month) for day in {entry.local_date for entry in entries}})
+        <= MAX_TRIP_AREA_MONTH_COUNT
     ]
     return set().union(*trip_areas) - home_entries
 

@@ -20,12 +20,9 @@ _WORD_END = re.compile("[のにはをでとがへもしや]|って|から|さん
 def respell_question(index: DiaryIndex, question: str) -> str:
     """Put in katakana the hiragana that reads as one of the diary's nouns: しゃけん for 車検."""
     text = standardize_spelling(question)
-    word_bounds = {
-        (token.start, token.end) for token in tokenize_with_names(text) if not token.is_predicate
-    }
     for start, end in _list_word_bounds(text):
         word = fold_text(text[start:end])
-        if (start, end) not in word_bounds and _is_noun_of_diary(index, word):
+        if _is_noun_of_diary(index, word) and not _is_one_word(text, start, end):
             return text[:start] + word + text[end:]
     return text
 
@@ -51,6 +48,13 @@ def _list_word_bounds(text: str) -> Iterator[tuple[int, int]]:
         for length in range(len(run[1]), MIN_WORD_LENGTH - 1, -1):
             if _WORD_END.match(run[1], length):
                 yield run.start(), run.start() + length
+
+
+def _is_one_word(text: str, start: int, end: int) -> bool:
+    return any(
+        (token.start, token.end) == (start, end) and not token.is_predicate
+        for token in tokenize_with_names(text)
+    )
 
 
 def _is_noun_of_diary(index: DiaryIndex, reading: str) -> bool:

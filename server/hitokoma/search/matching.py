@@ -1,7 +1,8 @@
 """Finds the entries of a diary that match one term of a question."""
 
 import re
-from collections.abc import Collection, Iterable
+from collections.abc import Collection
+from functools import lru_cache
 
 from hitokoma.search.index import DiaryIndex, IndexedEntry, build_tag_key
 from hitokoma.search.inference import find_inferred_entries
@@ -83,8 +84,14 @@ def get_accepted_modalities(question: Question, term: Term) -> frozenset[Modalit
     return question.modalities
 
 
-def qualify_keys(keys: Collection[str], modalities: Collection[Modality]) -> Iterable[str]:
-    return (qualify_key(key, modality) for modality in modalities for key in keys)
+def qualify_keys(keys: Collection[str], modalities: Collection[Modality]) -> frozenset[str]:
+    return _qualify_key_set(frozenset(keys), frozenset(modalities))
+
+
+# A category has thousands of keys, and one question needs them several times.
+@lru_cache(maxsize=32)
+def _qualify_key_set(keys: frozenset[str], modalities: frozenset[Modality]) -> frozenset[str]:
+    return frozenset(qualify_key(key, modality) for modality in modalities for key in keys)
 
 
 def _find_suggested_members(
@@ -103,7 +110,7 @@ def _match_tags_and_substrings(
     matches = index.find_entries([build_tag_key(term.text)])
     if has_matches and (term.concept or term.place):
         return matches
-    if term.kind is not TermKind.PREDICATE:
+    if term.kind is not TermKind.PREDICATE and not has_matches:
         matches |= find_entries_in_kana(index, term)
     if term.kind is TermKind.PLACE and not term.concept:
         # The name may begin a spot that the gazetteer lacks: 知床峠.

@@ -11,6 +11,7 @@ from hitokoma.search.index import DiaryIndex, IndexedEntry
 from hitokoma.search.kana_spellings import respell_question
 from hitokoma.search.ranking import rank_entries, select_answering_entries
 from hitokoma.search.retrieval import retrieve_entries
+from hitokoma.search.subjects import is_about_someone_else
 from hitokoma.text_analysis.index_keys import KeyKind, build_key
 from hitokoma.text_analysis.intents import Intent
 from hitokoma.text_analysis.questions.parser import Question, parse_question
@@ -42,7 +43,7 @@ def build_answer_prompt(
     facts = AnswerFacts(
         subject=parsed.subject,
         occurrence=parsed.occurrence,
-        is_approximate=retrieval.is_approximate,
+        is_approximate=retrieval.is_approximate or is_about_someone_else(index, parsed, matches),
         match_count=len(matches),
         occasion_count=count_occasions(parsed, matches),
         counter=parsed.get_counter(),

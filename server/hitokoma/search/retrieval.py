@@ -1,7 +1,6 @@
 """Combines the matches of a question's terms into the entries that answer it, or abstains."""
 
 from dataclasses import dataclass, replace
-from itertools import permutations
 
 from hitokoma.ai.provider import AiProvider
 from hitokoma.search.index import DiaryIndex, IndexedEntry
@@ -13,8 +12,6 @@ from hitokoma.search.topical_scores import find_closest_entries
 from hitokoma.text_analysis.intents import Intent
 from hitokoma.text_analysis.questions.parser import Question
 from hitokoma.text_analysis.questions.terms import Term, TermKind
-
-MIN_BACKGROUND_SIMILARITY = 0.35
 
 
 @dataclass(frozen=True)
@@ -30,9 +27,6 @@ def retrieve_entries(index: DiaryIndex, question: Question, provider: AiProvider
     retrieval = _retrieve_among(index, question, provider, candidates)
     if not retrieval.entries:
         retrieval = _retrieve_without_subject(index, question, provider, candidates)
-    if not retrieval.entries or retrieval.is_approximate:
-        entries = _retrieve_without_background(index, question, provider, candidates)
-        retrieval = Retrieval(entries or retrieval.entries, is_approximate=True)
     if retrieval.is_approximate and _expects_one_event(question) and len(retrieval.entries) > 2:
         text = " ".join(term.text for term in question.terms if not term.is_proper_noun)
         closest = find_closest_entries(index, text, retrieval.entries, provider)
@@ -75,30 +69,6 @@ def _is_called_off(
         return False
     mentions = (matches[term] | find_unrealized_mentions(index, question, term) for term in nouns)
     return bool(candidates.intersection(*mentions))
-
-
-def _retrieve_without_background(
-    index: DiaryIndex, question: Question, provider: AiProvider, candidates: set[IndexedEntry]
-) -> set[IndexedEntry]:
-    """A rider's note about 整備 leaves out バイク: drop a frequent term related to a rarer one."""
-    topics = [
-        term
-        for term in question.terms
-        if term.text and not term.is_proper_noun and term.kind is not TermKind.PERSON
-    ]
-    if question.date_range or len(topics) < 2:
-        return set()
-    for background, topic in permutations(topics[-2:]):
-        similarity = provider.embed_text(background.text) @ provider.embed_text(topic.text)
-        background_count, topic_count = (
-            len(match_term(index, question, term)) for term in (background, topic)
-        )
-        if similarity >= MIN_BACKGROUND_SIMILARITY and background_count > max(topic_count, 2):
-            terms = tuple(term for term in question.terms if term is not background)
-            return _retrieve_among(
-                index, replace(question, terms=terms), provider, candidates
-            ).entries
-    return set()
 
 
 def _retrieve_without_subject(

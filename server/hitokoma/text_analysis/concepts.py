@@ -1,5 +1,6 @@
 """The hierarchy of everyday concepts (パフェ → 洋菓子 → 甘いもの) and their mentions in text."""
 
+import re
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache
@@ -15,6 +16,8 @@ from hitokoma.text_analysis.term_matcher import Span, TermMatch, TermMatcher
 from hitokoma.text_analysis.tokenizer import Token
 
 _AMBIGUOUS_AFFIXES = frozenset("本家人米空熱星親島川森港庭器")
+# 雨やけど行く means "although", not a burn.
+_KANSAI_CONJUNCTION = re.compile("(?<=[^でをにての。、 大])やけど(?![しをのでがにも。!]|$)")
 
 
 @dataclass(frozen=True, slots=True, eq=False)
@@ -57,7 +60,7 @@ def find_concept_mentions(tokens: Sequence[Token]) -> list[ConceptMention]:
     return [
         mention
         for match in _build_matcher().find_matches(tokens)
-        if not _is_homograph(match, tokens)
+        if not (_is_homograph(match, tokens) or _is_kansai_conjunction(match.span, tokens))
         for concept, is_cue in match.values
         for mention in create_concept_mentions(
             concept, match.span, is_implied=is_cue or match.is_modifier
@@ -84,6 +87,12 @@ def _is_homograph(match: TermMatch[tuple[Concept, bool]], tokens: Sequence[Token
     )
     is_affix = not match.tokens[0].is_noun or tokens[span.token_start].surface != span.text
     return is_counter or (is_affix and span.text in _AMBIGUOUS_AFFIXES)
+
+
+def _is_kansai_conjunction(span: Span, tokens: Sequence[Token]) -> bool:
+    return span.text == "やけど" and bool(
+        _KANSAI_CONJUNCTION.match("".join(token.surface for token in tokens), span.start)
+    )
 
 
 def _create_concept(node: HierarchyNode, parents: Sequence[Concept]) -> Concept:

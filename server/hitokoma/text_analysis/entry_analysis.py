@@ -17,6 +17,7 @@ from hitokoma.text_analysis.grammar import get_concept_group
 from hitokoma.text_analysis.implications import find_implied_keys
 from hitokoma.text_analysis.index_keys import (
     AWAY_KEY,
+    DOUBT_KEY,
     LOCATED_KEY,
     OTHER_SUBJECT_KEY,
     OUTING_KEY,
@@ -32,7 +33,7 @@ from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.noun_phrases import NounPhrase, PhraseKind, find_noun_phrases
 from hitokoma.text_analysis.parsed_text import ParsedText, parse_place_name, parse_text
 from hitokoma.text_analysis.quantities import find_stated_dimensions
-from hitokoma.text_analysis.visits import states_presence
+from hitokoma.text_analysis.visits import states_presence, suggests_absence
 from hitokoma.text_analysis.words import get_surface, join_surfaces, transcribe_tokens
 
 _MODEL_PACKAGES = ("SudachiPy", "SudachiDict-core", "ja-ginza")
@@ -81,6 +82,7 @@ def analyze_entry(note: str, place_name: str | None) -> EntryAnalysis:
             *find_associated_keys(factual_text),
             *_find_trait_keys(phrases, place_keys),
             *_find_presence_keys(parsed_note, place_keys),
+            *_find_subject_keys(parsed_note),
         ],
         folded_text=fold_text(f"{note} {place_name or ''}"),
         pronunciation=transcribe_tokens(parsed_note.tokens),
@@ -153,8 +155,13 @@ def _find_presence_keys(note: ParsedText, place_keys: Sequence[str]) -> Iterator
         yield AWAY_KEY
     if select_keys(place_keys, KeyKind.PLACE):
         yield LOCATED_KEY
+    if suggests_absence(note):
+        yield DOUBT_KEY
     if states_presence(note):
         yield PRESENCE_KEY
+
+
+def _find_subject_keys(note: ParsedText) -> Iterator[str]:
     if any(
         span.start == 0
         and get_surface(note.tokens, span.token_end) not in ("と", "に", "から", "の")

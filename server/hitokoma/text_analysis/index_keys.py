@@ -53,7 +53,7 @@ class KeyKind(StrEnum):
     DIMENSION = "amount"
     MODALITY = "modality"
     TAG = "tag"
-    # The entry names a person, names a place, or is away from the places of the daily routine.
+    # A property of the entry as a whole, such as naming a person.
     TRAIT = "has"
 
 
@@ -69,7 +69,8 @@ AWAY_KEY = build_key(KeyKind.TRAIT, "away")
 LOCATED_KEY = build_key(KeyKind.TRAIT, "location")
 # The note begins with someone else as its subject.
 OTHER_SUBJECT_KEY = build_key(KeyKind.TRAIT, "subject")
-# The note says that the diarist went somewhere.
+# The note has a sign that the diarist stayed away, and says that the diarist went somewhere.
+DOUBT_KEY = build_key(KeyKind.TRAIT, "doubt")
 PRESENCE_KEY = build_key(KeyKind.TRAIT, "presence")
 
 

@@ -15,6 +15,7 @@ from hitokoma.text_analysis.words import (
     get_token_range,
     is_adverbial_noun,
     is_content_word,
+    is_negated,
     is_nominal,
     is_separator,
     is_verb,
@@ -64,6 +65,7 @@ def find_markers(tokens: Sequence[Token]) -> list[Marker]:
         if is_verb(token) and token.conjugation_form == "意志推量形"
     ]
     markers += _match_marker_patterns(tokens)
+    markers += _find_negated_occurrences(tokens)
     return sorted(markers, key=lambda marker: marker.modality is Modality.CANCELLED)
 
 
@@ -76,6 +78,22 @@ def _match_marker_patterns(tokens: Sequence[Token]) -> Iterator[Marker]:
         for match in pattern.finditer(text):
             if match.start() in starts and match.end() in ends:
                 yield Marker(modality, range(starts[match.start()], ends[match.end()]), is_opening)
+
+
+def _find_negated_occurrences(tokens: Sequence[Token]) -> Iterator[Marker]:
+    """Yield each negated verb of happening whose clause has a topic: 手術はせず."""
+    for clause in split_clauses(tokens):
+        for index in clause:
+            if not (
+                is_in_word_class(tokens[index], "occurrence_verbs") and is_negated(tokens, index)
+            ):
+                continue
+            particles = {token.surface for token in tokens[clause.start : index]}
+            is_attributive = get_surface(tokens, index + 1) != "ず" and any(
+                token.is_noun for token in tokens[index : clause.stop]
+            )
+            if "は" in particles and not is_attributive and particles.isdisjoint(["しか", "が"]):
+                yield Marker(Modality.CANCELLED, range(index, index + 1))
 
 
 def _find_scope(tokens: Sequence[Token], marker: Marker, cause_indexes: set[int]) -> range:

@@ -37,10 +37,17 @@ def states_presence(note: ParsedText) -> bool:
     spans = [mention.span for mention in note.places] + [
         mention.span for mention in note.concepts if is_in_concept_group(mention.concept, "away")
     ]
+    pattern_names = ["presence", "visit", *(["headline"] if _is_factual(note) else [])]
+    if _is_factual(note) and _compile_pattern("impression").search(text):
+        return True
     return _compile_pattern("outing").search(text) is not None or any(
-        _compile_pattern(name).match(text, span.end)
-        for span in spans
-        for name in ("presence", "visit")
+        _compile_pattern(name).match(text, span.end) for span in spans for name in pattern_names
+    )
+
+
+def suggests_absence(note: ParsedText) -> bool:
+    return not _is_factual(note) or bool(
+        _compile_pattern("doubt").search(join_surfaces(note.tokens))
     )
 
 
@@ -52,6 +59,10 @@ def list_prefectures_and_countries() -> list[Place]:
         for place in load_places().values()
         if _PREFECTURE_NAME.fullmatch(place.name) or place.ancestor_names[1:] == ("海外",)
     ]
+
+
+def _is_factual(note: ParsedText) -> bool:
+    return all(modality is Modality.FACTUAL for modality in note.modalities)
 
 
 def _is_modifier(note: ParsedText, mention: PlaceMention) -> bool:

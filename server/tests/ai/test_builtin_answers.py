@@ -55,6 +55,12 @@ def test_unconfirmed_event_is_not_answered_with_yes(diary):
     assert not diary.answer_question("水族館ではしゃいだことある？").startswith("はい")
 
 
+def test_another_persons_purchase_is_not_asserted():
+    diary = build_diary("弟が車を買った")
+
+    assert "かもしれません" in diary.answer_question("車を買ったのはいつ？")
+
+
 def test_summary_names_topics_instead_of_quoting_every_note():
     diary = build_diary(
         build_prompt_entry("カレーを作った", "2026-09-01"),
@@ -63,6 +69,25 @@ def test_summary_names_topics_instead_of_quoting_every_note():
     )
 
     assert "カレー、衣替え、ギターなどの話" in diary.answer_question("先月は何をした？")
+
+
+def test_occasion_is_restated_as_the_setting_of_a_meal():
+    diary = build_diary("誕生日に焼肉を食べた")
+
+    assert diary.answer_question("誕生日は何を食べた？").startswith(
+        "誕生日に食べたのは、焼肉です。"
+    )
+
+
+def test_town_is_not_listed_beside_a_spot_within_it():
+    diary = build_diary(
+        build_prompt_entry("到着", place_name="小樽市"),
+        build_prompt_entry("散歩", place_name="小樽市 運河"),
+    )
+
+    assert diary.answer_question("6月はどこに行った？").startswith(
+        "6月に行ったのは、小樽市の運河です。"
+    )
 
 
 def test_repeated_value_is_listed_once():

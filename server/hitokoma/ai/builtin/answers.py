@@ -32,8 +32,7 @@ def compose_answer(prompt: AnswerPrompt) -> str:
     sources = list(map(Source, prompt.entries, prompt.facts.evidence))
     answer = _COMPOSERS[prompt.intent](prompt, sources)
     if prompt.facts.is_approximate and UNCERTAIN_ENDING not in answer:
-        quotation = quote_dated_sources(sources, prompt.today, includes_place=len(sources) == 1)
-        return f"はっきりとは書かれていませんが、{quotation}"
+        return _compose_without_fact(prompt, sources)
     return answer
 
 
@@ -87,7 +86,8 @@ def _compose_names(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     quotation = quote_dated_sources(sources, prompt.today, includes_place=False)
     values = _join_values(sources, MAX_LISTED_COUNT)
     if not values:
-        return f"{'場所' if asks_place else '名前'}までは書かれていませんが、{quotation}"
+        missing = "場所までは書かれていません" if asks_place else "どなたかは読み取れませんでした"
+        return f"{missing}が、{quotation}"
     return _state_fact(prompt, values) + (_state_topics(sources) or quotation)
 
 
@@ -98,7 +98,7 @@ def _compose_things(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     if len(with_values) <= 1:
         values = _join_values(with_values, MAX_LISTED_COUNT)
         quotation = quote_dated_sources(sources, prompt.today, includes_place=len(sources) == 1)
-        if not values or prompt.facts.is_approximate:
+        if not values or (prompt.facts.is_approximate and prompt.intent is Intent.WHAT):
             return (
                 _compose_summary(prompt, sources)
                 if len(sources) > MAX_DETAILED_COUNT
@@ -124,7 +124,7 @@ def _compose_things(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
         return f"{statement}ほかにも、{quotation}"
     if is_partial:
         return statement + _state_match_count(prompt)
-    return statement + (quote_sources(sources) if len(sources) <= MAX_DETAILED_COUNT else "")
+    return statement + (quote_sources(sources) if len(sources) <= MAX_QUOTED_SUMMARY_COUNT else "")
 
 
 def _compose_summary(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
@@ -133,12 +133,22 @@ def _compose_summary(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     subject = prompt.facts.subject
     topic = f"{subject}の" if subject and not subject.endswith("の") else subject[:-1]
     places = _join_values(sources, MAX_PLACE_COUNT_IN_SUMMARY)
-    ending = f"あり、{places}に出かけています。" if places else "あります。"
+    where = f"{places}に出かけています" if prompt.date_range else f"場所は{places}です"
+    ending = f"あり、{where}。" if places else "あります。"
     topics = _state_topics(sources)
     highlight = quote_dated_sources(
         sources[:1] if topics else sources, prompt.today, includes_place=False
     )
     return f"{topic}記録は{prompt.facts.match_count}件{ending}{topics}{highlight}"
+
+
+def _compose_without_fact(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
+    """Present the entries without asserting that they are what the question describes."""
+    if len(sources) == 1:
+        date_text = format_date(sources[0].local_date, prompt.today)
+        return f"{date_text}のこと{UNCERTAIN_ENDING}{quote_sources(sources)}"
+    quotation = quote_dated_sources(sources, prompt.today, includes_place=False)
+    return f"関係がありそうな記録が{prompt.facts.match_count}件あります。{quotation}"
 
 
 def _names_place(prompt: AnswerPrompt) -> bool:
@@ -183,7 +193,13 @@ def _join_values(sources: Sequence[Source], max_count: int) -> str:
             dict.fromkeys(value for item in ordered_sources for value in item.evidence.values)
         )
 
-    ranked_values = list_values(sources)
+    all_values = list_values(sources)
+    # 石垣市 adds nothing beside 石垣市の川平.
+    ranked_values = [
+        value
+        for value in all_values
+        if not any(other.startswith(f"{value}の") for other in all_values)
+    ]
     values = [
         value for value in list_values(sort_by_time(sources)) if value in ranked_values[:max_count]
     ]

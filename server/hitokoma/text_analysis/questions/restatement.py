@@ -5,17 +5,22 @@ from collections.abc import Sequence
 from dataclasses import replace
 from itertools import pairwise
 
-from hitokoma.text_analysis.grammar import is_in_word_class
+from hitokoma.text_analysis.actions import Action
+from hitokoma.text_analysis.grammar import is_in_concept_group, is_in_word_class
 from hitokoma.text_analysis.intents import Intent, Occurrence
 from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.questions.frames import QuestionFrame
 from hitokoma.text_analysis.questions.segments import Segment, split_segments
 from hitokoma.text_analysis.words import is_adjective, is_adverbial_noun
 
+# A longer question rarely survives restating, so its answer begins without a subject.
+MAX_SEGMENT_COUNT = 5
 # These periods take no に: 先月食べた, but 3月に食べた.
 _DEICTIC_PERIOD = re.compile(
     "([今昨]日|きのう|おととい|[今先]々?[週月]|[今去昨]年|おととし|最近|[今昨][朝夜晩]|から|以降|て)$"
 )
+_ACTIONS_WITH_SETTING = ("eat", "drink", "buy", "make", "receive", "give")
+_SETTING_PARTICLES = {"occasions": "に", "away": "で"}
 _CLAUSE_ADVERBS = {Occurrence.FIRST: "初めて", Occurrence.LAST: "最後に", None: ""}
 _NOUN_MODIFIERS = {Occurrence.FIRST: "初めての", Occurrence.LAST: "直近の", None: ""}
 _NOUN_SUFFIXES = {
@@ -29,8 +34,9 @@ _NOUN_SUFFIXES = {
 def restate_question(parsed: ParsedText, frame: QuestionFrame, intent: Intent, period: str) -> str:
     """Return a noun phrase that は can follow, or period alone if the question has no content."""
     segments = split_segments(parsed)
-    if not segments:
-        return period
+    if not segments or len(segments) > MAX_SEGMENT_COUNT:
+        return "" if segments else period
+    segments = _drop_afterthought(segments)
     segments = [
         *(
             replace(segment, particle=_choose_particle(parsed, segment, following))
@@ -45,6 +51,14 @@ def restate_question(parsed: ParsedText, frame: QuestionFrame, intent: Intent, p
         return f"{period}の{topic}" if period else topic
     period_particle = "に" if period and not _DEICTIC_PERIOD.search(period) else ""
     return period + period_particle + _restate_clause(parsed, segments, frame, intent)
+
+
+def _drop_afterthought(segments: list[Segment]) -> list[Segment]:
+    """Keep only the topic of 倒れたのって、どんな時?"""
+    for index, segment in enumerate(segments):
+        if not segment.is_noun and re.match("[のん](は|って)", segment.particle):
+            return segments[: index + 1]
+    return segments
 
 
 def _end_sentence(segment: Segment) -> Segment:
@@ -90,6 +104,8 @@ def _relativize_object(arguments: Sequence[Segment], verb: Segment) -> str:
 
 def _choose_particle(parsed: ParsedText, segment: Segment, following: Segment) -> str:
     """Supply the case particle that casual speech omits or replaces with は or って."""
+    if segment.particle == "って" and following.text.startswith(("言", "聞", "思")):
+        return "と"
     particle = re.sub("(は|って|(?<=で)と)$", "", segment.particle)
     if particle or not segment.is_noun or is_adverbial_noun(parsed.tokens[segment.token_range[-1]]):
         return particle
@@ -103,7 +119,7 @@ def _choose_particle(parsed: ParsedText, segment: Segment, following: Segment) -
     for mention in parsed.actions:
         if mention.span.token_start == following.token_range.start and not mention.is_cue:
             is_agent = is_person and "person" not in mention.action.presumed_term_kinds
-            return "が" if is_agent else mention.action.particle
+            return "が" if is_agent else _choose_argument_particle(parsed, segment, mention.action)
     predicate = parsed.tokens[following.token_range.start]
     if is_person or is_adjective(predicate):
         return "が"
@@ -114,6 +130,20 @@ def _choose_particle(parsed: ParsedText, segment: Segment, following: Segment) -
         or predicate.dictionary_form.endswith("す")
         else ""
     )
+
+
+def _choose_argument_particle(parsed: ParsedText, segment: Segment, action: Action) -> str:
+    """In 誕生日は何を食べた, the topic is the setting of the meal and not its object."""
+    concepts = [
+        mention.concept
+        for mention in parsed.concepts
+        if not mention.is_implied and mention.span.token_end == segment.token_range.stop
+    ]
+    if action.name in _ACTIONS_WITH_SETTING:
+        for group_name, particle in _SETTING_PARTICLES.items():
+            if any(is_in_concept_group(concept, group_name) for concept in concepts):
+                return particle
+    return action.particle
 
 
 def _join_segments(segments: Sequence[Segment]) -> str:

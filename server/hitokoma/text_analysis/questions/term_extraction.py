@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator, Sequence, Set
 from dataclasses import replace
+from functools import cache
 
 from hitokoma.text_analysis.concepts import Concept, ConceptMention, load_concepts
 from hitokoma.text_analysis.gazetteer import PlaceMention, load_places
@@ -215,8 +216,14 @@ def _find_unclipped_names(token: Token) -> list[str]:
     """Return the one concept whose name token shortens: ぎっくり for ぎっくり腰."""
     if not token.is_noun or len(token.surface) < MIN_CLIPPED_LENGTH:
         return []
-    names = [name for name in load_concepts() if token.surface in name]
-    return names if len(names) == 1 else []
+    if _join_concept_names().count(token.surface) != 1:
+        return []
+    return [name for name in load_concepts() if token.surface in name]
+
+
+@cache
+def _join_concept_names() -> str:
+    return "\n".join(load_concepts())
 
 
 def _build_broader_keys(concept: Concept) -> frozenset[str]:
