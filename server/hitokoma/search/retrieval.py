@@ -38,10 +38,10 @@ def _retrieve_among(
     index: DiaryIndex, question: Question, provider: AiProvider, candidates: set[IndexedEntry]
 ) -> Retrieval:
     matches = {term: match_term(index, question, term) for term in question.terms}
-    narrowing = Narrowing(index, question, provider, matches, candidates)
-    narrowing.apply_terms()
     if _is_called_off(index, question, matches, candidates):
         return Retrieval(set(), is_approximate=False)
+    narrowing = Narrowing(index, question, provider, matches, candidates)
+    narrowing.apply_terms()
     if narrowing.candidates and not narrowing.is_approximate:
         return Retrieval(narrowing.candidates, is_approximate=False)
 

@@ -64,13 +64,15 @@ def build_key(kind: KeyKind, value: str | int) -> str:
 PERSON_KEY = build_key(KeyKind.TRAIT, "person")
 PLACE_KEY = build_key(KeyKind.TRAIT, "place")
 OUTING_KEY = build_key(KeyKind.TRAIT, "outing")
-# The entry has a place name other than home, and has one that the gazetteer knows.
+# The entry has a place name other than home.
 AWAY_KEY = build_key(KeyKind.TRAIT, "away")
+# The gazetteer knows a part of the entry's place name.
 LOCATED_KEY = build_key(KeyKind.TRAIT, "location")
 # The note begins with someone else as its subject.
 OTHER_SUBJECT_KEY = build_key(KeyKind.TRAIT, "subject")
-# The note has a sign that the diarist stayed away, and says that the diarist went somewhere.
+# The note has a sign that the diarist stayed at home.
 DOUBT_KEY = build_key(KeyKind.TRAIT, "doubt")
+# The note says that the diarist went somewhere.
 PRESENCE_KEY = build_key(KeyKind.TRAIT, "presence")
 
 

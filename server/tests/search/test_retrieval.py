@@ -63,6 +63,7 @@ def test_finds_a_note_in_other_words(question, note):
         pytest.param("マラソンに出たのはいつ？", "マラソンは欠場", id="withdrawal"),
         pytest.param("遊園地に行ったのは？", "遊園地の件。父の都合で延期", id="distant marker"),
         pytest.param("手術をしたのはいつ？", "手術はせず帰宅", id="negated occurrence"),
+        pytest.param("入院したのはいつ？", "結局入院しなかった", id="negated verbal noun"),
         pytest.param("ライブに行ったのは？", "ライブのチケットを譲る", id="weak sign of absence"),
         pytest.param("温泉に行ったのは？", "母は温泉の日", id="another person's outing"),
         pytest.param("けがをしたのはいつ？", "雨やけど出かける", id="Kansai conjunction"),
