@@ -27,7 +27,6 @@ _PHRASE_KINDS = {Intent.WHO: PhraseKind.PERSON, Intent.WHAT: PhraseKind.THING}
 # Their answers give dates and have no use for topics.
 _DATED_INTENTS = (Intent.WHEN, Intent.YES_NO, Intent.COUNT, Intent.QUANTITY)
 _TRAILING_SYMBOLS = re.compile(r"(?<=\w)[^\w」』)]+$")
-_PREFECTURE = re.compile(r"^\S{2,3}[都道府県]\s+(?=\S)")
 _SPACE_IN_ADDRESS = re.compile("(?<=[都道府県市郡]) (?=[^ ]+[市区町村郡]( |$))")
 _SPACE_AFTER_ADDRESS = re.compile("(?<=[都道府県市区町村]) ")
 
@@ -76,8 +75,6 @@ class EvidenceExtractor:
         place_name = indexed.entry.place_name
         is_about_facts = self._question.modalities == {Modality.FACTUAL}
         if place_name and is_about_facts and self._question.intent not in _PHRASE_KINDS:
-            if self._question.intent is Intent.SUMMARY:
-                return [_format_place_name(_PREFECTURE.sub("", place_name))]
             place = _format_place_name(place_name)
             venues = [item.text for item in self._select_instances(phrases, TermKind.PLACE)]
             return [f"{venue}（{place}）" for venue in venues[:1] if venue not in place] or [place]

@@ -90,6 +90,17 @@ def test_town_is_not_listed_beside_a_spot_within_it():
     )
 
 
+def test_places_of_a_season_have_months_and_no_prefectures():
+    diary = build_diary(
+        build_prompt_entry("散歩", "2025-06-10", "神奈川県 鎌倉市"),
+        build_prompt_entry("花火", "2025-07-26", "東京都 墨田区"),
+    )
+
+    assert diary.answer_question("去年の夏、どこに行った？").startswith(
+        "去年の夏に行ったのは、鎌倉市（6月）と墨田区（7月）です。"
+    )
+
+
 def test_repeated_value_is_listed_once():
     diary = build_diary(*["プリンを食べた"] * 3, "羊羹を食べた")
 

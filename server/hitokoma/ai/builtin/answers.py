@@ -1,5 +1,6 @@
 """Composes an answer of up to three polite sentences that leads with the fact asked for."""
 
+from collections import defaultdict
 from collections.abc import Callable, Sequence
 from itertools import chain, zip_longest
 
@@ -8,8 +9,10 @@ from hitokoma.ai.builtin.wording import (
     format_date,
     format_date_range,
     format_dates,
+    format_months,
     join_words,
     list_words,
+    remove_prefecture,
 )
 from hitokoma.ai.prompts import AnswerPrompt
 from hitokoma.text_analysis.intents import Intent
@@ -53,7 +56,7 @@ def _compose_when(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
 
 
 def _compose_yes_no(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
-    places = _join_values(sources, MAX_PLACE_COUNT_IN_SUMMARY) if len(sources) > 1 else ""
+    places = _join_values(prompt, sources, MAX_PLACE_COUNT_IN_SUMMARY) if len(sources) > 1 else ""
     where = f"場所は{places}でした。" if places else ""
     confirmation = "" if prompt.facts.is_approximate else "はい、"
     return f"{confirmation}{_compose_when(prompt, sources)}{where}"
@@ -84,7 +87,7 @@ def _compose_names(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     """Answer where and who, whose values make sense without their dates."""
     asks_place = prompt.intent is Intent.WHERE
     quotation = quote_dated_sources(sources, prompt.today, includes_place=False)
-    values = _join_values(sources, MAX_LISTED_COUNT)
+    values = _join_values(prompt, sources, MAX_LISTED_COUNT)
     if not values:
         missing = "場所までは書かれていません" if asks_place else "どなたかは読み取れませんでした"
         return f"{missing}が、{quotation}"
@@ -96,7 +99,7 @@ def _compose_things(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     with_values = [source for source in sources if source.evidence.values]
     others = [source for source in sources if not source.evidence.values]
     if len(with_values) <= 1:
-        values = _join_values(with_values, MAX_LISTED_COUNT)
+        values = _join_values(prompt, with_values, MAX_LISTED_COUNT)
         quotation = quote_dated_sources(sources, prompt.today, includes_place=len(sources) == 1)
         if not values or (prompt.facts.is_approximate and prompt.intent is Intent.WHAT):
             return (
@@ -132,7 +135,7 @@ def _compose_summary(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
         return quote_dated_sources(sources, prompt.today, includes_place=True)
     subject = prompt.facts.subject
     topic = f"{subject}の" if subject and not subject.endswith("の") else subject[:-1]
-    places = _join_values(sources, MAX_PLACE_COUNT_IN_SUMMARY)
+    places = _join_values(prompt, sources, MAX_PLACE_COUNT_IN_SUMMARY)
     where = f"{places}に出かけています" if prompt.date_range else f"場所は{places}です"
     ending = f"あり、{where}。" if places else "あります。"
     topics = _state_topics(sources)
@@ -185,25 +188,35 @@ def _list_topics(sources: Sequence[Source]) -> list[str]:
     return [topic for topic in dict.fromkeys(ordered) if topic in ranked]
 
 
-def _join_values(sources: Sequence[Source], max_count: int) -> str:
+def _join_values(prompt: AnswerPrompt, sources: Sequence[Source], max_count: int) -> str:
     """Join the values of the best-ranked sources, in time order."""
-
-    def list_values(ordered_sources: Sequence[Source]) -> list[str]:
-        return list(
-            dict.fromkeys(value for item in ordered_sources for value in item.evidence.values)
-        )
-
-    all_values = list_values(sources)
+    all_values = list(dict.fromkeys(value for item in sources for value in item.evidence.values))
     # 石垣市 adds nothing beside 石垣市の川平.
     ranked_values = [
         value
         for value in all_values
         if not any(other.startswith(f"{value}の") for other in all_values)
     ]
-    values = [
-        value for value in list_values(sort_by_time(sources)) if value in ranked_values[:max_count]
+    months_by_value: defaultdict[str, list[int]] = defaultdict(list)
+    for source in sort_by_time(sources):
+        for value in source.evidence.values:
+            if value in ranked_values[:max_count]:
+                months_by_value[value].append(source.local_date.month)
+    return list_words(
+        _label_values(prompt, months_by_value), is_partial=len(ranked_values) > max_count
+    )
+
+
+def _label_values(prompt: AnswerPrompt, months_by_value: dict[str, list[int]]) -> list[str]:
+    """Several places lose their prefectures, and those of a long period gain their months."""
+    keeps_prefecture = len(months_by_value) == 1 or "県" in prompt.question
+    spans_months = len(set(chain.from_iterable(months_by_value.values()))) > 1
+    has_months = prompt.intent is Intent.WHERE and prompt.date_range is not None and spans_months
+    return [
+        (value if keeps_prefecture else remove_prefecture(value))
+        + (f"（{format_months(months)}）" if has_months else "")
+        for value, months in months_by_value.items()
     ]
-    return list_words(values, is_partial=len(ranked_values) > max_count)
 
 
 _COMPOSERS: dict[Intent, Callable[[AnswerPrompt, Sequence[Source]], str]] = {

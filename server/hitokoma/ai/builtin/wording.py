@@ -9,6 +9,7 @@ MAX_LIST_LENGTH = 100
 _WEEKDAYS = "月火水木金土日"
 _NESTED_BRACKETS = str.maketrans("「」", "『』")
 _FULL_WIDTH_MARKS = str.maketrans("!?", "！？")
+_PREFECTURE = re.compile("^(東京都|北海道|京都府|大阪府|.{2,3}県)(?=[^の]{1,6}[市区町村郡])")
 _UP_TO_LAST_BREAK = re.compile(".{8,}(?=[、。！？ ])")
 
 
@@ -32,6 +33,15 @@ def format_dates(days: Iterable[date], today: date) -> list[str]:
         texts.append(f"{'' if day.year == previous_year else year}{day.month}月{day.day}日")
         previous_year = day.year
     return texts
+
+
+def format_months(months: Iterable[int]) -> str:
+    return "・".join(f"{month}月" for month in dict.fromkeys(months))
+
+
+def remove_prefecture(place: str) -> str:
+    """Return 鎌倉市の明月院 for 神奈川県鎌倉市の明月院."""
+    return _PREFECTURE.sub("", place)
 
 
 def join_words(words: Sequence[str]) -> str:
