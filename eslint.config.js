@@ -30,6 +30,7 @@ const MISSING_IN_HERMES = [
 module.exports = defineConfig([
   globalIgnores(["**/dist", "**/.expo", "server/.venv", "api/schema.d.ts", "test-results"]),
   expoConfig,
+  { rules: { "import/named": "error" } },
   {
     ignores: ["dev/**", "test/**", "e2e/**", "benchmarks/**", "*.config.js"],
     rules: {

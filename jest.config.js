@@ -24,6 +24,8 @@ function createPhoneProject(displayName, platform, directories) {
 module.exports = {
   // With a cold cache, the first screen test also transforms every route.
   testTimeout: 240000,
+  // The default leaves one core idle, which halves the speed of a two-core machine.
+  maxWorkers: "100%",
   projects: [
     createPhoneProject("unit", "ios", ["unit"]),
     createPhoneProject("ios", "ios", ["screens", "services"]),
