@@ -135,7 +135,14 @@ export const radii = { small: 12, medium: 16, large: 24, extraLarge: 32, full: 9
 
 export const iconSizes = { bar: 22, row: 17, inline: 14 };
 
-export const sizes = { screenMargin: 20, touchTarget: 44, tabBar: 60, floatingButton: 60 };
+export const sizes = {
+  screenMargin: 20,
+  touchTarget: 44,
+  tabBar: 60,
+  floatingButton: 60,
+  // How far beyond the visible area a list renders rows.
+  listDrawDistance: 250
+};
 
 /** Milliseconds. */
 export const durations = {

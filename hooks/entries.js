@@ -11,9 +11,12 @@ function useIsDiaryIncomplete() {
   return !isCacheLoaded || isAwaitingFirstPage;
 }
 
-/** Returns the entries newest first. isLoading ends with the first content; older months follow. */
-export function useEntries() {
-  const entries = useStoreValue(useDiaryData().entryStore, "entries");
+/**
+ * Returns the entries newest first. isLoading ends with the first content; older months follow.
+ * A hidden screen sets isPaused, so that it renders all changes once, when it is shown again.
+ */
+export function useEntries({ isPaused } = {}) {
+  const entries = useStoreValue(useDiaryData().entryStore, "entries", { isPaused });
   const isIncomplete = useIsDiaryIncomplete();
   return { entries, isLoading: isIncomplete && entries.length === 0 };
 }

@@ -51,6 +51,7 @@ export function useEntryEditor({ entry, date, storedDraft }) {
   const { showToast } = useToast();
   const entryActions = useEntryActions();
   const [draft, updateDraft] = useDraftState({ entry, date, storedDraft });
+  const [isSaving, setIsSaving] = useState(false);
   const isSaved = useEntry(draft.entryId).entry !== null;
   const photos = useDraftPhotos(draft, updateDraft);
   const isLoadingPhotos = photos.loadingCount > 0;
@@ -63,14 +64,15 @@ export function useEntryEditor({ entry, date, storedDraft }) {
   });
   const fields = getDraftFields(draft);
 
-  /** Resolves whether the entry was saved. */
+  /** After a successful save, isSaving stays true while Compose closes. */
   async function saveDraft() {
     const errorMessage = getFirstErrorMessage(validateEntry(buildEntryFields(fields), new Date()));
     if (errorMessage) {
       haptics.playWarning();
       showToast(errorMessage, "error");
-      return false;
+      return;
     }
+    setIsSaving(true);
     const changes = isSaved ? getChangedFields(draft) : getInitialFields(draft);
     try {
       await entryActions.saveEntry(
@@ -81,10 +83,9 @@ export function useEntryEditor({ entry, date, storedDraft }) {
       haptics.playSuccess();
       showToast(draft.isNew ? "ひとこまをのこしました" : "ひとこまを保存しました", "success");
       returnToTimeline();
-      return true;
     } catch {
       showToast(STORAGE_ERROR_MESSAGE, "error");
-      return false;
+      setIsSaving(false);
     }
   }
 
@@ -104,7 +105,8 @@ export function useEntryEditor({ entry, date, storedDraft }) {
     fields,
     savedFields: draft.baseFields,
     captureTime: findCaptureTime(draft),
-    canSave: !isEntryEmpty(fields) && !isLoadingPhotos,
+    canSave: !isEntryEmpty(fields) && !isLoadingPhotos && !isSaving,
+    isSaving,
     photos,
     discardDialog,
     hasStorageError,

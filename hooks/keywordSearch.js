@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useDeferredValue, useMemo } from "react";
 
 import { getSearchableText, matchesKeywords, parseKeywords } from "../utils/keywordSearch";
@@ -5,7 +6,7 @@ import { useEntries } from "./entries";
 
 /** Returns the entries on this phone that contain every word of text, newest first. */
 export function useKeywordMatches(text) {
-  const entries = useDeferredValue(useEntries().entries, []);
+  const entries = useDeferredValue(useEntries({ isPaused: !useIsFocused() }).entries, []);
   // Computed between the tab's first frame and the first keystroke, so typing only compares strings.
   const searchableTexts = useMemo(() => entries.map(getSearchableText), [entries]);
 

@@ -6,13 +6,12 @@ import { Keyboard } from "react-native";
 import { askQuestion, retryWithoutDateRange } from "../api/search";
 import { MAX_QUESTION_LENGTH } from "../constants/limits";
 import { useServices } from "../contexts/ServicesContext";
-import { useApiClient } from "../contexts/SessionContext";
+import { useApiClient, useDiaryData } from "../contexts/SessionContext";
 import { validateText } from "../utils/entryRules";
 import { openPaywall } from "../utils/navigation";
 import { useAccountQuery } from "./account";
 import { useIsOnline } from "./network";
 import { useSearchInvalidation } from "./searchHistory";
-import { useSyncStatus } from "./sync";
 
 // Entries are pushed before photos, so a question need not wait for the whole sync.
 const SYNC_TIMEOUT_MS = 3000;
@@ -23,13 +22,13 @@ const isDailyLimitError = (error) => error?.code === "daily_search_limit_reached
 export function useSearchMutation() {
   const apiClient = useApiClient();
   const { haptics } = useServices();
-  const { unsyncedEntryCount, requestSync } = useSyncStatus();
+  const { entryStore, syncScheduler } = useDiaryData();
 
   return useMutation({
     async mutationFn({ question, queryId }) {
-      if (unsyncedEntryCount > 0) {
+      if (entryStore.getState().unsyncedEntryCount > 0) {
         const timeout = new Promise((resolve) => setTimeout(resolve, SYNC_TIMEOUT_MS));
-        await Promise.race([requestSync(), timeout]);
+        await Promise.race([syncScheduler.requestSync(), timeout]);
       }
       const { timeZone } = getCalendars()[0];
       return queryId

@@ -1,5 +1,5 @@
-import { useIsFocused } from "expo-router";
-import { useEffect, useMemo, useState } from "react";
+import { useFocusEffect, useIsFocused } from "expo-router";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { durations } from "../constants/theme";
 
 /**
@@ -35,7 +35,6 @@ export function useSavedEntry(entries) {
  * card has collapsed on the visible screen. A change of filter is not a deletion.
  */
 export function useEntriesWithRemoval(entries, filter) {
-  const isFocused = useIsFocused();
   const [previous, setPrevious] = useState({ entries, filter });
   const [removal, setRemoval] = useState(null);
 
@@ -51,11 +50,16 @@ export function useEntriesWithRemoval(entries, filter) {
     }
   }
 
-  useEffect(() => {
-    if (!removal || !isFocused) return;
-    const timeoutId = setTimeout(() => setRemoval(null), durations.sheet + durations.cardCollapse);
-    return () => clearTimeout(timeoutId);
-  }, [isFocused, removal]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!removal) return;
+      const timeoutId = setTimeout(
+        () => setRemoval(null),
+        durations.sheet + durations.cardCollapse
+      );
+      return () => clearTimeout(timeoutId);
+    }, [removal])
+  );
 
   return useMemo(
     () =>

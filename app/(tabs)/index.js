@@ -1,3 +1,4 @@
+import { usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { StyleSheet, View } from "react-native";
 import Screen from "../../components/common/Screen";
@@ -16,8 +17,9 @@ import { useTimelineParams } from "../../hooks/timeline";
 import { useSavedEntry } from "../../hooks/timelineTransitions";
 
 export default function TimelineScreen() {
-  const { entries, isLoading } = useEntries();
-  const { isFiltered, clearFilter } = useTimelineParams();
+  // Compose has no back gesture that could reveal outdated cards.
+  const { entries, isLoading } = useEntries({ isPaused: usePathname() === "/compose" });
+  const { mode, isFiltered, selectMode, clearFilter } = useTimelineParams();
   const { savedEntry, isCelebrating } = useSavedEntry(entries);
   const hasEntries = entries.length > 0;
   const isEmpty = !hasEntries && !isLoading;
@@ -33,7 +35,14 @@ export default function TimelineScreen() {
   return (
     <Screen
       edges={["top"]}
-      header={<TimelineHeader hasModeControl={!isEmpty} isCelebrating={isCelebrating} />}
+      header={
+        <TimelineHeader
+          mode={mode}
+          hasModeControl={!isEmpty}
+          isCelebrating={isCelebrating}
+          onSelectMode={selectMode}
+        />
+      }
     >
       <CompactTextProvider>
         <SyncNotice style={styles.notice} />

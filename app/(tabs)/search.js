@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { memo, useRef } from "react";
 
 import Screen from "../../components/common/Screen";
 import QuestionField from "../../components/search/QuestionField";
@@ -6,7 +6,7 @@ import SearchBody from "../../components/search/SearchBody";
 import SearchHeader from "../../components/search/SearchHeader";
 import { useQuestionForm } from "../../hooks/search";
 
-export default function SearchScreen() {
+function SearchScreen() {
   const form = useQuestionForm();
   const inputRef = useRef(null);
 
@@ -19,3 +19,6 @@ export default function SearchScreen() {
     </Screen>
   );
 }
+
+// The router re-renders hidden tabs when another route closes.
+export default memo(SearchScreen);

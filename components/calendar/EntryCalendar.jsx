@@ -77,8 +77,9 @@ export default function EntryCalendar({ entries, savedEntry }) {
         <Animated.View style={[styles.details, crossFade]}>
           <DayHeader date={selectedDate} today={today} />
           <View style={styles.entries}>
-            {entriesByDate.get(selectedDate).map((entry) => (
-              <CompactEntryCard key={entry.id} entry={entry} showsTime />
+            {entriesByDate.get(selectedDate).map((entry, index) => (
+              // Index keys let another day reuse the cards.
+              <CompactEntryCard key={index} entry={entry} showsTime />
             ))}
             <Button
               label={`${formatJapaneseMonth(month)}のふりかえりを見る`}

@@ -98,7 +98,6 @@ function DayCell({ date, entries, isFuture, ...cellProps }) {
       captionVariant="numeralS"
       captionColor={getDateColor(date, isFuture ? "textSecondary" : "textPrimary")}
       entries={entries}
-
       disabled={isFuture && !entries}
       accessibilityHint={entries || isFuture ? undefined : "この日のひとこまをのこします"}
       {...cellProps}

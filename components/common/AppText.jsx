@@ -1,7 +1,7 @@
 import { StyleSheet, Text } from "react-native";
 import { typography } from "../../constants/theme";
 import { useMaxFontScale } from "../../contexts/FontScaleContext";
-import { useTheme } from "../../contexts/ThemeContext";
+import { useThemedStyles } from "../../contexts/ThemeContext";
 
 /** Text in a `typography` variant. color is the name of a color token. */
 export default function AppText({
@@ -11,16 +11,27 @@ export default function AppText({
   style,
   ...textProps
 }) {
-  const { colors } = useTheme();
+  const colorStyles = useThemedStyles(createColorStyles);
   const maxFontScale = useMaxFontScale(variant);
 
   return (
     <Text
       maxFontSizeMultiplier={maxFontScale}
-      style={[styles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[styles[variant], colorStyles[color], alignmentStyles[align], style]}
       {...textProps}
     />
   );
 }
 
 const styles = StyleSheet.create(typography);
+
+const alignmentStyles = StyleSheet.create({
+  left: { textAlign: "left" },
+  center: { textAlign: "center" },
+  right: { textAlign: "right" }
+});
+
+const createColorStyles = ({ colors }) =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(colors).map(([token, color]) => [token, { color }]))
+  );

@@ -1,4 +1,5 @@
 import PenLine from "lucide-react-native/icons/pen-line";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { iconSizes, tones } from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
@@ -7,7 +8,7 @@ import Icon from "../common/Icon";
 import EntryPhoto from "../photo/EntryPhoto";
 
 /** The entry's first photo or, when it has none, a pen in tone. */
-export default function EntryCover({ entry, tone = "neutral", style }) {
+function EntryCover({ entry, tone = "neutral", style }) {
   const { colors } = useTheme();
   if (hasPhotos(entry)) return <EntryPhoto photoId={entry.photoIds[0]} style={style} />;
 
@@ -17,6 +18,8 @@ export default function EntryCover({ entry, tone = "neutral", style }) {
     </View>
   );
 }
+
+export default memo(EntryCover);
 
 const styles = StyleSheet.create({
   cover: { alignItems: "center", justifyContent: "center" }

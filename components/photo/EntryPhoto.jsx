@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import ImageOff from "lucide-react-native/icons/image-off";
 import Lock from "lucide-react-native/icons/lock";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { durations, iconSizes, spacing } from "../../constants/theme";
 import { useThemedStyles } from "../../contexts/ThemeContext";
@@ -21,7 +21,7 @@ const NOTICES = {
  * A stored photo, or the reason why it is missing. style sets its size and radius.
  * resolution is "thumbnail" or "full"; hasStatusText spells the reason out where there is room.
  */
-export default function EntryPhoto({
+function EntryPhoto({
   photoId,
   resolution = "thumbnail",
   hasStatusText = false,
@@ -76,6 +76,8 @@ export default function EntryPhoto({
     </View>
   );
 }
+
+export default memo(EntryPhoto);
 
 const createStyles = ({ colors }) =>
   StyleSheet.create({

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
 import BookHeart from "lucide-react-native/icons/book-heart";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
@@ -33,7 +34,7 @@ const TILES = {
 
 /** An example that the diary cannot answer only fills the field, so it costs no search. */
 export default function ExampleQuestions({ onSubmit, onFill }) {
-  const entries = useDeferredValue(useEntries().entries);
+  const entries = useDeferredValue(useEntries({ isPaused: !useIsFocused() }).entries);
   const today = useToday();
   const isNarrow = useIsNarrow();
   const examples = useMemo(() => listExampleQuestions(entries, today), [entries, today]);

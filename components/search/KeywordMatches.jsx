@@ -19,6 +19,7 @@ export default function KeywordMatches({ text, matches: { keywords, entries } })
       data={entries}
       extraData={keywords}
       keyExtractor={(entry) => entry.id}
+      drawDistance={sizes.listDrawDistance}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

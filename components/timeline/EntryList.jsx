@@ -11,8 +11,6 @@ import EntryListItem from "./EntryListItem";
 import OnThisDayCard from "./OnThisDayCard";
 import SyncRefreshControl from "./SyncRefreshControl";
 
-const DRAW_DISTANCE = 250;
-
 const getEntryKey = (entry) => entry.id;
 const getEntryType = (entry) => (hasPhotos(entry) ? "photo" : "note");
 
@@ -57,7 +55,7 @@ export default function EntryList({ entries, savedEntry, isCelebrating }) {
       renderItem={renderItem}
       keyExtractor={getEntryKey}
       getItemType={getEntryType}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={sizes.listDrawDistance}
       // Keeping the position would leave a new first entry above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<SyncRefreshControl />}

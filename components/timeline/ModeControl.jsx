@@ -4,7 +4,6 @@ import List from "lucide-react-native/icons/list";
 import { StyleSheet, View } from "react-native";
 import { radii } from "../../constants/theme";
 import { useThemedStyles } from "../../contexts/ThemeContext";
-import { useTimelineParams } from "../../hooks/timeline";
 import RoundButton from "../common/RoundButton";
 
 const OPTIONS = [
@@ -13,9 +12,8 @@ const OPTIONS = [
   { mode: "grid", icon: LayoutGrid, label: "写真" }
 ];
 
-export default function ModeControl() {
+export default function ModeControl({ selectedMode, onSelect }) {
   const styles = useThemedStyles(createStyles);
-  const { mode: selectedMode, selectMode } = useTimelineParams();
 
   return (
     <View role="radiogroup" aria-label="表示のしかた" style={styles.control}>
@@ -29,7 +27,7 @@ export default function ModeControl() {
           variant={mode === selectedMode ? "filled" : "neutral"}
           size={38}
           iconSize={19}
-          onPress={() => selectMode(mode)}
+          onPress={() => onSelect(mode)}
         />
       ))}
     </View>

@@ -20,7 +20,7 @@ function getPose(isCelebrating, isOnline) {
   return isOnline ? "default" : "sleeping";
 }
 
-function TimelineHeader({ hasModeControl, isCelebrating }) {
+function TimelineHeader({ mode, hasModeControl, isCelebrating, onSelectMode }) {
   const today = useToday();
   const hour = useCurrentHour();
   const isOnline = useIsOnline();
@@ -54,7 +54,7 @@ function TimelineHeader({ hasModeControl, isCelebrating }) {
           {isNarrow ? formatWeekday(today) : `${formatWeekday(today)}・${getGreeting(hour)}`}
         </AppText>
       </View>
-      {hasModeControl && <ModeControl />}
+      {hasModeControl && <ModeControl selectedMode={mode} onSelect={onSelectMode} />}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { AccessibilityInfo } from "react-native";
 
 import { buildErrorResponse } from "../fakes/api";
+import { typeText } from "../support/compose";
 import { buildEntry } from "../support/factories";
 import { advanceTime, renderRoute } from "../support/renderRoute";
 
@@ -43,6 +44,11 @@ async function typeQuestion(text) {
 async function pressButton(name) {
   fireEvent.press(await screen.findByRole("button", { name }));
   await advanceTime(1);
+}
+
+async function selectTab(name) {
+  fireEvent.press(await screen.findByRole("tab", { name }));
+  await advanceTime(1_000);
 }
 
 async function submitQuestion(text = "去年の夏どこ行った?") {
@@ -136,6 +142,19 @@ describe("a question", () => {
     expect(screen.getByLabelText("質問")).toHaveDisplayValue("最近行ったカフェは？");
     expect(api.listRequests("POST /search")).toEqual([]);
   });
+});
+
+test("keyword matches include an entry that was saved while the tab was hidden", async () => {
+  await renderSearch();
+  await typeQuestion("カキ氷");
+  await selectTab("タイムライン");
+  await pressButton("ひとこまをのこす");
+  await typeText("ひとこと", "家でカキ氷");
+  await pressButton("保存");
+
+  await selectTab("さがす");
+
+  expect(screen.getByRole("heading", { name: /をふくむひとこま\s2件/ })).toBeOnTheScreen();
 });
 
 test("typing shows keyword matches offline", async () => {
