@@ -52,6 +52,28 @@ test("the list mounts only the cards near the visible area", async ({ page, acco
   expect(await page.getByRole("article").count()).toBeLessThan(20);
 });
 
+test("a new phone downloads thumbnails as they scroll into view", async ({
+  page,
+  account,
+  openApp
+}) => {
+  await createSampleEntries(account, Array(20).fill("cat"));
+  let downloadCount = 0;
+  page.on("request", (request) => {
+    if (new URL(request.url()).pathname.endsWith("/content")) downloadCount += 1;
+  });
+  await openApp();
+  await expect(page.getByRole("article").first().locator("img").first()).toBeVisible();
+  await page.waitForLoadState("networkidle");
+  const initialCount = downloadCount;
+  expect(initialCount).toBeLessThan(10);
+
+  await page.getByTestId("entry-list").hover();
+  await page.mouse.wheel(0, 4000);
+
+  await expect.poll(() => downloadCount).toBeGreaterThan(initialCount);
+});
+
 test("a swipe moves the calendar to the previous month", async ({ page, account, openApp }) => {
   await createSampleEntries(account, ["shavedIce"]);
   await openApp("/?mode=calendar");
