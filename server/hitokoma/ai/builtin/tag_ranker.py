@@ -4,13 +4,12 @@ import math
 from collections import Counter
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
-from datetime import datetime
 from functools import cache, lru_cache
 
 import numpy as np
 from numpy.typing import NDArray
 
-from hitokoma.ai.builtin.entry_facts import EntryFacts, extract_facts
+from hitokoma.ai.builtin.entry_facts import EntryFacts
 from hitokoma.ai.builtin.tag_evidence import collect_evidence, drop_unrealized_topics
 from hitokoma.ai.builtin.topic_features import MAIN_DIARY_TAG_COUNT, extract_topic_features
 from hitokoma.ai.builtin.topic_model import (
@@ -53,11 +52,6 @@ class TagRanker:
         """Return the hidden layer and the probability for each row of `inputs`."""
         hidden = np.maximum(inputs @ self.hidden_weights + self.hidden_biases, 0)
         return hidden, compute_sigmoid(hidden @ self.output_weights + self.output_bias)
-
-
-def predict_topics(note: str, place_name: str | None, occurred_at: datetime) -> dict[str, float]:
-    """Return the result of `rank_tags` for an entry by itself. An absent tag is improbable."""
-    return rank_tags(extract_facts(note, place_name or "", occurred_at), existing_tags=())
 
 
 def rank_tags(facts: EntryFacts, existing_tags: Sequence[str]) -> dict[str, float]:

@@ -44,10 +44,12 @@ def select_tags(
         return []
     topic_tags = _select_topic_tags(facts, existing_tags) or _find_fallback_tags(facts)
     person_tags = find_person_tags(facts.note, existing_tags)[:MAX_PERSON_COUNT]
-    found_tags = [*topic_tags, *person_tags, *_find_spot_tags(facts)]
+    found_tags = [*topic_tags, *person_tags, *_find_country_tags(facts), *_find_spot_tags(facts)]
     tags_by_meaning = {_resolve_meaning(tag): tag for tag in reversed(existing_tags)}
     tags = [tags_by_meaning.get(_resolve_meaning(tag), tag) for tag in found_tags]
-    custom_tags = [tag for tag in _find_custom_tags(facts, tags_by_meaning) if tag not in tags]
+    custom_tags = [
+        tag for tag in _find_custom_tags(facts, tags_by_meaning) if tag not in person_tags
+    ]
     return list(dict.fromkeys(tag.lower() for tag in (*custom_tags, *tags)))[:MAX_AI_TAG_COUNT]
 
 
@@ -83,6 +85,11 @@ def _find_fallback_tags(facts: EntryFacts) -> list[str]:
     if words.intersection(fallback["wish_words"].split()):
         return [fallback["wish_tag"]]
     return [fallback["remark_tag"]] if words else []
+
+
+def _find_country_tags(facts: EntryFacts) -> list[str]:
+    places_abroad = (place for place in facts.entry_places if place.is_within("海外"))
+    return [tag for place in places_abroad for tag in place.tags][:1]
 
 
 def _find_spot_tags(facts: EntryFacts) -> list[str]:
