@@ -3,10 +3,15 @@ import { useMemo, useSyncExternalStore } from "react";
 import { useDiaryData } from "../contexts/SessionContext";
 import { useStoreValue } from "./storeValue";
 
+/** Whether every stored month has been read. A launch shows the newest months first. */
+export function useIsCacheLoaded() {
+  return useStoreValue(useDiaryData().entryStore, "isCacheLoaded");
+}
+
 /** Whether entries may still appear from older months or from a new phone's first download. */
 function useIsDiaryIncomplete() {
-  const { entryStore, syncScheduler } = useDiaryData();
-  const isCacheLoaded = useStoreValue(entryStore, "isCacheLoaded");
+  const { syncScheduler } = useDiaryData();
+  const isCacheLoaded = useIsCacheLoaded();
   const isAwaitingFirstPage = useStoreValue(syncScheduler, "isAwaitingFirstPage");
   return !isCacheLoaded || isAwaitingFirstPage;
 }

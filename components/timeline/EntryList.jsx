@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "../../constants/theme";
 import { useToday } from "../../hooks/clock";
+import { useIsCacheLoaded } from "../../hooks/entries";
 import { useTimelineListRef, useTimelineParams } from "../../hooks/timeline";
 import { useEntriesWithRemoval } from "../../hooks/timelineTransitions";
 import { findOnThisDay, hasPhotos } from "../../utils/entryQueries";
@@ -20,9 +21,11 @@ export default function EntryList({ entries, savedEntry, isCelebrating }) {
   const { filter, isFiltered, selectTag } = useTimelineParams();
   const items = useEntriesWithRemoval(entries, filter);
   const hasFavorites = useMemo(() => entries.some((entry) => entry.isFavorite), [entries]);
+  // The newest months alone look like a diary in its first year, which selects another entry.
+  const isCacheLoaded = useIsCacheLoaded();
   const onThisDay = useMemo(
-    () => (isFiltered ? null : findOnThisDay(entries, today)),
-    [entries, isFiltered, today]
+    () => (isFiltered || !isCacheLoaded ? null : findOnThisDay(entries, today)),
+    [entries, isCacheLoaded, isFiltered, today]
   );
 
   const scrollToSavedEntry = useEffectEvent(() => {
