@@ -93,6 +93,19 @@ def test_town_in_the_place_name_is_not_a_topic():
     assert "広島" not in get_tags("ラーメン食べた", "広島市中区", existing_tags=["広島"])
 
 
+@pytest.mark.parametrize("note", ["コーヒー飲んだ", "紅茶を飲みながら読書", "タピオカ飲んだ"])
+def test_soft_drink_is_not_tagged_as_alcohol(note):
+    assert "お酒" not in get_tags(note)
+
+
+def test_alcohol_beside_a_soft_drink_is_tagged():
+    assert "お酒" in get_tags("ビールのあとコーヒー")
+
+
+def test_sight_named_in_the_note_is_tagged():
+    assert "富士山" in get_tags("富士山きれい")
+
+
 def test_place_abroad_is_tagged_with_its_country():
     assert "台湾" in get_tags("着いた", "台北")
 

@@ -8,7 +8,7 @@ from hitokoma.ai.builtin.entry_facts import EntryFacts, extract_facts, is_factua
 from hitokoma.ai.builtin.person_tags import find_person_tags
 from hitokoma.ai.builtin.tag_ranker import rank_tags
 from hitokoma.ai.prompts import MAX_AI_TAG_COUNT
-from hitokoma.text_analysis.concepts import Concept
+from hitokoma.text_analysis.concepts import Concept, load_concepts
 from hitokoma.text_analysis.gazetteer import Place
 from hitokoma.text_analysis.grammar import load_grammar
 from hitokoma.text_analysis.mentions import find_mentions
@@ -44,7 +44,7 @@ def select_tags(
         return []
     topic_tags = _select_topic_tags(facts, existing_tags) or _find_fallback_tags(facts)
     person_tags = find_person_tags(facts.note, existing_tags)[:MAX_PERSON_COUNT]
-    found_tags = [*topic_tags, *person_tags, *_find_country_tags(facts), *_find_spot_tags(facts)]
+    found_tags = [*topic_tags, *person_tags, *_find_place_tags(facts), *_find_spot_tags(facts)]
     tags_by_meaning = {_resolve_meaning(tag): tag for tag in reversed(existing_tags)}
     tags = [tags_by_meaning.get(_resolve_meaning(tag), tag) for tag in found_tags]
     custom_tags = [
@@ -55,7 +55,11 @@ def select_tags(
 
 def _select_topic_tags(facts: EntryFacts, existing_tags: Sequence[str]) -> list[str]:
     """Return the main topics and the categories, which group entries that share no keyword."""
-    probabilities = _drop_redundant_tags(rank_tags(facts, existing_tags))
+    probabilities = {
+        tag: probability
+        for tag, probability in _drop_redundant_tags(rank_tags(facts, existing_tags)).items()
+        if not _is_contradicted(tag, facts)
+    }
     main_tags = [
         tag
         for tag, probability in probabilities.items()
@@ -79,6 +83,21 @@ def _drop_redundant_tags(probabilities: Mapping[str, float]) -> dict[str, float]
     return {tag: value for tag, value in probabilities.items() if tag not in dropped_tags}
 
 
+def _is_contradicted(tag: str, facts: EntryFacts) -> bool:
+    """Return whether the entry names only other kinds of the tag's category: 紅茶 is no お酒."""
+    concept = load_concepts().get(tag)
+    if concept is None or facts.contains_word(tag):
+        return False
+    categories = filter(concept.is_kind_of, load_grammar("tagging")["exclusive_categories"].split())
+    named_kinds = [
+        mention.concept
+        for category in categories
+        for mention in facts.mentions
+        if category in mention.concept.ancestor_names
+    ]
+    return bool(named_kinds) and not any(kind.is_kind_of(tag) for kind in named_kinds)
+
+
 def _find_fallback_tags(facts: EntryFacts) -> list[str]:
     fallback = load_grammar("tagging")["fallback"]
     words = {token.normalized_form for token in facts.note.tokens}
@@ -87,9 +106,16 @@ def _find_fallback_tags(facts: EntryFacts) -> list[str]:
     return [fallback["remark_tag"]] if words else []
 
 
-def _find_country_tags(facts: EntryFacts) -> list[str]:
+def _find_place_tags(facts: EntryFacts) -> list[str]:
+    """Return the country of an entry abroad, and the first sight that the note names in full."""
     places_abroad = (place for place in facts.entry_places if place.is_within("海外"))
-    return [tag for place in places_abroad for tag in place.tags][:1]
+    countries = [tag for place in places_abroad for tag in place.tags]
+    sights = [
+        place.name
+        for place in facts.note_places
+        if place.concept_names and facts.contains_word(place.name)
+    ]
+    return [*countries[:1], *sights[:1]]
 
 
 def _find_spot_tags(facts: EntryFacts) -> list[str]:
