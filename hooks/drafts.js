@@ -1,5 +1,5 @@
 import { router, useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
+import { getFocusedRouteNameFromRoute, usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { useDiaryData, useUserStorage } from "../contexts/SessionContext";
@@ -30,6 +30,12 @@ export function useStoredDraft(kind) {
   return { storedDraft: result?.draft, isLoading: result?.kind !== kind };
 }
 
+function isAboveTimeline(navigation) {
+  const [rootRoute] = navigation.getState().routes;
+  const tabName = getFocusedRouteNameFromRoute(rootRoute) ?? "index";
+  return rootRoute.name === "(tabs)" && tabName === "index";
+}
+
 /**
  * Keeps `draft` in storage while it has changes, and holds any navigation away from it until the
  * user answers the dialog that `discardDialog` configures.
@@ -58,6 +64,8 @@ export function useDraftProtection({ kind, draft, hasChanges, photos }) {
   const leaveScreen = useEffectEvent(() => {
     discardPhotos(photos);
     if (exit.action) navigation.dispatch(exit.action);
+    // dismissTo would reset Timeline's mode and filter, in which the user found the entry.
+    else if (kind === "edit" && isAboveTimeline(navigation)) router.dismissAll();
     else router.dismissTo("/");
   });
   useEffect(() => {

@@ -140,6 +140,18 @@ describe("an edit", () => {
     expect(listServerEntries(app.api)).toMatchObject([{ note: "ランチは蕎麦", deletedAt: null }]);
   });
 
+  test("returns to the filtered Timeline that it was opened from", async () => {
+    await renderRoute("/?tag=海", { entries: [buildEntry({ tags: ["海"] })] });
+    await pressControl(/海でかき氷/);
+    await pressControl("編集");
+    await typeText("ひとこと", "海でアイス");
+
+    await pressControl("保存");
+
+    expect(screen).toHavePathname("/");
+    expect(screen).toHaveSearchParams({ tag: "海" });
+  });
+
   test("sends nothing when no field changed", async () => {
     const { api } = await openEditor(buildEntry({ occurredAt: "2026-02-28T22:30:00.000Z" }));
 
