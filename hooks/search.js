@@ -44,6 +44,20 @@ export function useSearchMutation() {
   });
 }
 
+/** Calls onDeleted when an entry that searchQuery cites leaves this phone's diary. */
+function useCitedEntryDeletion(searchQuery, onDeleted) {
+  const { entryStore } = useDiaryData();
+
+  useEffect(() => {
+    if (!searchQuery) return;
+    const hasEntry = (entryId) => entryStore.getEntry(entryId) !== null;
+    const shownEntryIds = searchQuery.citedEntryIds.filter(hasEntry);
+    return entryStore.subscribe(() => {
+      if (!shownEntryIds.every(hasEntry)) onDeleted();
+    });
+  }, [entryStore, onDeleted, searchQuery]);
+}
+
 /** The state of the Search tab: the typed question and its answer. */
 export function useQuestionForm() {
   const [text, setText] = useState("");
@@ -54,6 +68,9 @@ export function useQuestionForm() {
   const question = text.trim();
   const textError = validateText(question, MAX_QUESTION_LENGTH);
   const canSubmit = question !== "" && !textError && isOnline && !isPending;
+
+  // An answer quotes its entries, so it must not outlive them.
+  useCitedEntryDeletion(data, reset);
 
   useEffect(() => {
     if (isBlocked && isPro) mutate(variables);

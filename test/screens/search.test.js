@@ -4,7 +4,7 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { AccessibilityInfo } from "react-native";
 
 import { buildErrorResponse } from "../fakes/api";
-import { typeText } from "../support/compose";
+import { typeText, changeOnAnotherPhone } from "../support/compose";
 import { buildEntry } from "../support/factories";
 import { advanceTime, renderRoute } from "../support/renderRoute";
 
@@ -66,6 +66,15 @@ describe("an answer", () => {
     expect(screen.getByText("2026年6月1日〜8月31日")).toBeOnTheScreen();
     expect(screen.getByText("AIの回答は、正確でないことがあります。")).toBeOnTheScreen();
     expect(screen.getByText("海でカキ氷")).toBeOnTheScreen();
+  });
+
+  test("disappears when a cited entry is deleted", async () => {
+    const app = await renderSearch();
+    await submitQuestion();
+
+    await changeOnAnotherPhone(app, { id: entry.id, deletedAt: entry.occurredAt });
+
+    expect(screen.queryByText("由比ヶ浜へ行きました。")).not.toBeOnTheScreen();
   });
 
   test("is announced to screen readers", async () => {
