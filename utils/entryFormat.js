@@ -6,8 +6,9 @@ export const formatEntryTime = (entry) => formatTime(toWallClockDate(entry));
 
 export const formatTag = (tag) => `#${tag}`;
 
-/** The note or, for an entry without one, its photo count. */
-export const formatEntryText = (entry) => entry.note || `写真${entry.photoIds.length}枚`;
+/** The note without blank lines or, for an entry without a note, its photo count. */
+export const formatEntryText = (entry) =>
+  entry.note.replace(/\n\s*\n/g, "\n") || `写真${entry.photoIds.length}枚`;
 
 /** What a screen reader says for a control that opens entry, followed by any details. */
 export function formatEntryLabel(entry, ...details) {

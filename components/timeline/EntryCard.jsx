@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "../../constants/theme";
 import { useToast } from "../../contexts/ToastContext";
 import { useEntryActions } from "../../hooks/entries";
-import { formatEntryLabel, formatEntryTime } from "../../utils/entryFormat";
+import { formatEntryLabel, formatEntryText, formatEntryTime } from "../../utils/entryFormat";
 import { hasPhotos } from "../../utils/entryQueries";
 import { openEntry } from "../../utils/navigation";
 import AppText from "../common/AppText";
@@ -53,7 +53,7 @@ export default function EntryCard({ entry, activeTag, hasAnimatedTags, style, on
           </View>
           {Boolean(note) && (
             <AppText variant={hasPhotos(entry) ? "note" : "noteLarge"} numberOfLines={3}>
-              {note}
+              {formatEntryText(entry)}
             </AppText>
           )}
         </View>
