@@ -8,9 +8,9 @@ from hitokoma.ai.provider import AiProvider
 from hitokoma.search.counting import count_occasions, group_by_value
 from hitokoma.search.evidence import EvidenceExtractor
 from hitokoma.search.index import DiaryIndex, IndexedEntry
+from hitokoma.search.interpretation import interpret_question
 from hitokoma.search.kana_spellings import respell_question
 from hitokoma.search.ranking import rank_entries, select_answering_entries
-from hitokoma.search.retrieval import retrieve_entries
 from hitokoma.search.subjects import is_about_someone_else
 from hitokoma.text_analysis.index_keys import KeyKind, build_key
 from hitokoma.text_analysis.intents import Intent
@@ -30,8 +30,8 @@ def build_answer_prompt(
     parsed = parse_question(respell_question(index, question), today, use_date_range=use_date_range)
     if parsed is None:
         return AnswerPrompt(question, Intent.SUMMARY, today, None, AnswerFacts(), ())
+    parsed, retrieval = interpret_question(index, parsed, provider)
     extractor = EvidenceExtractor(parsed, index.get_aliases())
-    retrieval = retrieve_entries(index, parsed, provider)
     matches = select_answering_entries(index, parsed, retrieval.entries)
     if not matches:
         return AnswerPrompt(question, parsed.intent, today, parsed.date_range, AnswerFacts(), ())

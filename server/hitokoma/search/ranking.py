@@ -66,12 +66,16 @@ def rank_entries(
     if question.intent not in (Intent.SUMMARY, Intent.WHERE):
         return list(reversed(matches[-limit:]))
     # An overview covers the whole period, and names trips and events before everyday entries.
-    notable = find_trip_entries(index) | index.find_entries(
-        get_concept_keys(get_concept_group("notable"))
-    )
+    notable = find_notable_entries(index)
     ranked = _sample_evenly([entry for entry in matches if entry in notable], limit)
     ordinary = [entry for entry in matches if entry not in notable]
     return _prefer_distinct_weeks(ranked) + _sample_evenly(ordinary, limit - len(ranked))
+
+
+def find_notable_entries(index: DiaryIndex) -> set[IndexedEntry]:
+    """Return the entries of trips and events."""
+    notable_keys = get_concept_keys(get_concept_group("notable"))
+    return find_trip_entries(index) | index.find_entries(notable_keys)
 
 
 def _asks_for_outings(question: Question) -> bool:

@@ -7,7 +7,13 @@ from functools import cache
 from hitokoma.text_analysis.grammar import load_grammar
 from hitokoma.text_analysis.term_matcher import Span, TermMatcher
 from hitokoma.text_analysis.tokenizer import Token
-from hitokoma.text_analysis.words import is_auxiliary_verb, is_negated
+from hitokoma.text_analysis.words import (
+    is_auxiliary_verb,
+    is_negated,
+    is_nominal,
+    is_particle,
+    is_separator,
+)
 
 
 @dataclass(frozen=True, eq=False)
@@ -52,7 +58,23 @@ def find_action_mentions(tokens: Sequence[Token]) -> list[ActionMention]:
         if not is_auxiliary_verb(tokens, match.span.token_start)
         and not is_negated(tokens, match.span.token_end - 1)
         for action, is_cue in match.values
+        if not (is_cue and _is_homograph_of_verb_stem(tokens, match.span, action))
     ]
+
+
+def _is_homograph_of_verb_stem(tokens: Sequence[Token], span: Span, action: Action) -> bool:
+    """A bare verb stem shows action only as a predicate: 靴をポチ, but not ポチの散歩."""
+    verbs = load_grammar("actions")[action.name]["verbs"].split()
+    if not tokens[span.token_start].is_noun or f"{span.text}る" not in verbs:
+        return False
+    preceding, following = tokens[: span.token_start][-1:], tokens[span.token_end :][:1]
+    if any(token.dictionary_form == "する" for token in following):
+        return False
+    follows_argument = any(
+        token.surface in ("を", "で", "も") if is_particle(token) else not is_separator(token)
+        for token in preceding
+    )
+    return not follows_argument or any(is_particle(item) or is_nominal(item) for item in following)
 
 
 @cache

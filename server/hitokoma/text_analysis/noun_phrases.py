@@ -23,6 +23,8 @@ from hitokoma.text_analysis.words import (
 )
 
 _QUOTED_TITLE = re.compile("[「『][^「『」』、。!?]{1,25}[」』](?!と|って)")
+_LAUGHTER = re.compile("w+|W{2,}|[爆苦]?笑+|ワロタ|わろた|lol")
+_URL = re.compile("https?://[!-~]+")
 _COORDINATORS = frozenset(["と", "や", "・", "とか"])
 _OBJECT_PARTICLES = frozenset("をもがは")
 
@@ -97,6 +99,7 @@ def _find_nominal_indexes(parsed: ParsedText) -> set[int]:
         is_title = is_in_concept_group(mention.concept, "works")
         if not mention.is_implied and (is_name or is_title):
             indexes.update(get_token_range(mention.span))
+    indexes -= _find_non_lexical_indexes(tokens)
     # A verbal noun or a comment that ends a compound is a predicate: 靴購入, 餃子最高.
     predicate_ranges = [get_token_range(action.span) for action in parsed.actions] + [
         range(index, index + 1)
@@ -113,6 +116,16 @@ def _find_nominal_indexes(parsed: ParsedText) -> set[int]:
     for title in _QUOTED_TITLE.finditer(join_surfaces(tokens)):
         indexes.update(i for i, token in enumerate(tokens) if token.start in range(*title.span()))
     return indexes.union(*(get_token_range(place.span) for place in parsed.places))
+
+
+def _find_non_lexical_indexes(tokens: Sequence[Token]) -> set[int]:
+    """Return the indexes of laughter and of URL parts, which Sudachi tags as nouns."""
+    url_ranges = [range(*match.span()) for match in _URL.finditer(join_surfaces(tokens))]
+    return {
+        index
+        for index, token in enumerate(tokens)
+        if _LAUGHTER.fullmatch(token.surface) or any(token.start in item for item in url_ranges)
+    }
 
 
 def _can_join_compound(tokens: Sequence[Token], index: int) -> bool:

@@ -142,3 +142,16 @@ def test_any_match_is_answered_in_polite_sentences(notes, question):
 
     if diary.find_notes(question):
         assert diary.answer_question(question).endswith(("です。", "ます。", "でした。"))
+
+
+@pytest.mark.parametrize("laughter", ["w", "www", "ｗｗｗ", "笑", "（笑）", "。爆笑"])
+def test_laughter_is_not_a_topic(laughter):
+    prompt = build_diary(f"カレー{laughter}").build_prompt("6月は何してた？")
+
+    assert prompt.facts.evidence[0].topics == ("カレー",)
+
+
+def test_url_is_not_a_topic():
+    prompt = build_diary("カレー https://example.com/recipe").build_prompt("6月は何してた？")
+
+    assert prompt.facts.evidence[0].topics == ("カレー",)

@@ -219,3 +219,13 @@ def test_removed_entry_no_longer_matches():
     diary.index.remove_entry(entry.id)
 
     assert diary.find_notes("動物園") == set()
+
+
+@pytest.mark.parametrize("note", ["ポチの散歩", "今日もポチと散歩", "ポチ、元気", "うちのポチ"])
+def test_noun_spelled_like_a_verb_stem_is_not_the_action(note):
+    assert build_diary(note).find_notes("なに買った？") == set()
+
+
+@pytest.mark.parametrize("note", ["靴をポチ。", "靴ポチした", "靴をポチった"])
+def test_verb_stem_as_a_predicate_is_the_action(note):
+    assert build_diary(note).find_notes("なに買った？") == {note}

@@ -24,6 +24,7 @@ from hitokoma.text_analysis.questions.term_selection import (
     select_content_terms,
 )
 from hitokoma.text_analysis.questions.terms import Necessity, Term
+from hitokoma.text_analysis.words import is_content_word, is_negated, is_verb
 
 
 @dataclass(frozen=True)
@@ -42,6 +43,10 @@ class Question:
     modalities: frozenset[Modality]
     # The question is about what was written, so a wish will do if nothing happened.
     includes_mentions: bool
+    # The verb is non-past: ディズニーいつ行くんだっけ?
+    asks_about_plan: bool
+    # The question has only a period and a word of enjoyment: 去年楽しかったことは?
+    asks_for_highlights: bool
     # The diarist is the stated subject: 私が風邪をひいたのは?
     is_about_self: bool
     # The question as a noun phrase, with which the answer begins.
@@ -93,6 +98,10 @@ def parse_question(text: str, today: date, *, use_date_range: bool = True) -> Qu
         paraphrase_keys=find_paraphrase_keys(parsed),
         modalities=frozenset([Modality.FACTUAL] if is_about_facts else Modality),
         includes_mentions=frame.includes_mentions or is_keyword,
+        asks_about_plan=not markers and _asks_about_plan(frame, parsed),
+        asks_for_highlights=bool(period)
+        and intent is Intent.WHAT
+        and _names_only_enjoyment(parsed, terms),
         is_about_self=frame.is_about_self,
         subject=restate_question(parsed, frame, intent, period.text if period else ""),
     )
@@ -107,6 +116,25 @@ def _names_every_year(date_text: str, frame: QuestionFrame) -> bool:
         mention.span.text == date_text and mention.concept.name in load_grammar("calendar")
         for mention in parse_text(date_text).concepts
     )
+
+
+def _asks_about_plan(frame: QuestionFrame, parsed: ParsedText) -> bool:
+    """Return whether a question for a date, place or person ends in a verb's dictionary form."""
+    segments = split_segments(parsed)
+    asks_detail = frame.intent in (Intent.WHEN, Intent.WHERE, Intent.WHO)
+    if len(segments) < 2 or not asks_detail or frame.asks_most_frequent or frame.occurrence:
+        return False
+    index = segments[-1].token_range[-1]
+    token = parsed.tokens[index]
+    is_non_past_verb = is_verb(token) and token.surface == token.dictionary_form
+    return is_non_past_verb and is_content_word(parsed.tokens, index)
+
+
+def _names_only_enjoyment(parsed: ParsedText, terms: Sequence[Term]) -> bool:
+    if len(terms) != 1 or terms[0].concept is None:
+        return False
+    has_negation = any(is_negated(parsed.tokens, index) for index in range(len(parsed.tokens)))
+    return not has_negation and terms[0].concept.name in get_word_class("enjoyment_words")
 
 
 def _find_actions(parsed: ParsedText, terms: Sequence[Term]) -> list[Action]:

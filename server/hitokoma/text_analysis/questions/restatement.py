@@ -21,6 +21,7 @@ _DEICTIC_PERIOD = re.compile(
 )
 _ACTIONS_WITH_SETTING = ("eat", "drink", "buy", "make", "receive", "give")
 _SETTING_PARTICLES = {"occasions": "に", "away": "で"}
+_TIME_NOUNS = ("日", "時", "とき")
 _CLAUSE_ADVERBS = {Occurrence.FIRST: "初めて", Occurrence.LAST: "最後に", None: ""}
 _NOUN_MODIFIERS = {Occurrence.FIRST: "初めての", Occurrence.LAST: "直近の", None: ""}
 _NOUN_SUFFIXES = {
@@ -36,7 +37,7 @@ def restate_question(parsed: ParsedText, frame: QuestionFrame, intent: Intent, p
     segments = split_segments(parsed)
     if not segments or len(segments) > MAX_SEGMENT_COUNT:
         return "" if segments else period
-    segments = _drop_afterthought(segments)
+    segments = _drop_existential_verb(parsed, _drop_afterthought(segments))
     segments = [
         *(
             replace(segment, particle=_choose_particle(parsed, segment, following))
@@ -61,6 +62,18 @@ def _drop_afterthought(segments: list[Segment]) -> list[Segment]:
     return segments
 
 
+def _drop_existential_verb(parsed: ParsedText, segments: list[Segment]) -> list[Segment]:
+    """Reduce 泣いた日ある to 泣いた, and 雪の日あった to 雪の日."""
+    has_time_noun = len(segments) > 2 and segments[-2].text in _TIME_NOUNS
+    if not (has_time_noun and _is_existential_verb(parsed, segments[-1])):
+        return segments
+    return segments[:-1] if segments[-3].is_noun else segments[:-2]
+
+
+def _is_existential_verb(parsed: ParsedText, segment: Segment) -> bool:
+    return parsed.tokens[segment.token_range.start].normalized_form == "有る"
+
+
 def _end_sentence(segment: Segment) -> Segment:
     """A verb that led on to the rest of the question becomes past: 髪を切ってから何日?"""
     text = segment.text
@@ -78,6 +91,10 @@ def _restate_clause(
         adverb = "いちばんよく"
     counts_times = frame.dimension is not None and frame.dimension.name in ("回", "日")
     asks_about_object = intent in (Intent.WHAT, Intent.QUANTITY) and not counts_times
+    is_reciprocal = "meet" in action_names or any(
+        is_in_word_class(token, "reciprocal_verbs")
+        for token in parsed.tokens[segments[-1].token_range.start :]
+    )
     *arguments, last = segments
     agent = [arguments.pop(0)] if arguments and arguments[0].particle == "が" else []
     if last.is_noun:
@@ -85,7 +102,7 @@ def _restate_clause(
     elif asks_about_object and arguments and arguments[-1].particle == "を":
         # 鍋を食べた becomes 食べた鍋, because the answer is a kind or an amount of 鍋.
         return _join_segments(agent) + adverb + _relativize_object(arguments, last)
-    elif frame.person_particle == "と" and "meet" not in action_names:
+    elif frame.person_particle == "と" and not is_reciprocal:
         ending = f"一緒に{last.text}の"
     else:
         is_adjectival_noun = parsed.tokens[last.token_range[-1]].part_of_speech[0] == "形状詞"
@@ -120,8 +137,17 @@ def _choose_particle(parsed: ParsedText, segment: Segment, following: Segment) -
         if mention.span.token_start == following.token_range.start and not mention.is_cue:
             is_agent = is_person and "person" not in mention.action.presumed_term_kinds
             return "が" if is_agent else _choose_argument_particle(parsed, segment, mention.action)
+    return "が" if is_person else _choose_predicate_particle(parsed, following)
+
+
+def _choose_predicate_particle(parsed: ParsedText, following: Segment) -> str:
+    """Return the particle of a thing before following, a predicate that names no action."""
     predicate = parsed.tokens[following.token_range.start]
-    if is_person or is_adjective(predicate):
+    next_forms = [token.dictionary_form for token in parsed.tokens[following.token_range.stop :]]
+    # An adjective forms a transitive verb with する: 短くした, なくした.
+    if is_adjective(predicate) and next_forms[:1] == ["する"]:
+        return "を"
+    if is_adjective(predicate) or _is_existential_verb(parsed, following):
         return "が"
     # Without knowing that the verb is transitive, no particle is better than a wrong one.
     return (

@@ -1,0 +1,41 @@
+import pytest
+
+from tests.support.diary import build_diary, build_prompt_entry
+
+PLAN_NOTE = "来週ディズニー行く！たのしみ"
+OUTING = build_prompt_entry("水族館へ", "2025-05-02", "品川区")
+
+
+def test_non_past_question_prefers_the_plan_to_a_past_visit():
+    diary = build_diary(PLAN_NOTE, build_prompt_entry("ディズニーに行った", "2025-05-02"))
+
+    assert diary.find_notes("ディズニーいつ行くんだっけ") == {PLAN_NOTE}
+
+
+def test_plan_is_quoted_instead_of_dated():
+    answer = build_diary(PLAN_NOTE).answer_question("ディズニーいつ行くんだっけ")
+
+    assert answer.startswith("6月10日（水）に「来週ディズニー行く")
+
+
+@pytest.mark.parametrize("question", ["ディズニーいつ行った？", "ジム行った？", "ジムいつ行く？"])
+def test_plan_is_not_an_event_and_cancellation_is_neither(question):
+    assert build_diary(PLAN_NOTE, "ジム行けなかった").find_notes(question) == set()
+
+
+def test_unstated_enjoyment_is_answered_with_hedged_outings():
+    answer = build_diary(OUTING).answer_question("去年いちばん楽しかったことは")
+
+    assert "かもしれません" in answer
+    assert "水族館" in answer
+
+
+def test_stated_enjoyment_takes_precedence_over_outings():
+    diary = build_diary(OUTING, build_prompt_entry("ゲーム楽しかった", "2025-07-01"))
+
+    assert diary.find_notes("去年いちばん楽しかったことは") == {"ゲーム楽しかった"}
+
+
+@pytest.mark.parametrize("question", ["去年悲しかったことは", "去年楽しくなかったことは"])
+def test_negative_feeling_does_not_match_outings(question):
+    assert build_diary(OUTING).find_notes(question) == set()
