@@ -3,9 +3,10 @@
 from collections.abc import Mapping
 from dataclasses import dataclass, field
 from hashlib import blake2b
+from itertools import compress
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, literal, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from hitokoma.accounts.models import User
@@ -22,6 +23,7 @@ from hitokoma.search.packed_analysis import (
     pack_analysis,
 )
 from hitokoma.text_analysis.entry_analysis import EntryAnalysis, analyze_entry, get_analyzer_version
+from hitokoma.text_analysis.index_keys import FLAG_KEYS
 
 # While its batch loads, an entry takes about six times the memory that it takes in the index.
 BATCH_SIZE = 200
@@ -35,6 +37,8 @@ _SELECT_CHANGED_ENTRIES = (
         Entry.occurred_at,
         Entry.utc_offset_minutes,
         Entry.deleted_at,
+        Entry.is_favorite,
+        (func.cardinality(Entry.photo_ids) > 0).label("has_photo"),
         select(StoredAnalysis.encrypted_analysis)
         .filter_by(user_id=Entry.user_id, entry_id=Entry.id)
         .label("token"),
@@ -82,7 +86,8 @@ def load_analyzed_batch(user: User, after_revision: int) -> AnalyzedBatch:
             analysis = analyze_entry(entry.note, entry.place_name)
             new_tokens[entry.id] = encrypt_analysis(cipher, entry, analysis)
             packed = pack_analysis(analysis)
-        batch.entries.append((entry, packed))
+        flag_keys = compress(FLAG_KEYS, (row.is_favorite, row.has_photo))
+        batch.entries.append((entry, packed._replace(keys=[*packed.keys, *flag_keys])))
     if new_tokens:
         store_analyses(user, new_tokens)
     return batch

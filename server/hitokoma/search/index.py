@@ -11,7 +11,7 @@ from hitokoma.search.packed_analysis import PackedAnalysis, decompress_analysis,
 from hitokoma.text_analysis.aliases import Alias
 from hitokoma.text_analysis.dates import DateRange
 from hitokoma.text_analysis.entry_analysis import EntryAnalysis
-from hitokoma.text_analysis.index_keys import KeyKind, build_key, select_keys
+from hitokoma.text_analysis.index_keys import FLAG_KEYS, KeyKind, build_key, select_keys
 from hitokoma.text_analysis.normalization import fold_text
 
 # Fitted to tracemalloc measurements, with a margin for the allocator's overhead.
@@ -77,6 +77,7 @@ class DiaryIndex:
         for alias in analysis.aliases:
             self._aliases.remove(alias)
         keys = _collect_keys(indexed.entry, analysis.get_keys())
+        keys.update(key for key in FLAG_KEYS if indexed in self._postings.get(key, ()))
         self._entry_byte_count -= _estimate_entry_bytes(indexed, len(keys))
         for key in keys:
             self._postings[key].remove(indexed)

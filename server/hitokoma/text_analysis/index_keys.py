@@ -74,6 +74,10 @@ OTHER_SUBJECT_KEY = build_key(KeyKind.TRAIT, "subject")
 DOUBT_KEY = build_key(KeyKind.TRAIT, "doubt")
 # The note says that the diarist went somewhere.
 PRESENCE_KEY = build_key(KeyKind.TRAIT, "presence")
+# Flags come from the entry's row, not from its text, so a stored analysis does not contain them.
+FAVORITE_KEY = build_key(KeyKind.TRAIT, "favorite")
+PHOTO_KEY = build_key(KeyKind.TRAIT, "photo")
+FLAG_KEYS = (FAVORITE_KEY, PHOTO_KEY)
 
 
 def get_key_value(key: str) -> str:
