@@ -78,7 +78,10 @@ def get_accepted_modalities(question: Question, term: Term) -> frozenset[Modalit
     is_broadcast = term.kind is not TermKind.PLACE and (
         term.concept is None or is_in_concept_group(term.concept, "broadcast")
     )
-    is_watched = all(action.name in ("see", "listen") for action in question.actions)
+    has_other_verb = any(item.kind is TermKind.PREDICATE and item.text for item in question.terms)
+    is_watched = all(action.name in ("see", "listen") for action in question.actions) and (
+        bool(question.actions) or not has_other_verb
+    )
     if is_about_another_person or question.has_action("receive") or (is_broadcast and is_watched):
         return question.modalities | {Modality.REPORTED}
     return question.modalities

@@ -83,12 +83,13 @@ def _find_word_keys(parsed: ParsedText) -> Iterator[tuple[int, str]]:
             yield index, build_word_key(token)
         if not is_content_word(tokens, index):
             continue
+        is_factual = parsed.modalities[index] is Modality.FACTUAL
         keys = [
             build_word_key(token, is_negated=is_negated(tokens, index)),
             *(build_word_key(part) for part in token.parts if len(part.surface) > 1),
             *build_entry_reading_keys(token),
             *build_synonym_keys(token),
-            *_build_vector_keys(token, is_known=index in known_indexes),
+            *(_build_vector_keys(token, is_known=index in known_indexes) if is_factual else []),
             *([] if index in known_indexes | name_indexes else _build_head_keys(token)),
         ]
         for key in keys:

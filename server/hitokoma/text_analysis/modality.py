@@ -19,6 +19,7 @@ from hitokoma.text_analysis.words import (
     is_nominal,
     is_separator,
     is_verb,
+    join_surfaces,
 )
 
 
@@ -28,17 +29,25 @@ class Modality(StrEnum):
     INTENDED = "intended"
     # Cancelled, missed and negated events.
     CANCELLED = "cancelled"
-    # Hearsay, broadcasts, comparisons and places that someone else visited.
+    # Hearsay, broadcasts, comparisons, near misses and places that someone else visited.
     REPORTED = "reported"
+
+
+class MarkerKind(StrEnum):
+    """Decides a marker's scope, as data/grammar/modality.toml describes."""
+
+    OPENING = "opening"
+    CLOSING = "closing"
+    SUFFIX = "suffix"
 
 
 @dataclass(frozen=True)
 class Marker:
-    """Words such as たい or 中止. An opening marker precedes the words that it governs."""
+    """Words such as たい or 中止."""
 
     modality: Modality
     token_range: range
-    is_opening: bool = False
+    kind: MarkerKind = MarkerKind.CLOSING
 
 
 def find_modalities(tokens: Sequence[Token], mentions: Mentions) -> list[Modality]:
@@ -71,13 +80,13 @@ def find_markers(tokens: Sequence[Token]) -> list[Marker]:
 
 def _match_marker_patterns(tokens: Sequence[Token]) -> Iterator[Marker]:
     """A marker may begin inside a compound (ホテル予約), but must end where a token does."""
-    text = "".join(token.surface for token in tokens)
+    text = join_surfaces(tokens)
     starts = {word.start: i for i, token in enumerate(tokens) for word in (token, *token.parts)}
     ends = {token.end: index + 1 for index, token in enumerate(tokens)}
-    for pattern, modality, is_opening in _load_marker_patterns():
+    for pattern, modality, kind in _load_marker_patterns():
         for match in pattern.finditer(text):
             if match.start() in starts and match.end() in ends:
-                yield Marker(modality, range(starts[match.start()], ends[match.end()]), is_opening)
+                yield Marker(modality, range(starts[match.start()], ends[match.end()]), kind)
 
 
 def _find_negated_occurrences(tokens: Sequence[Token]) -> Iterator[Marker]:
@@ -98,10 +107,13 @@ def _find_negated_occurrences(tokens: Sequence[Token]) -> Iterator[Marker]:
 
 def _find_scope(tokens: Sequence[Token], marker: Marker, cause_indexes: set[int]) -> range:
     clauses = split_clauses(tokens)
-    if marker.is_opening:
+    if marker.kind is MarkerKind.OPENING:
         next_index = min(marker.token_range.stop, len(tokens) - 1)
         return range(marker.token_range.start, _find_enclosing(clauses, next_index).stop)
     start = _find_enclosing(clauses, marker.token_range.start).start
+    if marker.kind is MarkerKind.SUFFIX:
+        stem_start = _find_stem_start(tokens, range(start, marker.token_range.start))
+        return range(stem_start, marker.token_range.stop)
     is_self_contained = any(
         _is_topic(tokens, index) or is_in_word_class(tokens[index], "repetition_words")
         for index in range(start, marker.token_range.start)
@@ -110,6 +122,18 @@ def _find_scope(tokens: Sequence[Token], marker: Marker, cause_indexes: set[int]
     if get_surface(tokens, start - 1) not in ("", "「") and not is_self_contained:
         start = _find_omitted_topic(tokens, _find_enclosing(clauses, start - 1), marker)
     return range(start, marker.token_range.stop)
+
+
+def _find_stem_start(tokens: Sequence[Token], token_range: range) -> int:
+    """Return where the last verb or compound noun of token_range starts. 遅刻し is one word."""
+    word_starts = [
+        index
+        for index in token_range
+        if (is_nominal(tokens[index]) or tokens[index].is_predicate)
+        and tokens[index].dictionary_form != "する"
+        and not (index > 0 and is_nominal(tokens[index - 1]) and is_nominal(tokens[index]))
+    ]
+    return word_starts[-1] if word_starts else token_range.stop
 
 
 def _find_omitted_topic(tokens: Sequence[Token], previous_clause: range, marker: Marker) -> int:
@@ -145,10 +169,10 @@ def _find_enclosing(token_ranges: Sequence[range], index: int) -> range:
 
 
 @cache
-def _load_marker_patterns() -> list[tuple[re.Pattern[str], Modality, bool]]:
+def _load_marker_patterns() -> list[tuple[re.Pattern[str], Modality, MarkerKind]]:
     return [
-        (re.compile(pattern), Modality(name), position == "opening")
+        (re.compile(pattern), Modality(name), MarkerKind(kind))
         for name, table in load_grammar("modality").items()
-        for position, patterns in table.items()
+        for kind, patterns in table.items()
         for pattern in patterns
     ]

@@ -32,6 +32,9 @@ def is_auxiliary_verb(tokens: Sequence[Token], index: int) -> bool:
 
 
 def is_negated(tokens: Sequence[Token], index: int) -> bool:
+    # Sudachi reads the ん of 終わらん as the classical conjectural む.
+    if get_surface(tokens, index + 1) == "ん" and tokens[index].conjugation_form == "未然形-一般":
+        return True
     endings = takewhile(
         lambda token: token.part_of_speech[0] == "助動詞" or token.normalized_form in _NEGATIONS,
         tokens[index + 1 :],

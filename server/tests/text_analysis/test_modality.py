@@ -60,3 +60,24 @@ def test_reason_for_a_cancellation_is_factual():
 
 def test_activity_that_only_implies_weather_is_no_reason():
     assert get_modality("スキーは中止", "スキー") is Modality.CANCELLED
+
+
+@pytest.mark.parametrize(
+    "note", ["遅刻しそうになった", "あやうく遅刻するところだった", "遅刻しかけた", "遅刻寸前"]
+)
+def test_near_miss_is_not_factual(note):
+    assert get_modality(note, "遅刻") is Modality.REPORTED
+
+
+@pytest.mark.parametrize("note", ["洗濯してない", "洗濯するの忘れた", "洗濯する気になれず"])
+def test_omitted_action_is_cancelled(note):
+    assert get_modality(note, "洗濯") is Modality.CANCELLED
+
+
+def test_mistaken_belief_is_not_factual():
+    assert get_modality("故障したと思ったら電池切れ", "故障") is Modality.REPORTED
+
+
+@pytest.mark.parametrize("note", ["映画で泣きそうになった", "映画の感想書くの忘れた"])
+def test_suffix_governs_only_the_preceding_word(note):
+    assert get_modality(note, "映画") is Modality.FACTUAL
