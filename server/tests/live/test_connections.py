@@ -4,9 +4,10 @@ from contextlib import suppress
 
 import httpx
 import pytest
-from websocket import WebSocketBadStatusException
+from websocket import ABNF, WebSocketBadStatusException
 
 from hitokoma.accounts.sessions import authenticate_token, revoke_session
+from hitokoma.live.connections import MAX_RECEIVED_BYTES
 from tests.support.clock import NOW
 from tests.support.concurrency import wait_until
 from tests.support.factories import create_entry, create_session_token, create_user
@@ -98,6 +99,20 @@ def test_socket_that_stops_answering_pings_is_released(socket_client, open_after
     socket_client.open_subscription(create_session_token(create_user()))
 
     assert open_after_timeouts().connected
+
+
+def test_socket_is_released_before_an_oversized_message_ends(socket_client, open_after_timeouts):
+    socket = socket_client.open_subscription(create_session_token(create_user()))
+
+    socket.send_frame(ABNF.create_frame("4" * MAX_RECEIVED_BYTES, ABNF.OPCODE_TEXT, fin=0))
+
+    assert open_after_timeouts().connected
+
+
+def test_compression_is_declined(socket_client):
+    socket = socket_client.open_transport(["Sec-WebSocket-Extensions: permessage-deflate"])
+
+    assert "sec-websocket-extensions" not in socket.getheaders()
 
 
 def test_authenticated_socket_has_no_timeout(socket_client, expire_timeouts):

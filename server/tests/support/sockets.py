@@ -19,9 +19,11 @@ class SocketClient:
         self.base_url = base_url
         self.sockets = []
 
-    def open_transport(self):
+    def open_transport(self, headers=()):
         url = self.base_url.replace("http", "ws") + "/socket.io/?EIO=4&transport=websocket"
-        socket = create_connection(url, timeout=TIMEOUT_SECONDS, http_no_proxy=[LOOPBACK_HOST])
+        socket = create_connection(
+            url, timeout=TIMEOUT_SECONDS, header=list(headers), http_no_proxy=[LOOPBACK_HOST]
+        )
         self.sockets.append(socket)
         socket.recv()
         return socket
