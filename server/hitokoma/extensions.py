@@ -1,17 +1,30 @@
 """Flask extensions, bound to an application by `create_app`, and the base class of the models."""
 
+from collections.abc import Iterable
 from contextlib import suppress
 from datetime import datetime
 from pathlib import Path
 from typing import Any
+from uuid import UUID
 
 import orjson
 from flask_mail import Mail
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, MetaData, Row, make_url
+from sqlalchemy import (
+    ARRAY,
+    URL,
+    ColumnElement,
+    DateTime,
+    MetaData,
+    Row,
+    Uuid,
+    any_,
+    literal,
+    make_url,
+)
 from sqlalchemy.exc import OperationalError
-from sqlalchemy.orm import DeclarativeBase, registry
+from sqlalchemy.orm import DeclarativeBase, Mapped, registry
 
 NAMING_CONVENTION = {
     "ix": "ix_%(table_name)s_%(column_0_N_name)s",
@@ -62,6 +75,11 @@ migrate = Migrate(db=db, directory=str(Path(__file__).with_name("migrations")))
 def build_engine_url(database_url: str) -> URL:
     url = make_url(database_url)
     return url.set(drivername="postgresql+psycopg", query={**CONNECTION_PARAMETERS, **url.query})
+
+
+def match_any_id(column: Mapped[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Like `column.in_(ids)`, but with one array parameter instead of one parameter per id."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
 def release_connection() -> None:

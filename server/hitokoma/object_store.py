@@ -1,9 +1,14 @@
 import os
 import shutil
+from collections.abc import Iterable
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
 from datetime import datetime
 from pathlib import Path
 from uuid import UUID, uuid4
+
+# A file system serves concurrent fsync calls with one flush of the disk.
+SYNC_THREAD_COUNT = 16
 
 
 class ObjectStore:
@@ -16,20 +21,31 @@ class ObjectStore:
     def __init__(self, directory: Path) -> None:
         self.directory = directory
 
-    def create_object(self, user_id: UUID, content: bytes) -> str:
-        """Write content durably and return its key."""
+    def create_object(self, user_id: UUID, content: bytes, *, defer_sync: bool = False) -> str:
+        """Write content durably and return its key. With defer_sync, the caller syncs it."""
         key = f"{user_id}/{uuid4()}"
         path = self.directory / key
         path.parent.mkdir(mode=0o700, exist_ok=True)
         try:
             with path.open("xb") as file:
                 file.write(content)
-                file.flush()
-                os.fsync(file.fileno())
+                if not defer_sync:
+                    file.flush()
+                    os.fsync(file.fileno())
         except OSError:
             self.delete_object(key)
             raise
         return key
+
+    def sync_objects(self, keys: Iterable[str]) -> None:
+        """Make objects that were created with defer_sync durable."""
+
+        def sync_object(key: str) -> None:
+            with (self.directory / key).open("r+b") as file:
+                os.fsync(file.fileno())
+
+        with ThreadPoolExecutor(SYNC_THREAD_COUNT) as executor:
+            list(executor.map(sync_object, keys))
 
     def read_object(self, key: str) -> bytes:
         return (self.directory / key).read_bytes()

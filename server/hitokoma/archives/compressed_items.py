@@ -1,10 +1,10 @@
 import pickle
 import zlib
 from collections.abc import Iterable, Iterator
-from itertools import islice
+from itertools import chain, islice
 from typing import Generic, TypeVar
 
-ITEMS_PER_BLOCK = 500
+BATCH_SIZE = 200
 
 Item = TypeVar("Item")
 
@@ -12,12 +12,17 @@ Item = TypeVar("Item")
 class CompressedItems(Generic[Item]):
     """Holds items in a fraction of their memory, for any number of iterations."""
 
-    def __init__(self, items: Iterable[Item]) -> None:
-        self._blocks: list[bytes] = []
+    def __init__(self, items: Iterable[Item] = ()) -> None:
+        self._compressed_batches: list[bytes] = []
         iterator = iter(items)
-        while block := list(islice(iterator, ITEMS_PER_BLOCK)):
-            self._blocks.append(zlib.compress(pickle.dumps(block), zlib.Z_BEST_SPEED))
+        while batch := list(islice(iterator, BATCH_SIZE)):
+            self.append_batch(batch)
+
+    def append_batch(self, batch: list[Item]) -> None:
+        self._compressed_batches.append(zlib.compress(pickle.dumps(batch), zlib.Z_BEST_SPEED))
+
+    def iterate_batches(self) -> Iterator[list[Item]]:
+        return (pickle.loads(zlib.decompress(batch)) for batch in self._compressed_batches)
 
     def __iter__(self) -> Iterator[Item]:
-        for block in self._blocks:
-            yield from pickle.loads(zlib.decompress(block))
+        return chain.from_iterable(self.iterate_batches())

@@ -7,7 +7,7 @@ from typing import cast
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ARRAY, Uuid, any_, extract, literal, select
+from sqlalchemy import extract, select
 from zipstream import ZIP_DEFLATED, ZipStream
 
 from hitokoma.accounts.models import User
@@ -19,7 +19,7 @@ from hitokoma.dependencies import get_object_store
 from hitokoma.encryption import Cipher
 from hitokoma.entries.merging import EntryCopy
 from hitokoma.entries.models import Entry, convert_to_local_time, decrypt_entry_text
-from hitokoma.extensions import ColumnRow, db, release_connection
+from hitokoma.extensions import ColumnRow, db, match_any_id, release_connection
 from hitokoma.photos.models import Photo
 
 ENTRY_BATCH_SIZE = 500
@@ -85,7 +85,7 @@ def _read_entries(user: User, cipher: Cipher) -> Iterator[ArchivedEntry]:
         photo_rows = db.session.execute(
             select(Photo.id, Photo.entry_id, Photo.taken_at, Photo.object_key, Photo.byte_count)
             .filter_by(user_id=user.id, deleted_at=None)
-            .where(Photo.id == any_(literal(photo_ids, ARRAY(Uuid))))
+            .where(match_any_id(Photo.id, photo_ids))
         )
         photos = {photo.id: photo for photo in photo_rows}
         yield from (_build_archived_entry(row, cipher, photos) for row in rows)

@@ -1,12 +1,13 @@
 """Writes and reads entries.json, which docs/archive-format.md describes."""
 
 import json
-from collections import deque
+from codecs import BOM_UTF32
 from collections.abc import Iterable, Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Any
+from io import TextIOWrapper
+from typing import IO, Any
 from uuid import UUID
 
 import orjson
@@ -17,12 +18,13 @@ from hitokoma.archives.errors import (
     ArchiveTooLargeError,
     ArchiveVersionUnsupportedError,
 )
+from hitokoma.archives.json_reader import InvalidJsonError, JsonReader
 from hitokoma.archives.limits import MAX_ENTRY_COUNT
 from hitokoma.entries.errors import FutureDateError
 from hitokoma.entries.limits import MAX_PHOTOS_PER_ENTRY, MAX_PLACE_NAME_LENGTH, MAX_TAGS_PER_ENTRY
 from hitokoma.entries.merging import EntryCopy
 from hitokoma.entries.models import TagSource
-from hitokoma.entries.schemas import EntryContentSchema, Tag, build_entry_copy, check_unique_ids
+from hitokoma.entries.schemas import EntryContentSchema, Tag, build_entry_copy
 from hitokoma.entries.service import check_occurred_at
 from hitokoma.schemas import (
     BoundedList,
@@ -105,46 +107,70 @@ def stream_manifest(entries: Iterable[ArchivedEntry], exported_at: datetime) -> 
     yield b"\n  ]" + suffix + b"\n"
 
 
-def parse_manifest(content: bytes, now: datetime) -> list[ArchivedEntry]:
-    """Return the entries in content, validated by the same rules as a phone's.
+def parse_manifest(file: IO[bytes], now: datetime) -> Iterator[ArchivedEntry]:
+    """Yield the entries in file, validated by the same rules as a phone's.
 
-    :raises ArchiveEntriesInvalidError: content is not JSON or has an invalid value.
+    An error can follow the last entry, so exhaust the iterator before storing any.
+
+    :raises ArchiveEntriesInvalidError: file is not JSON or has an invalid value.
     :raises ArchiveVersionUnsupportedError: the version is not FORMAT_VERSION.
     :raises ArchiveTooLargeError: there are more than MAX_ENTRY_COUNT entries.
     """
     schema = ArchivedEntrySchema()
-    entries: list[ArchivedEntry] = []
-    # Each item is released once it is loaded to limit the peak memory.
-    items = deque(_parse_items(content))
-    while items:
-        with _report_invalid_value(f"entries[{len(entries)}]"):
-            entries.append(schema.load(items.popleft()))
-            check_occurred_at(entries[-1].content.occurred_at, now)
-    with _report_invalid_value("entries"):
-        check_unique_ids([entry.id for entry in entries])
-        check_unique_ids([photo.id for entry in entries for photo in entry.photos])
-    return entries
+    # An integer takes half the memory of a UUID.
+    entry_ids: set[int] = set()
+    photo_ids: set[int] = set()
+    for index, item in enumerate(_read_items(file)):
+        if index == MAX_ENTRY_COUNT:
+            raise ArchiveTooLargeError(f"{MANIFEST_NAME} has more than {MAX_ENTRY_COUNT} entries")
+        with _report_invalid_value(f"entries[{index}]"):
+            entry: ArchivedEntry = schema.load(item)
+            check_occurred_at(entry.content.occurred_at, now)
+            _add_unique_id(entry_ids, entry.id)
+            for photo in entry.photos:
+                _add_unique_id(photo_ids, photo.id)
+        yield entry
 
 
-def _parse_items(content: bytes) -> list[Any]:
+def _read_items(file: IO[bytes]) -> Iterator[Any]:
+    """Yield each item of the entries array, and check the document around it."""
+    reader = JsonReader(_decode_file(file))
+    has_version = has_entries = False
     try:
-        manifest = json.loads(content)
-    except (RecursionError, ValueError) as error:
-        raise ArchiveEntriesInvalidError(f"{MANIFEST_NAME} is not valid JSON: {error}") from error
-    match manifest:
-        case {"version": version} if version not in (FORMAT_VERSION, str(FORMAT_VERSION)):
-            raise ArchiveVersionUnsupportedError(
-                f"{MANIFEST_NAME} has version={version!r}; the supported one is {FORMAT_VERSION}"
-            )
-        case {"version": _, "entries": list(items)}:
-            if len(items) > MAX_ENTRY_COUNT:
-                raise ArchiveTooLargeError(
-                    f"{MANIFEST_NAME} has {len(items)} entries; the limit is {MAX_ENTRY_COUNT}"
-                )
-            return items
-    raise ArchiveEntriesInvalidError(
-        f"{MANIFEST_NAME} must be an object with the keys version and entries"
-    )
+        for key in reader.iterate_object_keys():
+            if key == "version":
+                has_version = True
+                _check_version(reader.read_value())
+            elif key == "entries":
+                has_entries = True
+                yield from reader.iterate_array_items()
+            else:
+                reader.read_value()
+        reader.check_end_of_file()
+    except (InvalidJsonError, UnicodeError) as error:
+        raise ArchiveEntriesInvalidError(f"{MANIFEST_NAME} cannot be parsed: {error}") from error
+    if not (has_version and has_entries):
+        raise ArchiveEntriesInvalidError(f"{MANIFEST_NAME} must have the keys version and entries")
+
+
+def _decode_file(file: IO[bytes]) -> TextIOWrapper:
+    """An editor may have added a byte order mark or saved the file as UTF-16."""
+    encoding = json.detect_encoding(file.read(len(BOM_UTF32)))
+    file.seek(0)
+    return TextIOWrapper(file, encoding)
+
+
+def _check_version(version: object) -> None:
+    if version not in (FORMAT_VERSION, str(FORMAT_VERSION)):
+        raise ArchiveVersionUnsupportedError(
+            f"{MANIFEST_NAME} has version={version!r}; the supported one is {FORMAT_VERSION}"
+        )
+
+
+def _add_unique_id(seen_ids: set[int], new_id: UUID) -> None:
+    if new_id.int in seen_ids:
+        raise ValidationError(f"id={new_id} occurs twice.")
+    seen_ids.add(new_id.int)
 
 
 @contextmanager

@@ -1,12 +1,13 @@
 """Reads files from an uploaded ZIP in bounded memory. Nothing is extracted to disk."""
 
+import posixpath
 import zlib
 from collections.abc import Iterator
 from contextlib import contextmanager
 from io import BufferedReader, BytesIO, RawIOBase
-from pathlib import PureWindowsPath
 from shutil import copyfileobj
-from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile
+from typing import IO
+from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile, ZipInfo
 
 from hitokoma.archives.errors import (
     ArchiveDamagedError,
@@ -35,18 +36,32 @@ class ArchiveReader:
     def __init__(self, file: RawIOBase) -> None:
         with _report_damage("The archive"):
             self._zip_file = ZipFile(_SizeCheckedFile(file))
-        # Windows paths accept both separators, and some Windows tools write backslashes.
-        self._members = {
-            PureWindowsPath(member.filename): member for member in self._zip_file.infolist()
+        # Only names that normalization changes, so that an export's names are not held twice.
+        self._names_by_path = {
+            path: name
+            for name in self._zip_file.namelist()
+            if (path := _normalize_path(name)) != name
         }
-        self._root = self._find_manifest_path().parent
+        self._root = posixpath.dirname(self._find_manifest_path())
 
     def has_file(self, path: str) -> bool:
-        return self._root / path in self._members
+        try:
+            self._get_member(path)
+        except KeyError:
+            return False
+        return True
 
     def read_file(self, path: str, max_bytes: int) -> bytes:
-        """Return the content of the file at path, with its checksum verified."""
-        member = self._members[self._root / path]
+        content = BytesIO()
+        # A read without a size would inflate all of the data before applying the declared size.
+        with self.open_file(path, max_bytes) as file:
+            copyfileobj(file, content)
+        return content.getvalue()
+
+    @contextmanager
+    def open_file(self, path: str, max_bytes: int) -> Iterator[IO[bytes]]:
+        """Yield the file at path. Its checksum is verified when it is read to the end."""
+        member = self._get_member(path)
         if member.file_size > max_bytes:
             raise ArchiveTooLargeError(
                 f"{path} has {member.file_size} bytes; the limit is {max_bytes}"
@@ -56,20 +71,28 @@ class ArchiveReader:
             raise ArchiveDamagedError(
                 f"{path} uses the unsupported compression method {member.compress_type}"
             )
-        content = BytesIO()
         with _report_damage(path), self._zip_file.open(member) as file:
-            copyfileobj(file, content)
-        return content.getvalue()
+            yield file
 
-    def _find_manifest_path(self) -> PureWindowsPath:
-        paths = [path for path in self._members if path.name.lower() == MANIFEST_NAME]
+    def _get_member(self, path: str) -> ZipInfo:
+        full_path = _normalize_path(posixpath.join(self._root, path))
+        return self._zip_file.getinfo(self._names_by_path.get(full_path, full_path))
+
+    def _find_manifest_path(self) -> str:
+        all_paths = map(_normalize_path, self._zip_file.namelist())
+        paths = {path for path in all_paths if posixpath.basename(path) == MANIFEST_NAME}
         if not paths:
             raise ArchiveEntriesMissingError(f"The archive has no {MANIFEST_NAME}")
         if len(paths) > 1:
             raise ArchiveEntriesInvalidError(
                 f"The archive has {len(paths)} files named {MANIFEST_NAME}; it must have one"
             )
-        return paths[0]
+        return paths.pop()
+
+
+def _normalize_path(path: str) -> str:
+    """Some Windows tools write backslashes or change the case."""
+    return posixpath.normpath(path.replace("\\", "/").lower())
 
 
 @contextmanager

@@ -1,7 +1,9 @@
 """Moves photos into and out of the object store, encrypted with their owner's key."""
 
+from collections.abc import Iterable
 from datetime import datetime
 from enum import StrEnum
+from functools import partial
 from uuid import UUID
 
 from hitokoma.accounts.models import User
@@ -24,17 +26,21 @@ def create_photo_objects(
     entry_id: UUID,
     taken_at: datetime | None,
     now: datetime,
+    defer_sync: bool = False,
 ) -> Photo:
     """Store jpeg and its thumbnail, and return the row that the caller may insert.
+
+    With defer_sync, the caller calls `sync_photo_objects` before it commits the row.
 
     :raises InvalidPhotoError: jpeg is not a complete JPEG within the size limits.
     """
     image = process_jpeg(jpeg)
     cipher = get_user_cipher(user)
     store = get_object_store()
-    object_key = store.create_object(user.id, cipher.encrypt_bytes(image.jpeg))
+    create_object = partial(store.create_object, user.id, defer_sync=defer_sync)
+    object_key = create_object(cipher.encrypt_bytes(image.jpeg))
     try:
-        thumbnail_key = store.create_object(user.id, cipher.encrypt_bytes(image.thumbnail_jpeg))
+        thumbnail_key = create_object(cipher.encrypt_bytes(image.thumbnail_jpeg))
     except OSError:
         store.delete_object(object_key)
         raise
@@ -49,6 +55,12 @@ def create_photo_objects(
         byte_count=len(image.jpeg),
         taken_at=taken_at,
         created_at=now,
+    )
+
+
+def sync_photo_objects(photos: Iterable[Photo]) -> None:
+    get_object_store().sync_objects(
+        key for photo in photos for key in (photo.object_key, photo.thumbnail_key)
     )
 
 

@@ -5,6 +5,12 @@ from tests.support.entry_requests import generate_ids, post_photo, save_new_entr
 from tests.support.factories import create_entry_with_photos, create_signed_in_client, create_user
 
 
+@pytest.fixture(autouse=True)
+def small_batches(monkeypatch):
+    """Make three entries span two batches."""
+    monkeypatch.setattr("hitokoma.archives.compressed_items.BATCH_SIZE", 2)
+
+
 @pytest.fixture
 def exported_files(app, run_jobs):
     """The archive of another account with three entries and three photos."""

@@ -36,6 +36,10 @@ json_values = st.recursive(
 )
 
 
+def parse_entries(manifest):
+    return list(parse_manifest(BytesIO(manifest), NOW))
+
+
 @given(st.dictionaries(st.integers(0, len(VALID_ZIP) - 1), st.integers(0, 255), max_size=3))
 def test_corrupted_zip_is_refused_or_read_correctly(corrupted_bytes):
     content = bytes(corrupted_bytes.get(index, byte) for index, byte in enumerate(VALID_ZIP))
@@ -51,6 +55,6 @@ def test_entry_with_any_value_is_refused_or_importable_after_an_export(key, valu
     entries = []
 
     with suppress(DomainError):
-        entries = parse_manifest(manifest, NOW)
+        entries = parse_entries(manifest)
 
-    assert parse_manifest(b"".join(stream_manifest(entries, NOW)), NOW) == entries
+    assert parse_entries(b"".join(stream_manifest(entries, NOW))) == entries

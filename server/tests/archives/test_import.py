@@ -1,9 +1,11 @@
+import errno
 import json
+import os
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 
-from hitokoma.archives import importing
 from hitokoma.search.models import StoredAnalysis
 from tests.support.archives import export_files, import_files, post_archive
 from tests.support.clock import NOW
@@ -51,6 +53,10 @@ def resave_like_notepad(files):
     return files | {"entries.json": manifest}
 
 
+def resave_like_powershell(files):
+    return files | {"entries.json": files["entries.json"].decode().encode("utf-16")}
+
+
 def resave_like_a_json_tool(files):
     manifest = json.loads(
         files["entries.json"],
@@ -62,7 +68,14 @@ def resave_like_a_json_tool(files):
 
 @pytest.mark.parametrize(
     "repack",
-    [dict, repack_like_macos, repack_like_windows, resave_like_notepad, resave_like_a_json_tool],
+    [
+        dict,
+        repack_like_macos,
+        repack_like_windows,
+        resave_like_notepad,
+        resave_like_powershell,
+        resave_like_a_json_tool,
+    ],
 )
 def test_import_into_a_new_account_reproduces_the_archive(signed_in_client, exported_files, repack):
     response = import_files(signed_in_client, repack(exported_files))
@@ -90,9 +103,8 @@ def test_export_is_importable_when_two_entries_list_one_photo(signed_in_client):
 
 
 def test_jobs_analyze_every_batch_of_imported_entries(
-    signed_in_client, exported_files, clock, run_jobs, monkeypatch
+    signed_in_client, exported_files, clock, run_jobs
 ):
-    monkeypatch.setattr(importing, "BATCH_SIZE", 2)
     analysis_count = count_rows(StoredAnalysis)
     import_files(signed_in_client, exported_files)
 
@@ -100,6 +112,28 @@ def test_jobs_analyze_every_batch_of_imported_entries(
     run_jobs()
 
     assert count_rows(StoredAnalysis) == analysis_count + 3
+
+
+def test_every_imported_object_is_synced(signed_in_client, exported_files, monkeypatch):
+    existing_paths = set(list_object_paths())
+    synced_inodes = set()
+    monkeypatch.setattr(os, "fsync", lambda file: synced_inodes.add(os.fstat(file).st_ino))
+
+    import_files(signed_in_client, exported_files)
+
+    new_paths = set(list_object_paths()) - existing_paths
+    assert len(new_paths) == 6
+    assert synced_inodes == {path.stat().st_ino for path in new_paths}
+
+
+def test_failed_sync_keeps_no_objects(signed_in_client, exported_files, monkeypatch):
+    expected_paths = list_object_paths()
+    monkeypatch.setattr(os, "fsync", Mock(side_effect=OSError(errno.ENOSPC, "No space left")))
+
+    response = import_files(signed_in_client, exported_files)
+
+    assert response.json["error"]["code"] == "storage_full"
+    assert list_object_paths() == expected_paths
 
 
 def test_second_import_adds_nothing(signed_in_client, exported_files):
