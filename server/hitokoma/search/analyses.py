@@ -6,7 +6,7 @@ from hashlib import blake2b
 from itertools import compress
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, literal, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from hitokoma.accounts.models import User
@@ -14,7 +14,7 @@ from hitokoma.accounts.users import get_user_cipher, lock_user
 from hitokoma.ai.prompts import PromptEntry
 from hitokoma.encryption import Cipher
 from hitokoma.entries.models import Entry, convert_to_local_time, decrypt_entry_text
-from hitokoma.extensions import db, release_connection
+from hitokoma.extensions import db, match_any_id, release_connection
 from hitokoma.search.models import StoredAnalysis
 from hitokoma.search.packed_analysis import (
     PackedAnalysis,
@@ -71,16 +71,17 @@ def load_analyzed_batch(user: User, after_revision: int) -> AnalyzedBatch:
     batch = AnalyzedBatch(rows[-1].revision if rows else after_revision, len(rows) < BATCH_SIZE)
     cipher = get_user_cipher(user)
     new_tokens: dict[UUID, bytes] = {}
-    # The index keeps the entries, so equal tags share one string.
-    shared_tags: dict[str, str] = {}
+    # The index keeps the entries, so equal tags and place names share one string.
+    shared_texts: dict[str, str] = {}
     for row in rows:
         if row.deleted_at is not None:
             batch.deleted_ids.append(row.id)
             continue
         text = decrypt_entry_text(cipher, row.encrypted_text)
         occurred_at = convert_to_local_time(row.occurred_at, row.utc_offset_minutes)
-        tags = tuple(shared_tags.setdefault(tag, tag) for tag in text.tags)
-        entry = PromptEntry(row.id, text.note, text.place_name, occurred_at, tags)
+        tags = tuple(shared_texts.setdefault(tag, tag) for tag in text.tags)
+        place_name = text.place_name and shared_texts.setdefault(text.place_name, text.place_name)
+        entry = PromptEntry(row.id, text.note, place_name, occurred_at, tags)
         packed = _decrypt_analysis(cipher, entry, row.token) if row.token else None
         if packed is None:
             analysis = analyze_entry(entry.note, entry.place_name)
@@ -104,7 +105,7 @@ def store_analyses(user: User, tokens_by_entry_id: Mapping[UUID, bytes]) -> None
     entry_ids = db.session.scalars(
         select(Entry.id)
         .filter_by(user_id=user.id, deleted_at=None)
-        .where(Entry.id == any_(literal(list(tokens_by_entry_id), ARRAY(Uuid))))
+        .where(match_any_id(Entry.id, tokens_by_entry_id))
     )
     upsert_analyses(user, {entry_id: tokens_by_entry_id[entry_id] for entry_id in entry_ids})
     db.session.commit()

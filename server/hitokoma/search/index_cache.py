@@ -21,6 +21,7 @@ MAX_CONCURRENT_LARGE_LOADS = 2
 
 @dataclass
 class _CachedIndex:
+    sync_epoch: UUID
     index: DiaryIndex = field(default_factory=DiaryIndex)
     revision: int = 0
     lock: Lock = field(default_factory=Lock)
@@ -30,10 +31,7 @@ class _CachedIndex:
         return min(EMPTY_INDEX_BYTES + self.index.estimate_byte_count(), MAX_CACHE_BYTES)
 
 
-# A user's id and sync epoch.
-_CacheKey = tuple[UUID, UUID]
-
-_cache: TTLCache[_CacheKey, _CachedIndex] = TTLCache(
+_cache: TTLCache[UUID, _CachedIndex] = TTLCache(
     MAX_CACHE_BYTES, CACHE_LIFETIME_SECONDS, getsizeof=_CachedIndex.estimate_byte_count
 )
 _cache_lock = Lock()
@@ -43,15 +41,16 @@ _large_load_semaphore = Semaphore(MAX_CONCURRENT_LARGE_LOADS)
 @contextmanager
 def open_diary_index(user: User) -> Iterator[DiaryIndex]:
     """Yield the user's index, current as of user.revision, for this thread's exclusive use."""
-    key = (user.id, user.sync_epoch)
     with _cache_lock:
-        cached = _cache.setdefault(key, _CachedIndex())
+        cached = _cache.get(user.id)
+        if cached is None or cached.sync_epoch != user.sync_epoch:
+            cached = _cache[user.id] = _CachedIndex(user.sync_epoch)
     with cached.lock:
         change_count = user.revision - cached.revision
         if change_count > 0:
             with _large_load_semaphore if change_count > BATCH_SIZE else nullcontext():
-                _load_changes(user, key, cached)
-        _renew_item(key, cached)
+                _load_changes(user, cached)
+        _renew_item(user.id, cached)
         yield cached.index
 
 
@@ -61,7 +60,7 @@ def remove_expired_indexes() -> None:
         _cache.expire()
 
 
-def _load_changes(user: User, key: _CacheKey, cached: _CachedIndex) -> None:
+def _load_changes(user: User, cached: _CachedIndex) -> None:
     while True:
         batch = load_analyzed_batch(user, cached.revision)
         for entry_id in batch.deleted_ids:
@@ -71,10 +70,10 @@ def _load_changes(user: User, key: _CacheKey, cached: _CachedIndex) -> None:
         cached.revision = batch.last_revision
         if batch.is_last:
             return
-        _renew_item(key, cached)
+        _renew_item(user.id, cached)
 
 
-def _renew_item(key: _CacheKey, cached: _CachedIndex) -> None:
+def _renew_item(user_id: UUID, cached: _CachedIndex) -> None:
     """Restart the item's lifetime and update its size, which may evict other items."""
     with _cache_lock:
-        _cache[key] = cached
+        _cache[user_id] = cached

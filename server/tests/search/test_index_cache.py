@@ -18,7 +18,7 @@ from hitokoma.search.packed_analysis import (
 )
 from hitokoma.text_analysis.entry_analysis import analyze_entry
 from tests.support.clock import NOW
-from tests.support.factories import create_entry, create_user
+from tests.support.factories import create_entry, create_user, update_row
 
 
 def load_index(user):
@@ -63,6 +63,15 @@ def test_another_users_search_frees_an_index_when_the_cache_is_full(user, limit_
     index_reference = weakref.ref(load_index(user))
 
     load_index(create_user())
+
+    assert index_reference() is None
+
+
+def test_new_sync_epoch_frees_the_previous_index(user):
+    index_reference = weakref.ref(load_index(user))
+    update_row(user, sync_epoch=uuid4())
+
+    load_index(user)
 
     assert index_reference() is None
 
