@@ -4,7 +4,7 @@ from collections.abc import Callable, Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, insert, select, update
 
 from hitokoma.extensions import db
 from hitokoma.jobs.models import Job
@@ -16,10 +16,14 @@ MAX_RETRY_DELAY_SECONDS = 3600
 # Receives the job and the current time, commits its own changes, and raises to be retried.
 JobHandler = Callable[[Job, datetime], None]
 
+# Skips the ORM's unit of work and the RETURNING clause, since no caller reads the job.
+_INSERT_JOB = insert(Job).inline().execution_options(dml_strategy="raw")
+
 
 def enqueue_job(kind: str, user_id: UUID, run_at: datetime, **payload: str) -> None:
     """Insert a job in the caller's transaction, so that it exists only if its cause does."""
-    db.session.add(Job(kind=kind, user_id=user_id, run_at=run_at, payload=payload))
+    values = {"kind": kind, "user_id": user_id, "run_at": run_at, "payload": payload}
+    db.session.execute(_INSERT_JOB, values)
 
 
 def claim_job(now: datetime, excluded_user_ids: Collection[UUID] = ()) -> Job | None:
