@@ -18,6 +18,7 @@ from hitokoma.archives.spooling import EncryptedTemporaryFile, spool_stream
 from hitokoma.dependencies import get_now
 from hitokoma.extensions import release_connection
 from hitokoma.schemas import CamelCaseSchema
+from hitokoma.search.index_cache import remove_oversized_index
 from hitokoma.web import Blueprint, describe_binary_content
 
 ZIP_MEDIA_TYPE = "application/zip"
@@ -46,6 +47,7 @@ class ImportReportSchema(CamelCaseSchema):
 )
 def download_archive() -> Response:
     """Stream every entry and photo as one ZIP."""
+    remove_oversized_index()
     export = export_archive(g.user, get_now())
     return Response(
         stream_with_context(export.chunks),
@@ -76,6 +78,7 @@ def upload_archive() -> Response:
 
 
 def _import_file(user_id: UUID, file: EncryptedTemporaryFile) -> object:
+    remove_oversized_index()
     with file:
         report = import_archive(get_user(user_id), ArchiveReader(file), get_now())
     return ImportReportSchema().dump(report)

@@ -60,6 +60,13 @@ def remove_expired_indexes() -> None:
         _cache.expire()
 
 
+def remove_oversized_index() -> None:
+    """Free an index above MAX_CACHE_BYTES, whose excess memory other work is about to need."""
+    with _cache_lock:
+        if _cache.currsize == MAX_CACHE_BYTES:
+            _cache.clear()
+
+
 def _load_changes(user: User, cached: _CachedIndex) -> None:
     while True:
         batch = load_analyzed_batch(user, cached.revision)

@@ -67,6 +67,19 @@ def test_another_users_search_frees_an_index_when_the_cache_is_full(user, limit_
     assert index_reference() is None
 
 
+@pytest.mark.parametrize("method", ["GET", "POST"])
+@pytest.mark.parametrize(("max_bytes", "is_freed"), [(100, True), (1_000_000, False)])
+def test_archive_request_frees_only_an_index_above_the_byte_limit(
+    user, signed_in_client, limit_cache, method, max_bytes, is_freed
+):
+    limit_cache(max_bytes)
+    index_reference = weakref.ref(load_index(user))
+
+    signed_in_client.open("/archive", method=method, buffered=True)
+
+    assert (index_reference() is None) == is_freed
+
+
 def test_new_sync_epoch_frees_the_previous_index(user):
     index_reference = weakref.ref(load_index(user))
     update_row(user, sync_epoch=uuid4())
