@@ -3,16 +3,17 @@
 Memory holds the entries and the photo rows in compressed form, and one batch of them decoded.
 """
 
-from collections.abc import Iterable, Mapping, Sequence
-from contextlib import ExitStack
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
+from itertools import chain
 from uuid import UUID, uuid4
 
 from sqlalchemy import delete, select
 
 from hitokoma.accounts.models import User
-from hitokoma.accounts.users import get_user_cipher, lock_user
+from hitokoma.accounts.users import AccountDeletedError, get_user_cipher, lock_user
+from hitokoma.archives.account_contents import AccountContents, read_account_contents
 from hitokoma.archives.compressed_items import CompressedItems
 from hitokoma.archives.errors import ArchivePhotoInvalidError
 from hitokoma.archives.limits import MAX_MANIFEST_BYTES
@@ -43,14 +44,6 @@ class ImportReport:
     over_limit_photo_count: int = 0
 
 
-@dataclass(frozen=True)
-class _MissingItems:
-    """What the archive has and the account lacks."""
-
-    entries: Sequence[ArchivedEntry]
-    photo_ids: frozenset[UUID]
-
-
 def import_archive(user: User, archive: ArchiveReader, now: datetime) -> ImportReport:
     """Add what the account lacks. Existing entries are kept, and any error changes nothing.
 
@@ -60,17 +53,13 @@ def import_archive(user: User, archive: ArchiveReader, now: datetime) -> ImportR
     with archive.open_file(MANIFEST_NAME, MAX_MANIFEST_BYTES) as manifest_file:
         entries = CompressedItems(parse_manifest(manifest_file, now))
     _check_photo_paths(archive, entries)
-    photos: CompressedItems[Photo] = CompressedItems()
-    with ExitStack() as cleanup:
-        # A deleted account's purge job may already have run, and no sweep visits its objects.
-        cleanup.callback(_delete_objects, photos)
-        photo_count = 0
-        for entry_batch in entries.iterate_batches():
-            photo_batch = _store_missing_photos(user, archive, entry_batch, photo_count, now)
-            photos.append_batch(photo_batch)
-            photo_count += len(photo_batch)
+    photos = _store_missing_photos(user, archive, entries, now)
+    try:
         lock_user(user)
-        cleanup.pop_all()
+    except AccountDeletedError:
+        # The account's purge job may have run before these objects were written.
+        _delete_objects(photos)
+        raise
     report = _add_batches(user, entries, photos, now)
     for event in LiveEvent:
         publish_event(user.id, event)
@@ -78,63 +67,43 @@ def import_archive(user: User, archive: ArchiveReader, now: datetime) -> ImportR
     return report
 
 
+def _list_photos(entries: Iterable[ArchivedEntry]) -> Iterator[tuple[UUID, ArchivedPhoto]]:
+    """Yield each photo with the id of its entry."""
+    return ((entry.id, photo) for entry in entries for photo in entry.photos)
+
+
 def _check_photo_paths(archive: ArchiveReader, entries: Iterable[ArchivedEntry]) -> None:
-    for entry in entries:
-        for photo in entry.photos:
-            if not archive.has_file(photo.path):
-                raise ArchivePhotoInvalidError(f"{photo.path} is not in the archive")
-
-
-def _find_missing_items(user: User, entries: Sequence[ArchivedEntry]) -> _MissingItems:
-    rows = db.session.execute(
-        select(Entry.id, Entry.photo_ids)
-        .filter_by(user_id=user.id, deleted_at=None)
-        .where(match_any_id(Entry.id, (entry.id for entry in entries)))
-    )
-    listed_photo_ids = {row.id: row.photo_ids for row in rows}
-    stored_photo_ids = db.session.scalars(
-        select(Photo.id)
-        .filter_by(user_id=user.id, deleted_at=None)
-        .where(match_any_id(Photo.id, (photo.id for entry in entries for photo in entry.photos)))
-    )
-    # A photo that the user removed from an existing entry is not missing.
-    photo_ids = frozenset(
-        photo.id
-        for entry in entries
-        for photo in entry.photos
-        if photo.id in listed_photo_ids.get(entry.id, entry.content.photo_ids)
-    )
-    return _MissingItems(
-        [
-            entry
-            for entry in entries
-            if entry.id not in listed_photo_ids and not entry.content.is_empty
-        ],
-        photo_ids.difference(stored_photo_ids),
-    )
+    for _, photo in _list_photos(entries):
+        if not archive.has_file(photo.path):
+            raise ArchivePhotoInvalidError(f"{photo.path} is not in the archive")
 
 
 def _store_missing_photos(
-    user: User,
-    archive: ArchiveReader,
-    entries: Sequence[ArchivedEntry],
-    earlier_photo_count: int,
-    now: datetime,
-) -> list[Photo]:
-    """Read every photo, so that any damage is found, and store the missing ones that fit."""
-    missing_photo_ids = _find_missing_items(user, entries).photo_ids
+    user: User, archive: ArchiveReader, entries: CompressedItems[ArchivedEntry], now: datetime
+) -> CompressedItems[Photo]:
+    """Read every photo, so that any damage is found, and store the missing ones that fit.
+
+    Returns one batch of photos for each batch of entries.
+    """
+    contents = read_account_contents(user)
     release_connection()
-    photos: list[Photo] = []
-    with ExitStack() as cleanup:
-        for entry in entries:
-            for archived_photo in entry.photos:
-                jpeg = archive.read_file(archived_photo.path, MAX_PHOTO_BYTES)
-                is_within_limit = can_add_photos(user, earlier_photo_count + len(photos) + 1, now)
-                if archived_photo.id in missing_photo_ids and is_within_limit:
-                    photos.append(_store_photo(user, entry.id, archived_photo, jpeg, now))
-                    cleanup.callback(delete_photo_objects, photos[-1])
-        sync_photo_objects(photos)
-        cleanup.pop_all()
+    photos: CompressedItems[Photo] = CompressedItems()
+    photo_batch: list[Photo] = []
+    photo_count = 0
+    try:
+        for entry_batch in entries.iterate_batches():
+            for entry_id, photo in _list_photos(entry_batch):
+                jpeg = archive.read_file(photo.path, MAX_PHOTO_BYTES)
+                is_within_limit = can_add_photos(user, photo_count + 1, now)
+                if contents.lacks_photo(entry_id, photo.id) and is_within_limit:
+                    photo_batch.append(_store_photo(user, entry_id, photo, jpeg, now))
+                    photo_count += 1
+            sync_photo_objects(photo_batch)
+            photos.append_batch(photo_batch)
+            photo_batch = []
+    except Exception:
+        _delete_objects(chain(photos, photo_batch))
+        raise
     return photos
 
 
@@ -166,28 +135,34 @@ def _add_batches(
     photos: CompressedItems[Photo],
     now: datetime,
 ) -> ImportReport:
+    # The image work ran without the lock, so the account may have changed meanwhile.
+    contents = read_account_contents(locked_user)
     report = ImportReport()
     analysis_delay = timedelta()
     batches = zip(entries.iterate_batches(), photos.iterate_batches(), strict=True)
     for entry_batch, photo_batch in batches:
-        # The image work ran without the lock, so the account may have changed meanwhile.
-        missing = _find_missing_items(locked_user, entry_batch)
-        added_photos = _add_photos(locked_user, photo_batch, missing.photo_ids, now)
-        _write_entries(locked_user, missing.entries, added_photos, now)
-        if missing.entries:
+        missing_entries = list(filter(contents.lacks_entry, entry_batch))
+        missing_photo_count = sum(
+            contents.lacks_photo(entry_id, photo.id)
+            for entry_id, photo in _list_photos(entry_batch)
+        )
+        added_photos = _add_photos(locked_user, contents, photo_batch, now)
+        _write_entries(locked_user, contents, missing_entries, added_photos, now)
+        if missing_entries:
+            entry_ids = [entry.id for entry in missing_entries]
             # now is from before the image work, and an overdue job would precede all others.
-            entry_ids = [entry.id for entry in missing.entries]
             schedule_analysis(locked_user, entry_ids, get_now() + analysis_delay)
             analysis_delay += ANALYSIS_INTERVAL
-        report.added_entry_count += len(missing.entries)
-        report.skipped_entry_count += len(entry_batch) - len(missing.entries)
+        report.added_entry_count += len(missing_entries)
+        report.skipped_entry_count += len(entry_batch) - len(missing_entries)
         report.added_photo_count += len(added_photos)
-        report.over_limit_photo_count += len(missing.photo_ids) - len(added_photos)
+        report.over_limit_photo_count += missing_photo_count - len(added_photos)
     return report
 
 
 def _write_entries(
     locked_user: User,
+    contents: AccountContents,
     missing_entries: Sequence[ArchivedEntry],
     added_photos: Sequence[Photo],
     now: datetime,
@@ -195,10 +170,12 @@ def _write_entries(
     """Add missing_entries, and record added_photos in their new or existing entries."""
     cipher = get_user_cipher(locked_user)
     entry_ids = [entry.id for entry in missing_entries] + [photo.entry_id for photo in added_photos]
-    stored_entries = db.session.scalars(
-        select(Entry).filter_by(user_id=locked_user.id).where(match_any_id(Entry.id, entry_ids))
-    )
-    entries_by_id = {entry.id: entry for entry in stored_entries}
+    entries_by_id: dict[UUID, Entry] = {}
+    if stored_ids := list(filter(contents.has_entry_row, entry_ids)):
+        stored_entries = db.session.scalars(
+            select(Entry).where(Entry.user_id == locked_user.id, match_any_id(Entry.id, stored_ids))
+        )
+        entries_by_id = {entry.id: entry for entry in stored_entries}
     for archived in missing_entries:
         entry = entries_by_id.setdefault(archived.id, Entry(user_id=locked_user.id, id=archived.id))
         _write_archived_entry(entry, archived, cipher, now)
@@ -235,20 +212,21 @@ def _build_stamps(
 
 
 def _add_photos(
-    locked_user: User, photos: Sequence[Photo], missing_photo_ids: frozenset[UUID], now: datetime
+    locked_user: User, contents: AccountContents, photos: Sequence[Photo], now: datetime
 ) -> list[Photo]:
     added_photos = []
     for photo in photos:
-        if photo.id in missing_photo_ids and can_add_photos(locked_user, 1, now):
+        if contents.lacks_photo(photo.entry_id, photo.id) and can_add_photos(locked_user, 1, now):
             added_photos.append(photo)
             locked_user.photo_count += 1
         else:
             delete_photo_objects(photo)
-    # These are rows of deleted photos. The orphan sweep erases any objects that they still have.
-    db.session.execute(
-        delete(Photo)
-        .filter_by(user_id=locked_user.id)
-        .where(match_any_id(Photo.id, (photo.id for photo in added_photos)))
-    )
+    # The orphan sweep erases any objects that the rows of deleted photos still have.
+    if deleted_ids := contents.deleted_photo_ids.intersection(photo.id for photo in added_photos):
+        db.session.execute(
+            delete(Photo).where(
+                Photo.user_id == locked_user.id, match_any_id(Photo.id, deleted_ids)
+            )
+        )
     db.session.add_all(added_photos)
     return added_photos
