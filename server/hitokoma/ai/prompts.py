@@ -43,10 +43,9 @@ class Evidence:
 
     values are the places, people, things or amounts that were asked for, in the entry's own
     words. excerpt is the note from the sentence that matches the question best, and place is the
-    place name as it reads in a sentence. topics are the note's main nouns, the most telling first.
+    place name as it reads in a sentence. topics are the note's main nouns, the most relevant first.
     """
 
-    entry_id: UUID
     values: tuple[str, ...]
     excerpt: str
     place: str
@@ -57,6 +56,13 @@ class Evidence:
 class ValueCount:
     value: str
     count: int
+
+
+@dataclass(frozen=True)
+class ComparedValue:
+    alternative: str
+    # A count with its counter word, an amount with its unit, or a date.
+    value: str | date
 
 
 @dataclass(frozen=True)
@@ -75,7 +81,11 @@ class AnswerFacts:
     counter: str = ""
     first_date: date | None = None
     last_date: date | None = None
+    # The days since the event, if the question asks for them.
+    elapsed_day_count: int = 0
     most_frequent: tuple[ValueCount, ...] = ()
+    # The two alternatives of a comparison, the one that answers it first.
+    compared: tuple[ComparedValue, ...] = ()
     evidence: tuple[Evidence, ...] = ()
 
 

@@ -27,6 +27,9 @@ _PHRASE_KINDS = {Intent.WHO: PhraseKind.PERSON, Intent.WHAT: PhraseKind.THING}
 # Their answers give dates and have no use for topics.
 _DATED_INTENTS = (Intent.WHEN, Intent.YES_NO, Intent.COUNT, Intent.QUANTITY)
 _TRAILING_SYMBOLS = re.compile(r"(?<=\w)[^\w」』)]+$")
+# Hiragana in an unknown compound is often a slang ending that Sudachi took for a noun.
+_NAME_LIKE_TEXT = re.compile("[「『].+|([^ぁ-ん]|の){3,}")
+_RURAL_DISTRICT = re.compile("[^ ]+郡 ")
 _SPACE_IN_ADDRESS = re.compile("(?<=[都道府県市郡]) (?=[^ ]+[市区町村郡]( |$))")
 _SPACE_AFTER_ADDRESS = re.compile("(?<=[都道府県市区町村]) ")
 
@@ -36,7 +39,7 @@ class EvidenceExtractor:
         self._question = question
         self._keys_by_term = {term: self._qualify_term_keys(term) for term in question.terms}
         self._excluded_keys = _collect_excluded_keys(question)
-        self._excluded_texts = {fold_text(term.text) for term in question.terms}
+        self._excluded_texts = {fold_text(term.text) for term in question.terms if term.text}
         if question.intent is Intent.WHAT:
             # Pets are often named after food.
             self._excluded_texts.update(alias.folded_name for alias in aliases)
@@ -51,9 +54,8 @@ class EvidenceExtractor:
 
     def extract_evidence(self, indexed: IndexedEntry) -> Evidence:
         note = normalize_text(indexed.entry.note)
-        sentences = self._rank_sentences(indexed)
+        sentences = self.rank_sentences(indexed)
         return Evidence(
-            entry_id=indexed.entry.id,
             values=tuple(self.extract_values(indexed)),
             excerpt=note[note.find(sentences[0].text) :] if sentences else "",
             place=_format_place_name(indexed.entry.place_name or ""),
@@ -64,17 +66,18 @@ class EvidenceExtractor:
 
     def extract_values(self, indexed: IndexedEntry) -> list[str]:
         if dimension := self._question.dimension:
-            amounts = (dimension.find_amounts(item.text) for item in self._rank_sentences(indexed))
+            amounts = (dimension.find_amounts(item.text) for item in self.rank_sentences(indexed))
             return next((found for found in amounts if found), [])
-        if (
-            self._question.intent is Intent.SUMMARY
-            and OUTING_KEY not in indexed.analysis.context_keys
+        intent = self._question.intent
+        if intent in (Intent.WHEN, Intent.COUNT) or (
+            intent is Intent.SUMMARY and OUTING_KEY not in indexed.analysis.context_keys
         ):
             return []
         phrases = self.find_phrases(indexed)
-        place_name = indexed.entry.place_name
-        is_about_facts = self._question.modalities == {Modality.FACTUAL}
-        if place_name and is_about_facts and self._question.intent not in _PHRASE_KINDS:
+        if intent is Intent.WHO and len(phrases) > 1:
+            return _remove_appositions(_list_distinct_texts(phrases), indexed.entry.note)
+        place_name = None if intent in _PHRASE_KINDS else indexed.entry.place_name
+        if place_name and self._question.modalities == {Modality.FACTUAL}:
             place = _format_place_name(place_name)
             venues = [item.text for item in self._select_instances(phrases, TermKind.PLACE)]
             return [f"{venue}（{place}）" for venue in venues[:1] if venue not in place] or [place]
@@ -100,9 +103,13 @@ class EvidenceExtractor:
             and self._is_new_information(phrase)
             and home_keys.isdisjoint(phrase.keys)
             and phrase.text not in (indexed.entry.place_name or "")
-            and (len(phrase.text) > 2 or select_keys(phrase.keys, KeyKind.CONCEPT))
+            and (
+                _NAME_LIKE_TEXT.fullmatch(phrase.text) or select_keys(phrase.keys, KeyKind.CONCEPT)
+            )
         ]
         notable_keys = get_concept_keys(get_concept_group("notable"))
+        incidental_keys = get_concept_keys(get_concept_group("incidental"))
+        phrases = [item for item in phrases if incidental_keys.isdisjoint(item.keys)] or phrases
         phrases.sort(
             key=lambda phrase: (
                 notable_keys.isdisjoint(phrase.keys),
@@ -112,10 +119,9 @@ class EvidenceExtractor:
         return _list_distinct_texts(phrases)
 
     def _is_new_information(self, phrase: NounPhrase) -> bool:
-        return (
-            self._excluded_keys.isdisjoint(phrase.keys)
-            and fold_text(phrase.text) not in self._excluded_texts
-        )
+        if self._excluded_texts and fold_text(phrase.text) in self._excluded_texts:
+            return False
+        return self._excluded_keys.isdisjoint(phrase.keys)
 
     def _select_things(self, things: Sequence[NounPhrase]) -> list[NounPhrase]:
         """Return instances of the category asked for (どんな鍋), or else objects of the verb."""
@@ -150,7 +156,9 @@ class EvidenceExtractor:
             or (not keys.isdisjoint(phrase.keys) and select_keys(phrase.keys, KeyKind.CONCEPT))
         ]
 
-    def _rank_sentences(self, indexed: IndexedEntry) -> list[Sentence]:
+    def rank_sentences(self, indexed: IndexedEntry) -> list[Sentence]:
+        """Return the note's sentences, those with the most terms of the question first."""
+
         def count_missing_terms(sentence: Sentence) -> int:
             return sum(keys.isdisjoint(sentence.keys) for keys in self._keys_by_term.values())
 
@@ -172,13 +180,20 @@ def _collect_excluded_keys(question: Question) -> set[str]:
 
 def _format_place_name(place_name: str) -> str:
     """Return place_name as it reads in a sentence: 鎌倉市 明月院 becomes 鎌倉市の明月院."""
-    address = _SPACE_IN_ADDRESS.sub("", normalize_text(place_name))
+    address = _SPACE_IN_ADDRESS.sub("", _RURAL_DISTRICT.sub("", normalize_text(place_name)))
     return _SPACE_AFTER_ADDRESS.sub("の", address, count=1)
 
 
 def _list_distinct_texts(phrases: Iterable[NounPhrase]) -> list[str]:
     texts = [_TRAILING_SYMBOLS.sub("", phrase.text) for phrase in phrases]
+    if len(texts) <= 1:
+        return texts
     return [text for text in dict.fromkeys(texts) if not _is_modifier_of_any(text, texts)]
+
+
+def _remove_appositions(people: Sequence[str], note: str) -> list[str]:
+    """同期のあやちゃん is one person."""
+    return [text for text in people if not any(f"{text}の{other}" in note for other in people)]
 
 
 def _is_modifier_of_any(text: str, texts: Iterable[str]) -> bool:

@@ -21,6 +21,8 @@ from hitokoma.text_analysis.visits import list_prefectures_and_countries
 # number of months.
 MAX_TRIP_AREA_SHARE = 0.25
 MAX_TRIP_AREA_MONTH_COUNT = 5
+# In a younger diary, the area with the most entries may itself be a trip.
+MIN_HOME_MONTH_COUNT = 3
 
 
 def find_inferred_entries(index: DiaryIndex, term: Term) -> set[IndexedEntry]:
@@ -48,15 +50,25 @@ def find_trip_entries(index: DiaryIndex) -> set[IndexedEntry]:
         (index.find_entries(get_place_keys(area)) for area in list_prefectures_and_countries()),
         key=len,
     )
+    if _count_months(home_entries) < MIN_HOME_MONTH_COUNT:
+        return set()
     max_entry_count = MAX_TRIP_AREA_SHARE * len(home_entries)
     trip_areas = [
         entries
         for entries in other_areas
-        if len(entries) <= max_entry_count
-        or len({(day.year, day.month) for day in {entry.local_date for entry in entries}})
-        <= MAX_TRIP_AREA_MONTH_COUNT
+        if len(entries) <= max_entry_count or _count_months(entries) <= MAX_TRIP_AREA_MONTH_COUNT
     ]
     return set().union(*trip_areas) - home_entries
+
+
+def _count_months(entries: set[IndexedEntry]) -> int:
+    """Count the distinct months of entries, up to one more than MAX_TRIP_AREA_MONTH_COUNT."""
+    months = set()
+    for entry in entries:
+        months.add((entry.local_date.year, entry.local_date.month))
+        if len(months) > MAX_TRIP_AREA_MONTH_COUNT:
+            break
+    return len(months)
 
 
 def _find_entries_near_sight(index: DiaryIndex, sight: Place) -> set[IndexedEntry]:

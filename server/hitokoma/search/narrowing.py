@@ -5,8 +5,9 @@ from dataclasses import dataclass, field
 from hitokoma.ai.provider import AiProvider
 from hitokoma.search.index import DiaryIndex, IndexedEntry
 from hitokoma.search.matching import find_unrealized_mentions
+from hitokoma.search.ranking import select_highlights
 from hitokoma.search.similarity import find_related_entries, find_similar_entries
-from hitokoma.text_analysis.index_keys import KeyKind, build_key
+from hitokoma.text_analysis.index_keys import KeyKind, build_key, get_word_class_keys, select_keys
 from hitokoma.text_analysis.intents import Intent
 from hitokoma.text_analysis.questions.parser import Question
 from hitokoma.text_analysis.questions.terms import Necessity, Term, TermKind
@@ -62,22 +63,28 @@ class Narrowing:
             self._narrow_candidates(term, unrealized)
             return
         is_in_vocabulary = bool(self.matches[term] or mentions)
-        is_called_off = bool(mentions if term.concept else unrealized)
+        is_unrealized = bool(mentions if term.concept else unrealized)
         if paraphrases := self._find_paraphrases(
             term, self.candidates - unrealized, is_in_vocabulary
         ):
             self._narrow_candidates(term, paraphrases)
-        elif is_called_off or not self._can_waive(term):
+        elif is_unrealized or not self._can_waive(term):
             self.candidates = set()
 
     def _find_paraphrases(
         self, term: Term, candidates: set[IndexedEntry], is_in_vocabulary: bool
     ) -> set[IndexedEntry]:
+        is_praise = not term.keys.isdisjoint(get_word_class_keys("praise_words"))
+        if is_praise and self.topics and (highlights := select_highlights(self.index, candidates)):
+            return highlights
         is_narrow = self._is_specific() or (bool(self.topics) and not is_in_vocabulary)
         related = find_related_entries(self.index, term, candidates, is_narrow=is_narrow)
-        # A diarist who uses the noun elsewhere would have used it, not a similar one, here too.
-        if related or (is_in_vocabulary and term.kind is not TermKind.PREDICATE):
+        # A similar spelling or vector would match the affirmative word.
+        if related or select_keys(term.keys, KeyKind.NEGATED_WORD):
             return related
+        # A diarist who uses the noun elsewhere would have used it, not a similar one, here too.
+        if is_in_vocabulary and term.kind is not TermKind.PREDICATE:
+            return set()
         return find_similar_entries(
             self.index, term, candidates, self.provider, has_context=bool(self.topics)
         )
@@ -91,7 +98,10 @@ class Narrowing:
             is_plain_verb = bool(term.text) and not term.concept
             is_incidental = is_plain_verb and any(topic.concept or topic.place for topic in things)
             return term.necessity is Necessity.EXPECTED and (is_incidental or self._is_specific())
-        if term.is_proper_noun or term.kind is TermKind.PERSON:
+        is_celebrated = term.particle == "の" and any(
+            topic.is_in_concept_group("all_day") for topic in things
+        )
+        if term.is_proper_noun or term.kind is TermKind.PERSON or is_celebrated:
             return False
         if term.concept:
             return self._can_waive_concept(term, [topic for topic in things if not topic.place])

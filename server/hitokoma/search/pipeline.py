@@ -5,16 +5,20 @@ from datetime import date
 
 from hitokoma.ai.prompts import AnswerFacts, AnswerPrompt, ValueCount
 from hitokoma.ai.provider import AiProvider
-from hitokoma.search.counting import count_occasions, group_by_value
+from hitokoma.search.certainty import is_unconfirmed
+from hitokoma.search.comparison import compare_alternatives
+from hitokoma.search.counting import count_occasions, group_by_value, list_leading_entries
 from hitokoma.search.evidence import EvidenceExtractor
 from hitokoma.search.index import DiaryIndex, IndexedEntry
 from hitokoma.search.interpretation import interpret_question
 from hitokoma.search.kana_spellings import respell_question
 from hitokoma.search.ranking import rank_entries, select_answering_entries
-from hitokoma.search.subjects import is_about_someone_else
+from hitokoma.search.relative_periods import find_relative_period
+from hitokoma.search.retrieval import Retrieval
 from hitokoma.text_analysis.index_keys import KeyKind, build_key
 from hitokoma.text_analysis.intents import Intent
-from hitokoma.text_analysis.questions.parser import Question, parse_question
+from hitokoma.text_analysis.questions.comparisons import parse_comparison
+from hitokoma.text_analysis.questions.parser import Question, parse_dated_question, parse_question
 
 MAX_PROMPT_ENTRY_COUNT = 40
 MAX_RANKED_VALUE_COUNT = 3
@@ -27,28 +31,42 @@ def build_answer_prompt(
 
     With use_date_range false, the question's date phrase is ignored.
     """
-    parsed = parse_question(respell_question(index, question), today, use_date_range=use_date_range)
+    text = respell_question(index, question)
+    if comparison := parse_comparison(text, today):
+        facts, compared = compare_alternatives(index, comparison, today, provider)
+        entries = tuple(indexed.entry for indexed in compared)
+        return AnswerPrompt(question, Intent.WHAT, today, None, facts, entries)
+    if period := find_relative_period(index, text, today, provider):
+        parsed = parse_dated_question(text, period, today, use_date_range=use_date_range)
+    else:
+        parsed = parse_question(text, today, use_date_range=use_date_range)
     if parsed is None:
         return AnswerPrompt(question, Intent.SUMMARY, today, None, AnswerFacts(), ())
-    parsed, retrieval = interpret_question(index, parsed, provider)
+    parsed, retrieval = interpret_question(index, parsed, today, provider)
+    return _build_prompt_from_matches(index, question, today, parsed, retrieval)
+
+
+def _build_prompt_from_matches(
+    index: DiaryIndex, question: str, today: date, parsed: Question, retrieval: Retrieval
+) -> AnswerPrompt:
     extractor = EvidenceExtractor(parsed, index.get_aliases())
     matches = select_answering_entries(index, parsed, retrieval.entries)
     if not matches:
         return AnswerPrompt(question, parsed.intent, today, parsed.date_range, AnswerFacts(), ())
 
     groups = group_by_value(parsed, matches, extractor) if parsed.asks_most_frequent else []
-    ranked = rank_entries(
-        index, parsed, groups[0][1] if groups else matches, MAX_PROMPT_ENTRY_COUNT
-    )
+    cited = list_leading_entries(groups) if groups else matches
+    ranked = rank_entries(index, parsed, cited, MAX_PROMPT_ENTRY_COUNT)
     facts = AnswerFacts(
         subject=parsed.subject,
         occurrence=parsed.occurrence,
-        is_approximate=retrieval.is_approximate or is_about_someone_else(index, parsed, matches),
+        is_approximate=retrieval.is_approximate or is_unconfirmed(index, parsed, ranked, extractor),
         match_count=len(matches),
         occasion_count=count_occasions(parsed, matches),
         counter=parsed.get_counter(),
         first_date=matches[0].local_date,
         last_date=matches[-1].local_date,
+        elapsed_day_count=(today - ranked[0].local_date).days if parsed.asks_elapsed_time else 0,
         most_frequent=tuple(
             ValueCount(value, len(entries)) for value, entries in groups[:MAX_RANKED_VALUE_COUNT]
         ),

@@ -1,4 +1,4 @@
-"""Tells the entries that only name a place or an outing from those in which the diarist went."""
+"""Distinguishes entries that only name a place or an outing from those that show a visit."""
 
 from datetime import timedelta
 

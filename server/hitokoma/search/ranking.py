@@ -1,13 +1,14 @@
 """Chooses and orders the matching entries that can answer the question's intent."""
 
 from collections import Counter, deque
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from operator import attrgetter
 
 from hitokoma.search.index import DiaryIndex, IndexedEntry
 from hitokoma.search.inference import find_trip_entries
-from hitokoma.text_analysis.grammar import get_concept_group, get_word_class
+from hitokoma.text_analysis.grammar import get_concept_group
 from hitokoma.text_analysis.index_keys import (
+    FAVORITE_KEY,
     LOCATED_KEY,
     OTHER_SUBJECT_KEY,
     OUTING_KEY,
@@ -16,11 +17,13 @@ from hitokoma.text_analysis.index_keys import (
     KeyKind,
     build_key,
     get_concept_keys,
+    get_word_class_keys,
 )
 from hitokoma.text_analysis.intents import Intent, Occurrence
-from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.questions.parser import Question
 from hitokoma.text_analysis.questions.terms import Necessity, TermKind
+
+MAX_HIGHLIGHT_COUNT = 3
 
 
 def select_answering_entries(
@@ -43,14 +46,12 @@ def select_answering_entries(
     return sorted(matches, key=attrgetter("sort_key"))
 
 
-def _list_preferred_keys(question: Question) -> Iterator[list[str]]:
+def _list_preferred_keys(question: Question) -> Iterator[Iterable[str]]:
     """Yield groups of keys of which a good answer has one, where any match does."""
     if _asks_for_outings(question):
         yield [OUTING_KEY]
     if question.occurrence is Occurrence.FIRST and _asks_for_milestone(question):
-        yield [
-            build_key(KeyKind.WORD, fold_text(word)) for word in get_word_class("first_time_words")
-        ]
+        yield get_word_class_keys("first_time_words")
     if question.dimension and not question.dimension.can_count_occasions:
         yield [build_key(KeyKind.DIMENSION, question.dimension.name)]
     if question.intent is Intent.WHO and not question.occurrence:
@@ -60,19 +61,32 @@ def _list_preferred_keys(question: Question) -> Iterator[list[str]]:
 def rank_entries(
     index: DiaryIndex, question: Question, matches: Sequence[IndexedEntry], limit: int
 ) -> list[IndexedEntry]:
-    """Return up to limit of matches, which are in time order, with the most telling first."""
+    """Return up to limit of matches, which are in time order, with the most relevant first."""
     if question.occurrence:
         return [matches[0] if question.occurrence is Occurrence.FIRST else matches[-1]]
     if question.intent not in (Intent.SUMMARY, Intent.WHERE):
         return list(reversed(matches[-limit:]))
     # An overview covers the whole period, and names trips and events before everyday entries.
-    notable = find_notable_entries(index)
+    favorites = index.find_entries([FAVORITE_KEY])
+    notable = _find_notable_entries(index) | favorites
     ranked = _sample_evenly([entry for entry in matches if entry in notable], limit)
+    ranked.sort(key=lambda entry: entry not in favorites)
     ordinary = [entry for entry in matches if entry not in notable]
     return _prefer_distinct_weeks(ranked) + _sample_evenly(ordinary, limit - len(ranked))
 
 
-def find_notable_entries(index: DiaryIndex) -> set[IndexedEntry]:
+def select_highlights(index: DiaryIndex, candidates: set[IndexedEntry]) -> set[IndexedEntry]:
+    """Return a few favorites, or else notes of a positive feeling, or else notable outings."""
+    positive_keys = get_concept_keys(get_concept_group("positive_feelings"))
+    highlights = (
+        candidates & index.find_entries([FAVORITE_KEY])
+        or candidates & index.find_entries(positive_keys)
+        or candidates & index.find_entries([OUTING_KEY]) & _find_notable_entries(index)
+    )
+    return set(_sample_evenly(sorted(highlights, key=attrgetter("sort_key")), MAX_HIGHLIGHT_COUNT))
+
+
+def _find_notable_entries(index: DiaryIndex) -> set[IndexedEntry]:
     """Return the entries of trips and events."""
     notable_keys = get_concept_keys(get_concept_group("notable"))
     return find_trip_entries(index) | index.find_entries(notable_keys)

@@ -20,6 +20,9 @@ class Retrieval:
     # Some term is only paraphrased by the entries, or is missing from them.
     is_approximate: bool
 
+    def get_exact_entries(self) -> set[IndexedEntry]:
+        return set() if self.is_approximate else self.entries
+
 
 def retrieve_entries(index: DiaryIndex, question: Question, provider: AiProvider) -> Retrieval:
     """Return the entries of the question's period that satisfy its terms."""
@@ -38,7 +41,7 @@ def _retrieve_among(
     index: DiaryIndex, question: Question, provider: AiProvider, candidates: set[IndexedEntry]
 ) -> Retrieval:
     matches = {term: match_term(index, question, term) for term in question.terms}
-    if _is_called_off(index, question, matches, candidates):
+    if _is_cancelled(index, question, matches, candidates):
         return Retrieval(set(), is_approximate=False)
     narrowing = Narrowing(index, question, provider, matches, candidates)
     narrowing.apply_terms()
@@ -55,7 +58,7 @@ def _retrieve_among(
     return Retrieval(entries, is_approximate=True)
 
 
-def _is_called_off(
+def _is_cancelled(
     index: DiaryIndex,
     question: Question,
     matches: dict[Term, set[IndexedEntry]],

@@ -64,11 +64,11 @@ def find_similar_entries(
     )
     similar_rows = find_similar_rows(provider.embed_text(term.text), min_similarity)
     return _match_vector_rows(
-        index, term, candidates - find_sibling_entries(index, term), similar_rows
+        index, term, candidates - _find_sibling_entries(index, term), similar_rows
     )
 
 
-def find_sibling_entries(index: DiaryIndex, term: Term) -> set[IndexedEntry]:
+def _find_sibling_entries(index: DiaryIndex, term: Term) -> set[IndexedEntry]:
     """Return the entries that name another kind of the term's parent: スノボ for スキー."""
     parent_names = term.concept.ancestor_names[:1] if term.concept else ()
     keys = set(select_keys(get_concept_keys(parent_names), KeyKind.CONCEPT))

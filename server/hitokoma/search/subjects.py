@@ -1,17 +1,15 @@
 """Who a note is about when it calls that person by name, or does not mention them at all."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator
 
 from hitokoma.search.index import DiaryIndex, IndexedEntry
 from hitokoma.text_analysis.grammar import get_concept_group, load_grammar
 from hitokoma.text_analysis.index_keys import (
-    OTHER_SUBJECT_KEY,
     PERSON_KEY,
     KeyKind,
     build_key,
     get_concept_keys,
 )
-from hitokoma.text_analysis.questions.parser import Question
 from hitokoma.text_analysis.questions.terms import Term, TermKind
 
 # A name belongs to a role if this many entries, and this share of the name's, have its context.
@@ -55,17 +53,6 @@ def find_entries_about_others(index: DiaryIndex, subject: Term) -> set[IndexedEn
         others = set(index.get_entries()) if is_companion else index.find_entries(other_keys)
         return others - index.find_entries(own_keys)
     return index.find_entries([PERSON_KEY])
-
-
-def is_about_someone_else(
-    index: DiaryIndex, question: Question, matches: Sequence[IndexedEntry]
-) -> bool:
-    """Return whether 車を買ったのは has matched only notes such as 弟が車を買った."""
-    return (
-        any(action.is_strict for action in question.actions)
-        and not any(term.kind is TermKind.PERSON for term in question.terms)
-        and index.find_entries([OTHER_SUBJECT_KEY]).issuperset(matches)
-    )
 
 
 def _infer_name_keys(index: DiaryIndex, role: Term) -> Iterator[str]:

@@ -23,6 +23,7 @@ class Action:
     name: str
     object_concept_names: tuple[str, ...]
     implying_concept_names: tuple[str, ...]
+    event_concept_names: tuple[str, ...]
     presumed_term_kinds: tuple[str, ...]
     is_strict: bool
     particle: str
@@ -42,6 +43,7 @@ def load_actions() -> Mapping[str, Action]:
             name=name,
             object_concept_names=tuple(table.get("objects", "").split()),
             implying_concept_names=tuple(table.get("implied_by", "").split()),
+            event_concept_names=tuple(table.get("events", "").split()),
             presumed_term_kinds=tuple(table.get("presumed_for", "").split()),
             is_strict=table.get("is_strict", False),
             particle=table["particle"],

@@ -9,6 +9,7 @@ from functools import cache, lru_cache
 from hitokoma.text_analysis.actions import load_actions
 from hitokoma.text_analysis.concepts import Concept, load_concepts
 from hitokoma.text_analysis.gazetteer import Place, load_places
+from hitokoma.text_analysis.grammar import get_word_class
 from hitokoma.text_analysis.modality import Modality
 from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.people import NameMention
@@ -144,6 +145,13 @@ def build_consonant_keys(word: str, *, is_transliterated: bool = False) -> list[
 def get_concept_keys(concept_names: Iterable[str]) -> frozenset[str]:
     """Return the keys of the named concepts, of their descendants and of the cues of both."""
     return _merge_concept_keys(tuple(concept_names))
+
+
+@cache
+def get_word_class_keys(class_name: str) -> frozenset[str]:
+    return frozenset(
+        build_key(KeyKind.WORD, fold_text(word)) for word in get_word_class(class_name)
+    )
 
 
 def get_place_keys(place: Place) -> frozenset[str]:

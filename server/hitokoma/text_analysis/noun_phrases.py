@@ -100,6 +100,8 @@ def _find_nominal_indexes(parsed: ParsedText) -> set[int]:
         if not mention.is_implied and (is_name or is_title):
             indexes.update(get_token_range(mention.span))
     indexes -= _find_non_lexical_indexes(tokens)
+    # Sudachi reads the particle of 初詣でお守り as a part of the noun.
+    indexes -= {i for i in indexes if tokens[i].surface.endswith("詣で") and i + 1 in indexes}
     # A verbal noun or a comment that ends a compound is a predicate: 靴購入, 餃子最高.
     predicate_ranges = [get_token_range(action.span) for action in parsed.actions] + [
         range(index, index + 1)
@@ -186,6 +188,7 @@ def _find_governing_actions(parsed: ParsedText, compound: range) -> list[str]:
         is_barrier = (
             token.is_predicate
             or token.part_of_speech[1] == "句点"
+            or token.surface == "で"
             or (
                 is_particle(token)
                 and token.surface not in {"の", *_COORDINATORS, *_OBJECT_PARTICLES}

@@ -30,11 +30,8 @@ def diary():
         ("水族館は誰と行った？", "水族館に一緒に行ったのは、中村さんです。"),
         ("味噌ラーメンはいくらだった？", "味噌ラーメンは、950円です。"),
         ("一番よく会ったのは誰？", "いちばんよく会ったのは、中村さんで、2回です。"),
-        ("水族館に行ったことある？", "はい、水族館に行ったのは、5月2日（土）です。"),
-        (
-            "去年の秋は何してた？",
-            "去年の秋の記録は2件あり、札幌市のすすきのと小樽市に出かけています。",
-        ),
+        ("水族館に行ったことある？", "はい、5月2日（土）に品川区で「中村さんと水族館へ」"),
+        ("今年は何してた？", "今年の記録は4件あり、品川区に出かけています。"),
     ],
 )
 def test_answer_leads_with_the_fact_asked_for(diary, question, expected_sentence):
@@ -61,14 +58,56 @@ def test_another_persons_purchase_is_not_asserted():
     assert "かもしれません" in diary.answer_question("車を買ったのはいつ？")
 
 
-def test_summary_names_topics_instead_of_quoting_every_note():
+def test_summary_names_the_topics_of_the_notes_that_it_does_not_quote():
     diary = build_diary(
         build_prompt_entry("カレーを作った", "2026-09-01"),
         build_prompt_entry("やっと衣替え", "2026-09-10"),
         build_prompt_entry("ギターを弾いた", "2026-09-20"),
+        build_prompt_entry("ヨガをした", "2026-09-25"),
     )
 
-    assert "カレー、衣替え、ギターなどの話" in diary.answer_question("先月は何をした？")
+    assert diary.answer_question("先月は何をした？").endswith("カレーやヨガなどの記録もあります。")
+
+
+def test_summary_quotes_the_favorite():
+    diary = build_diary(*["散歩した"] * 9, favorites=["餃子を包んだ"])
+
+    assert "「餃子を包んだ」" in diary.answer_question("6月は何してた？")
+
+
+def test_entry_without_a_note_is_dated_beside_a_quotation():
+    diary = build_diary("散歩した", build_prompt_entry("", "2026-06-12", "小樽市"))
+
+    assert diary.answer_question("6月は何してた？").endswith(
+        "と書いています。6月12日（金）に小樽市で写真も残しています。"
+    )
+
+
+def test_role_before_a_name_is_not_a_second_person():
+    prompt = build_diary("同期のあやちゃんとランチ").build_prompt("誰とランチした？")
+
+    assert prompt.facts.evidence[0].values == ("あやちゃん",)
+
+
+def test_entry_after_midnight_continues_the_occasion():
+    diary = build_diary(
+        build_prompt_entry("カラオケへ", "2026-06-10T22:00"),
+        build_prompt_entry("まだカラオケ", "2026-06-11T01:00"),
+    )
+
+    assert diary.build_prompt("カラオケ何回行った？").facts.occasion_count == 1
+
+
+def test_varieties_of_a_dish_are_ranked_together():
+    diary = build_diary("塩ラーメン", "味噌ラーメン", "プリン")
+
+    assert "ラーメンで、2回です。" in diary.answer_question("好きな食べ物は？")
+
+
+def test_single_occurrences_are_not_called_frequent():
+    answer = build_diary("母とランチ", "姉と映画").answer_question("一番よく会ったのは誰？")
+
+    assert answer.endswith("が1回ずつです。")
 
 
 def test_occasion_is_restated_as_the_setting_of_a_meal():

@@ -39,3 +39,30 @@ def test_stated_enjoyment_takes_precedence_over_outings():
 @pytest.mark.parametrize("question", ["去年悲しかったことは", "去年楽しくなかったことは"])
 def test_negative_feeling_does_not_match_outings(question):
     assert build_diary(OUTING).find_notes(question) == set()
+
+
+@pytest.mark.parametrize("question", ["来月の予定は？", "予定ある？"])
+def test_plan_is_selected_by_its_planned_date(question):
+    diary = build_diary(
+        build_prompt_entry("来月は京都", "2026-10-02"),
+        build_prompt_entry("来月は沖縄", "2026-07-02"),
+    )
+
+    assert diary.find_notes(question) == {"来月は京都"}
+
+
+def test_question_about_a_plan_does_not_match_past_events():
+    assert build_diary("京都に行った").find_notes("京都の予定は？") == set()
+
+
+@pytest.mark.parametrize("question", ["一番の思い出は？", "今年のハイライト", "楽しかったこと"])
+def test_favorites_are_the_highlights(question):
+    diary = build_diary("水族館へ", favorites=["家で餃子"])
+
+    assert diary.find_notes(question) == {"家で餃子"}
+
+
+def test_unstated_praise_selects_the_favorite():
+    diary = build_diary("塩ラーメン", favorites=["味噌ラーメン"])
+
+    assert diary.find_notes("一番おいしかったラーメンは？") == {"味噌ラーメン"}

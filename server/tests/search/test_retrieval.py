@@ -39,6 +39,8 @@ UNRELATED_NOTES = ("洗濯物がよく乾いた", "会議が長引いた", "駅�
         pytest.param("テニスの道具は何を買った？", "ラケットを買った", id="equipment"),
         pytest.param("加湿器を買ったのはいつ？", "加湿器、6800円", id="price as purchase"),
         pytest.param("買ったりもらったりした食器は？", "急須を買った", id="either action"),
+        pytest.param("体調どう？", "風邪で寝込む", id="general word"),
+        pytest.param("掃除したのいつ？", "換気扇をぴかぴかに", id="described housework"),
     ],
 )
 def test_finds_a_note_in_other_words(question, note):
@@ -67,6 +69,9 @@ def test_finds_a_note_in_other_words(question, note):
         pytest.param("ライブに行ったのは？", "ライブのチケットを譲る", id="weak sign of absence"),
         pytest.param("温泉に行ったのは？", "母は温泉の日", id="another person's outing"),
         pytest.param("けがをしたのはいつ？", "雨やけど出かける", id="Kansai conjunction"),
+        pytest.param("なくした？", "財布なくしたと思ったら机にあった", id="mistaken belief"),
+        pytest.param("朝ごはん食べた？", "朝ごはん抜き", id="omission"),
+        pytest.param("行きたい場所は？", "カフェで休憩。早く寝たい", id="unrelated wish"),
     ],
 )
 def test_abstains(question, note):
@@ -175,6 +180,15 @@ def test_unlisted_spot_belongs_to_the_surrounding_trip_abroad():
     )
 
     assert diary.find_notes("フィンランドではどこに行った？") == {"到着", "旧市街"}
+
+
+def test_new_diary_has_no_inferred_trips():
+    diary = build_diary(
+        *[build_prompt_entry("昼寝", place_name="千葉県 船橋市") for _ in range(2)],
+        build_prompt_entry("会議", place_name="東京都 港区"),
+    )
+
+    assert diary.find_notes("出張はいつ？") == set()
 
 
 def test_question_about_oneself_leaves_out_other_people():

@@ -9,6 +9,7 @@ from hitokoma.ai.prompts import PromptEntry
 from hitokoma.search.index import DiaryIndex
 from hitokoma.search.pipeline import build_answer_prompt
 from hitokoma.text_analysis.entry_analysis import analyze_entry
+from hitokoma.text_analysis.index_keys import FAVORITE_KEY
 
 TODAY = date(2026, 10, 20)
 JST = timezone(timedelta(hours=9))
@@ -33,10 +34,13 @@ class Diary:
         return BuiltinProvider().complete_prompt(self.build_prompt(question)).answer
 
 
-def build_diary(*entries):
-    """Index entries, each of which is a PromptEntry or a note."""
+def build_diary(*entries, favorites=()):
+    """Index entries and favorites, each of which is a PromptEntry or a note."""
     index = DiaryIndex()
-    for item in entries:
+    for item in (*entries, *favorites):
         entry = build_prompt_entry(item) if isinstance(item, str) else item
-        index.put_entry(entry, analyze_entry(entry.note, entry.place_name))
+        analysis = analyze_entry(entry.note, entry.place_name)
+        if item in favorites:
+            analysis = analysis._replace(context_keys=[*analysis.context_keys, FAVORITE_KEY])
+        index.put_entry(entry, analysis)
     return Diary(index)

@@ -14,7 +14,11 @@ def test_actions_name_defined_concepts():
     names = [
         name
         for action in load_actions().values()
-        for name in (*action.object_concept_names, *action.implying_concept_names)
+        for name in (
+            *action.object_concept_names,
+            *action.implying_concept_names,
+            *action.event_concept_names,
+        )
     ]
 
     assert find_undefined_concepts(names) == set()
@@ -23,6 +27,7 @@ def test_actions_name_defined_concepts():
 def test_groups_name_defined_concepts():
     groups = dict(load_grammar("concept_groups"))
     contexts = groups.pop("name_contexts") | groups.pop("equipment")
+    groups |= groups.pop("general_words")
 
     assert find_undefined_concepts([*groups.values(), *contexts, *contexts.values()]) == set()
 

@@ -1,42 +1,61 @@
-"""Composes an answer of up to three polite sentences that leads with the fact asked for."""
+"""Composes an answer of a few polite sentences that leads with the fact asked for."""
 
-from collections import defaultdict
+import re
 from collections.abc import Callable, Sequence
-from itertools import chain, zip_longest
+from datetime import date
 
+from hitokoma.ai.builtin.listings import (
+    MAX_PLACE_COUNT_IN_SUMMARY,
+    join_topics,
+    join_usual_places,
+    join_values,
+)
 from hitokoma.ai.builtin.quotations import Source, quote_dated_sources, quote_sources, sort_by_time
 from hitokoma.ai.builtin.wording import (
     format_date,
     format_date_range,
     format_dates,
-    format_months,
     join_words,
     list_words,
-    remove_prefecture,
 )
 from hitokoma.ai.prompts import AnswerPrompt
 from hitokoma.text_analysis.intents import Intent
 
 MAX_LISTED_COUNT = 6
 MAX_DATE_COUNT = 8
-MAX_PLACE_COUNT_IN_SUMMARY = 3
 MAX_VALUES_PER_ENTRY = 3
 # With more entries than this, a list of dates or values stands without quotations.
 MAX_DETAILED_COUNT = 3
 MAX_QUOTED_SUMMARY_COUNT = 2
-MAX_TOPIC_COUNT = 8
-MAX_TOPICS_PER_ENTRY = 2
+RECENT_DAY_COUNT = 7
 # Replaces です when the entries do not confirm all of the question.
 UNCERTAIN_ENDING = "かもしれません。"
+_NEGATION = re.compile("ない|なかった|ません")
 
 
 def compose_answer(prompt: AnswerPrompt) -> str:
     """Return the answer to prompt, which has at least one entry."""
+    if prompt.facts.compared:
+        return _compose_comparison(prompt)
     sources = list(map(Source, prompt.entries, prompt.facts.evidence))
     answer = _COMPOSERS[prompt.intent](prompt, sources)
     if prompt.facts.is_approximate and UNCERTAIN_ENDING not in answer:
         return _compose_without_fact(prompt, sources)
+    if prompt.facts.elapsed_day_count > 0:
+        return f"{answer}それから{prompt.facts.elapsed_day_count}日になります。"
     return answer
+
+
+def _compose_comparison(prompt: AnswerPrompt) -> str:
+    first, second = (item.alternative for item in prompt.facts.compared)
+    first_value, second_value = (
+        format_date(item.value, prompt.today) if isinstance(item.value, date) else item.value
+        for item in prompt.facts.compared
+    )
+    if first_value == second_value:
+        return f"{first}も{second}も、同じ{first_value}です。"
+    details = f"記録では、{first}が{first_value}、{second}が{second_value}でした。"
+    return _state_fact(prompt, first) + details
 
 
 def _compose_when(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
@@ -56,10 +75,14 @@ def _compose_when(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
 
 
 def _compose_yes_no(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
-    places = _join_values(prompt, sources, MAX_PLACE_COUNT_IN_SUMMARY) if len(sources) > 1 else ""
-    where = f"場所は{places}でした。" if places else ""
-    confirmation = "" if prompt.facts.is_approximate else "はい、"
-    return f"{confirmation}{_compose_when(prompt, sources)}{where}"
+    if prompt.facts.is_approximate:
+        return _compose_without_fact(prompt, sources)
+    # はい would agree with a negative question: 遅刻してないよね?
+    confirmation = "" if _NEGATION.search(prompt.question) else "はい、"
+    if len(sources) <= MAX_DETAILED_COUNT:
+        return confirmation + quote_dated_sources(sources, prompt.today, includes_place=True)
+    places = join_usual_places(prompt, sources)
+    return confirmation + _compose_when(prompt, sources) + (places and f"場所は{places}でした。")
 
 
 def _compose_count(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
@@ -68,6 +91,8 @@ def _compose_count(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     days = sorted({source.local_date for source in sources})
     if len(days) > MAX_DATE_COUNT or _has_unlisted_matches(prompt):
         return f"{statement}最後は{format_date(days[-1], prompt.today)}でした。"
+    if len(sources) <= MAX_QUOTED_SUMMARY_COUNT:
+        return statement + quote_dated_sources(sources, prompt.today, includes_place=False)
     return f"{statement}{join_words(format_dates(days, prompt.today))}に記録があります。"
 
 
@@ -77,7 +102,11 @@ def _compose_most_frequent(prompt: AnswerPrompt, sources: Sequence[Source]) -> s
     leaders = [item.value for item in ranking if item.count == top_count]
     if len(leaders) > 1:
         names = list_words(leaders[:2], is_partial=len(leaders) > 2)
+        if top_count == 1:
+            return f"今のところ、{names}が1回ずつです。"
         return _state_fact(prompt, f"{names}で、それぞれ{top_count}回")
+    if top_count == 1:
+        return f"今のところ、{leaders[0]}の1回だけです。"
     runners_up = [f"{item.value}（{item.count}回）" for item in ranking[1:] if item.count > 1]
     statement = _state_fact(prompt, f"{leaders[0]}で、{top_count}回")
     return f"{statement}次いで{join_words(runners_up)}でした。" if runners_up else statement
@@ -87,11 +116,16 @@ def _compose_names(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     """Answer where and who, whose values make sense without their dates."""
     asks_place = prompt.intent is Intent.WHERE
     quotation = quote_dated_sources(sources, prompt.today, includes_place=False)
-    values = _join_values(prompt, sources, MAX_LISTED_COUNT)
+    values = join_values(prompt, sources, MAX_LISTED_COUNT)
     if not values:
-        missing = "場所までは書かれていません" if asks_place else "どなたかは読み取れませんでした"
+        missing = (
+            "場所までは書かれていません" if asks_place else "誰なのかまでは読み取れませんでした"
+        )
         return f"{missing}が、{quotation}"
-    return _state_fact(prompt, values) + (_state_topics(sources) or quotation)
+    topics = join_topics(sources, values) if len(sources) > MAX_QUOTED_SUMMARY_COUNT else ""
+    return _state_fact(prompt, values) + (
+        f"{topics}について書いています。" if topics else quotation
+    )
 
 
 def _compose_things(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
@@ -99,7 +133,7 @@ def _compose_things(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     with_values = [source for source in sources if source.evidence.values]
     others = [source for source in sources if not source.evidence.values]
     if len(with_values) <= 1:
-        values = _join_values(prompt, with_values, MAX_LISTED_COUNT)
+        values = join_values(prompt, with_values, MAX_LISTED_COUNT)
         quotation = quote_dated_sources(sources, prompt.today, includes_place=len(sources) == 1)
         if not values or (prompt.facts.is_approximate and prompt.intent is Intent.WHAT):
             return (
@@ -131,27 +165,41 @@ def _compose_things(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
 
 
 def _compose_summary(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
-    if prompt.facts.first_date == prompt.facts.last_date and len(sources) <= MAX_DETAILED_COUNT:
-        return quote_dated_sources(sources, prompt.today, includes_place=True)
-    subject = prompt.facts.subject
-    topic = f"{subject}の" if subject and not subject.endswith("の") else subject[:-1]
-    places = _join_values(prompt, sources, MAX_PLACE_COUNT_IN_SUMMARY)
-    where = f"{places}に出かけています" if prompt.date_range else f"場所は{places}です"
-    ending = f"あり、{where}。" if places else "あります。"
-    topics = _state_topics(sources)
-    highlight = quote_dated_sources(
-        sources[:1] if topics else sources, prompt.today, includes_place=False
-    )
-    return f"{topic}記録は{prompt.facts.match_count}件{ending}{topics}{highlight}"
+    facts = prompt.facts
+    topic = facts.subject.removesuffix("の")
+    if not topic.endswith("記録"):
+        topic += "の記録" if topic and topic == facts.subject else "記録"
+    if len(sources) <= MAX_DETAILED_COUNT:
+        quotation = quote_dated_sources(sources, prompt.today, includes_place=True)
+        is_one_day = len({source.local_date for source in sources}) == 1
+        return quotation if is_one_day else f"{topic}は{facts.match_count}件あります。{quotation}"
+    if prompt.date_range:
+        places = join_values(prompt, sources, MAX_PLACE_COUNT_IN_SUMMARY)
+        ending = f"あり、{places}に出かけています。" if places else "あります。"
+    else:
+        places = join_usual_places(prompt, sources)
+        ending = f"あり、場所は{places}です。" if places else "あります。"
+    return f"{topic}は{facts.match_count}件{ending}{_describe_sources(prompt, sources)}"
+
+
+def _describe_sources(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
+    """Quote the best source and the next best or a recent one, and name the others' topics."""
+    best, *others = sources
+    latest = sort_by_time(others)[-1]
+    second = latest if (prompt.today - latest.local_date).days < RECENT_DAY_COUNT else others[0]
+    others.remove(second)
+    quotation = quote_dated_sources([best, second], prompt.today, includes_place=False)
+    topics = join_topics(others, quotation)
+    return quotation + (f"ほかに、{topics}の記録もあります。" if topics else "")
 
 
 def _compose_without_fact(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     """Present the entries without asserting that they are what the question describes."""
-    if len(sources) == 1:
-        date_text = format_date(sources[0].local_date, prompt.today)
-        return f"{date_text}のこと{UNCERTAIN_ENDING}{quote_sources(sources)}"
-    quotation = quote_dated_sources(sources, prompt.today, includes_place=False)
-    return f"関係がありそうな記録が{prompt.facts.match_count}件あります。{quotation}"
+    quotation = quote_dated_sources(sources, prompt.today, includes_place=len(sources) == 1)
+    if len(sources) > MAX_DETAILED_COUNT:
+        return f"関係がありそうな記録が{prompt.facts.match_count}件あります。{quotation}"
+    # The quotation alone answers a question of yes or no, whichever way the note goes.
+    return quotation if prompt.intent is Intent.YES_NO else f"はっきりとは言えませんが、{quotation}"
 
 
 def _names_place(prompt: AnswerPrompt) -> bool:
@@ -172,51 +220,6 @@ def _state_fact(prompt: AnswerPrompt, fact: str) -> str:
 
 def _state_match_count(prompt: AnswerPrompt) -> str:
     return f"記録は全部で{prompt.facts.match_count}件あります。"
-
-
-def _state_topics(sources: Sequence[Source]) -> str:
-    """Name what sources are about, if they are too many to quote."""
-    topics = _list_topics(sources) if len(sources) > MAX_QUOTED_SUMMARY_COUNT else []
-    return f"日記には、{list_words(topics, is_partial=True)}の話が出てきます。" if topics else ""
-
-
-def _list_topics(sources: Sequence[Source]) -> list[str]:
-    """Take the first topic of each source, then the second, and list them in time order."""
-    topic_rows = zip_longest(*(source.evidence.topics[:MAX_TOPICS_PER_ENTRY] for source in sources))
-    ranked = list(dict.fromkeys(filter(None, chain.from_iterable(topic_rows))))[:MAX_TOPIC_COUNT]
-    ordered = (topic for source in sort_by_time(sources) for topic in source.evidence.topics)
-    return [topic for topic in dict.fromkeys(ordered) if topic in ranked]
-
-
-def _join_values(prompt: AnswerPrompt, sources: Sequence[Source], max_count: int) -> str:
-    """Join the values of the best-ranked sources, in time order."""
-    all_values = list(dict.fromkeys(value for item in sources for value in item.evidence.values))
-    # 石垣市 adds nothing beside 石垣市の川平.
-    ranked_values = [
-        value
-        for value in all_values
-        if not any(other.startswith(f"{value}の") for other in all_values)
-    ]
-    months_by_value: defaultdict[str, list[int]] = defaultdict(list)
-    for source in sort_by_time(sources):
-        for value in source.evidence.values:
-            if value in ranked_values[:max_count]:
-                months_by_value[value].append(source.local_date.month)
-    return list_words(
-        _label_values(prompt, months_by_value), is_partial=len(ranked_values) > max_count
-    )
-
-
-def _label_values(prompt: AnswerPrompt, months_by_value: dict[str, list[int]]) -> list[str]:
-    """Several places lose their prefectures, and those of a long period gain their months."""
-    keeps_prefecture = len(months_by_value) == 1 or "県" in prompt.question
-    spans_months = len(set(chain.from_iterable(months_by_value.values()))) > 1
-    has_months = prompt.intent is Intent.WHERE and prompt.date_range is not None and spans_months
-    return [
-        (value if keeps_prefecture else remove_prefecture(value))
-        + (f"（{format_months(months)}）" if has_months else "")
-        for value, months in months_by_value.items()
-    ]
 
 
 _COMPOSERS: dict[Intent, Callable[[AnswerPrompt, Sequence[Source]], str]] = {

@@ -1,11 +1,11 @@
 """Sentences that quote the entries behind an answer."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
-from itertools import groupby
 
-from hitokoma.ai.builtin.wording import format_date, format_dates, quote_text
+from hitokoma.ai.builtin.wording import format_date, format_dates, quote_text, remove_prefecture
 from hitokoma.ai.prompts import Evidence, PromptEntry
 
 MAX_QUOTED_COUNT = 4
@@ -31,42 +31,47 @@ def sort_by_time(sources: Sequence[Source]) -> list[Source]:
 def quote_sources(sources: Sequence[Source], *, includes_place: bool = True) -> str:
     """Return a sentence that quotes sources, whose dates the answer has already given."""
     quoted = _select_quoted_sources(sources)
-    if len(quoted) == 1:
-        return _describe_source(quoted[0], "", includes_place=includes_place)
+    if not quoted:
+        return f"{_format_place(sources[0]) if includes_place else ''}写真を残しています。"
     quotes = "".join(_quote_source(source, len(quoted)) for source in quoted)
+    if len(quoted) == 1 and includes_place and quoted[0].evidence.place:
+        return f"{_format_place(quoted[0])}{quotes}と書いています。"
     return f"日記には{quotes}{'など' if len(sources) > len(quoted) else ''}とあります。"
 
 
 def quote_dated_sources(sources: Sequence[Source], today: date, *, includes_place: bool) -> str:
-    """Return a sentence that quotes the first few of sources with their dates."""
+    """Quote the first few of sources with their dates. Those without a note are photos."""
     quoted = _select_quoted_sources(sources)
-    if len(quoted) == 1:
-        date_text = format_date(quoted[0].local_date, today)
-        return _describe_source(quoted[0], f"{date_text}に", includes_place=includes_place)
-    days = [list(group) for _, group in groupby(quoted, lambda source: source.local_date)]
-    date_texts = format_dates((day[0].local_date for day in days), today)
-    clauses = [
-        f"{date_text}に"
-        + ("、" if includes_place else "").join(
-            (_format_place(source) if includes_place else "") + _quote_source(source, len(quoted))
-            for source in day
+    without_note = [source for source in sources if not source.evidence.excerpt]
+    photographed = sort_by_time(without_note[: MAX_QUOTED_COUNT - len(quoted)])
+    quotes = _join_by_day(quoted, today, includes_place=includes_place)
+    photos = _join_by_day(photographed, today, includes_place=includes_place)
+    if not quotes:
+        return f"{photos}写真を残しています。"
+    return f"{quotes}と書いています。" + (f"{photos}写真も残しています。" if photos else "")
+
+
+def _join_by_day(sources: Sequence[Source], today: date, *, includes_place: bool) -> str:
+    """Return each date of sources, which are in time order, with that day's places and notes."""
+    details_by_day: defaultdict[date, list[str]] = defaultdict(list)
+    for source in sources:
+        place = _format_place(source) if includes_place else ""
+        quote = _quote_source(source, len(sources)) if source.evidence.excerpt else ""
+        details_by_day[source.local_date].append(
+            (place if len(sources) == 1 else remove_prefecture(place)) + quote
         )
-        for date_text, day in zip(date_texts, days, strict=True)
-    ]
-    return f"{'、'.join(clauses)}と書いています。"
+    days = list(details_by_day)
+    date_texts = [format_date(days[0], today)] if len(days) == 1 else format_dates(days, today)
+    return "、".join(
+        f"{date_text}に{'、'.join(dict.fromkeys(filter(None, details)))}".replace("」、「", "」「")
+        for date_text, details in zip(date_texts, details_by_day.values(), strict=True)
+    )
 
 
 def _select_quoted_sources(sources: Sequence[Source]) -> list[Source]:
-    with_note = [source for source in sources if source.evidence.excerpt]
-    return sort_by_time(with_note[:MAX_QUOTED_COUNT] or sources[:1])
-
-
-def _describe_source(source: Source, date_text: str, *, includes_place: bool) -> str:
-    setting = date_text + (_format_place(source) if includes_place else "")
-    if not source.evidence.excerpt:
-        return f"{setting}写真を残しています。"
-    quote = _quote_source(source, quote_count=1)
-    return f"{setting}{quote}と書いています。" if setting else f"日記には{quote}とあります。"
+    return sort_by_time(
+        [source for source in sources if source.evidence.excerpt][:MAX_QUOTED_COUNT]
+    )
 
 
 def _format_place(source: Source) -> str:

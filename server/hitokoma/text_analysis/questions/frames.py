@@ -29,6 +29,14 @@ class QuestionFrame:
     asks_confirmation: bool
     includes_mentions: bool
     is_about_self: bool
+    is_about_writing: bool
+    asks_for_highlights: bool
+    asks_for_plan: bool
+    asks_elapsed_time: bool
+
+
+def is_small_talk(text: str) -> bool:
+    return bool(_compile_patterns(tuple(load_grammar("questions")["small_talk"])).search(text))
 
 
 def parse_frame(text: str) -> QuestionFrame:
@@ -45,11 +53,14 @@ def parse_frame(text: str) -> QuestionFrame:
     remove_matches(grammar["fillers"])
     includes_mentions = remove_matches(grammar["mentions"])
     is_about_self = remove_matches(grammar["first_person"])
+    asks_for_highlights = remove_matches(grammar["highlights"])
+    asks_for_plan = remove_matches(grammar["plans"])
+    asks_elapsed_time = remove_matches(grammar["elapsed_time"])
     asks_most_frequent = remove_matches(grammar["most_frequent"])
     occurrences = [
         Occurrence(name) for name, rule in grammar["occurrences"].items() if remove_matches(rule)
     ]
-    remove_matches(grammar["writing"])
+    is_about_writing = remove_matches(grammar["writing"])
     interrogatives = grammar["interrogatives"]
     intents = [
         Intent(name)
@@ -61,7 +72,7 @@ def parse_frame(text: str) -> QuestionFrame:
     person_particle = _PERSON_PARTICLE.search(text)
     return QuestionFrame(
         content=content,
-        intent=next(iter(intents), None),
+        intent=Intent.WHEN if asks_elapsed_time else next(iter(intents), None),
         occurrence=occurrences[0] if len(occurrences) == 1 else None,
         dimension=find_asked_dimension(text),
         person_particle=person_particle[1] if person_particle else "",
@@ -70,6 +81,10 @@ def parse_frame(text: str) -> QuestionFrame:
         asks_confirmation=not _compile_patterns(tuple(grammar["topic_endings"])).search(content),
         includes_mentions=includes_mentions,
         is_about_self=is_about_self,
+        is_about_writing=is_about_writing,
+        asks_for_highlights=asks_for_highlights,
+        asks_for_plan=asks_for_plan,
+        asks_elapsed_time=asks_elapsed_time,
     )
 
 

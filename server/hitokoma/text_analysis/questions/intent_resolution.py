@@ -9,17 +9,22 @@ from hitokoma.text_analysis.questions.frames import QuestionFrame
 from hitokoma.text_analysis.questions.segments import Segment, split_segments
 from hitokoma.text_analysis.questions.term_selection import select_action_mentions
 from hitokoma.text_analysis.questions.terms import Term, TermKind
+from hitokoma.text_analysis.words import is_verb
 
 
 def resolve_intent(frame: QuestionFrame, parsed: ParsedText, terms: Sequence[Term]) -> Intent:
-    if frame.dimension and frame.intent in (None, Intent.WHAT, Intent.COUNT, Intent.SUMMARY):
+    segments = split_segments(parsed)
+    ends_with_verb = bool(segments) and is_verb(parsed.tokens[segments[-1].token_range.start])
+    if frame.dimension and frame.intent is None and ends_with_verb and frame.asks_confirmation:
+        return Intent.YES_NO
+    may_ask_amount = frame.intent in (None, Intent.WHAT, Intent.COUNT, Intent.SUMMARY)
+    if frame.dimension and (may_ask_amount or (frame.is_about_writing and not terms)):
         return Intent.QUANTITY
     if frame.intent and frame.intent is not Intent.WHAT:
         return frame.intent
     if not terms and not parsed.actions:
-        return Intent.SUMMARY
+        return Intent.WHEN if frame.occurrence else Intent.SUMMARY
     topics = [term for term in terms if term.kind is not TermKind.PREDICATE]
-    segments = split_segments(parsed)
     if frame.intent is None and not frame.occurrence and _ends_with_diary_word(parsed, segments):
         return Intent.SUMMARY
     if frame.intent is None and segments and segments[-1].text.endswith("日"):

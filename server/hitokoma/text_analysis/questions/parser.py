@@ -1,30 +1,32 @@
 """Parses a question into its intent, period and search terms."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from datetime import date
 
 from hitokoma.text_analysis.actions import Action, load_actions
-from hitokoma.text_analysis.dates import DateRange, find_date_phrase
+from hitokoma.text_analysis.dates import DatePhrase, DateRange, find_date_phrase
 from hitokoma.text_analysis.grammar import get_word_class, is_in_word_class, load_grammar
 from hitokoma.text_analysis.intents import Intent, Occurrence
-from hitokoma.text_analysis.modality import Modality, find_markers
+from hitokoma.text_analysis.modality import Marker, Modality, find_markers
 from hitokoma.text_analysis.parsed_text import ParsedText, parse_text
-from hitokoma.text_analysis.quantities import Dimension
-from hitokoma.text_analysis.questions.frames import QuestionFrame, parse_frame
+from hitokoma.text_analysis.quantities import Dimension, Superlative, find_superlative
+from hitokoma.text_analysis.questions.frames import QuestionFrame, is_small_talk, parse_frame
 from hitokoma.text_analysis.questions.intent_resolution import resolve_intent
-from hitokoma.text_analysis.questions.restatement import restate_question
+from hitokoma.text_analysis.questions.restatement import restate_diary_question, restate_question
 from hitokoma.text_analysis.questions.segments import split_segments
 from hitokoma.text_analysis.questions.spelling import standardize_spelling
 from hitokoma.text_analysis.questions.term_selection import (
-    create_action_terms,
+    complete_terms,
+    create_photo_terms,
     find_paraphrase_keys,
-    merge_action_alternatives,
     select_action_mentions,
     select_content_terms,
 )
-from hitokoma.text_analysis.questions.terms import Necessity, Term
+from hitokoma.text_analysis.questions.terms import Term
 from hitokoma.text_analysis.words import is_content_word, is_negated, is_verb
+
+PLAN_MODALITIES = frozenset([Modality.INTENDED])
 
 
 @dataclass(frozen=True)
@@ -34,6 +36,7 @@ class Question:
     asks_most_frequent: bool
     occurrence: Occurrence | None
     dimension: Dimension | None
+    superlative: Superlative | None
     date_range: DateRange | None
     terms: tuple[Term, ...]
     actions: tuple[Action, ...]
@@ -44,9 +47,11 @@ class Question:
     # The question is about what was written, so a wish will do if nothing happened.
     includes_mentions: bool
     # The verb is non-past: ディズニーいつ行くんだっけ?
-    asks_about_plan: bool
-    # The question has only a period and a word of enjoyment: 去年楽しかったことは?
+    may_ask_about_plan: bool
+    # The question has no topic but good memories: 一番の思い出は? 去年楽しかったことは?
     asks_for_highlights: bool
+    # The question asks for the time since the event: 髪を切ってから何日?
+    asks_elapsed_time: bool
     # The diarist is the stated subject: 私が風邪をひいたのは?
     is_about_self: bool
     # The question as a noun phrase, with which the answer begins.
@@ -64,47 +69,72 @@ class Question:
 def parse_question(text: str, today: date, *, use_date_range: bool = True) -> Question | None:
     """Return None if text asks nothing, as a greeting or punctuation alone does."""
     text = standardize_spelling(text)
+    if is_small_talk(text):
+        return None
     date_phrase = find_date_phrase(text, today)
+    return parse_dated_question(text, date_phrase, today, use_date_range=use_date_range)
+
+
+def parse_dated_question(
+    text: str, date_phrase: DatePhrase | None, today: date, *, use_date_range: bool
+) -> Question | None:
+    """Parse text, which is in standard spelling, with date_phrase as its period."""
     frame = parse_frame(date_phrase.remaining_text if date_phrase else text)
     if date_phrase and _names_every_year(date_phrase.text, frame):
         date_phrase, frame = None, parse_frame(text)
     period = date_phrase if use_date_range else None
+    period_text = period.text if period else ""
+    is_future = date_phrase is not None and date_phrase.date_range.start_date > today
 
     parsed = parse_text(frame.content)
-    markers = find_markers(parsed.tokens)
-    terms = select_content_terms(parsed, markers, frame.dimension)
-    actions = _find_actions(parsed, terms)
-    if not (terms or actions or date_phrase or _asks_about_whole_diary(frame, parsed)):
+    markers = [] if is_future else find_markers(parsed.tokens)
+    content_terms = select_content_terms(parsed, markers, frame.dimension)
+    actions = _find_actions(parsed, content_terms)
+    if not (content_terms or actions or date_phrase or _asks_about_whole_diary(frame, parsed)):
         return None
-    intent = resolve_intent(frame, parsed, terms)
-    ends_with_venue = len(terms) > 1 and terms[-1].text in get_word_class("generic_venues")
-    if intent is Intent.WHERE and ends_with_venue:
-        terms.pop()
-    terms += merge_action_alternatives(parsed, list(create_action_terms(actions, terms, intent)))
-    if not date_phrase and all(term.necessity is Necessity.OPTIONAL for term in terms):
-        terms = [replace(term, necessity=Necessity.EXPECTED) for term in terms]
+    intent = resolve_intent(frame, parsed, content_terms)
+    if content_terms or actions:
+        terms = complete_terms(parsed, content_terms, actions, intent, has_period=bool(date_phrase))
+        subject = restate_question(parsed, frame, intent, period_text)
+    else:
+        terms = create_photo_terms(parsed)
+        subject = restate_diary_question(frame, intent, period_text, has_photo=bool(terms))
 
-    asks_start = intent is Intent.WHEN and any(action.name == "start" for action in actions)
-    is_about_facts = not markers and all(place.is_location for place in parsed.places)
+    is_plan = is_future or (frame.asks_for_plan and not markers)
     is_keyword = [term.text for term in terms] == [text]
     return Question(
         intent=intent,
         asks_most_frequent=frame.asks_most_frequent,
-        occurrence=frame.occurrence or (Occurrence.FIRST if asks_start else None),
+        occurrence=_resolve_occurrence(frame, intent, actions),
         dimension=frame.dimension if intent is Intent.QUANTITY else None,
+        superlative=find_superlative(text),
         date_range=period.date_range if period else None,
         terms=tuple(terms),
         actions=tuple(actions),
         paraphrase_keys=find_paraphrase_keys(parsed),
-        modalities=frozenset([Modality.FACTUAL] if is_about_facts else Modality),
+        modalities=PLAN_MODALITIES if is_plan else _select_modalities(parsed, markers),
         includes_mentions=frame.includes_mentions or is_keyword,
-        asks_about_plan=not markers and _asks_about_plan(frame, parsed),
-        asks_for_highlights=bool(period)
-        and intent is Intent.WHAT
-        and _names_only_enjoyment(parsed, terms),
+        may_ask_about_plan=not markers and _asks_about_plan(frame, parsed),
+        asks_for_highlights=_asks_for_highlights(frame, parsed, intent, terms),
+        asks_elapsed_time=frame.asks_elapsed_time,
         is_about_self=frame.is_about_self,
-        subject=restate_question(parsed, frame, intent, period.text if period else ""),
+        subject=subject,
     )
+
+
+def _resolve_occurrence(
+    frame: QuestionFrame, intent: Intent, actions: Sequence[Action]
+) -> Occurrence | None:
+    if frame.occurrence:
+        return frame.occurrence
+    if intent is Intent.WHEN and any(action.name == "start" for action in actions):
+        return Occurrence.FIRST
+    return Occurrence.LAST if frame.asks_elapsed_time else None
+
+
+def _select_modalities(parsed: ParsedText, markers: Sequence[Marker]) -> frozenset[Modality]:
+    is_about_facts = not markers and all(place.is_location for place in parsed.places)
+    return frozenset([Modality.FACTUAL] if is_about_facts else Modality)
 
 
 def _names_every_year(date_text: str, frame: QuestionFrame) -> bool:
@@ -130,11 +160,17 @@ def _asks_about_plan(frame: QuestionFrame, parsed: ParsedText) -> bool:
     return is_non_past_verb and is_content_word(parsed.tokens, index)
 
 
-def _names_only_enjoyment(parsed: ParsedText, terms: Sequence[Term]) -> bool:
-    if len(terms) != 1 or terms[0].concept is None:
+def _asks_for_highlights(
+    frame: QuestionFrame, parsed: ParsedText, intent: Intent, terms: Sequence[Term]
+) -> bool:
+    if not terms:
+        return frame.asks_for_highlights
+    if len(terms) > 1 or intent in (Intent.COUNT, Intent.QUANTITY, Intent.WHO):
         return False
-    has_negation = any(is_negated(parsed.tokens, index) for index in range(len(parsed.tokens)))
-    return not has_negation and terms[0].concept.name in get_word_class("enjoyment_words")
+    tokens = parsed.tokens
+    words = {*terms[0].list_concept_names(), *(token.normalized_form for token in tokens)}
+    has_negation = any(is_negated(tokens, index) for index in range(len(tokens)))
+    return not has_negation and not words.isdisjoint(get_word_class("enjoyment_words"))
 
 
 def _find_actions(parsed: ParsedText, terms: Sequence[Term]) -> list[Action]:
@@ -146,6 +182,8 @@ def _find_actions(parsed: ParsedText, terms: Sequence[Term]) -> list[Action]:
 
 def _asks_about_whole_diary(frame: QuestionFrame, parsed: ParsedText) -> bool:
     """Return whether a question without terms is complete: どこ行った? or 最初の日記は?"""
+    if frame.is_about_writing or frame.asks_for_highlights or frame.asks_for_plan:
+        return True
     if any(is_in_word_class(token, "diary_words") for token in parsed.tokens):
         return True
     return frame.intent not in (None, Intent.WHEN, Intent.WHAT) and not split_segments(parsed)

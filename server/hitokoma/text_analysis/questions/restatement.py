@@ -11,7 +11,7 @@ from hitokoma.text_analysis.intents import Intent, Occurrence
 from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.questions.frames import QuestionFrame
 from hitokoma.text_analysis.questions.segments import Segment, split_segments
-from hitokoma.text_analysis.words import is_adjective, is_adverbial_noun
+from hitokoma.text_analysis.words import get_surface, is_adjective, is_adverbial_noun
 
 # A longer question rarely survives restating, so its answer begins without a subject.
 MAX_SEGMENT_COUNT = 5
@@ -21,6 +21,8 @@ _DEICTIC_PERIOD = re.compile(
 )
 _ACTIONS_WITH_SETTING = ("eat", "drink", "buy", "make", "receive", "give")
 _SETTING_PARTICLES = {"occasions": "に", "away": "で"}
+# Their answers give past dates, so 飼ってる becomes 飼った.
+_DATING_INTENTS = (Intent.WHEN, Intent.YES_NO)
 _TIME_NOUNS = ("日", "時", "とき")
 _CLAUSE_ADVERBS = {Occurrence.FIRST: "初めて", Occurrence.LAST: "最後に", None: ""}
 _NOUN_MODIFIERS = {Occurrence.FIRST: "初めての", Occurrence.LAST: "直近の", None: ""}
@@ -30,20 +32,35 @@ _NOUN_SUFFIXES = {
     Intent.COUNT: "の記録",
     Intent.YES_NO: "の記録があるの",
 }
+_ENTRY_MODIFIERS = {Occurrence.FIRST: "最初の", Occurrence.LAST: "いちばん新しい", None: ""}
+_DIARY_NOUNS = {Intent.WHO: "相手", Intent.WHERE: "行き先"}
+
+
+def restate_diary_question(
+    frame: QuestionFrame, intent: Intent, period: str, *, has_photo: bool
+) -> str:
+    """Return the subject for a question that names no topic: 何件書いた? or 最初の日記は?"""
+    if intent in _DIARY_NOUNS:
+        noun = ("いちばん多い" if frame.asks_most_frequent else "") + _DIARY_NOUNS[intent]
+    elif intent is Intent.WHEN and frame.asks_most_frequent:
+        noun = "記録がいちばん多いの"
+    elif intent is Intent.QUANTITY and frame.dimension and frame.dimension.name == "日":
+        noun = "写真のある日数" if has_photo else "記録日数"
+    else:
+        noun = ("写真のある" if has_photo else "") + _ENTRY_MODIFIERS[frame.occurrence] + "記録"
+    return f"{period}の{noun}" if period else noun
 
 
 def restate_question(parsed: ParsedText, frame: QuestionFrame, intent: Intent, period: str) -> str:
-    """Return a noun phrase that は can follow, or period alone if the question has no content."""
+    """Return a noun phrase that は can follow, or an empty string for a long question."""
     segments = split_segments(parsed)
     if not segments or len(segments) > MAX_SEGMENT_COUNT:
-        return "" if segments else period
+        return ""
     segments = _drop_existential_verb(parsed, _drop_afterthought(segments))
-    segments = [
-        *(
-            replace(segment, particle=_choose_particle(parsed, segment, following))
-            for segment, following in pairwise(segments)
-        ),
-        _end_sentence(segments[-1]),
+    segments[-1] = _end_sentence(parsed, segments[-1], intent)
+    segments[:-1] = [
+        replace(segment, particle=_choose_particle(parsed, segment, following))
+        for segment, following in pairwise(segments)
     ]
     if all(segment.is_noun for segment in segments):
         modifier = "いちばん多い" if frame.asks_most_frequent else _NOUN_MODIFIERS[frame.occurrence]
@@ -74,10 +91,14 @@ def _is_existential_verb(parsed: ParsedText, segment: Segment) -> bool:
     return parsed.tokens[segment.token_range.start].normalized_form == "有る"
 
 
-def _end_sentence(segment: Segment) -> Segment:
-    """A verb that led on to the rest of the question becomes past: 髪を切ってから何日?"""
+def _end_sentence(parsed: ParsedText, segment: Segment, intent: Intent) -> Segment:
+    """Keep the copula of 雨だったのはいつ, and make the verb of 髪を切ってから何日 past."""
     text = segment.text
+    if intent is Intent.WHEN and get_surface(parsed.tokens, segment.token_range.stop) == "だっ":
+        return replace(segment, text=f"{text}だった", particle="", is_noun=False)
     if not segment.is_noun:
+        if intent in _DATING_INTENTS:
+            text = re.sub("(?<=[っしいん][てで])い?る$", "", text)
         text = re.sub("で(から)?$", "だ", re.sub("(て(から)?|たり)$", "た", text))
     return replace(segment, text=text, particle="")
 
@@ -106,7 +127,7 @@ def _restate_clause(
         ending = f"一緒に{last.text}の"
     else:
         is_adjectival_noun = parsed.tokens[last.token_range[-1]].part_of_speech[0] == "形状詞"
-        ending = last.text + ("だった" if is_adjectival_noun else "")
+        ending = f"{last.text.removesuffix('だった')}だった" if is_adjectival_noun else last.text
         ending += "相手" if frame.person_particle else "の"
     return _join_segments(agent) + adverb + _join_segments(arguments) + ending
 
@@ -124,6 +145,8 @@ def _choose_particle(parsed: ParsedText, segment: Segment, following: Segment) -
     if segment.particle == "って" and following.text.startswith(("言", "聞", "思")):
         return "と"
     particle = re.sub("(は|って|(?<=で)と)$", "", segment.particle)
+    if not particle and segment.text.endswith("以外") and not following.is_noun:
+        return "で"
     if particle or not segment.is_noun or is_adverbial_noun(parsed.tokens[segment.token_range[-1]]):
         return particle
     is_person = any(
@@ -147,7 +170,11 @@ def _choose_predicate_particle(parsed: ParsedText, following: Segment) -> str:
     # An adjective forms a transitive verb with する: 短くした, なくした.
     if is_adjective(predicate) and next_forms[:1] == ["する"]:
         return "を"
-    if is_adjective(predicate) or _is_existential_verb(parsed, following):
+    if (
+        is_adjective(predicate)
+        or following.text.endswith("だった")
+        or _is_existential_verb(parsed, following)
+    ):
         return "が"
     # Without knowing that the verb is transitive, no particle is better than a wrong one.
     return (

@@ -8,11 +8,13 @@ from hitokoma.text_analysis.grammar import is_in_word_class
 from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.tokenizer import Token
 from hitokoma.text_analysis.words import (
+    get_surface,
     is_auxiliary_verb,
     is_conjunctive_particle,
     is_nominal,
     is_particle,
     is_separator,
+    is_verb,
     is_verbal_noun,
     join_surfaces,
 )
@@ -50,7 +52,10 @@ def _is_segment_start(parsed: ParsedText, index: int) -> bool:
     previous = parsed.tokens[index - 1]
     is_inside_noun = any(
         item.span.token_start < index < item.span.token_end
-        and is_nominal(parsed.tokens[item.span.token_end - 1])
+        and (
+            is_nominal(parsed.tokens[item.span.token_end - 1])
+            or get_surface(parsed.tokens, item.span.token_end) == "し"
+        )
         for item in parsed.concepts
     )
     return not (
@@ -58,7 +63,7 @@ def _is_segment_start(parsed: ParsedText, index: int) -> bool:
         or token.part_of_speech[0] == "接尾辞"
         or is_auxiliary_verb(parsed.tokens, index)
         or (is_nominal(previous) and is_nominal(token))
-        or (is_verbal_noun(previous) and token.dictionary_form == "する")
+        or ((is_verbal_noun(previous) or is_verb(previous)) and token.dictionary_form == "する")
     )
 
 
@@ -88,8 +93,10 @@ def _is_inflection(token: Token) -> bool:
 
 
 def _render_plain_form(tokens: Sequence[Token]) -> str:
-    """Return the text of tokens, with 行きました as 行った."""
+    """Return the text of tokens, with 行きます as 行く and 行きました as 行った."""
     text = join_surfaces(tokens)
+    if len(tokens) > 1 and tokens[-1].surface == "ます":
+        return join_surfaces(tokens[:-2]) + tokens[-2].dictionary_form
     if len(tokens) < 3 or not text.endswith("ました"):
         return text
     *prefix, verb, _, _ = tokens

@@ -12,8 +12,10 @@ from hitokoma.text_analysis.grammar import (
     get_word_class,
     is_in_concept_group,
     is_in_word_class,
+    load_grammar,
 )
 from hitokoma.text_analysis.index_keys import (
+    FAVORITE_KEY,
     KeyKind,
     build_consonant_keys,
     build_key,
@@ -157,7 +159,8 @@ def _create_concept_term(mention: ConceptMention, parsed: ParsedText) -> Term:
         span.text,
         kind,
         keys,
-        related_keys=_build_broader_keys(concept),
+        related_keys=_build_broader_keys(concept)
+        | {build_key(KeyKind.TAG, fold_text(concept.name))},
         spellings=(fold_text(span.text),),
         concept=concept,
     )
@@ -199,12 +202,15 @@ def _create_word_term(index: int, parsed: ParsedText) -> Term:
         for mention in parsed.concepts
         if mention.is_implied and index in get_token_range(mention.span)
     ]
-    related_names = [] if token.is_proper_noun else implied_names or _find_unclipped_names(token)
+    related_names = [] if token.is_proper_noun else implied_names or _find_related_names(token)
+    keys = {word_key, *build_question_reading_keys(token), *build_synonym_keys(token)}
+    if is_in_word_class(token, "favorite_words"):
+        keys.add(FAVORITE_KEY)
     kind, necessity = _classify_word(tokens, index)
     return Term(
         token.surface,
         kind,
-        frozenset([word_key, *build_question_reading_keys(token), *build_synonym_keys(token)]),
+        frozenset(keys),
         necessity,
         related_keys=get_concept_keys(related_names),
         spellings=_list_spellings(token),
@@ -212,8 +218,11 @@ def _create_word_term(index: int, parsed: ParsedText) -> Term:
     )
 
 
-def _find_unclipped_names(token: Token) -> list[str]:
-    """Return the one concept whose name token shortens: ぎっくり for ぎっくり腰."""
+def _find_related_names(token: Token) -> list[str]:
+    """Return the concepts of a general word (体調), or the one that token shortens (ぎっくり)."""
+    general_words: dict[str, str] = load_grammar("concept_groups")["general_words"]
+    if token.normalized_form in general_words:
+        return general_words[token.normalized_form].split()
     if not token.is_noun or len(token.surface) < MIN_CLIPPED_LENGTH:
         return []
     if _join_concept_names().count(token.surface) != 1:

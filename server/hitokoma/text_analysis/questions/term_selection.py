@@ -14,14 +14,17 @@ from hitokoma.text_analysis.grammar import (
 )
 from hitokoma.text_analysis.implications import find_implied_keys
 from hitokoma.text_analysis.index_keys import (
+    FAVORITE_KEY,
+    PHOTO_KEY,
     KeyKind,
     build_key,
     get_concept_keys,
     get_key_value,
+    qualify_key,
     select_keys,
 )
 from hitokoma.text_analysis.intents import Intent
-from hitokoma.text_analysis.modality import Marker
+from hitokoma.text_analysis.modality import Marker, Modality
 from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.quantities import Dimension
@@ -77,11 +80,40 @@ def select_content_terms(
     ]
     return [
         *_merge_alternatives(_resolve_equipment(terms)),
-        *map(_create_modality_term, markers[-1:]),
+        *(
+            _create_modality_term(marker, [] if terms else parsed.actions)
+            for marker in markers[-1:]
+        ),
     ]
 
 
-def create_action_terms(
+def complete_terms(
+    parsed: ParsedText,
+    content_terms: Sequence[Term],
+    actions: Sequence[Action],
+    intent: Intent,
+    *,
+    has_period: bool,
+) -> list[Term]:
+    """Return content_terms and the terms of actions, such that at least one filter remains."""
+    terms = list(content_terms)
+    ends_with_venue = len(terms) > 1 and terms[-1].text in get_word_class("generic_venues")
+    if intent is Intent.WHERE and ends_with_venue:
+        terms.pop()
+    terms += _merge_action_alternatives(parsed, list(_create_action_terms(actions, terms, intent)))
+    is_period_enough = has_period and not any(FAVORITE_KEY in term.keys for term in terms)
+    if is_period_enough or any(term.necessity is not Necessity.OPTIONAL for term in terms):
+        return terms
+    return [replace(term, necessity=Necessity.EXPECTED) for term in terms]
+
+
+def create_photo_terms(parsed: ParsedText) -> list[Term]:
+    """Return the term that requires a photo, if parsed names photos."""
+    names_photo = any(is_in_word_class(token, "photo_words") for token in parsed.tokens)
+    return [Term("", TermKind.PREDICATE, frozenset([PHOTO_KEY]))] if names_photo else []
+
+
+def _create_action_terms(
     actions: Sequence[Action], terms: Sequence[Term], intent: Intent
 ) -> Iterator[Term]:
     """Yield a term for each action that the mention of the other terms does not already show."""
@@ -96,15 +128,23 @@ def create_action_terms(
         if action.name in ("do", "go") or is_sightseeing or (is_presumed and not selects_objects):
             continue
         necessity = Necessity.REQUIRED if action.is_strict else Necessity.EXPECTED
+        keys = frozenset([build_key(KeyKind.ACTION, action.name)])
+        related_keys = get_concept_keys(action.event_concept_names).union(
+            build_key(KeyKind.TAG, fold_text(name)) for name in action.event_concept_names
+        )
+        # Without an object, a cue such as 取れた is too weak a sign of 合格.
+        if related_keys and not terms:
+            keys, related_keys = related_keys, keys
         yield Term(
             text="",
             kind=TermKind.PREDICATE,
-            keys=frozenset([build_key(KeyKind.ACTION, action.name)]),
+            keys=keys,
+            related_keys=related_keys,
             necessity=Necessity.OPTIONAL if is_presumed else necessity,
         )
 
 
-def merge_action_alternatives(parsed: ParsedText, action_terms: list[Term]) -> list[Term]:
+def _merge_action_alternatives(parsed: ParsedText, action_terms: list[Term]) -> list[Term]:
     """Join 買ったりもらったり into one term that either action satisfies."""
     if not any(token.normalized_form == "たり" for token in parsed.tokens):
         return action_terms
@@ -122,6 +162,7 @@ def find_paraphrase_keys(parsed: ParsedText) -> frozenset[str]:
         get_key_value(key)
         for kind in (KeyKind.IMPLIED_CONCEPT, KeyKind.SUGGESTED_CONCEPT)
         for key in select_keys(keys, kind)
+        if key not in get_concept_keys(get_concept_group("incidental"))
     ]
     named_spans = {mention.span for mention in parsed.concepts if not mention.is_implied}
     names += [
@@ -211,6 +252,11 @@ def _merge_alternatives(terms: Sequence[Term]) -> list[Term]:
     return merged
 
 
-def _create_modality_term(marker: Marker) -> Term:
-    keys = frozenset([build_key(KeyKind.MODALITY, marker.modality)])
-    return Term("", TermKind.PREDICATE, keys, Necessity.EXPECTED)
+def _create_modality_term(marker: Marker, mentions: Sequence[ActionMention]) -> Term:
+    """With mentions, one of their actions must have the modality: 行きたい, not any wish."""
+    keys = [
+        qualify_key(build_key(KeyKind.ACTION, mention.action.name), marker.modality)
+        for mention in mentions
+        if mention.action.name != "do" and marker.modality is Modality.INTENDED
+    ] or [build_key(KeyKind.MODALITY, marker.modality)]
+    return Term("", TermKind.PREDICATE, frozenset(keys), Necessity.EXPECTED)

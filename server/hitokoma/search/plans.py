@@ -1,0 +1,40 @@
+"""Finds the notes that announce a plan: 来月の予定は? matches 来月は京都."""
+
+from dataclasses import replace
+from datetime import date
+from heapq import nlargest
+from operator import attrgetter
+
+from hitokoma.ai.provider import AiProvider
+from hitokoma.search.index import DiaryIndex, IndexedEntry
+from hitokoma.search.retrieval import retrieve_entries
+from hitokoma.text_analysis.dates import DateRange, find_date_phrase
+from hitokoma.text_analysis.index_keys import KeyKind, build_key
+from hitokoma.text_analysis.modality import Modality
+from hitokoma.text_analysis.questions.parser import Question
+
+# Planned dates are parsed for each question, so only the latest plans are considered.
+MAX_PARSED_PLAN_COUNT = 40
+
+
+def find_plans(
+    index: DiaryIndex, question: Question, today: date, provider: AiProvider
+) -> set[IndexedEntry]:
+    """The period of question applies to the planned date, not to the date of the entry."""
+    matches = retrieve_entries(index, replace(question, date_range=None), provider)
+    plans = matches.get_exact_entries() & index.find_entries(
+        [build_key(KeyKind.MODALITY, Modality.INTENDED)]
+    )
+    if question.terms and question.date_range is None:
+        return plans
+    period = question.date_range or DateRange(today, date.max)
+    latest_plans = nlargest(MAX_PARSED_PLAN_COUNT, plans, key=attrgetter("sort_key"))
+    return {indexed for indexed in latest_plans if _is_planned_within(indexed, period)}
+
+
+def _is_planned_within(indexed: IndexedEntry, period: DateRange) -> bool:
+    phrase = find_date_phrase(indexed.entry.note, indexed.local_date)
+    if phrase is None:
+        return False
+    planned = phrase.date_range
+    return planned.start_date <= period.end_date and period.start_date <= planned.end_date

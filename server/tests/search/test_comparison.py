@@ -1,0 +1,38 @@
+import pytest
+
+from tests.support.diary import build_diary, build_prompt_entry
+
+
+@pytest.fixture(scope="module")
+def diary():
+    return build_diary(
+        build_prompt_entry("うどん 1200円", "2025-12-01"),
+        build_prompt_entry("ラーメン 900円", "2026-09-10"),
+        build_prompt_entry("ラーメン", "2026-10-01"),
+        build_prompt_entry("カレー", "2026-10-02"),
+    )
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_sentence"),
+    [
+        ("うどんとラーメン、どっちが多い？", "多いのは、ラーメンです。"),
+        ("うどんとラーメンどっちをよく食べた", "多いのは、ラーメンです。"),
+        ("去年はラーメンとうどんどっちが多い？", "多いのは、うどんです。"),
+        ("先月と今月どっちがたくさん書いた？", "多いのは、今月です。"),
+        ("カレーとうどんどっちが多い？", "カレーもうどんも、同じ1回です。"),
+        ("カレーとラーメンどっちが先？", "先だったのは、ラーメンです。"),
+        ("カレーとラーメンどっちが最近？", "あとだったのは、カレーです。"),
+        ("ラーメンとうどんはどちらが高かった？", "高かったのは、うどんです。"),
+    ],
+)
+def test_answer_names_the_leading_alternative(diary, question, expected_sentence):
+    assert diary.answer_question(question).startswith(expected_sentence)
+
+
+def test_alternative_without_entries_counts_as_zero(diary):
+    assert "ラーメンが2回、ピザが0回" in diary.answer_question("ピザとラーメンどっちが多い？")
+
+
+def test_unknown_amount_is_not_compared(diary):
+    assert diary.find_notes("カレーとうどんどっちが高かった？") == set()
