@@ -9,8 +9,10 @@ from hitokoma.search.plans import find_plans
 from hitokoma.search.ranking import select_highlights
 from hitokoma.search.retrieval import Retrieval, retrieve_entries
 from hitokoma.search.superlatives import find_extreme_amount
+from hitokoma.text_analysis.dates import DateRange
 from hitokoma.text_analysis.intents import Intent
 from hitokoma.text_analysis.questions.parser import PLAN_MODALITIES, Question
+from hitokoma.text_analysis.questions.terms import TermKind
 
 
 def interpret_question(
@@ -19,17 +21,37 @@ def interpret_question(
     """Return the interpretation of question that index can answer, and its entries."""
     is_about_plan = question.modalities == PLAN_MODALITIES
     if is_about_plan or question.may_ask_about_plan:
-        # A summary quotes the note, whose date and place name are not those of the planned event.
-        plan = replace(question, intent=Intent.SUMMARY, modalities=PLAN_MODALITIES, subject="予定")
-        entries = find_plans(index, plan, today, provider)
-        if entries or is_about_plan:
-            return replace(plan, dimension=None), Retrieval(entries, is_approximate=False)
+        plan, retrieval = _interpret_as_plan(index, question, today, provider)
+        if retrieval.entries or is_about_plan:
+            return plan, retrieval
     if extreme := find_extreme_amount(index, question, provider):
         amount = replace(question, intent=Intent.QUANTITY, dimension=extreme.dimension)
         return amount, Retrieval({extreme.entry}, is_approximate=False)
     retrieval = retrieve_entries(index, question, provider)
-    if not question.asks_for_highlights or (question.terms and retrieval.entries):
-        return question, retrieval
-    highlights = select_highlights(index, index.find_entries_in_range(question.date_range))
-    guess = replace(question, intent=Intent.WHEN, terms=(), subject="特に心に残った日")
-    return guess, Retrieval(highlights, is_approximate=True)
+    if question.asks_for_highlights and not (question.terms and retrieval.entries):
+        highlights = select_highlights(index, index.find_entries_in_range(question.date_range))
+        guess = replace(question, intent=Intent.WHEN, terms=(), subject="特に心に残った日")
+        return guess, Retrieval(highlights, is_approximate=True)
+    if not retrieval.entries and _asks_date_without_tense(question):
+        upcoming = replace(question, date_range=DateRange(today, date.max))
+        plan, retrieval = _interpret_as_plan(index, upcoming, today, provider)
+        return replace(plan, date_range=None), retrieval
+    return question, retrieval
+
+
+def _interpret_as_plan(
+    index: DiaryIndex, question: Question, today: date, provider: AiProvider
+) -> tuple[Question, Retrieval]:
+    """A summary quotes the note, whose date and place name are not those of the planned event."""
+    plan = replace(
+        question, intent=Intent.SUMMARY, dimension=None, modalities=PLAN_MODALITIES, subject="予定"
+    )
+    return plan, Retrieval(find_plans(index, plan, today, provider), is_approximate=False)
+
+
+def _asks_date_without_tense(question: Question) -> bool:
+    """ライブいつ? has no verb, so the event may be in the future."""
+    has_verb = question.actions or any(term.kind is TermKind.PREDICATE for term in question.terms)
+    return question.intent is Intent.WHEN and not (
+        has_verb or question.date_range or question.occurrence
+    )

@@ -33,8 +33,8 @@ def find_plans(
 
 
 def _is_planned_within(indexed: IndexedEntry, period: DateRange) -> bool:
-    phrase = find_date_phrase(indexed.entry.note, indexed.local_date)
-    if phrase is None:
+    phrase = find_date_phrase(indexed.entry.note, indexed.local_date, is_following=True)
+    if phrase is None or phrase.date_range.start_date < indexed.local_date:
         return False
     planned = phrase.date_range
     return planned.start_date <= period.end_date and period.start_date <= planned.end_date

@@ -12,7 +12,7 @@ _CLAUSE_SEPARATORS = frozenset("、 →")
 
 def split_sentences(tokens: Sequence[Token]) -> list[range]:
     """Split after full stops and after the emoji that diarists use in their place."""
-    return _split_tokens(tokens, _is_sentence_start)
+    return _split_tokens(tokens, is_sentence_start)
 
 
 def split_clauses(tokens: Sequence[Token]) -> list[range]:
@@ -30,7 +30,7 @@ def _split_tokens(
     return [range(start, end) for start, end in pairwise([0, *starts, len(tokens)]) if start < end]
 
 
-def _is_sentence_start(tokens: Sequence[Token], index: int) -> bool:
+def is_sentence_start(tokens: Sequence[Token], index: int) -> bool:
     previous = tokens[index - 2] if tokens[index - 1].surface == " " else tokens[index - 1]
     return _is_boundary_symbol(previous) and previous.surface not in _CLAUSE_SEPARATORS
 

@@ -6,6 +6,7 @@ from enum import StrEnum
 from itertools import groupby, pairwise
 from typing import NamedTuple
 
+from hitokoma.text_analysis.clauses import is_sentence_start
 from hitokoma.text_analysis.concepts import Concept
 from hitokoma.text_analysis.grammar import is_in_concept_group, is_in_word_class
 from hitokoma.text_analysis.parsed_text import ParsedText
@@ -19,6 +20,7 @@ from hitokoma.text_analysis.words import (
     is_nominal,
     is_numeral,
     is_particle,
+    is_separator,
     join_surfaces,
 )
 
@@ -97,7 +99,11 @@ def _find_nominal_indexes(parsed: ParsedText) -> set[int]:
         last_token = tokens[mention.span.token_end - 1]
         is_name = is_nominal(last_token) or is_in_concept_group(mention.concept, "open_categories")
         is_title = is_in_concept_group(mention.concept, "works")
-        if not mention.is_implied and (is_name or is_title):
+        # An emoji classifies an unknown word, but 還暦祝い🎂 is not a cake.
+        is_decoration = is_separator(last_token) and _list_concepts(
+            parsed, [mention.span.token_start - 1]
+        )
+        if not mention.is_implied and (is_name or is_title) and not is_decoration:
             indexes.update(get_token_range(mention.span))
     indexes -= _find_non_lexical_indexes(tokens)
     # Sudachi reads the particle of 初詣でお守り as a part of the noun.
@@ -189,6 +195,7 @@ def _find_governing_actions(parsed: ParsedText, compound: range) -> list[str]:
             token.is_predicate
             or token.part_of_speech[1] == "句点"
             or token.surface == "で"
+            or (is_nominal(token) and is_sentence_start(parsed.tokens, index))
             or (
                 is_particle(token)
                 and token.surface not in {"の", *_COORDINATORS, *_OBJECT_PARTICLES}

@@ -73,14 +73,19 @@ def is_adverbial_noun(token: Token) -> bool:
 
 def is_nominal(token: Token) -> bool:
     """Return whether token can be part of a compound noun."""
-    return (
-        token.is_noun or token.part_of_speech[0] == "接頭辞" or token.part_of_speech[1] == "名詞的"
-    )
+    if token.is_noun:
+        return not _is_pictograph(token)
+    return token.part_of_speech[0] == "接頭辞" or token.part_of_speech[1] == "名詞的"
 
 
 def is_separator(token: Token) -> bool:
     """Return whether token is punctuation, an emoji or a space."""
-    return token.part_of_speech[0] in ("補助記号", "空白")
+    return token.part_of_speech[0] in ("補助記号", "空白") or _is_pictograph(token)
+
+
+def _is_pictograph(token: Token) -> bool:
+    """Sudachi tags the emoji from U+2600 to U+27BF, such as ✨, as nouns."""
+    return "\u2600" <= token.surface < "\u27c0"
 
 
 def get_surface(tokens: Sequence[Token], index: int) -> str:

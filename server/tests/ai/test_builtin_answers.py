@@ -148,7 +148,7 @@ def test_repeated_value_is_listed_once():
 
 def test_answer_says_that_the_entry_has_no_place(diary):
     assert diary.answer_question("塩ラーメンはどこで食べた？").startswith(
-        "場所までは書かれていません"
+        "場所までは読み取れません"
     )
 
 
@@ -194,3 +194,14 @@ def test_url_is_not_a_topic():
     prompt = build_diary("カレー https://example.com/recipe").build_prompt("6月は何してた？")
 
     assert prompt.facts.evidence[0].topics == ("カレー",)
+
+
+@pytest.mark.parametrize(
+    ("question", "note", "expected_values"),
+    [
+        ("何もらった？", "イルミ✨ ネックレスもらった", ("ネックレス",)),
+        ("何食べた？", "還暦祝い🎂 ケーキを食べた", ("ケーキ",)),
+    ],
+)
+def test_noun_before_an_emoji_is_not_the_object(question, note, expected_values):
+    assert build_diary(note).build_prompt(question).facts.evidence[0].values == expected_values

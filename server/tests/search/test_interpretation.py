@@ -41,7 +41,7 @@ def test_negative_feeling_does_not_match_outings(question):
     assert build_diary(OUTING).find_notes(question) == set()
 
 
-@pytest.mark.parametrize("question", ["来月の予定は？", "予定ある？"])
+@pytest.mark.parametrize("question", ["来月の予定は？", "11月の予定", "予定ある？"])
 def test_plan_is_selected_by_its_planned_date(question):
     diary = build_diary(
         build_prompt_entry("来月は京都", "2026-10-02"),
@@ -66,3 +66,9 @@ def test_unstated_praise_selects_the_favorite():
     diary = build_diary("塩ラーメン", favorites=["味噌ラーメン"])
 
     assert diary.find_notes("一番おいしかったラーメンは？") == {"味噌ラーメン"}
+
+
+def test_question_without_a_verb_finds_an_upcoming_event():
+    diary = build_diary(build_prompt_entry("11月3日はライブの予定", "2026-10-02"))
+
+    assert diary.find_notes("ライブいつ？") == {"11月3日はライブの予定"}

@@ -40,6 +40,7 @@ UNRELATED_NOTES = ("洗濯物がよく乾いた", "会議が長引いた", "駅�
         pytest.param("加湿器を買ったのはいつ？", "加湿器、6800円", id="price as purchase"),
         pytest.param("買ったりもらったりした食器は？", "急須を買った", id="either action"),
         pytest.param("体調どう？", "風邪で寝込む", id="general word"),
+        pytest.param("今年の目標は？", "目標は毎日5km走ること", id="intention"),
         pytest.param("掃除したのいつ？", "換気扇をぴかぴかに", id="described housework"),
     ],
 )

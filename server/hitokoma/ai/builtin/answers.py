@@ -60,7 +60,8 @@ def _compose_comparison(prompt: AnswerPrompt) -> str:
 
 def _compose_when(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     days = sorted({source.local_date for source in sources})
-    if (days[-1] - days[0]).days < len(days) and not _has_unlisted_matches(prompt):
+    is_consecutive = (days[-1] - days[0]).days < len(days) and not prompt.facts.is_approximate
+    if (len(days) == 1 or is_consecutive) and not _has_unlisted_matches(prompt):
         dates = format_date_range(days[0], days[-1], prompt.today)
         return _state_fact(prompt, dates) + quote_sources(
             sources, includes_place=not _names_place(prompt)
@@ -114,14 +115,11 @@ def _compose_most_frequent(prompt: AnswerPrompt, sources: Sequence[Source]) -> s
 
 def _compose_names(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     """Answer where and who, whose values make sense without their dates."""
-    asks_place = prompt.intent is Intent.WHERE
     quotation = quote_dated_sources(sources, prompt.today, includes_place=False)
     values = join_values(prompt, sources, MAX_LISTED_COUNT)
     if not values:
-        missing = (
-            "場所までは書かれていません" if asks_place else "誰なのかまでは読み取れませんでした"
-        )
-        return f"{missing}が、{quotation}"
+        missing = "場所" if prompt.intent is Intent.WHERE else "誰なのか"
+        return f"{missing}までは読み取れませんでしたが、{quotation}"
     topics = join_topics(sources, values) if len(sources) > MAX_QUOTED_SUMMARY_COUNT else ""
     return _state_fact(prompt, values) + (
         f"{topics}について書いています。" if topics else quotation
@@ -196,7 +194,7 @@ def _describe_sources(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
 def _compose_without_fact(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     """Present the entries without asserting that they are what the question describes."""
     quotation = quote_dated_sources(sources, prompt.today, includes_place=len(sources) == 1)
-    if len(sources) > MAX_DETAILED_COUNT:
+    if len(sources) > MAX_DETAILED_COUNT or prompt.intent is Intent.SUMMARY:
         return f"関係がありそうな記録が{prompt.facts.match_count}件あります。{quotation}"
     # The quotation alone answers a question of yes or no, whichever way the note goes.
     return quotation if prompt.intent is Intent.YES_NO else f"はっきりとは言えませんが、{quotation}"

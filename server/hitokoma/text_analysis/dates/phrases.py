@@ -57,10 +57,13 @@ class _Match:
     date_range: DateRange
 
 
-def find_date_phrase(text: str, today: date) -> DatePhrase | None:
-    """Return the longest date phrase in text, or None if there is none."""
+def find_date_phrase(text: str, today: date, *, is_following: bool = False) -> DatePhrase | None:
+    """Return the longest date phrase in text, or None if there is none.
+
+    A recurring date (11月3日, 土曜) is the last one up to today, or with is_following the next.
+    """
     text = _KANA_UNIT.sub(lambda unit: _KANA_UNITS[unit[0]], normalize_text(text))
-    matches = list(_PhraseScanner(text, today).iterate_matches())
+    matches = list(_PhraseScanner(text, today).iterate_matches(is_following))
     if not matches:
         return None
     match = max(matches, key=lambda item: item.end_index - item.start_index)
@@ -80,12 +83,12 @@ class _PhraseScanner:
         self._tokens_by_start = {token.start: token for token in tokenize_text(text)}
         self._resolved_count = 0
 
-    def iterate_matches(self) -> Iterator[_Match]:
+    def iterate_matches(self, is_following: bool) -> Iterator[_Match]:
         scanned_end_index = 0
         for start_index in self._tokens_by_start:
             if start_index < scanned_end_index:
                 continue
-            if match := self._match_expression(start_index, self._today):
+            if match := self._match_expression(start_index, self._today, is_following):
                 match = self._extend_to_range(match)
                 scanned_end_index = match.end_index
                 if not _EXCLUDING_PREFIX.search(self._text, 0, start_index):

@@ -1,5 +1,6 @@
 """Parses a question into its intent, period and search terms."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
@@ -27,6 +28,7 @@ from hitokoma.text_analysis.questions.terms import Term
 from hitokoma.text_analysis.words import is_content_word, is_negated, is_verb
 
 PLAN_MODALITIES = frozenset([Modality.INTENDED])
+_UPCOMING_PLAN = re.compile("の予定(?!だった|で)")
 
 
 @dataclass(frozen=True)
@@ -71,7 +73,7 @@ def parse_question(text: str, today: date, *, use_date_range: bool = True) -> Qu
     text = standardize_spelling(text)
     if is_small_talk(text):
         return None
-    date_phrase = find_date_phrase(text, today)
+    date_phrase = find_date_phrase(text, today, is_following=bool(_UPCOMING_PLAN.search(text)))
     return parse_dated_question(text, date_phrase, today, use_date_range=use_date_range)
 
 
@@ -133,7 +135,9 @@ def _resolve_occurrence(
 
 
 def _select_modalities(parsed: ParsedText, markers: Sequence[Marker]) -> frozenset[Modality]:
-    is_about_facts = not markers and all(place.is_location for place in parsed.places)
+    names_intention = any(is_in_word_class(token, "intention_nouns") for token in parsed.tokens)
+    has_only_locations = all(place.is_location for place in parsed.places)
+    is_about_facts = has_only_locations and not markers and not names_intention
     return frozenset([Modality.FACTUAL] if is_about_facts else Modality)
 
 
