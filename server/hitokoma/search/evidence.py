@@ -29,7 +29,8 @@ _DATED_INTENTS = (Intent.WHEN, Intent.YES_NO, Intent.COUNT, Intent.QUANTITY)
 _TRAILING_SYMBOLS = re.compile(r"(?<=\w)[^\w」』)]+$")
 # Hiragana in an unknown compound is often a slang ending that Sudachi took for a noun.
 _NAME_LIKE_TEXT = re.compile("[「『].+|([^ぁ-ん]|の){3,}")
-_RURAL_DISTRICT = re.compile("[^ ]+郡 ")
+# A rural district, or a prefecture before its city of the same name: 京都府京都市.
+_REDUNDANT_AREA = re.compile(r"[^ ]+郡 |^(.{2,3})[府県] ?(?=\1市)")
 _SPACE_IN_ADDRESS = re.compile("(?<=[都道府県市郡]) (?=[^ ]+[市区町村郡]( |$))")
 _SPACE_AFTER_ADDRESS = re.compile("(?<=[都道府県市区町村]) ")
 
@@ -180,7 +181,7 @@ def _collect_excluded_keys(question: Question) -> set[str]:
 
 def _format_place_name(place_name: str) -> str:
     """Return place_name as it reads in a sentence: 鎌倉市 明月院 becomes 鎌倉市の明月院."""
-    address = _SPACE_IN_ADDRESS.sub("", _RURAL_DISTRICT.sub("", normalize_text(place_name)))
+    address = _SPACE_IN_ADDRESS.sub("", _REDUNDANT_AREA.sub("", normalize_text(place_name)))
     return _SPACE_AFTER_ADDRESS.sub("の", address, count=1)
 
 

@@ -2,6 +2,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from hitokoma.ai.builtin import BuiltinProvider
 from tests.support.diary import build_diary, build_prompt_entry
 
 
@@ -205,3 +206,11 @@ def test_url_is_not_a_topic():
 )
 def test_noun_before_an_emoji_is_not_the_object(question, note, expected_values):
     assert build_diary(note).build_prompt(question).facts.evidence[0].values == expected_values
+
+
+def test_few_entries_are_cited_in_time_order():
+    entries = [build_prompt_entry("散歩した", f"2026-06-0{day}") for day in (1, 2, 3)]
+
+    result = BuiltinProvider().complete_prompt(build_diary(*entries).build_prompt("散歩"))
+
+    assert result.cited_entry_ids == tuple(entry.id for entry in entries)

@@ -12,6 +12,8 @@ from tests.support.diary import build_diary
         pytest.param("運動会行った？", "運動会で一等だったとのこと", id="hearsay"),
         pytest.param("焼肉行った？", "焼肉行くぞ", id="intention"),
         pytest.param("骨折した？", "母が骨折した", id="another person"),
+        pytest.param("忘年会行った？", "忘年会いけず", id="cancellation"),
+        pytest.param("なくした？", "鍵なくしたと思ったら机にあった", id="mistaken belief"),
         pytest.param("遅刻してないよね？", "15分遅刻", id="negative question"),
     ],
 )

@@ -18,7 +18,9 @@ def test_plan_is_quoted_instead_of_dated():
     assert answer.startswith("6月10日（水）に「来週ディズニー行く")
 
 
-@pytest.mark.parametrize("question", ["ディズニーいつ行った？", "ジム行った？", "ジムいつ行く？"])
+@pytest.mark.parametrize(
+    "question", ["ディズニーいつ行った？", "ジムいつ行った？", "ジムいつ行く？"]
+)
 def test_plan_is_not_an_event_and_cancellation_is_neither(question):
     assert build_diary(PLAN_NOTE, "ジム行けなかった").find_notes(question) == set()
 

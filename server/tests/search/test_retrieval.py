@@ -70,8 +70,9 @@ def test_finds_a_note_in_other_words(question, note):
         pytest.param("ライブに行ったのは？", "ライブのチケットを譲る", id="weak sign of absence"),
         pytest.param("温泉に行ったのは？", "母は温泉の日", id="another person's outing"),
         pytest.param("けがをしたのはいつ？", "雨やけど出かける", id="Kansai conjunction"),
-        pytest.param("なくした？", "財布なくしたと思ったら机にあった", id="mistaken belief"),
-        pytest.param("朝ごはん食べた？", "朝ごはん抜き", id="omission"),
+        pytest.param("なくしたのいつ？", "財布なくしたと思ったら机にあった", id="mistaken belief"),
+        pytest.param("朝ごはん食べたのいつ？", "朝ごはん抜き", id="omission"),
+        pytest.param("キャンプしたのはいつ？", "煙の匂いでキャンプを思い出した", id="recollection"),
         pytest.param("行きたい場所は？", "カフェで休憩。早く寝たい", id="unrelated wish"),
     ],
 )

@@ -164,9 +164,7 @@ def _compose_things(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
 
 def _compose_summary(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     facts = prompt.facts
-    topic = facts.subject.removesuffix("の")
-    if not topic.endswith("記録"):
-        topic += "の記録" if topic and topic == facts.subject else "記録"
+    topic = _name_entries(facts.subject)
     if len(sources) <= MAX_DETAILED_COUNT:
         quotation = quote_dated_sources(sources, prompt.today, includes_place=True)
         is_one_day = len({source.local_date for source in sources}) == 1
@@ -178,6 +176,13 @@ def _compose_summary(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
         places = join_usual_places(prompt, sources)
         ending = f"あり、場所は{places}です。" if places else "あります。"
     return f"{topic}は{facts.match_count}件{ending}{_describe_sources(prompt, sources)}"
+
+
+def _name_entries(subject: str) -> str:
+    """Return 猫の記録 for 猫, and 泣いた記録 for 泣いたの."""
+    if not subject or subject.endswith(("の", "記録")):
+        return subject.removesuffix("の").removesuffix("記録") + "記録"
+    return f"{subject}の記録"
 
 
 def _describe_sources(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:

@@ -2,7 +2,7 @@
 
 from typing import overload
 
-from hitokoma.ai.builtin.answers import compose_answer
+from hitokoma.ai.builtin.answers import MAX_LISTED_COUNT, compose_answer
 from hitokoma.ai.builtin.tags import select_tags
 from hitokoma.ai.prompts import AnswerPrompt, AnswerResult, TagPrompt, TagResult
 from hitokoma.text_analysis.vectors import Vector, embed_text
@@ -25,4 +25,8 @@ class BuiltinProvider:
                 entry.note, entry.place_name, prompt.existing_tags, entry.occurred_at
             )
             return TagResult(tuple(tags))
-        return AnswerResult(compose_answer(prompt), tuple(entry.id for entry in prompt.entries))
+        cited = list(prompt.entries)
+        # An answer lists a few entries in time order. Of many, the most relevant stay first.
+        if len(cited) <= MAX_LISTED_COUNT:
+            cited.sort(key=lambda item: item.occurred_at)
+        return AnswerResult(compose_answer(prompt), tuple(item.id for item in cited))

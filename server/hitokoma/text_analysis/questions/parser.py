@@ -104,6 +104,8 @@ def parse_dated_question(
 
     is_plan = is_future or (frame.asks_for_plan and not markers)
     is_keyword = [term.text for term in terms] == [text]
+    # A cancellation or a near miss answers 忘年会行った?, but not 行ったことある?
+    asks_outcome = intent is Intent.YES_NO and not frame.asks_experience
     return Question(
         intent=intent,
         asks_most_frequent=frame.asks_most_frequent,
@@ -115,7 +117,7 @@ def parse_dated_question(
         actions=tuple(actions),
         paraphrase_keys=find_paraphrase_keys(parsed),
         modalities=PLAN_MODALITIES if is_plan else _select_modalities(parsed, markers),
-        includes_mentions=frame.includes_mentions or is_keyword,
+        includes_mentions=frame.includes_mentions or is_keyword or asks_outcome,
         may_ask_about_plan=not markers and _asks_about_plan(frame, parsed),
         asks_for_highlights=_asks_for_highlights(frame, parsed, intent, terms),
         asks_elapsed_time=frame.asks_elapsed_time,

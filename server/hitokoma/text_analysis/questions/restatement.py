@@ -33,16 +33,17 @@ _NOUN_SUFFIXES = {
     Intent.YES_NO: "の記録があるの",
 }
 _ENTRY_MODIFIERS = {Occurrence.FIRST: "最初の", Occurrence.LAST: "いちばん新しい", None: ""}
-_DIARY_NOUNS = {Intent.WHO: "相手", Intent.WHERE: "行き先"}
+_PRESENCE_CLAUSES = {Intent.WHO: "一緒にいたの", Intent.WHERE: "いた場所"}
 
 
 def restate_diary_question(
     frame: QuestionFrame, intent: Intent, period: str, *, has_photo: bool
 ) -> str:
     """Return the subject for a question that names no topic: 何件書いた? or 最初の日記は?"""
-    if intent in _DIARY_NOUNS:
-        noun = ("いちばん多い" if frame.asks_most_frequent else "") + _DIARY_NOUNS[intent]
-    elif intent is Intent.WHEN and frame.asks_most_frequent:
+    if intent in _PRESENCE_CLAUSES:
+        adverb = "いちばんよく" if frame.asks_most_frequent else ""
+        return _append_period_particle(period) + adverb + _PRESENCE_CLAUSES[intent]
+    if intent is Intent.WHEN and frame.asks_most_frequent:
         noun = "記録がいちばん多いの"
     elif intent is Intent.QUANTITY and frame.dimension and frame.dimension.name == "日":
         noun = "写真のある日数" if has_photo else "記録日数"
@@ -67,8 +68,11 @@ def restate_question(parsed: ParsedText, frame: QuestionFrame, intent: Intent, p
         suffix = "" if intent is Intent.WHERE and modifier else _NOUN_SUFFIXES.get(intent, "")
         topic = modifier + _join_segments(segments) + suffix
         return f"{period}の{topic}" if period else topic
-    period_particle = "に" if period and not _DEICTIC_PERIOD.search(period) else ""
-    return period + period_particle + _restate_clause(parsed, segments, frame, intent)
+    return _append_period_particle(period) + _restate_clause(parsed, segments, frame, intent)
+
+
+def _append_period_particle(period: str) -> str:
+    return f"{period}に" if period and not _DEICTIC_PERIOD.search(period) else period
 
 
 def _drop_afterthought(segments: list[Segment]) -> list[Segment]:
