@@ -35,7 +35,7 @@ function preloadMascots() {
 function keepCoveredScreenLayout() {
   const textContent = `[aria-hidden="true"][style*="display: none"] {
     display: flex !important;
-    visibility: hidden;
+    content-visibility: hidden;
   }`;
   document.head.append(Object.assign(document.createElement("style"), { textContent }));
 }
