@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { sizes, spacing } from "../../constants/theme";
@@ -13,13 +14,16 @@ import SearchOfflineBanner from "./SearchOfflineBanner";
 export default function KeywordMatches({ text, matches: { keywords, entries } }) {
   const isOnline = useIsOnline();
   const isQuestion = isOnline && entries.length === 0;
+  // Each keystroke replaces the rows, so those below the screen wait for the first scroll.
+  const [hasScrolled, setHasScrolled] = useState(false);
 
   return (
     <FlashList
       data={entries}
       extraData={keywords}
       keyExtractor={(entry) => entry.id}
-      drawDistance={sizes.listDrawDistance}
+      drawDistance={hasScrolled ? sizes.listDrawDistance : 0}
+      onScroll={() => setHasScrolled(true)}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
