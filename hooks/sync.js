@@ -5,14 +5,15 @@ import { useStoreValue } from "./storeValue";
 
 const REFRESH_MUTATION_KEY = ["refresh"];
 
-/**
- * restoreProgress is { loadedCount, totalCount } while a download spans several pages, else null.
- * pendingPhotoCount counts the photos that the server does not hold yet, blocked ones included.
- */
+/** Returns `{ loadedCount, totalCount }` while a download spans several pages, else null. */
+export function useRestoreProgress() {
+  return useStoreValue(useDiaryData().syncScheduler, "restoreProgress");
+}
+
+/** pendingPhotoCount counts the photos that the server does not hold yet, blocked ones included. */
 export function useSyncStatus() {
   const { entryStore, syncScheduler } = useDiaryData();
   return {
-    restoreProgress: useStoreValue(syncScheduler, "restoreProgress"),
     unsyncedEntryCount: useStoreValue(entryStore, "unsyncedEntryCount"),
     pendingPhotoCount: useStoreValue(entryStore, "pendingPhotoCount"),
     blockedPhotoCount: useStoreValue(entryStore, "blockedPhotoCount"),

@@ -2,7 +2,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import { StyleSheet } from "react-native";
 import { radii, spacing } from "../../constants/theme";
 import { useIsOnline } from "../../hooks/network";
-import { useSyncStatus } from "../../hooks/sync";
+import { useRestoreProgress } from "../../hooks/sync";
 import Banner from "../common/Banner";
 import Card from "../common/Card";
 import Meter from "../common/Meter";
@@ -10,7 +10,7 @@ import Meter from "../common/Meter";
 /** The offline banner, or the progress of restoring the diary on a new phone. */
 export default function SyncNotice({ style }) {
   const isOnline = useIsOnline();
-  const { restoreProgress } = useSyncStatus();
+  const restoreProgress = useRestoreProgress();
 
   if (!isOnline) {
     return (
