@@ -108,7 +108,7 @@ def parse_dated_question(
     asks_outcome = intent is Intent.YES_NO and not frame.asks_experience
     return Question(
         intent=intent,
-        asks_most_frequent=frame.asks_most_frequent,
+        asks_most_frequent=frame.asks_most_frequent and intent is not Intent.SUMMARY,
         occurrence=_resolve_occurrence(frame, intent, actions),
         dimension=frame.dimension if intent is Intent.QUANTITY else None,
         superlative=find_superlative(text),
@@ -187,9 +187,10 @@ def _find_actions(parsed: ParsedText, terms: Sequence[Term]) -> list[Action]:
 
 
 def _asks_about_whole_diary(frame: QuestionFrame, parsed: ParsedText) -> bool:
-    """Return whether a question without terms is complete: どこ行った? or 最初の日記は?"""
+    """Return whether a question without terms is complete: どこにいた? or 最初の日記は?"""
     if frame.is_about_writing or frame.asks_for_highlights or frame.asks_for_plan:
         return True
     if any(is_in_word_class(token, "diary_words") for token in parsed.tokens):
         return True
-    return frame.intent not in (None, Intent.WHEN, Intent.WHAT) and not split_segments(parsed)
+    has_content = any(segment.text != "いた" for segment in split_segments(parsed))
+    return frame.intent not in (None, Intent.WHEN, Intent.WHAT) and not has_content
