@@ -7,14 +7,19 @@ process.env.TZ = "Asia/Tokyo";
 const modulePathIgnorePatterns = ["<rootDir>/server/", "<rootDir>/dist/", "<rootDir>/dev/dist/"];
 
 function createPhoneProject(displayName, platform, directories) {
+  // The preset's Babel caller, plus the flag with which Metro applies React Compiler.
+  const caller = { name: "metro", bundler: "jest", platform, supportsReactCompiler: true };
   return {
     displayName,
     preset: `jest-expo/${platform}`,
     testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.js`),
     setupFiles: ["./test/setup.js"],
     modulePathIgnorePatterns,
-    // Lucide ships its icons as ES modules.
-    transform: { "\\.mjs$": "babel-jest" },
+    transform: {
+      "\\.[jt]sx?$": ["babel-jest", { caller }],
+      // Lucide ships its icons as ES modules.
+      "\\.mjs$": "babel-jest"
+    },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", "(?!(lucide-react-native|")
     )

@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useMemo, useState } from "react";
+import { createContext, use, useEffect, useState } from "react";
 import { AccessibilityInfo, useColorScheme } from "react-native";
 import { darkTheme, lightTheme } from "../constants/theme";
 
@@ -24,7 +24,7 @@ function useIsMotionReduced() {
 export function ThemeProvider({ children }) {
   const baseTheme = useColorScheme() === "dark" ? darkTheme : lightTheme;
   const isMotionReduced = useIsMotionReduced();
-  const theme = useMemo(() => ({ ...baseTheme, isMotionReduced }), [baseTheme, isMotionReduced]);
+  const theme = { ...baseTheme, isMotionReduced };
 
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

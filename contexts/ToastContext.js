@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useMemo, useState } from "react";
+import { createContext, use, useEffect, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import { durations } from "../constants/theme";
 
@@ -7,13 +7,10 @@ const CurrentToastContext = createContext(null);
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
-  const actions = useMemo(
-    () => ({
-      showToast: (message, kind = "info") =>
-        setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, kind }))
-    }),
-    []
-  );
+  const actions = {
+    showToast: (message, kind = "info") =>
+      setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, kind }))
+  };
 
   useEffect(() => {
     if (!toast) return;

@@ -51,8 +51,6 @@ export function useDraftPhotos(draft, updateDraft) {
     } catch (error) {
       showToast(getPhotoErrorMessage(error), "error");
       return null;
-    } finally {
-      setProcessingCount((count) => count - 1);
     }
   }
 
@@ -65,7 +63,10 @@ export function useDraftPhotos(draft, updateDraft) {
     setProcessingCount((count) => count + acceptedPhotos.length);
     const photoIds = [];
     // One decoded original in memory at a time.
-    for (const pickedPhoto of acceptedPhotos) photoIds.push(await addPhoto(pickedPhoto));
+    for (const pickedPhoto of acceptedPhotos) {
+      photoIds.push(await addPhoto(pickedPhoto));
+      setProcessingCount((count) => count - 1);
+    }
 
     const isRefused = refusedPhotos.length > 0;
     if (isRefused) haptics.playWarning();

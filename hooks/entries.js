@@ -1,4 +1,4 @@
-import { useMemo, useSyncExternalStore } from "react";
+import { useSyncExternalStore } from "react";
 
 import { useDiaryData } from "../contexts/SessionContext";
 import { useStoreValue } from "./storeValue";
@@ -36,25 +36,22 @@ export function useEntry(entryId) {
 /** A change resolves after the local write and never waits for the network. */
 export function useEntryActions() {
   const { entryStore, syncScheduler } = useDiaryData();
-  return useMemo(
-    () => ({
-      async saveEntry(fields, newPhotos) {
-        await entryStore.saveEntry(fields, newPhotos);
-        syncScheduler.requestSync();
-      },
-      async fillMissingPlaceName(entryId, placeName) {
-        await entryStore.fillMissingPlaceName(entryId, placeName);
-        syncScheduler.requestSync();
-      },
-      async deleteEntry(entryId) {
-        await entryStore.deleteEntry(entryId);
-        syncScheduler.requestSync();
-      },
-      async retryEntrySync(entryId) {
-        entryStore.clearSyncErrors(entryId);
-        await syncScheduler.requestSync();
-      }
-    }),
-    [entryStore, syncScheduler]
-  );
+  return {
+    async saveEntry(fields, newPhotos) {
+      await entryStore.saveEntry(fields, newPhotos);
+      syncScheduler.requestSync();
+    },
+    async fillMissingPlaceName(entryId, placeName) {
+      await entryStore.fillMissingPlaceName(entryId, placeName);
+      syncScheduler.requestSync();
+    },
+    async deleteEntry(entryId) {
+      await entryStore.deleteEntry(entryId);
+      syncScheduler.requestSync();
+    },
+    async retryEntrySync(entryId) {
+      entryStore.clearSyncErrors(entryId);
+      await syncScheduler.requestSync();
+    }
+  };
 }

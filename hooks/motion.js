@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useMemo } from "react";
+import { useEffect, useLayoutEffect } from "react";
 import {
   cancelAnimation,
   Easing,
@@ -12,23 +12,23 @@ import {
 import { durations } from "../constants/theme";
 import { useTheme } from "../contexts/ThemeContext";
 
+// A fade that started at 0 would spend its first frame on an empty area.
+const START_OPACITY = 0.25;
+
 /** Returns the style with which an Animated.View fades in and rises by distance points. */
 export function useFadeInStyle({ duration = durations.crossFade, distance = 0, delay = 0 } = {}) {
   const { isMotionReduced } = useTheme();
 
-  return useMemo(
-    () => ({
-      animationName: {
-        from: { opacity: 0, transform: [{ translateY: isMotionReduced ? 0 : distance }] },
-        to: { opacity: 1, transform: [{ translateY: 0 }] }
-      },
-      animationDuration: isMotionReduced ? durations.reducedMotion : duration,
-      animationDelay: isMotionReduced ? 0 : delay,
-      animationTimingFunction: "ease-out",
-      animationFillMode: "backwards"
-    }),
-    [delay, distance, duration, isMotionReduced]
-  );
+  return {
+    animationName: {
+      from: { opacity: START_OPACITY, transform: [{ translateY: isMotionReduced ? 0 : distance }] },
+      to: { opacity: 1, transform: [{ translateY: 0 }] }
+    },
+    animationDuration: isMotionReduced ? durations.reducedMotion : duration,
+    animationDelay: isMotionReduced ? 0 : delay,
+    animationTimingFunction: "ease-out",
+    animationFillMode: "backwards"
+  };
 }
 
 /** Returns the style with which a mounted Animated.View fades in whenever content changes. */
@@ -38,7 +38,7 @@ export function useCrossFadeStyle(content) {
   const opacity = useSharedValue(1);
 
   useLayoutEffect(() => {
-    opacity.set(0);
+    opacity.set(START_OPACITY);
     opacity.set(withTiming(1, { duration, reduceMotion: ReduceMotion.Never }));
   }, [content, duration, opacity]);
 
@@ -52,19 +52,16 @@ export function useCrossFadeStyle(content) {
 export function useCollapseStyle(height) {
   const { isMotionReduced } = useTheme();
 
-  return useMemo(
-    () => ({
-      overflow: "hidden",
-      animationName: {
-        from: { opacity: 1, maxHeight: height },
-        to: { opacity: 0, maxHeight: isMotionReduced ? height : 0 }
-      },
-      animationDuration: isMotionReduced ? durations.reducedMotion : durations.cardCollapse,
-      animationDelay: durations.sheet,
-      animationFillMode: "forwards"
-    }),
-    [height, isMotionReduced]
-  );
+  return {
+    overflow: "hidden",
+    animationName: {
+      from: { opacity: 1, maxHeight: height },
+      to: { opacity: 0, maxHeight: isMotionReduced ? height : 0 }
+    },
+    animationDuration: isMotionReduced ? durations.reducedMotion : durations.cardCollapse,
+    animationDelay: durations.sheet,
+    animationFillMode: "forwards"
+  };
 }
 
 /** Returns a shared value that repeats from 0 to 1. It stays 0 under Reduce Motion. */

@@ -1,5 +1,4 @@
 import { useQuery } from "@tanstack/react-query";
-import { useCallback } from "react";
 
 import { DEVICE_QUERY_ROOT } from "../api/queryClient";
 import { useServices } from "../contexts/ServicesContext";
@@ -16,13 +15,10 @@ export function usePreference(name, defaultValue) {
     gcTime: Infinity
   });
 
-  const setValue = useCallback(
-    async (value) => {
-      await savePreference(keyValueStore, name, value);
-      queryClient.setQueryData([DEVICE_QUERY_ROOT, "preference", name], value);
-    },
-    [keyValueStore, queryClient, name]
-  );
+  async function setValue(value) {
+    await savePreference(keyValueStore, name, value);
+    queryClient.setQueryData([DEVICE_QUERY_ROOT, "preference", name], value);
+  }
 
   return { value: data ?? defaultValue, setValue, isLoading: isPending };
 }

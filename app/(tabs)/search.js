@@ -1,4 +1,4 @@
-import { memo, useRef } from "react";
+import { useRef } from "react";
 
 import Screen from "../../components/common/Screen";
 import QuestionField from "../../components/search/QuestionField";
@@ -6,7 +6,7 @@ import SearchBody from "../../components/search/SearchBody";
 import SearchHeader from "../../components/search/SearchHeader";
 import { useQuestionForm } from "../../hooks/search";
 
-function SearchScreen() {
+export default function SearchScreen() {
   const form = useQuestionForm();
   const inputRef = useRef(null);
 
@@ -19,6 +19,3 @@ function SearchScreen() {
     </Screen>
   );
 }
-
-// The router re-renders hidden tabs when another route closes.
-export default memo(SearchScreen);

@@ -1,10 +1,9 @@
-import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { iconSizes } from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 
 /** A decorative Lucide icon. color is the name of a color token. */
-function Icon({
+export default function Icon({
   icon: LucideIcon,
   size = iconSizes.row,
   color = "textSecondary",
@@ -21,8 +20,6 @@ function Icon({
     />
   );
 }
-
-export default memo(Icon);
 
 const styles = StyleSheet.create({
   icon: { flexShrink: 0 }

@@ -1,5 +1,4 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "../../constants/theme";
 import { formatDottedDate } from "../../utils/dateFormat";
@@ -16,7 +15,7 @@ import EntryMetadata from "./EntryMetadata";
  * A row that opens entry. highlightRanges marks parts of the note (see HighlightedText).
  * Under a heading that already gives the date, showsTime replaces the date with the time.
  */
-function CompactEntryCard({ entry, highlightRanges, showsTime = false, style }) {
+export default function CompactEntryCard({ entry, highlightRanges, showsTime = false, style }) {
   return (
     <Card
       accessibilityLabel={formatEntryLabel(entry)}
@@ -43,8 +42,6 @@ function CompactEntryCard({ entry, highlightRanges, showsTime = false, style }) 
     </Card>
   );
 }
-
-export default memo(CompactEntryCard);
 
 const styles = StyleSheet.create({
   card: {

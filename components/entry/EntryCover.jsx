@@ -1,5 +1,4 @@
 import PenLine from "lucide-react-native/icons/pen-line";
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { iconSizes, tones } from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
@@ -8,7 +7,7 @@ import Icon from "../common/Icon";
 import EntryPhoto from "../photo/EntryPhoto";
 
 /** The entry's first photo or, when it has none, a pen in tone. */
-function EntryCover({ entry, tone = "neutral", style }) {
+export default function EntryCover({ entry, tone = "neutral", style }) {
   const { colors } = useTheme();
   if (hasPhotos(entry)) return <EntryPhoto photoId={entry.photoIds[0]} style={style} />;
 
@@ -18,8 +17,6 @@ function EntryCover({ entry, tone = "neutral", style }) {
     </View>
   );
 }
-
-export default memo(EntryCover);
 
 const styles = StyleSheet.create({
   cover: { alignItems: "center", justifyContent: "center" }

@@ -1,6 +1,5 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useMemo } from "react";
 import { MD3DarkTheme, MD3LightTheme, PaperProvider } from "react-native-paper";
 import { useTheme } from "../../contexts/ThemeContext";
 
@@ -9,16 +8,9 @@ const mergeColors = (theme, colors) => ({ ...theme, colors: { ...theme.colors, .
 /** Applies the app's colors to Paper, the navigators and the status bar. */
 export default function LibraryThemeProvider({ children }) {
   const { colors, isDark } = useTheme();
-  const { paperTheme, navigationTheme } = useMemo(
-    () => ({
-      paperTheme: mergeColors(isDark ? MD3DarkTheme : MD3LightTheme, {
-        ...colors,
-        outlineVariant: colors.border
-      }),
-      navigationTheme: mergeColors(isDark ? DarkTheme : DefaultTheme, colors)
-    }),
-    [colors, isDark]
-  );
+  const paperColors = { ...colors, outlineVariant: colors.border };
+  const paperTheme = mergeColors(isDark ? MD3DarkTheme : MD3LightTheme, paperColors);
+  const navigationTheme = mergeColors(isDark ? DarkTheme : DefaultTheme, colors);
 
   return (
     <PaperProvider theme={paperTheme}>

@@ -1,5 +1,4 @@
 import Plus from "lucide-react-native/icons/plus";
-import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { sizes, spacing } from "../../constants/theme";
 import { useThemedStyles } from "../../contexts/ThemeContext";
@@ -9,7 +8,7 @@ import RoundButton from "../common/RoundButton";
 /** The bottom padding that lets a list's last item scroll clear of the button. */
 export const COMPOSE_BUTTON_CLEARANCE = sizes.floatingButton + 2 * spacing.lg;
 
-function ComposeButton() {
+export default function ComposeButton() {
   const styles = useThemedStyles(createStyles);
 
   return (
@@ -24,8 +23,6 @@ function ComposeButton() {
     />
   );
 }
-
-export default memo(ComposeButton);
 
 const createStyles = ({ shadows }) =>
   StyleSheet.create({

@@ -1,5 +1,4 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "../../constants/theme";
 import { CompactTextProvider } from "../../contexts/FontScaleContext";
@@ -14,7 +13,7 @@ import PressableScale from "../common/PressableScale";
 import EntryCover from "../entry/EntryCover";
 import PhotoFrame from "../photo/PhotoFrame";
 
-function OnThisDayCard({ entry, label }) {
+export default function OnThisDayCard({ entry, label }) {
   const styles = useThemedStyles(createStyles);
 
   return (
@@ -47,8 +46,6 @@ function OnThisDayCard({ entry, label }) {
     </PressableScale>
   );
 }
-
-export default memo(OnThisDayCard);
 
 const createStyles = ({ colors }) =>
   StyleSheet.create({

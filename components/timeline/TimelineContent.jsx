@@ -1,4 +1,4 @@
-import { memo, useMemo } from "react";
+import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 import { useCrossFadeStyle } from "../../hooks/motion";
@@ -13,7 +13,7 @@ import NoFilterMatches from "./NoFilterMatches";
 const VIEWS_BY_MODE = { list: EntryList, calendar: EntryCalendar, grid: PhotoGrid };
 
 /** The entries that match the filter, in the selected mode. */
-function TimelineContent({ entries, savedEntry, isCelebrating }) {
+export default function TimelineContent({ entries, savedEntry, isCelebrating }) {
   const { mode, filter, isFiltered } = useTimelineParams();
   const crossFade = useCrossFadeStyle(JSON.stringify([mode, filter]));
   const matches = useMemo(() => filterEntries(entries, filter), [entries, filter]);
@@ -32,8 +32,6 @@ function TimelineContent({ entries, savedEntry, isCelebrating }) {
     </>
   );
 }
-
-export default memo(TimelineContent);
 
 const styles = StyleSheet.create({
   view: { flex: 1 }

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { maxFontScales, sizes, spacing } from "../../constants/theme";
 import { useCurrentHour, useToday } from "../../hooks/clock";
@@ -20,7 +19,7 @@ function getPose(isCelebrating, isOnline) {
   return isOnline ? "default" : "sleeping";
 }
 
-function TimelineHeader({ mode, hasModeControl, isCelebrating, onSelectMode }) {
+export default function TimelineHeader({ mode, hasModeControl, isCelebrating, onSelectMode }) {
   const today = useToday();
   const hour = useCurrentHour();
   const isOnline = useIsOnline();
@@ -58,8 +57,6 @@ function TimelineHeader({ mode, hasModeControl, isCelebrating, onSelectMode }) {
     </View>
   );
 }
-
-export default memo(TimelineHeader);
 
 const styles = StyleSheet.create({
   header: {
