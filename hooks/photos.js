@@ -1,5 +1,5 @@
-import { useQueries } from "@tanstack/react-query";
-import { useMemo, useSyncExternalStore } from "react";
+import { useQuery } from "@tanstack/react-query";
+import { useSyncExternalStore } from "react";
 
 import { useDiaryData } from "../contexts/SessionContext";
 import { getAccountQueryOptions } from "../sync/accountQuery";
@@ -8,68 +8,62 @@ function isPhotoLimitReached({ photoCount, photoLimit }) {
   return photoLimit !== null && photoCount >= photoLimit;
 }
 
-/** Unlike a disabled useQuery, creates no query or observer: a screen mounts dozens of photos. */
-function useOptionalQuery(isNeeded, options) {
-  return useQueries({ queries: isNeeded ? [options] : [] })[0] ?? {};
+/** state is a parameter so that each change repeats the lookup: an upload moves the file. */
+function findStoredPhoto(photoStorage, id, size, state) {
+  return {
+    id,
+    size,
+    state,
+    uri: photoStorage.getPhotoUri(id, size),
+    thumbnailUri: size === "full" ? photoStorage.getPhotoUri(id, "thumbnail") : null
+  };
 }
 
 /**
- * Returns an image source for a photo of an entry or a draft, downloading it on first use.
- *
- * "notUploaded": another phone holds the only copy. "blocked": the free plan's limit holds the
- * upload; source is set on the phone that has the file. "unavailable": offline, or the download
- * failed. A cached thumbnail stands in for a full-size photo until that is downloaded.
+ * Returns what this phone holds of a photo. uri is null without a file of that size. state is
+ * "uploaded", "pending", "blocked" (the free plan's limit holds the upload) or "notUploaded"
+ * (another phone has the only copy).
  *
  * @param {"thumbnail" | "full"} size
- * @returns {{ status: "ready" | "loading" | "notUploaded" | "blocked" | "unavailable",
- *   source: { uri: string } | null }}
  */
-export function usePhotoSource(photoId, size) {
-  const { apiClient, entryStore, photoStorage, photoDownloader } = useDiaryData();
-  const photoState = useSyncExternalStore(entryStore.subscribe, () =>
-    entryStore.getPhotoState(photoId)
-  );
-  const { data: isAtLimit } = useOptionalQuery(photoState === "notUploaded", {
-    ...getAccountQueryOptions(apiClient),
-    select: isPhotoLimitReached,
-    enabled: false
-  });
+export function useStoredPhoto(photoId, size) {
+  const { entryStore, photoStorage } = useDiaryData();
+  const state = useSyncExternalStore(entryStore.subscribe, () => entryStore.getPhotoState(photoId));
+  return findStoredPhoto(photoStorage, photoId, size, state);
+}
 
-  // The file moves when its upload completes, so the lookup is repeated for each photoState.
-  const { storedUri, thumbnailUri, needsDownload } = useMemo(() => {
-    const uri = photoStorage.getPhotoUri(photoId, size);
-    return {
-      storedUri: uri,
-      thumbnailUri: size === "full" ? photoStorage.getPhotoUri(photoId, "thumbnail") : null,
-      needsDownload: uri === null && photoState === "uploaded"
-    };
-  }, [photoStorage, photoId, size, photoState]);
-
-  const download = useOptionalQuery(needsDownload, {
-    queryKey: ["photo", photoId, size],
-    queryFn: ({ signal }) => photoDownloader.cachePhoto(photoId, size, { signal }),
+/**
+ * Downloads an uploaded photo, a result of useStoredPhoto. A cached thumbnail stands in for a
+ * full-size photo meanwhile. "unavailable" means that the phone is offline or the download failed.
+ *
+ * @returns {{ uri: string | null, status: "ready" | "loading" | "unavailable" }}
+ */
+export function usePhotoDownload({ id, size, thumbnailUri }) {
+  const { photoDownloader } = useDiaryData();
+  const { data: uri = thumbnailUri, isFetching } = useQuery({
+    queryKey: ["photo", id, size],
+    queryFn: ({ signal }) => photoDownloader.cachePhoto(id, size, { signal }),
     staleTime: Infinity,
     gcTime: 0
   });
 
-  const uri = storedUri ?? download.data ?? thumbnailUri;
-  const source = useMemo(() => (uri ? { uri } : null), [uri]);
+  if (uri) return { uri, status: "ready" };
+  return { uri, status: isFetching ? "loading" : "unavailable" };
+}
 
-  if (photoState === "blocked") return { status: "blocked", source };
-  if (source) return { status: "ready", source };
-  if (photoState === "notUploaded") return { status: isAtLimit ? "blocked" : photoState, source };
-  return { status: download.isFetching ? "loading" : "unavailable", source };
+/** Reads the cached account without refetching it. */
+export function useIsPhotoLimitReached() {
+  const { apiClient } = useDiaryData();
+  const options = getAccountQueryOptions(apiClient);
+  return useQuery({ ...options, select: isPhotoLimitReached, enabled: false }).data;
 }
 
 /** The account's durable storage for photos that are not uploaded yet. */
 export function usePhotoFiles() {
   const { entryStore, photoStorage } = useDiaryData();
-  return useMemo(
-    () => ({
-      storePhoto: photoStorage.storePhoto,
-      getPhotoUri: (photoId) => photoStorage.getPhotoUri(photoId),
-      deletePhoto: entryStore.discardPhoto
-    }),
-    [entryStore, photoStorage]
-  );
+  return {
+    storePhoto: photoStorage.storePhoto,
+    getPhotoUri: (photoId) => photoStorage.getPhotoUri(photoId),
+    deletePhoto: entryStore.discardPhoto
+  };
 }
