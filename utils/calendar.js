@@ -5,7 +5,6 @@ import { getDaysInMonth } from "date-fns/getDaysInMonth";
 import { parseISO } from "date-fns/parseISO";
 import { formatIsoDate, formatWeekday } from "./dateFormat";
 
-const DAYS_PER_WEEK = 7;
 const SUNDAY = 0;
 const SATURDAY = 6;
 
@@ -28,19 +27,10 @@ function listNumberedKeys(prefix, length) {
 
 export const listMonths = (year) => listNumberedKeys(year, 12);
 
-/** Returns the month's weeks, Sunday first, with null for each day outside the month. */
-export function listWeeks(month) {
-  const firstDay = parseISO(month);
-  const dates = listNumberedKeys(month, getDaysInMonth(firstDay));
-  const cells = [...Array(firstDay.getDay()).fill(null), ...dates];
+export const listDates = (month) => listNumberedKeys(month, getDaysInMonth(parseISO(month)));
 
-  return Array.from({ length: Math.ceil(cells.length / DAYS_PER_WEEK) }, (_, weekIndex) =>
-    Array.from(
-      { length: DAYS_PER_WEEK },
-      (_, weekday) => cells[weekIndex * DAYS_PER_WEEK + weekday] ?? null
-    )
-  );
-}
+/** Returns 0 for Sunday. A month has the weekday of its first day. */
+export const getWeekday = (dateOrMonth) => new Date(dateOrMonth).getUTCDay();
 
 /** Returns the name that Japanese calendars print for the national holiday on date, or null. */
 export function getHolidayName(date) {
@@ -68,5 +58,5 @@ export function getWeekdayColor(weekday, defaultColor) {
 
 /** Returns the color token for date. A national holiday has the color of Sunday. */
 export function getDateColor(date, defaultColor) {
-  return getWeekdayColor(getHolidayName(date) ? SUNDAY : parseISO(date).getDay(), defaultColor);
+  return getWeekdayColor(getHolidayName(date) ? SUNDAY : getWeekday(date), defaultColor);
 }

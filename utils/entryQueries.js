@@ -5,18 +5,32 @@ const RELATED_ENTRY_COUNT = 3;
 
 export const hasPhotos = (entry) => entry.photoIds.length > 0;
 
+/** Returns the first index that satisfies isReached, which must hold for all later entries too. */
+function bisectEntries(entries, isReached) {
+  let low = 0;
+  let high = entries.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (isReached(entries[middle])) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
 /** period is a year ("2026"), a month ("2026-09") or a day ("2026-09-26"). */
 export function listEntriesInPeriod(entries, period) {
-  return entries.filter((entry) => entry.localDate.startsWith(period));
+  const getPeriod = (entry) => entry.localDate.slice(0, period.length);
+  return entries.slice(
+    bisectEntries(entries, (entry) => getPeriod(entry) <= period),
+    bisectEntries(entries, (entry) => getPeriod(entry) < period)
+  );
 }
 
 export function filterEntries(entries, { tag, month, isFavoriteOnly }) {
-  return entries.filter(
-    (entry) =>
-      (!tag || entry.tags.includes(tag)) &&
-      (!month || entry.localDate.startsWith(month)) &&
-      (!isFavoriteOnly || entry.isFavorite)
-  );
+  let matches = month ? listEntriesInPeriod(entries, month) : entries;
+  if (isFavoriteOnly) matches = matches.filter((entry) => entry.isFavorite);
+  if (tag) matches = matches.filter((entry) => entry.tags.includes(tag));
+  return matches;
 }
 
 /** Returns a Map from each `getKey(entry)` to its entries, both in their original order. */
@@ -28,6 +42,10 @@ export function groupEntries(entries, getKey) {
     groups.get(key).push(entry);
   }
   return groups;
+}
+
+export function groupEntriesByDate(entries, month) {
+  return groupEntries(listEntriesInPeriod(entries, month), (entry) => entry.localDate);
 }
 
 /** Orders entries by how well they represent a period: photos first, then favorites. */

@@ -1,27 +1,34 @@
-import { useMemo, useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { useDeferredValue, useRef, useState } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated from "react-native-reanimated";
 import { spacing } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import { useToday } from "../../hooks/clock";
 import { useCrossFadeStyle } from "../../hooks/motion";
 import { getMonth, shiftMonth } from "../../utils/calendar";
-import { formatJapaneseMonth } from "../../utils/dateFormat";
-import { groupEntries, listEntriesInPeriod } from "../../utils/entryQueries";
-import { openCompose, openRecap } from "../../utils/navigation";
-import Banner from "../common/Banner";
-import Button from "../common/Button";
-import CompactEntryCard from "../entry/CompactEntryCard";
+import { groupEntriesByDate, listEntriesInPeriod } from "../../utils/entryQueries";
+import { openCompose } from "../../utils/navigation";
 import { COMPOSE_BUTTON_CLEARANCE } from "../timeline/ComposeButton";
-import DayHeader from "../timeline/DayHeader";
 import SyncRefreshControl from "../timeline/SyncRefreshControl";
-import MonthCard from "./MonthCard";
 import MonthHeader from "./MonthHeader";
+import MonthPage from "./MonthPage";
 import MonthPickerSheet from "./MonthPickerSheet";
+
+// A shorter window has to scroll to show the selected day's first entry.
+const REQUIRED_WINDOW_HEIGHT = 800;
+
+/** Returns month and, from a background render on, its neighbors, which a step then only reveals. */
+function useMountedMonths(month) {
+  const centerMonth = useDeferredValue(month, null);
+  const months = centerMonth ? [-1, 0, 1].map((count) => shiftMonth(centerMonth, count)) : [];
+  return months.includes(month) ? months : [month];
+}
 
 export default function EntryCalendar({ entries, savedEntry }) {
   const { haptics } = useServices();
   const today = useToday();
+  const scrollRef = useRef(null);
+  const missingHeight = REQUIRED_WINDOW_HEIGHT - useWindowDimensions().height;
   // A day, or a month whose newest day with entries is then selected.
   const [selection, setSelection] = useState(today);
   const [revealedEntry, setRevealedEntry] = useState(savedEntry);
@@ -35,13 +42,10 @@ export default function EntryCalendar({ entries, savedEntry }) {
   const month = getMonth(selection);
   // After travel across time zones, the newest entry's own date can be later than today.
   const lastMonth = getMonth(entries[0].localDate > today ? entries[0].localDate : today);
-  const entriesByDate = useMemo(
-    () => groupEntries(listEntriesInPeriod(entries, month), (entry) => entry.localDate),
-    [entries, month]
+  const mountedMonths = useMountedMonths(month).filter(
+    (pageMonth) => pageMonth <= lastMonth || pageMonth === month
   );
-  const [newestDate] = entriesByDate.keys();
-  const selectedDate = entriesByDate.has(selection) ? selection : newestDate;
-  const crossFade = useCrossFadeStyle(selectedDate);
+  const crossFade = useCrossFadeStyle(month);
 
   const selectMonth = (newMonth) => {
     if (newMonth > lastMonth) return;
@@ -49,56 +53,45 @@ export default function EntryCalendar({ entries, savedEntry }) {
     setSelection(newMonth);
     setIsPickerVisible(false);
   };
-  const stepMonth = (monthCount) => selectMonth(shiftMonth(month, monthCount));
-  const selectDate = (date) => {
+  const pressDate = (date) => {
     haptics.playSelection();
-    if (entriesByDate.has(date)) setSelection(date);
-    else openCompose({ date });
+    if (listEntriesInPeriod(entries, date).length === 0) return openCompose({ date });
+    setSelection(date);
+    if (missingHeight > 0) scrollRef.current.scrollTo({ y: missingHeight });
   };
 
   return (
-    <ScrollView refreshControl={<SyncRefreshControl />} contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={scrollRef}
+      refreshControl={<SyncRefreshControl />}
+      contentContainerStyle={styles.content}
+    >
       <MonthHeader
         month={month}
-        dayCount={entriesByDate.size}
+        dayCount={groupEntriesByDate(entries, month).size}
         hasNext={month < lastMonth}
-        onStep={stepMonth}
+        onStep={(monthCount) => selectMonth(shiftMonth(month, monthCount))}
         onOpenPicker={() => setIsPickerVisible(true)}
       />
-      <MonthCard
-        month={month}
-        today={today}
-        selectedDate={selectedDate}
-        entriesByDate={entriesByDate}
-        onSelectDate={selectDate}
-        onStep={stepMonth}
-      />
-      {selectedDate ? (
-        <Animated.View style={[styles.details, crossFade]}>
-          <DayHeader date={selectedDate} today={today} />
-          <View style={styles.entries}>
-            {entriesByDate.get(selectedDate).map((entry, index) => (
-              // Index keys let another day reuse the cards.
-              <CompactEntryCard key={index} entry={entry} showsTime />
-            ))}
-            <Button
-              label={`${formatJapaneseMonth(month)}のふりかえりを見る`}
-              variant="tonal"
-              size="small"
-              style={styles.recapButton}
-              onPress={() => openRecap(month)}
+      <Animated.View style={crossFade}>
+        {mountedMonths.map((pageMonth) => (
+          <View
+            key={pageMonth}
+            aria-hidden={pageMonth !== month}
+            collapsable={false}
+            style={pageMonth !== month && styles.hiddenPage}
+          >
+            <MonthPage
+              month={pageMonth}
+              entries={entries}
+              today={today}
+              pressedDate={selection.startsWith(`${pageMonth}-`) ? selection : undefined}
+              onPressDate={pressDate}
+              onSelectMonth={selectMonth}
             />
           </View>
-        </Animated.View>
-      ) : (
-        <Banner
-          pose="default"
-          tone="neutral"
-          title="この月のひとこまはありません"
-          message="日付をえらんで、のこせます。"
-          style={styles.details}
-        />
-      )}
+        ))}
+      </Animated.View>
       <MonthPickerSheet
         isVisible={isPickerVisible}
         entries={entries}
@@ -113,7 +106,6 @@ export default function EntryCalendar({ entries, savedEntry }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.md, paddingBottom: COMPOSE_BUTTON_CLEARANCE },
-  details: { marginTop: 10, marginHorizontal: spacing.sm },
-  entries: { gap: spacing.sm },
-  recapButton: { marginTop: spacing.lg }
+  // Unlike `display: none`, this keeps the page's views and their layout.
+  hiddenPage: { height: 0, overflow: "hidden", opacity: 0 }
 });

@@ -4,47 +4,35 @@ import Animated, { useSharedValue } from "react-native-reanimated";
 import { maxFontScales, spacing } from "../../constants/theme";
 import { useIsNarrow } from "../../hooks/layout";
 import { useCrossFadeStyle } from "../../hooks/motion";
-import {
-  formatDayName,
-  getDateColor,
-  getDayOfMonth,
-  getWeekdayColor,
-  listWeeks
-} from "../../utils/calendar";
-import { formatJapaneseDate } from "../../utils/dateFormat";
+import { getWeekdayColor, shiftMonth } from "../../utils/calendar";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
-import PeriodCell from "./PeriodCell";
+import MonthDays from "./MonthDays";
 
 const WEEKDAY_NAMES = [..."日月火水木金土"];
 const SWIPE_DISTANCE = 48;
 
-/** A month's days. A horizontal swipe calls onStep with -1 or 1. */
-export default function MonthCard({
-  month,
-  today,
-  selectedDate,
-  entriesByDate,
-  onSelectDate,
-  onStep
-}) {
+/** A month's days. A horizontal swipe selects the adjacent month. */
+export default function MonthCard({ month, onPressDate, onSelectMonth, ...daysProps }) {
   const isNarrow = useIsNarrow();
   const crossFade = useCrossFadeStyle(month);
   const isSwiping = useSharedValue(false);
 
   const swipeGesture = Gesture.Pan()
-    .withTestId("month-swipe")
+    .withTestId(`month-swipe-${month}`)
     .activeOffsetX([-spacing.lg, spacing.lg])
     .failOffsetY([-spacing.lg, spacing.lg])
     .runOnJS(true)
     .onStart(() => isSwiping.set(true))
     .onEnd(({ translationX }) => {
-      if (Math.abs(translationX) > SWIPE_DISTANCE) onStep(-Math.sign(translationX));
+      if (Math.abs(translationX) > SWIPE_DISTANCE) {
+        onSelectMonth(shiftMonth(month, -Math.sign(translationX)));
+      }
       // The release that ends a swipe must not also press the day on which it began.
       setTimeout(() => isSwiping.set(false));
     });
   const pressDate = (date) => {
-    if (!isSwiping.get()) onSelectDate(date);
+    if (!isSwiping.get()) onPressDate(date);
   };
 
   return (
@@ -58,50 +46,17 @@ export default function MonthCard({
               color={getWeekdayColor(weekday, "textSecondary")}
               align="center"
               maxFontSizeMultiplier={maxFontScales.compact}
-              style={[styles.column, styles.weekdayName]}
+              style={styles.weekdayName}
             >
               {name}
             </AppText>
           ))}
         </View>
         <Animated.View style={crossFade}>
-          {listWeeks(month).map((dates, weekIndex) => (
-            <View key={weekIndex} style={styles.week}>
-              {dates.map((date, weekday) => (
-                <View key={weekday} style={styles.column}>
-                  {date && (
-                    <DayCell
-                      date={date}
-                      entries={entriesByDate.get(date)}
-                      coverHeight={isNarrow ? 36 : 48}
-                      isFuture={date > today}
-                      isToday={date === today}
-                      isSelected={date === selectedDate}
-                      onPress={() => pressDate(date)}
-                    />
-                  )}
-                </View>
-              ))}
-            </View>
-          ))}
+          <MonthDays month={month} onPressDate={pressDate} {...daysProps} />
         </Animated.View>
       </Card>
     </GestureDetector>
-  );
-}
-
-function DayCell({ date, entries, isFuture, ...cellProps }) {
-  return (
-    <PeriodCell
-      name={`${formatJapaneseDate(date)} ${formatDayName(date)}`}
-      caption={getDayOfMonth(date)}
-      captionVariant="numeralS"
-      captionColor={getDateColor(date, isFuture ? "textSecondary" : "textPrimary")}
-      entries={entries}
-      disabled={isFuture && !entries}
-      accessibilityHint={entries || isFuture ? undefined : "この日のひとこまをのこします"}
-      {...cellProps}
-    />
   );
 }
 
@@ -110,6 +65,5 @@ const styles = StyleSheet.create({
   // Seven 44-point columns need 308 of a 320-point screen.
   narrowCard: { marginHorizontal: -spacing.sm, paddingHorizontal: 2 },
   week: { flexDirection: "row" },
-  column: { flex: 1 },
-  weekdayName: { paddingTop: spacing.xs, paddingBottom: spacing.sm }
+  weekdayName: { flex: 1, paddingTop: spacing.xs, paddingBottom: spacing.sm }
 });

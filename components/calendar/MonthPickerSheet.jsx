@@ -1,6 +1,6 @@
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { radii, spacing } from "../../constants/theme";
+import { spacing } from "../../constants/theme";
 import { getMonth, getYear, listMonths } from "../../utils/calendar";
 import { formatJapaneseMonth, formatJapaneseYearMonth } from "../../utils/dateFormat";
 import { groupEntries, listEntriesInPeriod } from "../../utils/entryQueries";
@@ -50,8 +50,7 @@ function MonthOptions({ entries, selectedMonth, lastMonth, onSelect }) {
               captionColor={month > lastMonth ? "textSecondary" : "textPrimary"}
               captionStyle={styles.caption}
               entries={entriesByMonth.get(month)}
-              coverHeight={72}
-              radius={radii.medium}
+              size="month"
               isSelected={month === selectedMonth}
               disabled={month > lastMonth}
               onPress={() => onSelect(month)}

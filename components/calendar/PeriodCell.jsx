@@ -10,44 +10,63 @@ import EntryCover from "../entry/EntryCover";
 
 const OUTLINE_WIDTH = 2;
 
-/** A day of the calendar or a month of the picker: the cover of its entries above a caption. */
+function createSizeStyles(coverHeight, radius) {
+  return StyleSheet.create({
+    outline: { padding: OUTLINE_WIDTH, borderRadius: radius + OUTLINE_WIDTH },
+    cell: { overflow: "hidden", paddingTop: coverHeight, borderRadius: radius },
+    cover: {
+      position: "absolute",
+      top: 0,
+      right: 0,
+      left: 0,
+      alignItems: "center",
+      justifyContent: "center",
+      height: coverHeight
+    }
+  });
+}
+
+const STYLES_BY_SIZE = {
+  narrowDay: createSizeStyles(36, radii.small),
+  day: createSizeStyles(48, radii.small),
+  month: createSizeStyles(72, radii.medium)
+};
+
+/**
+ * A day of the calendar or a month of the picker: the cover of its entries above a caption.
+ * size is "narrowDay", "day" or "month".
+ */
 export default function PeriodCell({
   name,
+  size,
   caption,
   captionVariant,
   captionColor,
   captionStyle,
-  entries = [],
-  coverHeight,
-  radius = radii.small,
+  entries,
   isSelected,
   isToday = false,
+  style,
   ...pressableProps
 }) {
   const styles = useThemedStyles(createStyles);
-  const coverEntry = findCoverEntry(entries);
-  const fill = coverEntry && (hasPhotos(coverEntry) ? styles.photoFill : styles.noteFill);
+  const { outline, cell, cover } = STYLES_BY_SIZE[size];
+  const coverEntry = entries && findCoverEntry(entries);
 
   return (
     <PressableScale
       accessibilityLabel={coverEntry ? `${name}、${entries.length}件` : name}
       aria-selected={isSelected}
-      style={[
-        styles.outline,
-        { borderRadius: radius + OUTLINE_WIDTH },
-        isSelected && styles.selectedFill
-      ]}
+      style={[outline, isSelected && styles.selectedFill, style]}
       {...pressableProps}
     >
-      <View
-        style={[styles.cell, { borderRadius: radius }, fill, isSelected && styles.selectedFill]}
-      >
-        <View style={[styles.cover, { height: coverHeight }]}>
-          {isToday && !coverEntry && <Icon icon={Plus} color="primary" />}
-          {coverEntry && (
-            <EntryCover entry={coverEntry} tone="tonal" style={StyleSheet.absoluteFill} />
-          )}
-        </View>
+      <View style={[cell, styles[getFillName(coverEntry, isSelected)]]}>
+        {coverEntry && <EntryCover entry={coverEntry} tone="tonal" style={cover} />}
+        {isToday && !coverEntry && (
+          <View style={cover}>
+            <Icon icon={Plus} color="primary" />
+          </View>
+        )}
         <AppText
           variant={captionVariant}
           color={isSelected ? "onPrimary" : captionColor}
@@ -62,11 +81,15 @@ export default function PeriodCell({
   );
 }
 
+function getFillName(coverEntry, isSelected) {
+  if (isSelected) return "selectedFill";
+  if (!coverEntry) return "emptyFill";
+  return hasPhotos(coverEntry) ? "photoFill" : "noteFill";
+}
+
 const createStyles = ({ colors }) =>
   StyleSheet.create({
-    outline: { padding: OUTLINE_WIDTH },
-    cell: { overflow: "hidden", backgroundColor: colors.background },
-    cover: { alignItems: "center", justifyContent: "center" },
+    emptyFill: { backgroundColor: colors.background },
     photoFill: { backgroundColor: colors.surfaceMuted },
     noteFill: { backgroundColor: colors.primaryContainer },
     selectedFill: { backgroundColor: colors.primary }

@@ -2,7 +2,8 @@ import {
   filterEntries,
   findCoverEntry,
   findOnThisDay,
-  findRelatedEntries
+  findRelatedEntries,
+  listEntriesInPeriod
 } from "../../utils/entryQueries";
 import { buildEntry, buildEntryOn } from "../support/factories";
 
@@ -27,6 +28,21 @@ describe("findOnThisDay", () => {
   ])("ignores %s", (_, dates, today) => {
     expect(findOnThisDay(buildDiary(dates), today)).toBeNull();
   });
+});
+
+test.each([
+  ["2026", ["2026-10-01", "2026-09-30", "2026-09-30", "2026-09-01"]],
+  ["2026-09", ["2026-09-30", "2026-09-30", "2026-09-01"]],
+  ["2025-12-31", ["2025-12-31"]],
+  ["2026-08", []],
+  ["2027", []]
+])("listEntriesInPeriod(%s) has the dates %j", (period, expectedDates) => {
+  const dates = ["2026-10-01", "2026-09-30", "2026-09-30", "2026-09-01", "2025-12-31"];
+  const entries = dates.map((localDate) => ({ localDate }));
+
+  expect(listEntriesInPeriod(entries, period).map(({ localDate }) => localDate)).toEqual(
+    expectedDates
+  );
 });
 
 test("filterEntries requires every active condition", () => {
