@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useMemo, useState, useSyncExternalStore } from "react";
+import { createContext, use, useEffect, useState, useSyncExternalStore } from "react";
 
 import { createSessionManager } from "../sync/sessionManager";
 import { useServices } from "./ServicesContext";
@@ -21,11 +21,9 @@ export function SessionProvider({ children }) {
     };
   }, [manager]);
 
-  const session = useMemo(() => {
-    const { signIn, signOut, expireSession } = manager;
-    const userId = status === "signedIn" ? diary.userId : null;
-    return { status, userId, isSessionExpired, signIn, signOut, expireSession };
-  }, [manager, status, diary, isSessionExpired]);
+  const { signIn, signOut, expireSession } = manager;
+  const userId = status === "signedIn" ? diary.userId : null;
+  const session = { status, userId, isSessionExpired, signIn, signOut, expireSession };
 
   return (
     <SessionContext value={session}>
@@ -46,9 +44,4 @@ export function useDiaryData() {
 
 export function useApiClient() {
   return useDiaryData().apiClient;
-}
-
-/** Returns the account's encrypted JSON values: { getValue, setValue, removeValue }. */
-export function useUserStorage() {
-  return useDiaryData().userStorage;
 }

@@ -1,11 +1,12 @@
 import { router, useNavigation } from "expo-router";
-import { getFocusedRouteNameFromRoute, usePreventRemove } from "expo-router/react-navigation";
+import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { useDiaryData, useUserStorage } from "../contexts/SessionContext";
+import { useDiaryData } from "../contexts/SessionContext";
 import { useToast } from "../contexts/ToastContext";
 import { loadDraft, storeDraft } from "../storage/drafts";
 import { isDraftSaved } from "../utils/draft";
+import { dismissToTimeline } from "../utils/navigation";
 import { usePhotoPreparation } from "./photoCapture";
 
 async function loadUnsavedDraft({ userStorage, entryStore }, kind) {
@@ -30,12 +31,6 @@ export function useStoredDraft(kind) {
   return { storedDraft: result?.draft, isLoading: result?.kind !== kind };
 }
 
-function isAboveTimeline(navigation) {
-  const [rootRoute] = navigation.getState().routes;
-  const tabName = getFocusedRouteNameFromRoute(rootRoute) ?? "index";
-  return rootRoute.name === "(tabs)" && tabName === "index";
-}
-
 /**
  * Keeps `draft` in storage while it has changes, and holds any navigation away from it until the
  * user answers the dialog that `discardDialog` configures.
@@ -43,7 +38,7 @@ function isAboveTimeline(navigation) {
  * @param {{id: string}[]} options.photos Deleted on closing, except those that a saved entry lists.
  */
 export function useDraftProtection({ kind, draft, hasChanges, photos }) {
-  const userStorage = useUserStorage();
+  const { userStorage, entryStore, lastSave } = useDiaryData();
   const { discardPhotos } = usePhotoPreparation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
@@ -63,10 +58,10 @@ export function useDraftProtection({ kind, draft, hasChanges, photos }) {
   // Navigation waits for the render in which usePreventRemove has released the screen.
   const leaveScreen = useEffectEvent(() => {
     discardPhotos(photos);
+    const savedEntry = entryStore.getEntry(exit.savedEntryId);
+    if (savedEntry) lastSave.updateState({ entry: savedEntry });
     if (exit.action) navigation.dispatch(exit.action);
-    // dismissTo would reset Timeline's mode and filter, in which the user found the entry.
-    else if (kind === "edit" && isAboveTimeline(navigation)) router.dismissAll();
-    else router.dismissTo("/");
+    else dismissToTimeline(navigation, { hasNewEntry: kind !== "edit" });
   });
   useEffect(() => {
     if (exit) leaveScreen();
@@ -75,7 +70,9 @@ export function useDraftProtection({ kind, draft, hasChanges, photos }) {
   return {
     hasStorageError,
     isComplete: exit?.action === null,
-    returnToTimeline: () => setExit((current) => current ?? { action: null }),
+    /** Timeline reveals the entry of savedEntryId, if there is one. */
+    returnToTimeline: (savedEntryId) =>
+      setExit((current) => current ?? { action: null, savedEntryId }),
     discardDialog: {
       isVisible: blockedAction !== null && !exit,
       onClose: () => setBlockedAction(null),

@@ -79,14 +79,15 @@ export function useEntryEditor({ entry, date, storedDraft }) {
         { id: draft.entryId, ...buildEntryFields(changes) },
         draft.newPhotos.map(buildPhotoRecord)
       );
-      photos.applyPlaceLookups();
-      haptics.playSuccess();
-      showToast(draft.isNew ? "ひとこまをのこしました" : "ひとこまを保存しました", "success");
-      returnToTimeline();
     } catch {
       showToast(STORAGE_ERROR_MESSAGE, "error");
       setIsSaving(false);
+      return;
     }
+    photos.applyPlaceLookups();
+    haptics.playSuccess();
+    showToast(draft.isNew ? "ひとこまをのこしました" : "ひとこまを保存しました", "success");
+    returnToTimeline(draft.entryId);
   }
 
   async function deleteEntry() {

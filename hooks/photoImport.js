@@ -122,7 +122,7 @@ export function usePhotoImport(storedDraft) {
       if (!(await runBatch("saving", days, saveDay))) return showToast("途中までのこしました");
       haptics.playSuccess();
       showToast(`${days.length}日分をのこしました`, "success");
-      returnToTimeline();
+      returnToTimeline(days[0].entryId);
     } catch {
       showToast(STORAGE_ERROR_MESSAGE, "error");
     }

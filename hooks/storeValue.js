@@ -1,12 +1,10 @@
-import { useSyncExternalStore } from "react";
-
-const skipSubscription = () => () => {};
+import { useMemo, useSyncExternalStore } from "react";
 
 /**
  * Returns one property of an observable state and re-renders only when it changes. While isPaused,
- * a change causes no render; the next render reads the current value.
+ * it keeps the value that the property had when the pause began.
  */
 export function useStoreValue(store, key, { isPaused = false } = {}) {
-  const subscribe = isPaused ? skipSubscription : store.subscribe;
-  return useSyncExternalStore(subscribe, () => store.getState()[key]);
+  const pausedState = useMemo(() => (isPaused ? store.getState() : null), [isPaused, store]);
+  return useSyncExternalStore(store.subscribe, () => (pausedState ?? store.getState())[key]);
 }

@@ -1,24 +1,17 @@
 import { useFocusEffect, useIsFocused } from "expo-router";
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { durations } from "../constants/theme";
+import { useDiaryData } from "../contexts/SessionContext";
+import { useStoreValue } from "./storeValue";
 
 /**
- * Returns savedEntry, the last entry created on this phone since the screen mounted (or null),
- * and isCelebrating, which stays true until the screen has been visible for a moment.
+ * Returns savedEntry, the entry that an editor saved last (or null), and isCelebrating, which stays
+ * true until the screen has been visible for a moment.
  */
-export function useSavedEntry(entries) {
+export function useSavedEntry() {
   const isFocused = useIsFocused();
-  const [mountedAt] = useState(() => new Date().toISOString());
-  const [savedEntry, setSavedEntry] = useState(null);
+  const savedEntry = useStoreValue(useDiaryData().lastSave, "entry");
   const [celebratedEntry, setCelebratedEntry] = useState(null);
-
-  const lastCreatedAt = savedEntry?.createdAt ?? mountedAt;
-  // Only an entry that the server has never stored has no revision.
-  const newEntry = useMemo(
-    () => entries.find((entry) => !entry.revision && entry.createdAt > lastCreatedAt),
-    [entries, lastCreatedAt]
-  );
-  if (newEntry) setSavedEntry(newEntry);
 
   const isCelebrating = isFocused && savedEntry !== celebratedEntry;
   useEffect(() => {

@@ -2,6 +2,7 @@ import { createApiClient } from "../api/client";
 import { removeAccountQueries } from "../api/queryClient";
 import { openPhotoStorage } from "../storage/photoStorage";
 import { listStoredUserIds, openUserStorage, removeCachedValues } from "../storage/userStorage";
+import { createObservableState } from "../utils/observableState";
 import { ACCOUNT_QUERY_KEY, observeAccount, restoreAccountQuery } from "./accountQuery";
 import { openEntryStore } from "./entryStore";
 import { createPhotoDownloader } from "./photoDownloader";
@@ -55,6 +56,8 @@ export async function openDiary(services, { userId, token }, onUnauthorized) {
     entryStore,
     syncScheduler,
     photoDownloader: createPhotoDownloader({ apiClient, photoStorage }),
+    /** The entry that an editor saved last, for Timeline to reveal. */
+    lastSave: createObservableState({ entry: null }),
 
     /** Stops all requests and empties the query cache. Stored data is kept. */
     async closeDiary() {

@@ -1,5 +1,4 @@
-import { usePathname } from "expo-router";
-import { useEffect, useEffectEvent } from "react";
+import { useIsFocused, usePathname } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import Screen from "../../components/common/Screen";
 import ReminderOfferCard from "../../components/reminder/ReminderOfferCard";
@@ -17,20 +16,14 @@ import { useTimelineParams } from "../../hooks/timeline";
 import { useSavedEntry } from "../../hooks/timelineTransitions";
 
 export default function TimelineScreen() {
+  const isFocused = useIsFocused();
+  const pathname = usePathname();
   // Compose has no back gesture that could reveal outdated cards.
-  const { entries, isLoading } = useEntries({ isPaused: usePathname() === "/compose" });
-  const { mode, isFiltered, selectMode, clearFilter } = useTimelineParams();
-  const { savedEntry, isCelebrating } = useSavedEntry(entries);
+  const { entries, isLoading } = useEntries({ isPaused: !isFocused && pathname === "/compose" });
+  const { mode, selectMode } = useTimelineParams();
+  const { savedEntry, isCelebrating } = useSavedEntry();
   const hasEntries = entries.length > 0;
   const isEmpty = !hasEntries && !isLoading;
-
-  // An active filter would hide the entry that the user has just saved.
-  const revealSavedEntry = useEffectEvent(() => {
-    if (isFiltered) clearFilter();
-  });
-  useEffect(() => {
-    if (savedEntry) revealSavedEntry();
-  }, [savedEntry]);
 
   return (
     <Screen

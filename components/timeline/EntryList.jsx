@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useEffect, useEffectEvent, useMemo } from "react";
+import { useDeferredValue, useEffect, useEffectEvent, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "../../constants/theme";
 import { useToday } from "../../hooks/clock";
@@ -12,6 +12,8 @@ import EntryListItem from "./EntryListItem";
 import OnThisDayCard from "./OnThisDayCard";
 import SyncRefreshControl from "./SyncRefreshControl";
 
+const FIRST_SCREEN_CARD_COUNT = 3;
+
 const getEntryKey = (entry) => entry.id;
 const getEntryType = (entry) => (hasPhotos(entry) ? "photo" : "note");
 
@@ -20,6 +22,8 @@ export default function EntryList({ entries, savedEntry, isCelebrating }) {
   const today = useToday();
   const { filter, isFiltered, selectTag } = useTimelineParams();
   const items = useEntriesWithRemoval(entries, filter);
+  // The first frame after a change of filter omits the cards below the screen.
+  const isFirstFrame = useDeferredValue(filter) !== filter;
   const hasFavorites = useMemo(() => entries.some((entry) => entry.isFavorite), [entries]);
   // The newest months alone look like a diary in its first year, which selects another entry.
   const isCacheLoaded = useIsCacheLoaded();
@@ -31,11 +35,11 @@ export default function EntryList({ entries, savedEntry, isCelebrating }) {
   const scrollToSavedEntry = useEffectEvent(() => {
     const index = items.findIndex(({ id }) => id === savedEntry.id);
     if (index > 0) listRef.current.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-    else listRef.current.scrollToTop();
+    if (index === 0) listRef.current.scrollToTop();
   });
   useEffect(() => {
-    if (isCelebrating) scrollToSavedEntry();
-  }, [isCelebrating]);
+    if (isCelebrating && !isFirstFrame) scrollToSavedEntry();
+  }, [isCelebrating, isFirstFrame]);
 
   const renderItem = ({ item: entry, index }) => (
     <EntryListItem
@@ -54,7 +58,7 @@ export default function EntryList({ entries, savedEntry, isCelebrating }) {
     <FlashList
       ref={listRef}
       testID="entry-list"
-      data={items}
+      data={isFirstFrame ? items.slice(0, FIRST_SCREEN_CARD_COUNT) : items}
       renderItem={renderItem}
       keyExtractor={getEntryKey}
       getItemType={getEntryType}

@@ -1,4 +1,4 @@
-import { act, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { buildEntryOn } from "../../support/factories";
@@ -13,7 +13,7 @@ const entries = [
 
 function swipeCalendar(translationX) {
   act(() =>
-    fireGestureHandler(getByGestureTestId("month-swipe"), [
+    fireGestureHandler(getByGestureTestId("month-swipe-2026-09"), [
       { state: State.BEGAN },
       { state: State.ACTIVE },
       { state: State.END, translationX }
@@ -74,4 +74,17 @@ test("links to the month's recap", async () => {
   await pressControl("9月のふりかえりを見る");
 
   expect(screen).toHavePathname("/recap/2026-09");
+});
+
+test("an entry saved from a day is shown in the calendar", async () => {
+  await pressControl("2026年9月10日 木曜日");
+  fireEvent.changeText(screen.getByLabelText("ひとこと"), "月がきれい");
+
+  await pressControl("保存");
+
+  expect(screen.getByRole("button", { name: "2026年9月10日 木曜日、1件" })).toBeSelected();
+});
+
+test("screen readers skip the days of the adjacent month", () => {
+  expect(screen.queryByRole("button", { name: /^2026年8月1日/ })).toBeNull();
 });
