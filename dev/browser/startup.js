@@ -3,6 +3,7 @@ import { maybeCompleteAuthSession } from "expo-web-browser";
 
 import { saveSession } from "../../storage/storedSession";
 import { emulateFontScale } from "./fontScale";
+import { isDesktopWindow, reloadOnBreakpointChange, showPhoneFrame } from "./phoneFrame";
 
 const FONT_SCALE_KEY = "hitokoma.dev.fontScale";
 const INITIAL_SESSION_KEY = "hitokoma.dev.initialSession";
@@ -43,6 +44,8 @@ function keepCoveredScreenLayout() {
 export async function startInBrowser(services, RootComponent) {
   // The sign-in popup returns to this page only to pass its URL to the opener.
   if (window.opener && maybeCompleteAuthSession().type === "success") return;
+  reloadOnBreakpointChange();
+  if (isDesktopWindow()) return showPhoneFrame();
   preloadMascots();
   keepCoveredScreenLayout();
   const fontScale = localStorage.getItem(FONT_SCALE_KEY);
