@@ -1,15 +1,29 @@
+import { useDiaryData } from "../contexts/SessionContext";
 import { useAccountQuery } from "./account";
-import { useSyncStatus } from "./sync";
+import { useStoreValue } from "./storeValue";
+import { useRestoreProgress } from "./sync";
+
+function useHasAllEntries() {
+  const { entryStore, syncScheduler } = useDiaryData();
+  const isCacheLoaded = useStoreValue(entryStore, "isCacheLoaded");
+  const isAwaitingFirstPage = useStoreValue(syncScheduler, "isAwaitingFirstPage");
+  const restoreProgress = useRestoreProgress();
+  return isCacheLoaded && !isAwaitingFirstPage && restoreProgress === null;
+}
 
 /**
- * usedCount includes photos that are not uploaded yet. photoLimit is null on the paid plan, and
- * also before the account is first known, when only the server applies the limit.
+ * usedCount counts the photos of this phone's entries, uploaded or not. The account's photoCount
+ * lags behind uploads and deletions, so it serves only until all entries are loaded.
+ *
+ * photoLimit is null on the paid plan, and also before the account is first known, when only the
+ * server applies the limit.
  */
 export function usePhotoQuota() {
   const account = useAccountQuery().data;
-  const { pendingPhotoCount } = useSyncStatus();
+  const localCount = useStoreValue(useDiaryData().entryStore, "photoCount");
+  const hasAllEntries = useHasAllEntries();
   const photoLimit = account?.photoLimit ?? null;
-  const usedCount = (account?.photoCount ?? 0) + pendingPhotoCount;
+  const usedCount = hasAllEntries ? localCount : Math.max(localCount, account?.photoCount ?? 0);
 
   return { photoLimit, usedCount, remainingCount: (photoLimit ?? Infinity) - usedCount };
 }

@@ -10,12 +10,10 @@ export function useRestoreProgress() {
   return useStoreValue(useDiaryData().syncScheduler, "restoreProgress");
 }
 
-/** pendingPhotoCount counts the photos that the server does not hold yet, blocked ones included. */
 export function useSyncStatus() {
   const { entryStore, syncScheduler } = useDiaryData();
   return {
     unsyncedEntryCount: useStoreValue(entryStore, "unsyncedEntryCount"),
-    pendingPhotoCount: useStoreValue(entryStore, "pendingPhotoCount"),
     blockedPhotoCount: useStoreValue(entryStore, "blockedPhotoCount"),
     requestSync: syncScheduler.requestSync
   };

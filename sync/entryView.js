@@ -30,11 +30,12 @@ export function createEntryView({ cache, outbox, transfers }) {
   const removedEntriesById = new Map();
   /** @type {Map<string, "pending" | "blocked" | "notUploaded">} photos that the server lacks. */
   const photoStatesById = new Map();
+  let listedPhotoCount = 0;
   const { getState, updateState, subscribe } = createObservableState({
     entries: [],
     isCacheLoaded: false,
     unsyncedEntryCount: 0,
-    pendingPhotoCount: 0,
+    photoCount: 0,
     blockedPhotoCount: 0
   });
 
@@ -56,6 +57,7 @@ export function createEntryView({ cache, outbox, transfers }) {
   function addEntry(entry) {
     entriesById.set(entry.id, entry);
     removedEntriesById.delete(entry.id);
+    listedPhotoCount += entry.photoIds.length;
     for (const photoId of entry.photoIds.filter((id) => !isPhotoUploaded(entry, id))) {
       const photo = outbox.getItem(entry.id)?.photos.find(({ id }) => id === photoId);
       if (photo) photoStatesById.set(photoId, photo.isBlocked ? "blocked" : "pending");
@@ -66,11 +68,12 @@ export function createEntryView({ cache, outbox, transfers }) {
   function removeEntry(entry) {
     entriesById.delete(entry.id);
     removedEntriesById.set(entry.id, entry);
+    listedPhotoCount -= entry.photoIds.length;
     entry.photoIds.forEach((photoId) => photoStatesById.delete(photoId));
   }
 
-  function countPhotos(...states) {
-    return [...photoStatesById.values()].filter((state) => states.includes(state)).length;
+  function countPhotos(photoState) {
+    return [...photoStatesById.values()].filter((state) => state === photoState).length;
   }
 
   function refreshEntries(entryIds) {
@@ -85,7 +88,7 @@ export function createEntryView({ cache, outbox, transfers }) {
     updateState({
       entries: mergeSortedEntries(unchangedEntries, currentEntries.sort(compareNewestFirst)),
       unsyncedEntryCount: outbox.listItems().length,
-      pendingPhotoCount: countPhotos("pending", "blocked"),
+      photoCount: listedPhotoCount - countPhotos("notUploaded"),
       blockedPhotoCount: countPhotos("blocked")
     });
   }

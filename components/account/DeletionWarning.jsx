@@ -4,6 +4,7 @@ import { radii, spacing } from "../../constants/theme";
 import { useThemedStyles } from "../../contexts/ThemeContext";
 import { useAccountQuery } from "../../hooks/account";
 import { useEntries } from "../../hooks/entries";
+import { usePhotoQuota } from "../../hooks/photoQuota";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import MessageText from "../common/MessageText";
@@ -16,6 +17,7 @@ export default function DeletionWarning() {
   const styles = useThemedStyles(createStyles);
   const { data: account } = useAccountQuery();
   const { entries } = useEntries();
+  const photoQuota = usePhotoQuota();
 
   return (
     <View style={styles.warning}>
@@ -31,7 +33,7 @@ export default function DeletionWarning() {
         style={styles.counts}
         stats={[
           { label: "ひとこま", value: entries.length },
-          { label: "写真", value: account?.photoCount ?? UNKNOWN_COUNT },
+          { label: "写真", value: photoQuota.usedCount },
           { label: "質問の履歴", value: account?.searchQueryCount ?? UNKNOWN_COUNT }
         ]}
       />

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import { useAccountQuery } from "../../hooks/account";
+import { usePhotoQuota } from "../../hooks/photoQuota";
 import { useSyncStatus } from "../../hooks/sync";
 import AccountPlaceholder from "../account/AccountPlaceholder";
 import AppText from "../common/AppText";
@@ -9,15 +10,14 @@ import Meter from "../common/Meter";
 
 const MIN_COLUMN_WIDTH = 132;
 
-function describePhotoUsage({ photoCount, photoLimit }, blockedPhotoCount) {
+function describePhotoUsage(remainingCount, blockedPhotoCount) {
   if (blockedPhotoCount > 0) return `${blockedPhotoCount}枚が上限で未同期です`;
-  return photoCount < photoLimit
-    ? `あと${photoLimit - photoCount}枚のこせます`
-    : "上限になりました";
+  return remainingCount > 0 ? `あと${remainingCount}枚のこせます` : "上限になりました";
 }
 
 export default function UsageCard() {
   const { data: account } = useAccountQuery();
+  const { photoLimit, usedCount, remainingCount } = usePhotoQuota();
   const { blockedPhotoCount } = useSyncStatus();
 
   if (!account) {
@@ -32,9 +32,9 @@ export default function UsageCard() {
     <Card style={styles.card}>
       <UsageColumn
         label="写真"
-        value={account.photoCount}
-        max={account.photoLimit}
-        caption={describePhotoUsage(account, blockedPhotoCount)}
+        value={usedCount}
+        max={photoLimit}
+        caption={describePhotoUsage(remainingCount, blockedPhotoCount)}
       />
       <UsageColumn
         isSegmented

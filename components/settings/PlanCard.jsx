@@ -3,6 +3,7 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import { useAccountQuery } from "../../hooks/account";
+import { usePhotoQuota } from "../../hooks/photoQuota";
 import { formatDottedDate, formatJapaneseDate } from "../../utils/dateFormat";
 import { openPaywall } from "../../utils/navigation";
 import { formatSearchQuota } from "../../utils/searchFormat";
@@ -30,7 +31,7 @@ export default function PlanCard() {
 }
 
 function FreePlan({ account }) {
-  const { photoCount, photoLimit } = account;
+  const { usedCount, photoLimit } = usePhotoQuota();
   return (
     <>
       <View style={styles.row}>
@@ -42,8 +43,8 @@ function FreePlan({ account }) {
         </AppText>
       </View>
       <View>
-        <FigureRow label={PHOTO_COUNT_LABEL} figure={`${photoCount}/${photoLimit}`} />
-        <Meter value={photoCount} max={photoLimit} accessibilityLabel={PHOTO_COUNT_LABEL} />
+        <FigureRow label={PHOTO_COUNT_LABEL} figure={`${usedCount}/${photoLimit}`} />
+        <Meter value={usedCount} max={photoLimit} accessibilityLabel={PHOTO_COUNT_LABEL} />
       </View>
       <Button
         variant="tonal"
@@ -58,6 +59,7 @@ function FreePlan({ account }) {
 }
 
 function ProPlan({ account }) {
+  const { usedCount } = usePhotoQuota();
   return (
     <>
       <View style={styles.row}>
@@ -67,7 +69,7 @@ function ProPlan({ account }) {
         <Chip variant="success" icon={Check} label="利用中" />
       </View>
       <View style={styles.figures}>
-        <FigureRow label={PHOTO_COUNT_LABEL} figure={account.photoCount} />
+        <FigureRow label={PHOTO_COUNT_LABEL} figure={usedCount} />
         <FigureRow
           label={getExpiryLabel(account)}
           figure={formatDottedDate(account.proExpiresAt)}

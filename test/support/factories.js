@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { MAX_PHOTOS_PER_ENTRY } from "../../constants/limits";
 import { getLocalDate } from "../../utils/entryTime";
 
 export const USER_ID = "00000000-0000-4000-8000-000000000001";
@@ -67,4 +68,12 @@ export function buildEntry(overrides = {}) {
 /** Builds an entry at noon in Japan on date ("yyyy-MM-dd"). */
 export function buildEntryOn(date, overrides) {
   return buildEntry({ occurredAt: `${date}T03:00:00.000Z`, ...overrides });
+}
+
+/** Builds synced entries that hold photoCount photos in total. */
+export function buildEntriesWithPhotos(photoCount) {
+  const photoIds = Array.from({ length: photoCount }, () => randomUUID());
+  return Array.from({ length: Math.ceil(photoCount / MAX_PHOTOS_PER_ENTRY) }, () =>
+    buildEntry({ photoIds: photoIds.splice(0, MAX_PHOTOS_PER_ENTRY) })
+  );
 }

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { buildErrorResponse } from "../../fakes/api";
-import { buildEntry, USER_ID } from "../../support/factories";
+import { buildEntriesWithPhotos, buildEntry, USER_ID } from "../../support/factories";
 import { pressControl } from "../../support/pressControl";
 import { renderRoute } from "../../support/renderRoute";
 
@@ -14,11 +14,11 @@ async function submitConfirmation(text = "削除") {
 
 test("counts what will be deleted", async () => {
   await renderRoute("/delete-account", {
-    entries: [buildEntry(), buildEntry()],
-    account: { photoCount: 68, searchQueryCount: 31 }
+    entries: buildEntriesWithPhotos(7),
+    account: { searchQueryCount: 31 }
   });
 
-  for (const label of ["ひとこま 2", "写真 68", "質問の履歴 31"]) {
+  for (const label of ["ひとこま 2", "写真 7", "質問の履歴 31"]) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   }
 });

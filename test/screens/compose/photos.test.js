@@ -8,7 +8,12 @@ import {
   queryPhotoSlots,
   rejectWithFullDisk
 } from "../../support/compose";
-import { buildAccount, buildEntry, buildPhoto } from "../../support/factories";
+import {
+  buildAccount,
+  buildEntriesWithPhotos,
+  buildEntry,
+  buildPhoto
+} from "../../support/factories";
 import { pressControl } from "../../support/pressControl";
 import { advanceTime, renderRoute } from "../../support/renderRoute";
 
@@ -97,7 +102,7 @@ test.each([
 
 describe("the free photo limit", () => {
   test("admits one of two photos at 99", async () => {
-    const { services } = await renderRoute("/compose", { account: { photoCount: 99 } });
+    const { services } = await renderRoute("/compose", { entries: buildEntriesWithPhotos(99) });
 
     await pickPhotos(services, buildPickedPhotos(2));
 
@@ -107,7 +112,7 @@ describe("the free photo limit", () => {
 
   test("counts photos that are not uploaded yet", async () => {
     const { services } = await renderRoute("/compose", {
-      account: { photoCount: 99 },
+      entries: buildEntriesWithPhotos(99),
       isConnected: false
     });
     await pickPhotos(services, buildPickedPhotos(1));
@@ -122,8 +127,7 @@ describe("the free photo limit", () => {
   test("lets an edit replace a photo at 100", async () => {
     const entry = buildEntry({ photoIds: [buildPhoto().id] });
     const { services } = await renderRoute(`/compose?entryId=${entry.id}`, {
-      entries: [entry],
-      account: { photoCount: 100 }
+      entries: [entry, ...buildEntriesWithPhotos(99)]
     });
 
     await pressControl("この写真をはずす");
@@ -133,7 +137,9 @@ describe("the free photo limit", () => {
   });
 
   test("releases the refused photos after a purchase", async () => {
-    const { api, services } = await renderRoute("/compose", { account: { photoCount: 99 } });
+    const { api, services } = await renderRoute("/compose", {
+      entries: buildEntriesWithPhotos(99)
+    });
     api.setRoute("POST /billing/receipts", () =>
       Object.assign(
         api.account,

@@ -1,6 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
 import { API_BASE_URL } from "../../fakes/api";
+import { buildEntriesWithPhotos } from "../../support/factories";
 import { pressControl } from "../../support/pressControl";
 import { renderRoute } from "../../support/renderRoute";
 
@@ -8,7 +9,8 @@ const PRO_ACCOUNT = { plan: "pro", proExpiresAt: "2026-10-25T16:00:00Z" };
 
 test("shows the free plan's usage, also offline", async () => {
   await renderRoute("/settings", {
-    account: { photoCount: 68, searchesLeftToday: 3 },
+    entries: buildEntriesWithPhotos(68),
+    account: { searchesLeftToday: 3 },
     isConnected: false
   });
 
