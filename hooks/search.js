@@ -1,5 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { getCalendars } from "expo-localization";
+import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 
@@ -10,6 +11,7 @@ import { useApiClient, useDiaryData } from "../contexts/SessionContext";
 import { validateText } from "../utils/entryRules";
 import { openPaywall } from "../utils/navigation";
 import { useAccountQuery } from "./account";
+import { useEntries } from "./entries";
 import { useIsOnline } from "./network";
 import { useSearchInvalidation } from "./searchHistory";
 
@@ -64,10 +66,12 @@ export function useQuestionForm() {
   const { data, error, variables, isPending, mutate, reset } = useSearchMutation();
   const isOnline = useIsOnline();
   const isPro = useAccountQuery().data?.plan === "pro";
+  const { entries, isLoading } = useEntries({ isPaused: !useIsFocused() });
+  const isDiaryEmpty = entries.length === 0 && !isLoading;
   const isBlocked = isDailyLimitError(error);
   const question = text.trim();
   const textError = validateText(question, MAX_QUESTION_LENGTH);
-  const canSubmit = question !== "" && !textError && isOnline && !isPending;
+  const canSubmit = question !== "" && !textError && isOnline && !isPending && !isDiaryEmpty;
 
   // An answer quotes its entries, so it must not outlive them.
   useCitedEntryDeletion(data, reset);
@@ -91,6 +95,7 @@ export function useQuestionForm() {
     text,
     textError,
     canSubmit,
+    isDiaryEmpty,
     isPending,
     searchQuery: data,
     error: isBlocked ? null : error,

@@ -1,5 +1,6 @@
 import CalendarRange from "lucide-react-native/icons/calendar-range";
 import Pencil from "lucide-react-native/icons/pencil";
+import Search from "lucide-react-native/icons/search";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
@@ -10,7 +11,13 @@ import MessageState from "../common/MessageState";
 import AnswerCard from "./AnswerCard";
 import DateRangeBadge from "./DateRangeBadge";
 
-export default function NoMatchAnswer({ searchQuery, onRemoveDateRange, onRewrite }) {
+export default function NoMatchAnswer({
+  searchQuery,
+  keywordMatchCount = 0,
+  onShowKeywordMatches,
+  onRemoveDateRange,
+  onRewrite
+}) {
   const { dateRange, canRetryWithoutDateRange } = searchQuery;
 
   return (
@@ -26,6 +33,14 @@ export default function NoMatchAnswer({ searchQuery, onRemoveDateRange, onRewrit
       </AnswerCard>
       {(canRetryWithoutDateRange || onRewrite) && (
         <ListSection title="こんなきき方はどうですか？">
+          {keywordMatchCount > 0 && (
+            <ListRow
+              icon={Search}
+              label="キーワードでさがす"
+              description={`同じことばの記録が${keywordMatchCount}件あります`}
+              onPress={onShowKeywordMatches}
+            />
+          )}
           {canRetryWithoutDateRange && (
             <ListRow
               icon={CalendarRange}

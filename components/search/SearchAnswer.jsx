@@ -7,15 +7,15 @@ import { useFadeInStyle } from "../../hooks/motion";
 import CitedAnswer from "./CitedAnswer";
 import NoMatchAnswer from "./NoMatchAnswer";
 
-/** actions holds onRemoveDateRange and, beside a question field, onAskAnother and onRewrite. */
-export default function SearchAnswer({ searchQuery, ...actions }) {
+/** See CitedAnswer and NoMatchAnswer for answerProps. A stored answer has only onRemoveDateRange. */
+export default function SearchAnswer({ searchQuery, ...answerProps }) {
   const fadeInStyle = useFadeInStyle();
   const Answer = searchQuery.citedEntryIds.length > 0 ? CitedAnswer : NoMatchAnswer;
   useAnnouncement(searchQuery.answer);
 
   return (
     <Animated.View style={[styles.answer, fadeInStyle]}>
-      <Answer searchQuery={searchQuery} {...actions} />
+      <Answer searchQuery={searchQuery} {...answerProps} />
     </Animated.View>
   );
 }

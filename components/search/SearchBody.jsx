@@ -5,6 +5,7 @@ import { useKeywordMatches } from "../../hooks/keywordSearch";
 import { useIsOnline } from "../../hooks/network";
 import AnswerFailure from "./AnswerFailure";
 import AnswerLoading from "./AnswerLoading";
+import EmptyDiaryBanner from "./EmptyDiaryBanner";
 import ExampleQuestions from "./ExampleQuestions";
 import KeywordMatches from "./KeywordMatches";
 import RecentQuestions from "./RecentQuestions";
@@ -39,6 +40,8 @@ export default function SearchBody({ form, onFocusField }) {
       <Page key="answer">
         <SearchAnswer
           searchQuery={form.searchQuery}
+          keywordMatchCount={matches.entries.length}
+          onShowKeywordMatches={form.dismissResult}
           onRemoveDateRange={form.removeDateRange}
           onAskAnother={() => form.changeText("")}
           onRewrite={onFocusField}
@@ -46,10 +49,13 @@ export default function SearchBody({ form, onFocusField }) {
       </Page>
     );
   }
-  if (matches.keywords.length > 0) return <KeywordMatches text={form.text} matches={matches} />;
+  if (matches.keywords.length > 0 && !form.isDiaryEmpty) {
+    return <KeywordMatches text={form.text} matches={matches} />;
+  }
 
   return (
     <Page key="idle">
+      {form.isDiaryEmpty && <EmptyDiaryBanner />}
       {isOnline ? (
         <ExampleQuestions onSubmit={form.submitQuestion} onFill={form.changeText} />
       ) : (

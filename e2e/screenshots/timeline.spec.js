@@ -66,6 +66,9 @@ test("empty states", async ({ page, account, openApp, captureScreen }) => {
   await openApp();
   await expect(page.getByText(/最初のひとこまを/)).toBeVisible();
   await captureScreen("timeline-empty");
+  await page.getByRole("tab", { name: "さがす" }).click();
+  await captureScreen("search-empty");
+  await page.getByRole("tab", { name: "タイムライン" }).click();
 
   await createSampleEntries(account, ["osmanthus"]);
   await page.getByRole("radio", { name: "写真" }).click();

@@ -101,6 +101,36 @@ describe("an answer", () => {
 
     expect(screen.getByText("2024年です。")).toBeOnTheScreen();
   });
+
+  test("without a match offers the keyword matches", async () => {
+    await renderSearch({
+      routes: { "POST /search": () => buildSearchQuery({ citedEntryIds: [] }) }
+    });
+    await submitQuestion("かき氷");
+
+    await pressButton(/同じことばの記録が1件あります/);
+
+    expect(screen.getByText("海でカキ氷")).toBeOnTheScreen();
+  });
+});
+
+describe("an empty diary", () => {
+  test("accepts no question", async () => {
+    await renderSearch({ entries: [] });
+
+    await typeQuestion("海");
+
+    expect(screen.getByRole("button", { name: "AIにきく" })).toBeDisabled();
+    expect(screen.getByText("記録があると、質問できます。")).toBeOnTheScreen();
+  });
+
+  test("offers Compose", async () => {
+    await renderSearch({ entries: [] });
+
+    await pressButton(/ひとこまをのこしましょう/);
+
+    expect(screen).toHavePathname("/compose");
+  });
 });
 
 describe("a question", () => {
@@ -144,7 +174,7 @@ describe("a question", () => {
   });
 
   test("from the examples costs nothing while the diary cannot answer it", async () => {
-    const { api } = await renderSearch({ entries: [] });
+    const { api } = await renderSearch({ entries: [buildEntry({ note: "", photoIds: ["a"] })] });
 
     await pressButton("最近行ったカフェは？");
 
