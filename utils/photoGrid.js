@@ -1,7 +1,7 @@
 import { getMonth } from "./calendar";
 import { groupEntries, hasPhotos } from "./entryQueries";
 
-export const COLUMN_COUNT = 3;
+const COLUMN_COUNT = 3;
 
 /**
  * Returns the photo grid's list items: for each month a `{ type: "heading", month }`, then its
@@ -24,4 +24,29 @@ export function buildGridItems(entries) {
     }));
     return [{ type: "heading", key: month, month }, ...rows];
   });
+}
+
+/**
+ * Returns `{ width, height }` for each entry of a row, so that the row fills gridWidth. In a
+ * featured row the first tile spans two rows and two columns, and the others share the last column.
+ */
+export function listTileSizes({ entries, isFeatured }, gridWidth, gap) {
+  const divideLength = (length, tileCount) => (length - (tileCount - 1) * gap) / tileCount;
+
+  if (!isFeatured) {
+    const width = divideLength(gridWidth, entries.length);
+    const height = Math.min(width, divideLength(gridWidth, 2));
+    return entries.map(() => ({ width, height }));
+  }
+
+  const columnWidth = divideLength(gridWidth, COLUMN_COUNT);
+  const rowHeight = 2 * columnWidth + gap;
+  const sideEntries = entries.slice(1);
+  return [
+    { width: sideEntries.length > 0 ? rowHeight : gridWidth, height: rowHeight },
+    ...sideEntries.map(() => ({
+      width: columnWidth,
+      height: divideLength(rowHeight, sideEntries.length)
+    }))
+  ];
 }

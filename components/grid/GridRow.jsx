@@ -5,17 +5,18 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { radii, sizes, spacing } from "../../constants/theme";
 import { formatEntryLabel } from "../../utils/entryFormat";
 import { openEntry } from "../../utils/navigation";
-import { COLUMN_COUNT } from "../../utils/photoGrid";
+import { listTileSizes } from "../../utils/photoGrid";
 import Badge from "../common/Badge";
 import PressableScale from "../common/PressableScale";
 import EntryCover from "../entry/EntryCover";
 
 const GAP = spacing.xs;
 
-/** A row from buildGridItems. In a featured row the first tile spans two rows and two columns. */
-export default function GridRow({ row: { entries, isFirst, isLast, isFeatured } }) {
+/** A row from buildGridItems. */
+export default function GridRow({ row }) {
+  const { entries, isFirst, isLast, isFeatured } = row;
   const gridWidth = useWindowDimensions().width - 2 * sizes.screenMargin;
-  const tileSize = (gridWidth - (COLUMN_COUNT - 1) * GAP) / COLUMN_COUNT;
+  const [firstSize, ...otherSizes] = listTileSizes(row, gridWidth, GAP);
   const [firstEntry, ...otherEntries] = entries;
 
   return (
@@ -26,11 +27,11 @@ export default function GridRow({ row: { entries, isFirst, isLast, isFeatured } 
         isLast && styles.lastRow
       ]}
     >
-      <GridTile entry={firstEntry} size={isFeatured ? 2 * tileSize + GAP : tileSize} />
+      <GridTile entry={firstEntry} {...firstSize} />
       {otherEntries.length > 0 && (
         <View style={isFeatured ? styles.column : styles.row}>
           {otherEntries.map((entry, index) => (
-            <GridTile key={index} entry={entry} size={tileSize} />
+            <GridTile key={index} entry={entry} {...otherSizes[index]} />
           ))}
         </View>
       )}
@@ -38,7 +39,7 @@ export default function GridRow({ row: { entries, isFirst, isLast, isFeatured } 
   );
 }
 
-const GridTile = memo(function GridTile({ entry, size }) {
+const GridTile = memo(function GridTile({ entry, width, height }) {
   const photoCount = entry.photoIds.length;
 
   return (
@@ -46,7 +47,7 @@ const GridTile = memo(function GridTile({ entry, size }) {
       accessibilityLabel={formatEntryLabel(entry)}
       onPress={() => openEntry(entry.id)}
     >
-      <EntryCover entry={entry} style={{ width: size, height: size, borderRadius: GAP }} />
+      <EntryCover entry={entry} style={{ width, height, borderRadius: GAP }} />
       {photoCount > 1 && (
         <Badge tone="photo" icon={Images} label={photoCount} style={styles.count} />
       )}
@@ -56,7 +57,7 @@ const GridTile = memo(function GridTile({ entry, size }) {
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignSelf: "flex-start", gap: GAP, overflow: "hidden" },
+  row: { flexDirection: "row", gap: GAP, overflow: "hidden" },
   column: { gap: GAP },
   firstRow: { borderTopLeftRadius: radii.large, borderTopRightRadius: radii.large },
   followingRow: { marginTop: GAP },
