@@ -5,6 +5,7 @@ import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
+import { useTheme } from "../../contexts/ThemeContext";
 import { useEntries } from "../../hooks/entries";
 import { useIsNarrow } from "../../hooks/layout";
 import { getYear } from "../../utils/calendar";
@@ -17,14 +18,16 @@ import PressableScale from "../common/PressableScale";
 
 /** Links that replace the shown entry, so that Back still returns to the list in one step. */
 export default function AdjacentEntryLinks({ entry: { id, localDate } }) {
+  const { colors } = useTheme();
   const { entries } = useEntries();
   const { previousEntry, nextEntry } = useMemo(
     () => findAdjacentEntries(entries, id),
     [entries, id]
   );
+  if (!previousEntry && !nextEntry) return null;
 
   return (
-    <View style={styles.links}>
+    <View style={[styles.links, { borderColor: colors.border }]}>
       {previousEntry && (
         <EntryLink entry={previousEntry} shownDate={localDate} direction="前" icon={ChevronLeft} />
       )}
@@ -73,7 +76,7 @@ function EntryLink({ entry, shownDate, direction, icon, style }) {
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: "row", paddingHorizontal: spacing.lg },
+  links: { flexDirection: "row", paddingHorizontal: spacing.lg, borderTopWidth: 1 },
   link: {
     flexDirection: "row",
     alignItems: "center",

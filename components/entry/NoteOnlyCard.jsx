@@ -30,7 +30,7 @@ export default function NoteOnlyCard({ entry }) {
           align="center"
         >{`${getYear(localDate)}年・${formatDayName(localDate)}`}</AppText>
       </View>
-      <AppText variant="noteLarge" align="center" selectable>
+      <AppText variant="noteLarge" selectable style={styles.note}>
         {entry.note}
       </AppText>
       <EntryFacts entry={entry} isCentered />
@@ -49,6 +49,8 @@ const createStyles = ({ colors }) =>
       paddingHorizontal: spacing.xl,
       paddingBottom: 28
     },
+    // The block is centered and its lines are left-aligned, so lists and paragraphs keep an edge.
+    note: { alignSelf: "center", maxWidth: "100%" },
     tape: {
       position: "absolute",
       top: -spacing.md,
