@@ -2,6 +2,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "../../constants/theme";
 import { useToday } from "../../hooks/clock";
+import { useIsNarrow } from "../../hooks/layout";
 import { getMonth } from "../../utils/calendar";
 import { formatJapaneseYearMonth, formatLatinMonth } from "../../utils/dateFormat";
 import { openRecap } from "../../utils/navigation";
@@ -11,11 +12,17 @@ import FavoriteFilterButton from "../timeline/FavoriteFilterButton";
 
 export default function GridHeading({ month, isFirst }) {
   const isPastMonth = month < getMonth(useToday());
+  const isNarrow = useIsNarrow();
   const monthName = formatJapaneseYearMonth(month);
 
   return (
     <View style={[styles.heading, !isFirst && styles.followingHeading]}>
-      <View accessible role="heading" aria-label={monthName} style={styles.title}>
+      <View
+        accessible
+        role="heading"
+        aria-label={monthName}
+        style={[styles.title, !isNarrow && styles.inlineTitle]}
+      >
         <AppText variant="numeralL">{formatLatinMonth(month)}</AppText>
         <AppText variant="label" color="textSecondary">
           {monthName}
@@ -30,7 +37,7 @@ export default function GridHeading({ month, isFirst }) {
           onPress={() => openRecap(month)}
         />
       )}
-      {isFirst && <FavoriteFilterButton />}
+      {isFirst && <FavoriteFilterButton isIconOnly />}
     </View>
   );
 }
@@ -44,8 +51,8 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs
   },
   followingHeading: { paddingTop: spacing.md },
-  title: {
-    flex: 1,
+  title: { flex: 1 },
+  inlineTitle: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

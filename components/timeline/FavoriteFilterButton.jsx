@@ -1,21 +1,50 @@
 import Heart from "lucide-react-native/icons/heart";
+import ListFilter from "lucide-react-native/icons/list-filter";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../constants/theme";
+import { CompactTextProvider } from "../../contexts/FontScaleContext";
 import { useTimelineParams } from "../../hooks/timeline";
+import Chip from "../common/Chip";
 import RoundButton from "../common/RoundButton";
 
-export default function FavoriteFilterButton() {
+const ACCESSIBILITY_LABEL = "お気に入りだけ見る";
+
+/** A chip that is hidden while the filter is on or, with isIconOnly, a heart switch. */
+export default function FavoriteFilterButton({ isIconOnly = false }) {
   const { filter, setFavoriteOnly } = useTimelineParams();
   const { isFavoriteOnly } = filter;
 
+  if (isIconOnly) {
+    return (
+      <RoundButton
+        role="switch"
+        aria-checked={isFavoriteOnly}
+        icon={Heart}
+        label={ACCESSIBILITY_LABEL}
+        variant="plain"
+        color={isFavoriteOnly ? "primary" : "textSecondary"}
+        isFilled={isFavoriteOnly}
+        onPress={() => setFavoriteOnly(!isFavoriteOnly)}
+      />
+    );
+  }
+  if (isFavoriteOnly) return null;
+
   return (
-    <RoundButton
-      role="switch"
-      aria-checked={isFavoriteOnly}
-      icon={Heart}
-      label="お気に入りだけ見る"
-      variant="plain"
-      color={isFavoriteOnly ? "primary" : "textSecondary"}
-      isFilled={isFavoriteOnly}
-      onPress={() => setFavoriteOnly(!isFavoriteOnly)}
-    />
+    <CompactTextProvider>
+      <View style={styles.chip}>
+        <Chip
+          label="お気に入りだけ"
+          accessibilityLabel={ACCESSIBILITY_LABEL}
+          icon={ListFilter}
+          variant="neutral"
+          onPress={() => setFavoriteOnly(true)}
+        />
+      </View>
+    </CompactTextProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { marginLeft: spacing.md }
+});
