@@ -20,3 +20,15 @@ test("a purchase that was approved later is restored", async ({ page, account, o
   await expect(page.getByRole("heading", { name: "プラスへようこそ" })).toBeVisible();
   expect(await account.sendRequest("GET", "/account")).toMatchObject({ plan: "pro" });
 });
+
+test("the smallest phone shows the purchase button without scrolling", async ({
+  page,
+  openApp
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await openApp("/paywall");
+
+  await expect(page.getByText("¥480")).toBeInViewport();
+  await expect(page.getByRole("button", { name: "プラスをはじめる" })).toBeInViewport({ ratio: 1 });
+});

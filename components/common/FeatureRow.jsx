@@ -1,18 +1,21 @@
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
+import { useIsNarrow } from "../../hooks/layout";
 import AppText from "./AppText";
 import Decoration from "./Decoration";
 import IconTile from "./IconTile";
 
 export default function FeatureRow({ icon, title, detail }) {
+  const isNarrow = useIsNarrow();
+
   return (
     <View accessible style={styles.row}>
       <Decoration>
-        <IconTile icon={icon} size={44} isRound />
+        <IconTile icon={icon} size={isNarrow ? 32 : 44} isRound />
       </Decoration>
       <View style={styles.text}>
         <AppText variant="buttonSmall">{title}</AppText>
-        <AppText variant="footnote" color="textSecondary">
+        <AppText variant={isNarrow ? "caption" : "footnote"} color="textSecondary">
           {detail}
         </AppText>
       </View>

@@ -1,5 +1,5 @@
 import X from "lucide-react-native/icons/x";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Divider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sizes, spacing } from "../../constants/theme";
@@ -15,9 +15,13 @@ import UsageCard from "./UsageCard";
 
 const LEFT_SCENE = require("../../assets/scenes/mount-fuji-at-dawn.jpg");
 const RIGHT_SCENE = require("../../assets/scenes/cherry-blossoms.jpg");
+// In a shorter window, the illustration and the usage would push the purchase button off screen.
+const MIN_FULL_LAYOUT_HEIGHT = 720;
 
 /** reason is the limit that opened the paywall: "photos", "search" or undefined. */
 export default function SubscriptionOffer({ reason }) {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height < MIN_FULL_LAYOUT_HEIGHT * fontScale;
   const top = useSafeAreaInsets().top + spacing.xs;
   const closeButton = (
     <RoundButton
@@ -31,11 +35,13 @@ export default function SubscriptionOffer({ reason }) {
   return (
     <Screen hasGradient isScrollable header={closeButton} contentStyle={styles.content}>
       <View>
-        <View style={styles.illustration}>
-          <ScenePrint source={LEFT_SCENE} caption="9.23" width={66} rotation={-12} />
-          <Mascot pose="default" size={128} />
-          <ScenePrint source={RIGHT_SCENE} caption="4.2" width={66} rotation={12} />
-        </View>
+        {!isCompact && (
+          <View style={styles.illustration}>
+            <ScenePrint source={LEFT_SCENE} caption="9.23" width={66} rotation={-12} />
+            <Mascot pose="default" size={128} />
+            <ScenePrint source={RIGHT_SCENE} caption="4.2" width={66} rotation={12} />
+          </View>
+        )}
         <AppText role="heading" variant="title1" align="center">
           ひとこま プラス
         </AppText>
@@ -43,10 +49,11 @@ export default function SubscriptionOffer({ reason }) {
           思い出を、数えずにのこそう。
         </AppText>
       </View>
-      <UsageCard />
+      {!isCompact && <UsageCard />}
       <BenefitList firstBenefit={reason} />
       <Divider bold />
       <PurchasePanel />
+      {isCompact && <UsageCard />}
     </Screen>
   );
 }
