@@ -30,6 +30,7 @@ export default function PhotoCarousel({ photoIds }) {
         horizontal
         scrollEnabled={hasSeveralPhotos}
         showsHorizontalScrollIndicator={false}
+        pagingEnabled
         snapToInterval={pageInterval}
         decelerationRate="fast"
         disableIntervalMomentum
@@ -43,13 +44,14 @@ export default function PhotoCarousel({ photoIds }) {
           <PressableScale
             key={photoId}
             accessibilityLabel={`${index + 1}枚目の写真を拡大する`}
+            style={styles.page}
             onPress={() => setViewer({ isVisible: true, initialIndex: index })}
           >
             <EntryPhoto
               photoId={photoId}
               resolution="full"
               hasStatusText
-              style={[styles.page, { width: pageSize, height: pageSize }]}
+              style={[styles.photo, { width: pageSize, height: pageSize }]}
             />
             {hasSeveralPhotos && (
               <Badge
@@ -89,8 +91,10 @@ export default function PhotoCarousel({ photoIds }) {
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     carousel: { marginHorizontal: -sizes.screenMargin },
-    pages: { gap: PAGE_GAP, paddingHorizontal: sizes.screenMargin },
-    page: { borderRadius: radii.large },
+    pages: { paddingRight: 2 * sizes.screenMargin - PAGE_GAP },
+    // With its margins, each page starts at its snap offset and is one snap interval wide.
+    page: { marginLeft: sizes.screenMargin, marginRight: PAGE_GAP - sizes.screenMargin },
+    photo: { borderRadius: radii.large },
     pageNumber: { position: "absolute", top: spacing.md, right: spacing.md },
     thumbnails: {
       flexDirection: "row",
