@@ -1,4 +1,4 @@
-import { getMonth, getYear, shiftDate, shiftMonth } from "./calendar";
+import { getMonth, getRelativeDayName, getYear, shiftDate, shiftMonth } from "./calendar";
 import { formatJapaneseDate, formatJapaneseYearMonth } from "./dateFormat";
 
 const EXAMPLE_COUNT = 3;
@@ -22,6 +22,9 @@ function listCandidates(entries, today) {
   const recentDate = shiftDate(today, { days: -RECENT_DAY_COUNT });
   const latestSpot = entries.find(isOuting)?.placeName.split(/\s+/).at(-1);
   const latestDate = entries.find((entry) => entry.note)?.localDate ?? today;
+  const dayName = getRelativeDayName(latestDate, today) ?? formatJapaneseDate(latestDate);
+  const monthName =
+    getMonth(latestDate) === getMonth(today) ? "今月" : formatJapaneseYearMonth(latestDate);
   const hasNote = (entry) => entry.note !== "";
 
   return [
@@ -51,9 +54,9 @@ function listCandidates(entries, today) {
       question: "最近、どんなことがあった？",
       isAnsweredBy: (entry) => entry.localDate >= recentDate && hasNote(entry)
     },
-    ...[formatJapaneseDate, formatJapaneseYearMonth].map((formatPeriod) => ({
+    ...[dayName, monthName].map((periodName) => ({
       kind: "date",
-      question: `${formatPeriod(latestDate)}は何をした？`,
+      question: `${periodName}は何をした？`,
       isAnsweredBy: hasNote
     }))
   ];

@@ -19,12 +19,16 @@ test("examples follow the diary's dates, tags and places", () => {
   ]);
 });
 
-test("one plain note is enough for three answerable examples", () => {
-  const entry = buildEntry({ placeName: "自宅", occurredAt: "2027-01-14T03:00:00.000Z" });
+test.each([
+  ["2027-01-15", "今日"],
+  ["2027-01-14", "きのう"],
+  ["2027-01-13", "2027年1月13日"]
+])("one plain note on %s is enough for three answerable examples", (date, dayName) => {
+  const entry = buildEntry({ placeName: "自宅", occurredAt: `${date}T03:00:00.000Z` });
 
   expect(listAnswerableQuestions([entry])).toEqual([
     "最近、どんなことがあった？",
-    "2027年1月14日は何をした？",
-    "2027年1月は何をした？"
+    `${dayName}は何をした？`,
+    "今月は何をした？"
   ]);
 });
