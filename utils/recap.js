@@ -1,6 +1,7 @@
 import { countTags, hasPhotos, listEntriesInPeriod, rankCoverEntries } from "./entryQueries";
 
 const FREQUENT_TAG_COUNT = 3;
+const MIN_FREQUENT_TAG_USES = 2;
 const COVER_COUNT = 3;
 
 /** Summarizes the entries of month ("yyyy-MM"). */
@@ -14,7 +15,9 @@ export function buildRecap(entries, month) {
     dayCount: new Set(monthEntries.map((entry) => entry.localDate)).size,
     entryCount: monthEntries.length,
     photoCount: monthEntries.flatMap((entry) => entry.photoIds).length,
-    frequentTags: countTags(monthEntries).slice(0, FREQUENT_TAG_COUNT),
+    frequentTags: countTags(monthEntries)
+      .filter(({ count }) => count >= MIN_FREQUENT_TAG_USES)
+      .slice(0, FREQUENT_TAG_COUNT),
     coverEntries: centerEntry ? [centerEntry, ...sideEntries] : [],
     favoriteEntry: rankedEntries.find((entry) => entry.isFavorite) ?? null
   };

@@ -23,14 +23,14 @@ test("counts the month's days, entries and photos", async () => {
   }
 });
 
-test("ranks the three most frequent tags", async () => {
+test("ranks the tags that occur more than once", async () => {
   await renderRouteToday("/recap/2026-08", { entries });
 
   const bars = screen
     .getAllByRole("progressbar")
     .map(({ props }) => `${props["aria-label"]} ${props["aria-valuetext"]}`);
 
-  expect(bars).toEqual(["#海 3件", "#カフェ 2件", "#花火 1件"]);
+  expect(bars).toEqual(["#海 3件", "#カフェ 2件"]);
 });
 
 test("opens the month's favorite", async () => {
