@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: spacing.xs
   },
-  labels: { flexGrow: 1, flexShrink: 1 },
+  labels: { flexGrow: 1, flexShrink: 1, paddingVertical: 6 },
   value: { maxWidth: "50%" }
 });

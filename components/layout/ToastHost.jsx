@@ -27,7 +27,7 @@ const MARGINS_BY_PATHNAME = {
   "/": { ...ABOVE_TAB_BAR, marginRight: sizes.floatingButton + spacing.md },
   "/search": ABOVE_TAB_BAR,
   "/settings": ABOVE_TAB_BAR,
-  "/sign-in": { marginBottom: 112 },
+  "/sign-in": { marginBottom: 132 },
   "/photo-import": { marginBottom: 104 },
   "/paywall": { marginBottom: 176 }
 };

@@ -5,7 +5,7 @@ export default function SearchOfflineBanner() {
     <Banner
       pose="sleeping"
       title="オフラインです"
-      message="AIへの質問はお休み中です。端末にある記録を、キーワードでさがします。"
+      message={"AIへの質問はお休み中です。\nキーワードでさがせます。"}
     />
   );
 }
