@@ -40,18 +40,20 @@ export default function DayCardHeader({ day, time, placeName, onEdit, onToggle }
             {formatShortWeekday(date)}
           </AppText>
         </PressableScale>
-        <PressableScale
-          accessibilityLabel={placeName ? `場所 ${placeName}` : `${dateLabel}の場所を追加`}
-          style={[styles.button, styles.place]}
-          onPress={() => onEdit("placeName")}
-        >
-          <IconLabel
-            icon={MapPin}
-            label={placeName ? shortenPlaceName(placeName) : "場所を追加"}
-            variant="footnote"
-            numberOfLines={1}
-          />
-        </PressableScale>
+        {(day.isIncluded || Boolean(placeName)) && (
+          <PressableScale
+            accessibilityLabel={placeName ? `場所 ${placeName}` : `${dateLabel}の場所を追加`}
+            style={[styles.button, styles.place]}
+            onPress={() => onEdit("placeName")}
+          >
+            <IconLabel
+              icon={MapPin}
+              label={placeName ? shortenPlaceName(placeName) : "場所を追加"}
+              variant="footnote"
+              numberOfLines={1}
+            />
+          </PressableScale>
+        )}
       </View>
       <PressableScale
         role="checkbox"
@@ -86,7 +88,7 @@ const createStyles = ({ colors }) =>
       minWidth: sizes.touchTarget,
       minHeight: sizes.touchTarget
     },
-    place: { flex: 1, minWidth: 72 },
+    place: { flex: 1, minWidth: 88 },
     toggle: { justifyContent: "flex-end", gap: spacing.sm },
     emptyCheck: {
       width: CHECK_SIZE,

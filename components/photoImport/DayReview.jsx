@@ -29,7 +29,7 @@ export default function DayReview({ header, photoImport }) {
 
   const listHeader = (
     <View style={styles.listHeader}>
-      <ReviewSummary days={draft.days} />
+      <ReviewSummary draft={draft} />
       {photoImport.hasStorageError && <DraftStorageBanner />}
       <UnreadablePhotosBanner photoCount={draft.unreadableCount} />
       <UndatedPhotosCard photos={draft.undatedPhotos} onSetTime={photoImport.setPhotoTime} />

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { MAX_PHOTOS_PER_ENTRY } from "../../constants/limits";
 import { spacing } from "../../constants/theme";
 import { useAnnouncement } from "../../hooks/announcement";
 import { useIsNarrow } from "../../hooks/layout";
@@ -7,10 +8,13 @@ import AppText from "../common/AppText";
 import Decoration from "../common/Decoration";
 import Mascot from "../common/Mascot";
 
-export default function ReviewSummary({ days }) {
+export default function ReviewSummary({ draft: { days, preselectedCount } }) {
   const lineBreak = useIsNarrow() ? "\n" : "";
   const photoCount = days.flatMap((day) => day.photos).length;
   const title = `${photoCount}枚の写真を、${lineBreak}${days.length}日分にまとめました`;
+  const isPreselectionLimited =
+    preselectedCount < MAX_PHOTOS_PER_ENTRY &&
+    days.some((day) => day.photos.length > preselectedCount);
   useAnnouncement(days.length > 0 && title);
   if (days.length === 0) return null;
 
@@ -24,6 +28,12 @@ export default function ReviewSummary({ days }) {
         <AppText variant="footnote" color="textSecondary">
           のこしたい日をえらんでください。
         </AppText>
+        {isPreselectionLimited && (
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+          >{`無料プランの枚数を節約するため、\n写真は1日${preselectedCount}枚ずつえらんでいます。`}</AppText>
+        )}
       </View>
     </View>
   );
