@@ -1,12 +1,13 @@
 import { useIsFocused } from "expo-router";
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 
 import { getSearchableText, matchesKeywords, parseKeywords } from "../utils/keywordSearch";
 import { useEntries } from "./entries";
+import { useNextFrameValue } from "./nextFrame";
 
 /** Returns the entries on this phone that contain every word of text, newest first. */
 export function useKeywordMatches(text) {
-  const entries = useDeferredValue(useEntries({ isPaused: !useIsFocused() }).entries, []);
+  const entries = useNextFrameValue(useEntries({ isPaused: !useIsFocused() }).entries, []);
   // Computed between the tab's first frame and the first keystroke, so typing only compares strings.
   const searchableTexts = useMemo(() => entries.map(getSearchableText), [entries]);
 

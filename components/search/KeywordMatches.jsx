@@ -10,6 +10,8 @@ import SectionHeading from "../common/SectionHeading";
 import CompactEntryCard from "../entry/CompactEntryCard";
 import SearchOfflineBanner from "./SearchOfflineBanner";
 
+const SCREEN_ROW_COUNT = 7;
+
 /** matches is the result of useKeywordMatches for text. */
 export default function KeywordMatches({ text, matches: { keywords, entries } }) {
   const isOnline = useIsOnline();
@@ -24,6 +26,7 @@ export default function KeywordMatches({ text, matches: { keywords, entries } })
       keyExtractor={(entry) => entry.id}
       drawDistance={hasScrolled ? sizes.listDrawDistance : 0}
       onScroll={() => setHasScrolled(true)}
+      overrideProps={{ initialDrawBatchSize: SCREEN_ROW_COUNT }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

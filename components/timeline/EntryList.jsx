@@ -1,9 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
-import { useDeferredValue, useEffect, useEffectEvent, useMemo } from "react";
+import { useEffect, useEffectEvent, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "../../constants/theme";
 import { useToday } from "../../hooks/clock";
 import { useIsCacheLoaded } from "../../hooks/entries";
+import { useNextFrameValue } from "../../hooks/nextFrame";
 import { useTimelineListRef, useTimelineParams } from "../../hooks/timeline";
 import { useEntriesWithRemoval } from "../../hooks/timelineTransitions";
 import { findOnThisDay, hasPhotos } from "../../utils/entryQueries";
@@ -22,8 +23,10 @@ export default function EntryList({ entries, savedEntry, isCelebrating }) {
   const today = useToday();
   const { filter, isFiltered, selectTag } = useTimelineParams();
   const items = useEntriesWithRemoval(entries, filter);
-  // The first frame after a change of filter omits the cards below the screen.
-  const isFirstFrame = useDeferredValue(filter) !== filter;
+  const isFilterNew = useNextFrameValue(filter) !== filter;
+  const isSaveNew = useNextFrameValue(savedEntry) !== savedEntry;
+  // Both show the top of the list, so their first frame omits the cards below the screen.
+  const isFirstFrame = isFilterNew || (isSaveNew && savedEntry.id === items[0].id);
   const hasFavorites = useMemo(() => entries.some((entry) => entry.isFavorite), [entries]);
   // The newest months alone look like a diary in its first year, which selects another entry.
   const isCacheLoaded = useIsCacheLoaded();
@@ -38,8 +41,8 @@ export default function EntryList({ entries, savedEntry, isCelebrating }) {
     if (index === 0) listRef.current.scrollToTop();
   });
   useEffect(() => {
-    if (isCelebrating && !isFirstFrame) scrollToSavedEntry();
-  }, [isCelebrating, isFirstFrame]);
+    if (isCelebrating && !isFilterNew) scrollToSavedEntry();
+  }, [isCelebrating, isFilterNew]);
 
   const renderItem = ({ item: entry, index }) => (
     <EntryListItem
