@@ -21,7 +21,7 @@ export default function GridHeading({ month, isFirst }) {
         accessible
         role="heading"
         aria-label={monthName}
-        style={[styles.title, !isNarrow && styles.inlineTitle]}
+        style={isNarrow ? styles.stackedTitle : styles.inlineTitle}
       >
         <AppText variant="numeralL">{formatLatinMonth(month)}</AppText>
         <AppText variant="label" color="textSecondary">
@@ -45,14 +45,16 @@ export default function GridHeading({ month, isFirst }) {
 const styles = StyleSheet.create({
   heading: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
     paddingLeft: spacing.xs
   },
   followingHeading: { paddingTop: spacing.md },
-  title: { flex: 1 },
+  stackedTitle: { flexGrow: 1 },
   inlineTitle: {
+    flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

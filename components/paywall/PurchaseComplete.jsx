@@ -48,9 +48,7 @@ export default function PurchaseComplete({ account }) {
         <AppText role="heading" variant="title1" align="center">
           プラスへようこそ
         </AppText>
-        <MessageText>
-          {"ありがとうございます。\nこれからは、上限を気にせずのこせます。"}
-        </MessageText>
+        <MessageText>{"ありがとうございます。\n上限を気にせずのこせます。"}</MessageText>
         <ChipGroup isCentered style={styles.chips}>
           <Chip size="large" icon={InfinityIcon} label="AI検索" />
           <Chip size="large" icon={InfinityIcon} label="写真の保存" />

@@ -34,7 +34,7 @@ export default function SubscriptionOffer({ reason }) {
 
   return (
     <Screen hasGradient isScrollable header={closeButton} contentStyle={styles.content}>
-      <View>
+      <View style={isCompact && styles.belowCloseButton}>
         {!isCompact && (
           <View style={styles.illustration}>
             <ScenePrint source={LEFT_SCENE} caption="9.23" width={66} rotation={-12} />
@@ -61,6 +61,7 @@ export default function SubscriptionOffer({ reason }) {
 const styles = StyleSheet.create({
   closeButton: { position: "absolute", left: sizes.screenMargin, zIndex: 1 },
   content: { paddingTop: 28 },
+  belowCloseButton: { marginTop: spacing.xl },
   illustration: {
     flexDirection: "row",
     alignItems: "flex-end",

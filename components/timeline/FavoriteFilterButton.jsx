@@ -2,7 +2,7 @@ import Heart from "lucide-react-native/icons/heart";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
-import { CompactTextProvider } from "../../contexts/FontScaleContext";
+import { useHasLargeText } from "../../hooks/layout";
 import { useTimelineParams } from "../../hooks/timeline";
 import Chip from "../common/Chip";
 import RoundButton from "../common/RoundButton";
@@ -13,6 +13,7 @@ const ACCESSIBILITY_LABEL = "お気に入りだけ見る";
 export default function FavoriteFilterButton({ isIconOnly = false }) {
   const { filter, setFavoriteOnly } = useTimelineParams();
   const { isFavoriteOnly } = filter;
+  const hasLargeText = useHasLargeText();
 
   if (isIconOnly) {
     return (
@@ -31,17 +32,16 @@ export default function FavoriteFilterButton({ isIconOnly = false }) {
   if (isFavoriteOnly) return null;
 
   return (
-    <CompactTextProvider>
-      <View style={styles.chip}>
-        <Chip
-          label="お気に入りだけ"
-          accessibilityLabel={ACCESSIBILITY_LABEL}
-          icon={ListFilter}
-          variant="neutral"
-          onPress={() => setFavoriteOnly(true)}
-        />
-      </View>
-    </CompactTextProvider>
+    <View style={styles.chip}>
+      <Chip
+        label={hasLargeText ? undefined : "お気に入りだけ"}
+        accessibilityLabel={ACCESSIBILITY_LABEL}
+        icon={ListFilter}
+        trailingIcon={hasLargeText ? Heart : undefined}
+        variant="neutral"
+        onPress={() => setFavoriteOnly(true)}
+      />
+    </View>
   );
 }
 
