@@ -4,7 +4,7 @@ import Animated from "react-native-reanimated";
 import { spacing } from "../../constants/theme";
 import { useCrossFadeStyle } from "../../hooks/motion";
 import { formatJapaneseMonth } from "../../utils/dateFormat";
-import { groupEntriesByDate } from "../../utils/entryQueries";
+import { groupEntriesByDate, listEntriesInPeriod } from "../../utils/entryQueries";
 import { openRecap } from "../../utils/navigation";
 import Banner from "../common/Banner";
 import Button from "../common/Button";
@@ -15,7 +15,7 @@ import MonthCard from "./MonthCard";
 /** A month's days above the entries of pressedDate, or else of its newest day with entries. */
 function MonthPage({ month, entries, today, pressedDate, onPressDate, onSelectMonth }) {
   const entriesByDate = useMemo(() => groupEntriesByDate(entries, month), [entries, month]);
-  const [newestDate] = entriesByDate.keys();
+  const newestDate = listEntriesInPeriod(entries, month)[0]?.localDate;
   const selectedDate = entriesByDate.has(pressedDate) ? pressedDate : newestDate;
   const crossFade = useCrossFadeStyle(selectedDate);
 

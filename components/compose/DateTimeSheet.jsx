@@ -13,7 +13,7 @@ import ChipGroup from "../common/ChipGroup";
 
 const CAPTURE_LABEL = "撮影した日時";
 
-function getCurrentWallClockDate(utcOffsetMinutes) {
+function getCurrentWallClockDate({ utcOffsetMinutes }) {
   return toWallClockDate({ occurredAt: new Date().toISOString(), utcOffsetMinutes });
 }
 
@@ -59,7 +59,7 @@ function DateTimeForm({ initialTime, captureTime, onConfirm }) {
       <DateTimePicker
         mode="datetime"
         value={wallClockDate}
-        maximumDate={getCurrentWallClockDate(time.utcOffsetMinutes)}
+        maximumDate={getCurrentWallClockDate(time)}
         onChange={(date) => setSelection({ time: fromWallClockDate(date, time.utcOffsetMinutes) })}
       />
       <AppText

@@ -11,6 +11,7 @@ import {
   useAuthenticationMethodQuery,
   useAuthenticationMutation
 } from "../../hooks/appLock";
+import { useToday } from "../../hooks/clock";
 import { formatDottedMonthDay, formatLatinWeekday } from "../../utils/dateFormat";
 import AppText from "../common/AppText";
 import Banner from "../common/Banner";
@@ -28,6 +29,7 @@ const BIOMETRIC_BUTTONS = {
 
 export default function LockScreen({ onUnlock }) {
   const { height: windowHeight } = useWindowDimensions();
+  const today = useToday();
   const { expireSession } = useSession();
   const { showToast } = useToast();
   const { setValue: setLockEnabled } = useAppLockPreference();
@@ -62,7 +64,6 @@ export default function LockScreen({ onUnlock }) {
     return () => subscription.remove();
   }, []);
 
-  const today = new Date();
   const biometricButton = BIOMETRIC_BUTTONS[method];
   const hasFailed = isError || lastOutcome === "failed";
 

@@ -88,3 +88,10 @@ test("an entry saved from a day is shown in the calendar", async () => {
 test("screen readers skip the days of the adjacent month", () => {
   expect(screen.queryByRole("button", { name: /^2026年8月1日/ })).toBeNull();
 });
+
+test("selects the newest day again after a step back and forward", async () => {
+  await pressControl("前の月");
+  await pressControl("次の月");
+
+  expect(screen.getByRole("button", { name: "2026年9月24日 木曜日、1件" })).toBeSelected();
+});
