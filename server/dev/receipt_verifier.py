@@ -1,7 +1,9 @@
 """Accepts the receipts of the app's development Billing."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime
+
+from dateutil.relativedelta import relativedelta
 
 from hitokoma.billing.errors import InvalidReceiptError
 from hitokoma.billing.receipts import (
@@ -14,7 +16,7 @@ from hitokoma.billing.receipts import (
 )
 
 RECEIPT_PREFIX = "dev-receipt"
-BILLING_PERIOD = timedelta(days=30)
+BILLING_PERIOD = relativedelta(months=1)
 
 
 @dataclass(frozen=True)
