@@ -6,10 +6,12 @@ from collections.abc import Iterator, Sequence
 import numpy as np
 from numpy.typing import NDArray
 
-from hitokoma.ai.builtin.tag_ranker import CandidateFeatures, TagRanker
+from hitokoma.ai.builtin.tag_candidates import CandidateFeatures
+from hitokoma.ai.builtin.tag_ranker import TagRanker
 from hitokoma.ai.builtin.topic_model import (
     QUANTIZATION_STEP,
     TopicModel,
+    compute_log_odds,
     compute_sigmoid,
     index_names,
     select_indexes,
@@ -47,7 +49,7 @@ def fit_topic_model(examples: Sequence[Example], topics: Sequence[str]) -> Topic
     vector_inputs = (vectors - vectors.mean(axis=0)) * VECTOR_SCALE
     targets = np.array([[topic in item.labels for topic in topics] for item in examples])
     frequencies = (targets.sum(axis=0, dtype=np.float32) + 1) / (len(examples) + 2)
-    biases = np.log(frequencies / (1 - frequencies))
+    biases = compute_log_odds(frequencies)
 
     weights = np.zeros((len(indexes) + vectors.shape[1], len(topics)), dtype=np.float32)
     for column, topic in enumerate(topics):

@@ -6,17 +6,21 @@ from dataclasses import asdict
 
 import numpy as np
 
-from hitokoma.ai.builtin.tag_ranker import TAG_RANKER_PATH, CandidateFeatures, build_candidates
+from hitokoma.ai.builtin.tag_candidates import CandidateFeatures, build_candidates
+from hitokoma.ai.builtin.tag_ranker import TAG_RANKER_PATH
+from hitokoma.ai.builtin.tag_vocabulary import get_tag_set
 from hitokoma.ai.builtin.topic_model import TOPIC_MODEL_PATH, TopicModel
 from hitokoma.text_analysis.concepts import load_concepts
 from hitokoma.text_analysis.gazetteer import load_places
-from training.corpus import STORED_TAG_COUNT, Example, read_corpus, sort_by_count
+from training.corpus import Example, read_corpus, sort_by_count
 from training.fitting import fit_tag_ranker, fit_topic_model
 
 Diary = Sequence[Example]
 
 FOLD_COUNT = 4
-MIN_TOPIC_DIARY_COUNT = 5
+MIN_TOPIC_DIARY_COUNT = 10
+# A candidate with this topic probability is an existing tag for the diary's later entries.
+MIN_STORED_PROBABILITY = 0.25
 
 
 def main() -> None:
@@ -31,16 +35,13 @@ def main() -> None:
 
 
 def select_topics(diaries: Sequence[Diary]) -> list[str]:
-    """Return the labels that several diaries share. A place is no topic: it is never guessed."""
+    """Return the categories, and the labels of several diaries that do not name a place."""
     diary_counts = Counter(
         label for diary in diaries for label in {tag for item in diary for tag in item.labels}
     )
+    labels = {label for label, count in diary_counts.items() if count >= MIN_TOPIC_DIARY_COUNT}
     places = {place.short_name for place in load_places().values()} - load_concepts().keys()
-    return sorted(
-        label
-        for label, count in diary_counts.items()
-        if count >= MIN_TOPIC_DIARY_COUNT and label not in places
-    )
+    return sorted(get_tag_set("categories") | (labels - places))
 
 
 def generate_ranker_examples(
@@ -58,10 +59,10 @@ def _label_candidates(diary: Diary, model: TopicModel) -> Iterator[tuple[Candida
     """The existing tags are predictions. With labels, the ranker would learn to repeat mistakes."""
     tag_counts: Counter[str] = Counter()
     for example in diary:
-        candidates = build_candidates(example.facts, sort_by_count(tag_counts), model)
-        tag_counts.update(list(candidates)[:STORED_TAG_COUNT])
-        for tag, features in candidates.items():
-            yield features, tag in example.labels
+        for candidate in build_candidates(example.facts, sort_by_count(tag_counts), model):
+            if candidate.features.get("topic_probability", 0) >= MIN_STORED_PROBABILITY:
+                tag_counts[candidate.tag] += 1
+            yield candidate.features, candidate.tag in example.labels
 
 
 if __name__ == "__main__":

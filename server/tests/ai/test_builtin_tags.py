@@ -31,6 +31,82 @@ def test_entry_gets_a_category_that_it_does_not_name(note, expected_tag):
     assert expected_tag in get_tags(note)
 
 
+@pytest.mark.parametrize(
+    ("note", "expected_tag"),
+    [("オムライス作った", "オムライス"), ("腕時計とまった", "腕時計"), ("🍣", "寿司")],
+)
+def test_short_note_is_tagged_with_the_concept_that_it_names(note, expected_tag):
+    assert expected_tag in get_tags(note)
+
+
+def test_short_note_is_tagged_with_a_noun_that_the_lexicon_lacks():
+    assert get_tags("マンホールかわいい") == ["マンホール"]
+
+
+@pytest.mark.parametrize("note", ["味噌ラーメン", "塩ラーメン"])
+def test_kinds_of_a_dish_share_the_tag_of_their_head_noun(note):
+    assert [tag for tag in get_tags(note) if "ラーメン" in tag] == ["ラーメン"]
+
+
+@pytest.mark.parametrize(
+    ("note", "word"),
+    [("満員電車むり", "満員電車むり"), ("バス乗り遅れた", "乗り遅れる"), ("www", "www")],
+)
+def test_word_that_is_no_noun_is_not_a_tag(note, word):
+    assert word not in get_tags(note)
+
+
+@pytest.mark.parametrize(("note", "is_expected"), [("グミうま", False), ("うまに乗った", True)])
+def test_clipped_adjective_is_not_read_as_a_noun(note, is_expected):
+    assert ("馬" in get_tags(note)) is is_expected
+
+
+@pytest.mark.parametrize(
+    ("note", "tag"),
+    [
+        ("財布なくした", "金欠"),
+        ("タピオカ飲んだ", "体調不良"),
+        ("水をたくさん飲む", "お酒"),
+        ("尊すぎて死んだ", "訃報"),
+        ("イルミネーションのあと、展望台から夜景を見た", "デート"),
+    ],
+)
+def test_sensitive_tag_is_not_guessed(note, tag):
+    assert tag not in get_tags(note, existing_tags=[tag])
+
+
+@pytest.mark.parametrize("note", ["猫のむぎが、窓辺でひなたぼっこ", "動物病院でワクチン接種"])
+def test_species_is_not_guessed(note):
+    assert "犬" not in get_tags(note, existing_tags=["ペット", "犬"])
+
+
+@pytest.mark.parametrize("note", ["味噌ラーメン", "会社の近くで味噌ラーメンを食べた"])
+def test_date_alone_suggests_no_tag(note):
+    assert "クリスマス" not in get_tags(note, occurred_at="2026-12-24T12:00+09:00")
+
+
+@pytest.mark.parametrize("note", ["ただいま", "今日はなんだかよくわからない一日だった"])
+def test_diary_alone_suggests_no_tag(note):
+    assert get_tags(note, existing_tags=["育児", "子ども"]) == ["日常"]
+
+
+@pytest.mark.parametrize(("time", "is_expected"), [("12:00", True), ("20:00", False)])
+def test_guessed_meal_matches_the_hour(time, is_expected):
+    tags = get_tags("社食で日替わりの生姜焼き定食を食べた", occurred_at=f"2026-06-10T{time}+09:00")
+
+    assert ("ランチ" in tags) is is_expected
+
+
+@pytest.mark.parametrize("note", ["セールで服を買った #節約", "セールで服を買った＃節約"])
+def test_hashtag_comes_first(note):
+    assert get_tags(note)[0] == "節約"
+
+
+@pytest.mark.parametrize(("note", "word"), [("散歩 #12", "12"), ("example.com/a#top", "top")])
+def test_number_or_url_fragment_is_no_hashtag(note, word):
+    assert word not in get_tags(note)
+
+
 def test_half_width_kana_gives_the_same_tags():
     assert get_tags("ｽﾀﾊﾞで新作ﾗﾃ") == get_tags("スタバで新作ラテ")
 
@@ -81,8 +157,13 @@ def test_wish_gets_no_related_event(note):
     assert get_tags(note) == ["願望"]
 
 
+@pytest.mark.parametrize("note", ["喉いたい", "足いたい"])
+def test_pain_in_hiragana_is_not_a_wish(note):
+    assert "願望" not in get_tags(note)
+
+
 def test_cancelled_event_keeps_its_life_area():
-    assert set(get_tags("出張は中止になった")) == {"仕事", "中止"}
+    assert set(get_tags("出張は中止になった", existing_tags=["仕事"])) == {"仕事", "中止"}
 
 
 def test_venue_in_the_place_name_is_a_topic():
@@ -98,12 +179,20 @@ def test_soft_drink_is_not_tagged_as_alcohol(note):
     assert "お酒" not in get_tags(note)
 
 
-def test_alcohol_beside_a_soft_drink_is_tagged():
-    assert "お酒" in get_tags("ビールのあとコーヒー")
+def test_sensitive_tag_with_evidence_is_tagged():
+    assert "お酒" in get_tags("ビールうまい")
 
 
-def test_sight_named_in_the_note_is_tagged():
-    assert "富士山" in get_tags("富士山きれい")
+@pytest.mark.parametrize(
+    ("note", "expected_tag"),
+    [("富士山きれい", "富士山"), ("逆さ富士", "富士山"), ("雨の鎌倉", "鎌倉")],
+)
+def test_place_named_in_the_note_is_tagged(note, expected_tag):
+    assert expected_tag in get_tags(note)
+
+
+def test_place_that_was_not_visited_is_not_tagged():
+    assert "京都" not in get_tags("京都のお土産をもらった")
 
 
 def test_place_abroad_is_tagged_with_its_country():
@@ -139,9 +228,11 @@ def test_word_that_identifies_no_person_is_not_a_tag(note, word):
     assert word not in get_tags(note)
 
 
-def test_frequent_tag_of_the_diary_resolves_an_ambiguous_topic():
-    assert "育児" not in get_tags("やっと寝た")
-    assert "育児" in get_tags("やっと寝た", existing_tags=["育児", "赤ちゃん"])
+@pytest.mark.parametrize(("existing_tags", "is_expected"), [(["育児"], True), ([], False)])
+def test_frequent_tag_of_the_diary_explains_a_name(existing_tags, is_expected):
+    tags = get_tags("はるとが9時すぎにやっと寝てくれた", existing_tags=existing_tags)
+
+    assert ("育児" in tags) is is_expected
 
 
 def test_existing_tag_replaces_the_topic_with_the_same_meaning():
@@ -162,7 +253,9 @@ def test_existing_tag_is_not_matched_by_a_homograph(note, tag):
     [
         ("あああ", None, ["日常"]),
         ("オーロラが見たい", None, ["願望"]),
+        ("今年の目標は早寝早起き", None, ["目標"]),
         ("", None, []),
+        ("", "自宅", []),
     ],
 )
 def test_entry_without_a_topic_gets_fallback_tags(note, place_name, expected_tags):

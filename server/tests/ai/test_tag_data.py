@@ -1,7 +1,9 @@
 """Consistency of tagging.toml with the concept hierarchy and the trained topics."""
 
-from hitokoma.ai.builtin.tag_evidence import get_canonical_tag
-from hitokoma.ai.builtin.tag_ranker import JOURNEY_TOPICS
+import pytest
+
+from hitokoma.ai.builtin.tag_candidates import JOURNEY_TOPICS
+from hitokoma.ai.builtin.tag_vocabulary import get_canonical_tag, get_tag_set
 from hitokoma.ai.builtin.topic_model import load_topic_model
 from hitokoma.entries.limits import MAX_TAG_LENGTH
 from hitokoma.text_analysis.concepts import load_concepts
@@ -13,19 +15,28 @@ def get_topics():
 
 
 def test_settings_name_defined_tags():
-    settings = load_grammar("tagging")
-    concept_tags = {tag for concept in load_concepts().values() for tag in concept.tags}
-    tags = {*settings["life_areas"].split(), *settings["superseded_tags"]}
+    tags = {*get_tag_set("life_areas"), *load_grammar("tagging")["superseded_tags"]}
 
-    assert tags - concept_tags - get_topics() == set()
+    assert tags - load_concepts().keys() - get_topics() == set()
 
 
 def test_verbatim_relations_are_concepts():
-    assert set(load_grammar("tagging")["verbatim_relations"].split()) <= load_concepts().keys()
+    assert get_tag_set("verbatim_relations") <= load_concepts().keys()
 
 
 def test_journey_topics_are_trained():
     assert set(JOURNEY_TOPICS) <= get_topics()
+
+
+def test_categories_are_trained():
+    assert get_tag_set("categories") <= get_topics()
+
+
+@pytest.mark.parametrize("concept_name", ["体調不良", "けが", "支出", "飲み物", "恋愛", "弔事"])
+def test_categories_exclude_sensitive_concepts(concept_name):
+    names = {name for name, concept in load_concepts().items() if concept.is_kind_of(concept_name)}
+
+    assert names & get_tag_set("categories") == set()
 
 
 def test_topics_are_canonical():

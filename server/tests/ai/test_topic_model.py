@@ -5,13 +5,20 @@ import pytest
 
 from hitokoma.ai.builtin.entry_facts import extract_facts
 from hitokoma.ai.builtin.tag_ranker import rank_tags
-from hitokoma.ai.builtin.topic_model import compute_sigmoid
+from hitokoma.ai.builtin.topic_features import extract_topic_features
+from hitokoma.ai.builtin.topic_model import compute_sigmoid, load_topic_model
 
 OCCURRED_AT = datetime.fromisoformat("2026-06-10T15:00+09:00")
 
 
 def predict_topics(note, place_name=""):
-    return rank_tags(extract_facts(note, place_name, OCCURRED_AT), existing_tags=())
+    ranked_tags = rank_tags(extract_facts(note, place_name, OCCURRED_AT), existing_tags=())
+    return {item.tag: item.probability for item in ranked_tags}
+
+
+def compute_text_support(occurred_at, existing_tags):
+    features = extract_topic_features(extract_facts("よく寝た", "", occurred_at), existing_tags)
+    return load_topic_model().compute_text_support(features)
 
 
 def test_implied_topic_is_likely():
@@ -35,6 +42,12 @@ def test_topics_are_sorted_by_probability():
     probabilities = list(predict_topics("海でかき氷").values())
 
     assert probabilities == sorted(probabilities, reverse=True)
+
+
+def test_text_support_ignores_the_date_and_the_diary():
+    support = compute_text_support(OCCURRED_AT.replace(month=12, day=24), ["育児"])
+
+    assert np.array_equal(support, compute_text_support(OCCURRED_AT, []))
 
 
 @pytest.mark.filterwarnings("error")

@@ -4,8 +4,9 @@ import re
 from collections.abc import Collection
 
 from hitokoma.ai.builtin.entry_facts import is_quoted
+from hitokoma.ai.builtin.tag_vocabulary import get_tag_set
 from hitokoma.text_analysis.concepts import ConceptMention
-from hitokoma.text_analysis.grammar import is_in_concept_group, load_grammar
+from hitokoma.text_analysis.grammar import is_in_concept_group
 from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.people import NameMention
 from hitokoma.text_analysis.words import join_surfaces
@@ -54,17 +55,16 @@ def _get_relation_tag(note: ParsedText, mention: ConceptMention) -> str:
     preceding_tokens = note.tokens[: mention.span.token_start][-1:]
     if any(token.part_of_speech[3] == "姓" for token in preceding_tokens):
         return join_surfaces(preceding_tokens) + mention.span.text
-    if mention.concept.name in load_grammar("tagging")["verbatim_relations"].split():
+    if mention.concept.name in get_tag_set("verbatim_relations"):
         return mention.span.text
     return mention.concept.name
 
 
 def _is_relation(note: ParsedText, mention: ConceptMention) -> bool:
-    rules = load_grammar("tagging")
     return is_in_concept_group(mention.concept, "people") and not (
         mention.is_implied
         or is_quoted(note, mention.span)
         or any(name.span.contains(mention.span) for name in note.names)
-        or mention.concept.name in rules["vague_tags"].split()
-        or mention.span.text in rules["ambiguous_relations"].split()
+        or mention.concept.name in get_tag_set("vague_tags")
+        or mention.span.text in get_tag_set("ambiguous_relations")
     )

@@ -6,6 +6,7 @@ from typing import NamedTuple
 import numpy as np
 
 from hitokoma.ai.builtin.entry_facts import EntryFacts, is_factual
+from hitokoma.ai.builtin.tag_vocabulary import get_tag_set
 from hitokoma.text_analysis.concepts import Concept
 from hitokoma.text_analysis.grammar import load_grammar
 from hitokoma.text_analysis.modality import Modality
@@ -15,10 +16,16 @@ MAIN_DIARY_TAG_COUNT = 10
 
 
 class TopicFeatures(NamedTuple):
-    # The binary features that are set, such as "concept:カフェ".
-    names: list[str]
+    # The binary features that the text sets, such as "concept:カフェ".
+    text_names: list[str]
+    # Those that the date and the diary set, such as "month:8".
+    context_names: list[str]
     # One unit vector for each content word.
     word_vectors: Vector
+
+    @property
+    def names(self) -> list[str]:
+        return [*self.text_names, *self.context_names]
 
     def pool_word_vectors(self) -> Vector:
         total: Vector = self.word_vectors.sum(axis=0)
@@ -27,14 +34,13 @@ class TopicFeatures(NamedTuple):
 
 def extract_topic_features(facts: EntryFacts, existing_tags: Sequence[str]) -> TopicFeatures:
     """`existing_tags` are the diary's tags, the most used first."""
-    names = {
+    text_names = {
         *_find_word_features(facts),
         *_find_concept_features(facts),
         *_find_place_features(facts),
-        *_find_date_features(facts),
-        *_find_diary_features(facts, existing_tags),
     }
-    return TopicFeatures(sorted(names), _find_word_vectors(facts))
+    context_names = [*_find_date_features(facts), *_find_diary_features(facts, existing_tags)]
+    return TopicFeatures(sorted(text_names), context_names, _find_word_vectors(facts))
 
 
 def _find_word_features(facts: EntryFacts) -> Iterator[str]:
@@ -75,19 +81,18 @@ def _find_place_features(facts: EntryFacts) -> Iterator[str]:
 
 
 def _find_date_features(facts: EntryFacts) -> Iterator[str]:
-    month = facts.occurred_at.month
+    month, day = facts.occurred_at.month, facts.occurred_at.day
     yield f"month:{month}"
     yield f"season:{month % 12 // 3}"
-    for name, (start_date, end_date) in load_grammar("tagging")["periods"].items():
-        if start_date <= facts.occurred_at.strftime("%m-%d") <= end_date:
-            yield f"period:{name}"
+    for name, rule in load_grammar("calendar").items():
+        if "days" in rule and rule["days"][0] <= [month, day] <= rule["days"][1]:
+            yield f"calendar:{name}"
 
 
 def _find_diary_features(facts: EntryFacts, existing_tags: Sequence[str]) -> Iterator[str]:
     """A name is probably a child's in a diary about 育児, and a pet's in one about 猫."""
-    life_areas = load_grammar("tagging")["life_areas"].split()
     for tag in existing_tags[:MAIN_DIARY_TAG_COUNT]:
-        if tag in life_areas:
+        if tag in get_tag_set("life_areas"):
             yield f"diary:{tag}"
             if facts.note.names:
                 yield f"diary_with_name:{tag}"

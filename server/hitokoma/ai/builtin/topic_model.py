@@ -38,13 +38,21 @@ class TopicModel:
         return index_names(self.feature_names.tolist())
 
     def compute_logits(self, features: TopicFeatures) -> Vector:
-        rows = select_indexes(self.feature_indexes, features.names)
-        logits: Vector = (
-            self.feature_weights[rows].sum(axis=0, dtype=np.float32) * QUANTIZATION_STEP
-            + np.einsum("i,ij->j", features.pool_word_vectors(), self.vector_weights)
-            + self.biases
-        )
+        return self._compute_text_logits(features) + self._sum_weights(features.context_names)
+
+    def compute_text_support(self, features: TopicFeatures) -> Vector:
+        """Return by how much the text alone raises the log-odds of each topic over its prior."""
+        return self._compute_text_logits(features) - compute_log_odds(self.topic_frequencies)
+
+    def _compute_text_logits(self, features: TopicFeatures) -> Vector:
+        vector_logits = np.einsum("i,ij->j", features.pool_word_vectors(), self.vector_weights)
+        logits: Vector = self._sum_weights(features.text_names) + vector_logits + self.biases
         return logits
+
+    def _sum_weights(self, feature_names: Sequence[str]) -> Vector:
+        rows = select_indexes(self.feature_indexes, feature_names)
+        total: Vector = self.feature_weights[rows].sum(axis=0, dtype=np.float32)
+        return total * QUANTIZATION_STEP
 
 
 @cache
@@ -57,6 +65,11 @@ def compute_sigmoid(logits: Vector) -> Vector:
     """The tanh form does not overflow for large negative logits."""
     probabilities: Vector = (1 + np.tanh(logits / 2)) / 2
     return probabilities
+
+
+def compute_log_odds(probabilities: Vector) -> Vector:
+    log_odds: Vector = np.log(probabilities / (1 - probabilities))
+    return log_odds
 
 
 def index_names(names: Sequence[str]) -> dict[str, int]:

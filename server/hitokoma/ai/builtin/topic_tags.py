@@ -1,0 +1,94 @@
+"""Tags for the topics of an entry, selected from the ranked candidates by their probability."""
+
+from collections.abc import Iterable, Sequence
+from datetime import datetime
+
+from hitokoma.ai.builtin.entry_facts import EntryFacts
+from hitokoma.ai.builtin.tag_ranker import RankedTag, rank_tags
+from hitokoma.ai.builtin.tag_vocabulary import get_tag_set
+from hitokoma.text_analysis.grammar import load_grammar
+
+MAX_MAIN_TAG_COUNT = 3
+MIN_PROBABILITY = 0.55
+# A tag that the diary has not used yet needs more confidence, which keeps its tag list short.
+MIN_NEW_TAG_PROBABILITY = 0.7
+# For the two likeliest tags that the note names: the shorter the text, the more each noun matters.
+SUBJECT_PROBABILITIES_PER_CHARACTER = (0.02, 0.03)
+# From this length on, the thresholds for subjects stay constant.
+LONG_TEXT_LENGTH = 27
+# For the two likeliest tags that the text does not contain.
+MIN_IMPLIED_PROBABILITIES = (0.15, 0.4)
+# For an implied tag that tagging.toml does not list as a category.
+MIN_NON_CATEGORY_PROBABILITY = 0.35
+MAX_SHORT_TEXT_LENGTH = 14
+# For a guess from a short text, or one that would add a life area (育児) to the diary.
+MIN_RISKY_GUESS_PROBABILITY = 0.65
+
+
+def select_topic_tags(facts: EntryFacts, existing_tags: Sequence[str]) -> list[str]:
+    """Return the subjects, the likeliest tags and the implied topics. A tag may be repeated."""
+    ranked_tags = [
+        item
+        for item in _drop_superseded_tags(rank_tags(facts, existing_tags))
+        if item.probability >= _get_min_probability(item, facts, existing_tags)
+        and (not item.is_guess or _matches_hour(item.tag, facts.occurred_at))
+    ]
+    return [
+        *_select_subject_tags(ranked_tags, facts),
+        *_select_main_tags(ranked_tags, existing_tags),
+        *_select_implied_tags(ranked_tags, facts),
+    ]
+
+
+def _drop_superseded_tags(ranked_tags: Sequence[RankedTag]) -> list[RankedTag]:
+    superseded_tags = {
+        tag
+        for item in ranked_tags
+        if item.probability >= MIN_PROBABILITY
+        for tag in load_grammar("tagging")["superseded_tags"].get(item.tag, "").split()
+    }
+    return [item for item in ranked_tags if item.tag not in superseded_tags]
+
+
+def _get_min_probability(item: RankedTag, facts: EntryFacts, existing_tags: Sequence[str]) -> float:
+    """Guesses need extra confidence, and so do implied non-categories, which may be sensitive."""
+    is_short_text = len(facts.folded_text) <= MAX_SHORT_TEXT_LENGTH
+    is_new_life_area = item.tag in get_tag_set("life_areas") and item.tag not in existing_tags
+    if item.is_guess:
+        return MIN_RISKY_GUESS_PROBABILITY if is_short_text or is_new_life_area else 0
+    if item.is_named or item.tag in get_tag_set("categories"):
+        return 0
+    return MIN_PROBABILITY if is_short_text else MIN_NON_CATEGORY_PROBABILITY
+
+
+def _matches_hour(tag: str, occurred_at: datetime) -> bool:
+    """The corpus has no time of day, so the models would call a dish at 20:00 ランチ."""
+    first_hour, last_hour = load_grammar("calendar").get(tag, {}).get("hours", (0, 23))
+    return occurred_at.hour in range(first_hour, last_hour + 1)
+
+
+def _select_subject_tags(ranked_tags: Sequence[RankedTag], facts: EntryFacts) -> list[str]:
+    length = min(len(facts.folded_text), LONG_TEXT_LENGTH)
+    thresholds = [length * probability for probability in SUBJECT_PROBABILITIES_PER_CHARACTER]
+    return _apply_thresholds((item for item in ranked_tags if item.is_named), thresholds)
+
+
+def _select_main_tags(ranked_tags: Sequence[RankedTag], existing_tags: Sequence[str]) -> list[str]:
+    return [
+        item.tag
+        for item in ranked_tags
+        if item.probability
+        >= (MIN_PROBABILITY if item.tag in existing_tags else MIN_NEW_TAG_PROBABILITY)
+    ][:MAX_MAIN_TAG_COUNT]
+
+
+def _select_implied_tags(ranked_tags: Sequence[RankedTag], facts: EntryFacts) -> list[str]:
+    """Return topics that the text does not contain. They group entries that share no keyword."""
+    implied_tags = (item for item in ranked_tags if not facts.contains_word(item.tag))
+    return _apply_thresholds(implied_tags, MIN_IMPLIED_PROBABILITIES)
+
+
+def _apply_thresholds(ranked_tags: Iterable[RankedTag], thresholds: Sequence[float]) -> list[str]:
+    """Return each of the first tags whose probability reaches the threshold at the same index."""
+    pairs = zip(ranked_tags, thresholds, strict=False)
+    return [item.tag for item, threshold in pairs if item.probability >= threshold]
