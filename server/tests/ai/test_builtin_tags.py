@@ -39,6 +39,10 @@ def test_short_note_is_tagged_with_the_concept_that_it_names(note, expected_tag)
     assert expected_tag in get_tags(note)
 
 
+def test_noun_within_a_cue_is_tagged():
+    assert "こたつ" in get_tags("こたつを出す")
+
+
 def test_short_note_is_tagged_with_a_noun_that_the_lexicon_lacks():
     assert get_tags("マンホールかわいい") == ["マンホール"]
 

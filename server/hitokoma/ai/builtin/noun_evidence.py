@@ -32,7 +32,8 @@ def find_noun_evidence(note: ParsedText, topics: Container[str]) -> Iterator[tup
         for span in dict.fromkeys((compound, *parts)):
             is_topic = get_canonical_tag(span.text) in topics
             is_word = is_topic or (span == compound and _is_reliable_word(note, span))
-            if is_word and is_factual(note, span) and not _is_lexicon_term(note, span):
+            is_excluded = _overlaps_mention(note, span) or _is_homograph(note, span)
+            if is_word and is_factual(note, span) and not is_excluded:
                 yield from ((span.text, kind) for kind in _describe_noun(note, span, compound))
 
 
@@ -62,15 +63,21 @@ def _is_reliable_word(note: ParsedText, span: Span) -> bool:
     return bool(_WORD.fullmatch(span.text)) and not _HIRAGANA.fullmatch(head.surface)
 
 
-def _is_lexicon_term(note: ParsedText, span: Span) -> bool:
-    """Include a term that has another meaning in this note: そば in 駅のそばで."""
-    isolated_concepts = find_concept_mentions(note.tokens[span.token_start : span.token_end])
-    term_spans = [
-        *(item.span for item in (*note.concepts, *isolated_concepts) if not item.is_implied),
+def _overlaps_mention(note: ParsedText, span: Span) -> bool:
+    mention_spans = [
+        *(item.span for item in note.concepts if not item.is_implied),
         *(item.span for item in note.places),
         *(item.span for item in note.names),
     ]
-    return any(other.start < span.end and span.start < other.end for other in term_spans)
+    return any(other.start < span.end and span.start < other.end for other in mention_spans)
+
+
+def _is_homograph(note: ParsedText, span: Span) -> bool:
+    """Return whether `span` names a concept by itself but not in `note`: そば in 駅のそばで."""
+    if any(item.span.contains(span) for item in note.concepts):
+        return False
+    mentions = find_concept_mentions(note.tokens[span.token_start : span.token_end])
+    return any(not item.is_implied for item in mentions)
 
 
 def _describe_noun(note: ParsedText, span: Span, compound: Span) -> list[str]:
