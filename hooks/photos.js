@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useSyncExternalStore } from "react";
+import { useState, useSyncExternalStore } from "react";
 
 import { useDiaryData } from "../contexts/SessionContext";
 import { getAccountQueryOptions } from "../sync/accountQuery";
@@ -8,28 +8,32 @@ function isPhotoLimitReached({ photoCount, photoLimit }) {
   return photoLimit !== null && photoCount >= photoLimit;
 }
 
-/** state is a parameter so that each change repeats the lookup: an upload moves the file. */
-function findStoredPhoto(photoStorage, id, size, state) {
+/** The call is memoized, so the files are looked up again only when a field of photo changes. */
+function addFileUris(photoStorage, photo) {
   return {
-    id,
-    size,
-    state,
-    uri: photoStorage.getPhotoUri(id, size),
-    thumbnailUri: size === "full" ? photoStorage.getPhotoUri(id, "thumbnail") : null
+    ...photo,
+    uri: photoStorage.getPhotoUri(photo.id, photo.size),
+    thumbnailUri: photo.size === "full" ? photoStorage.getPhotoUri(photo.id, "thumbnail") : null
   };
 }
 
 /**
  * Returns what this phone holds of a photo. uri is null without a file of that size. state is
  * "uploaded", "pending", "blocked" (the free plan's limit holds the upload) or "notUploaded"
- * (another phone has the only copy).
+ * (another phone has the only copy). Call repeatLookup when uri fails to load: an upload moves the
+ * file, and the system can evict it.
  *
  * @param {"thumbnail" | "full"} size
  */
 export function useStoredPhoto(photoId, size) {
   const { entryStore, photoStorage } = useDiaryData();
   const state = useSyncExternalStore(entryStore.subscribe, () => entryStore.getPhotoState(photoId));
-  return findStoredPhoto(photoStorage, photoId, size, state);
+  const [failureCount, setFailureCount] = useState(0);
+
+  return {
+    photo: addFileUris(photoStorage, { id: photoId, size, state, failureCount }),
+    repeatLookup: () => setFailureCount((count) => count + 1)
+  };
 }
 
 /**

@@ -10,7 +10,7 @@ import PhotoContent from "./PhotoContent";
  */
 export default function EntryPhoto({ photoId, resolution = "thumbnail", style, ...contentProps }) {
   const styles = useThemedStyles(createStyles);
-  const photo = useStoredPhoto(photoId, resolution);
+  const { photo, repeatLookup } = useStoredPhoto(photoId, resolution);
   const MissingPhoto = photo.state === "uploaded" ? DownloadedPhoto : UnsyncedPhoto;
   // A screen can need dozens of downloads. Starting them must not delay its first frame.
   const isAfterFirstFrame = useDeferredValue(photoId, null) === photoId;
@@ -18,7 +18,13 @@ export default function EntryPhoto({ photoId, resolution = "thumbnail", style, .
   return (
     <View style={[styles.photo, style]}>
       {photo.uri ? (
-        <PhotoContent photoId={photoId} uri={photo.uri} status={photo.state} {...contentProps} />
+        <PhotoContent
+          photoId={photoId}
+          uri={photo.uri}
+          status={photo.state}
+          onError={repeatLookup}
+          {...contentProps}
+        />
       ) : (
         isAfterFirstFrame && <MissingPhoto photo={photo} {...contentProps} />
       )}
@@ -35,8 +41,9 @@ function DownloadedPhoto({ photo, ...contentProps }) {
 /** A photo that neither this phone nor the server has. */
 function UnsyncedPhoto({ photo, hasStatusText }) {
   const isLimitReached = useIsPhotoLimitReached();
-  let status = isLimitReached ? "blocked" : photo.state;
-  if (photo.state === "pending") status = "unavailable";
+  const uploadStatus = isLimitReached ? "blocked" : photo.state;
+  // A pending photo is this phone's own, so its file is lost.
+  const status = photo.state === "pending" ? "unavailable" : uploadStatus;
 
   return <PhotoContent status={status} hasStatusText={hasStatusText} />;
 }

@@ -25,6 +25,7 @@ export default function PhotoContent({
   uri,
   status,
   hasStatusText = false,
+  onError,
   ...imageProps
 }) {
   const styles = useThemedStyles(createStyles);
@@ -32,6 +33,11 @@ export default function PhotoContent({
   const hasFailed = Boolean(uri) && uri === failedUri;
   const hasImage = Boolean(uri) && !hasFailed;
   const notice = NOTICES[hasFailed ? "unavailable" : status];
+
+  function handleError() {
+    setFailedUri(uri);
+    onError?.();
+  }
 
   return (
     <>
@@ -44,7 +50,7 @@ export default function PhotoContent({
           recyclingKey={photoId}
           transition={durations.reducedMotion}
           style={StyleSheet.absoluteFill}
-          onError={() => setFailedUri(uri)}
+          onError={handleError}
           {...imageProps}
         />
       )}
