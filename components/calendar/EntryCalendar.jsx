@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import Animated from "react-native-reanimated";
 import { spacing } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
+import { useTheme } from "../../contexts/ThemeContext";
 import { useToday } from "../../hooks/clock";
 import { useCrossFadeStyle } from "../../hooks/motion";
 import { getMonth, shiftMonth } from "../../utils/calendar";
@@ -17,20 +18,41 @@ import MonthPickerSheet from "./MonthPickerSheet";
 // A shorter window has to scroll to show the selected day's first entry.
 const REQUIRED_WINDOW_HEIGHT = 800;
 
-/** Returns month and, from a background render on, its neighbors, which a step then only reveals. */
+/**
+ * Returns month and, after a deferred render, its adjacent months, which a step then only reveals.
+ * Their photos are downloaded in this order.
+ */
 function useMountedMonths(month) {
   const centerMonth = useDeferredValue(month, null);
-  const months = centerMonth ? [-1, 0, 1].map((count) => shiftMonth(centerMonth, count)) : [];
+  const months = centerMonth ? [0, -1, 1].map((count) => shiftMonth(centerMonth, count)) : [];
   return months.includes(month) ? months : [month];
 }
 
-export default function EntryCalendar({ entries, savedEntry }) {
+/** scrollToEntries scrolls down to the selected day's first entry, and never up. */
+function useEntriesScroll() {
+  const { isMotionReduced } = useTheme();
+  const minOffset = REQUIRED_WINDOW_HEIGHT - useWindowDimensions().height;
+  const scrollRef = useRef(null);
+  const offsetRef = useRef(0);
+
+  function trackScroll({ nativeEvent }) {
+    offsetRef.current = nativeEvent.contentOffset.y;
+  }
+
+  function scrollToEntries() {
+    if (offsetRef.current >= minOffset) return;
+    scrollRef.current.scrollTo({ y: minOffset, animated: !isMotionReduced });
+  }
+
+  return { scrollRef, trackScroll, scrollToEntries };
+}
+
+export default function EntryCalendar({ entries, savedEntry, isCelebrating }) {
   const { haptics } = useServices();
   const today = useToday();
-  const scrollRef = useRef(null);
-  const missingHeight = REQUIRED_WINDOW_HEIGHT - useWindowDimensions().height;
+  const { scrollRef, trackScroll, scrollToEntries } = useEntriesScroll();
   // A day, or a month whose newest day with entries is then selected.
-  const [selection, setSelection] = useState(today);
+  const [selection, setSelection] = useState(isCelebrating ? savedEntry.localDate : today);
   const [revealedEntry, setRevealedEntry] = useState(savedEntry);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
@@ -57,14 +79,16 @@ export default function EntryCalendar({ entries, savedEntry }) {
     haptics.playSelection();
     if (listEntriesInPeriod(entries, date).length === 0) return openCompose({ date });
     setSelection(date);
-    if (missingHeight > 0) scrollRef.current.scrollTo({ y: missingHeight });
+    scrollToEntries();
   };
 
   return (
     <ScrollView
       ref={scrollRef}
       refreshControl={<SyncRefreshControl />}
+      scrollEventThrottle={32}
       contentContainerStyle={styles.content}
+      onScroll={trackScroll}
     >
       <MonthHeader
         month={month}
@@ -106,6 +130,6 @@ export default function EntryCalendar({ entries, savedEntry }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.md, paddingBottom: COMPOSE_BUTTON_CLEARANCE },
-  // Unlike `display: none`, this keeps the page's views and their layout.
+  // Unlike `display: none`, this keeps the page's native views mounted.
   hiddenPage: { height: 0, overflow: "hidden", opacity: 0 }
 });

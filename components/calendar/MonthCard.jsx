@@ -1,9 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { useSharedValue } from "react-native-reanimated";
+import { useSharedValue } from "react-native-reanimated";
 import { maxFontScales, spacing } from "../../constants/theme";
 import { useIsNarrow } from "../../hooks/layout";
-import { useCrossFadeStyle } from "../../hooks/motion";
 import { getWeekdayColor, shiftMonth } from "../../utils/calendar";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
@@ -15,7 +14,6 @@ const SWIPE_DISTANCE = 48;
 /** A month's days. A horizontal swipe selects the adjacent month. */
 export default function MonthCard({ month, onPressDate, onSelectMonth, ...daysProps }) {
   const isNarrow = useIsNarrow();
-  const crossFade = useCrossFadeStyle(month);
   const isSwiping = useSharedValue(false);
 
   const swipeGesture = Gesture.Pan()
@@ -52,9 +50,7 @@ export default function MonthCard({ month, onPressDate, onSelectMonth, ...daysPr
             </AppText>
           ))}
         </View>
-        <Animated.View style={crossFade}>
-          <MonthDays month={month} onPressDate={pressDate} {...daysProps} />
-        </Animated.View>
+        <MonthDays month={month} onPressDate={pressDate} {...daysProps} />
       </Card>
     </GestureDetector>
   );

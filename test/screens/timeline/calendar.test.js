@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { Dimensions, ScrollView } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { buildEntryOn } from "../../support/factories";
@@ -94,4 +95,24 @@ test("selects the newest day again after a step back and forward", async () => {
   await pressControl("次の月");
 
   expect(screen.getByRole("button", { name: "2026年9月24日 木曜日、1件" })).toBeSelected();
+});
+
+describe("on a short screen", () => {
+  const { scrollTo } = ScrollView.prototype;
+  const defaultWindow = Dimensions.get("window");
+  beforeAll(() => Dimensions.set({ window: { ...defaultWindow, height: 667 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  test.each([
+    [0, 1],
+    [300, 0]
+  ])("pressing a day at scroll offset %i scrolls %i times", async (y, expectedCount) => {
+    const day = screen.getByRole("button", { name: /^2026年9月23日 水曜日/ });
+    fireEvent.scroll(day, { nativeEvent: { contentOffset: { y } } });
+    scrollTo.mockClear();
+
+    await pressControl(/^2026年9月23日 水曜日/);
+
+    expect(scrollTo).toHaveBeenCalledTimes(expectedCount);
+  });
 });

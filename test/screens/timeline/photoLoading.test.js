@@ -1,11 +1,11 @@
-import { act, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { openOutbox } from "../../../storage/outbox";
 import { openPhotoStorage } from "../../../storage/photoStorage";
 import { openUserStorage } from "../../../storage/userStorage";
 import { buildErrorResponse } from "../../fakes/api";
 import { buildEntry, buildPhoto } from "../../support/factories";
-import { advanceTime, renderRoute } from "../../support/renderRoute";
+import { advanceTime, renderRoute, renderRouteToday } from "../../support/renderRoute";
 
 const URL_ROUTE = "POST /photos/urls";
 
@@ -68,6 +68,32 @@ test("a download that fails once is retried", async () => {
   await advanceTime(2_000);
 
   expect(await findPhoto(entry)).toBeOnTheScreen();
+});
+
+test("a photo whose file is evicted after the lookup is downloaded again", async () => {
+  const entry = buildPhotoEntry();
+  const { api, services, relaunchApp } = await renderRoute("/", { entries: [entry] });
+  await findPhoto(entry);
+  await relaunchApp();
+  const image = await findPhoto(entry);
+
+  services.imageCache.files.clear();
+  fireEvent(image, "error", { nativeEvent: { error: "ENOENT" } });
+
+  expect(await findPhoto(entry)).toBeOnTheScreen();
+  expect(api.listRequests(URL_ROUTE)).toHaveLength(2);
+});
+
+test("the calendar downloads the shown month's covers before the adjacent month's", async () => {
+  const entries = ["2026-09-10T03:00:00Z", "2026-08-10T03:00:00Z"].map((occurredAt) =>
+    buildPhotoEntry({ occurredAt })
+  );
+
+  const { api } = await renderRouteToday("/?mode=calendar", { entries });
+  await advanceTime(1_000);
+
+  const [firstDownload] = api.listRequests("GET /files/{id}/{size}");
+  expect(firstDownload.path).toContain(entries[0].photoIds[0]);
 });
 
 test("another phone's photo appears when its upload completes", async () => {
