@@ -5,8 +5,8 @@ import { useDiaryData } from "../contexts/SessionContext";
 import { useStoreValue } from "./storeValue";
 
 /**
- * Returns savedEntry, the entry that an editor saved last (or null), and isCelebrating, which stays
- * true until the screen has been visible for a moment.
+ * Returns savedEntry, the entry that an editor saved last (or null), and isCelebrating, which is
+ * true once per save: for durations.celebration, or until the screen loses the focus.
  */
 export function useSavedEntry() {
   const isFocused = useIsFocused();
@@ -16,8 +16,12 @@ export function useSavedEntry() {
   const isCelebrating = isFocused && savedEntry !== celebratedEntry;
   useEffect(() => {
     if (!isCelebrating) return;
-    const timeoutId = setTimeout(() => setCelebratedEntry(savedEntry), durations.celebration);
-    return () => clearTimeout(timeoutId);
+    const endCelebration = () => setCelebratedEntry(savedEntry);
+    const timeoutId = setTimeout(endCelebration, durations.celebration);
+    return () => {
+      clearTimeout(timeoutId);
+      endCelebration();
+    };
   }, [isCelebrating, savedEntry]);
 
   return { savedEntry, isCelebrating };

@@ -1,6 +1,8 @@
 import { router } from "expo-router";
 import { getFocusedRouteNameFromRoute } from "expo-router/react-navigation";
 
+const EDITOR_ROUTE_NAMES = ["(stack)/compose", "(stack)/photo-import"];
+
 /** Returns to the previous screen, or to Timeline when a link opened the current one. */
 export function closeScreen() {
   if (router.canGoBack()) router.back();
@@ -37,12 +39,22 @@ function findTimelineParams(navigation) {
   return rootRoute.state?.routes[0].params ?? rootRoute.params?.params ?? {};
 }
 
-/** Closes every stack route. Timeline stays as it was, unless that could hide a new entry. */
+function isAboveEditor(navigation) {
+  const coveredRoutes = navigation.getState().routes.slice(0, -1);
+  return coveredRoutes.some(({ name }) => EDITOR_ROUTE_NAMES.includes(name));
+}
+
+/**
+ * Closes every stack route, or only the top one when a reminder or a link opened it above another
+ * editor. Timeline keeps its mode and filter, unless they could hide a new entry.
+ */
 export function dismissToTimeline(navigation, { hasNewEntry }) {
+  if (isAboveEditor(navigation)) return navigation.goBack();
+
   const params = findTimelineParams(navigation);
   const { mode, tag, month, favorites } = params ?? {};
-  const isSelective = mode === "grid" || tag || month || favorites;
-  if (params && !(hasNewEntry && isSelective)) navigation.popToTop();
+  const hidesEntries = mode === "grid" || tag || month || favorites;
+  if (params && !(hasNewEntry && hidesEntries)) navigation.popToTop();
   else router.dismissTo({ pathname: "/", params: mode === "calendar" ? { mode } : {} });
 }
 

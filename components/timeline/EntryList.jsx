@@ -25,7 +25,7 @@ export default function EntryList({ entries, savedEntry, isCelebrating }) {
   const items = useEntriesWithRemoval(entries, filter);
   const isFilterNew = useNextFrameValue(filter) !== filter;
   const isSaveNew = useNextFrameValue(savedEntry) !== savedEntry;
-  // Both show the top of the list, so their first frame omits the cards below the screen.
+  // A new filter and a saved first entry show the top, so their first frame omits later cards.
   const isFirstFrame = isFilterNew || (isSaveNew && savedEntry.id === items[0].id);
   const hasFavorites = useMemo(() => entries.some((entry) => entry.isFavorite), [entries]);
   // The newest months alone look like a diary in its first year, which selects another entry.

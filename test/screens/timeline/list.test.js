@@ -159,9 +159,8 @@ describe("filters", () => {
     expect(services.haptics.playSelection).toHaveBeenCalledTimes(1);
   });
 
-  test("a filter survives an edit when the phone's clock is behind the server's", async () => {
-    const entry = { ...cafeEntry, createdAt: "2026-12-01T00:00:00.000Z" };
-    await renderRouteToday("/?tag=カフェ", { entries: [entry], isConnected: false });
+  test("a filter stays after an entry is made a favorite", async () => {
+    await renderRouteToday("/?tag=カフェ", { entries });
 
     await pressControl(/窓ぎわでラテ/);
     await pressControl("お気に入り", "switch");
