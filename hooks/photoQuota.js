@@ -1,14 +1,12 @@
 import { useDiaryData } from "../contexts/SessionContext";
 import { useAccountQuery } from "./account";
+import { useIsCacheLoaded } from "./entries";
 import { useStoreValue } from "./storeValue";
-import { useRestoreProgress } from "./sync";
 
 function useHasAllEntries() {
-  const { entryStore, syncScheduler } = useDiaryData();
-  const isCacheLoaded = useStoreValue(entryStore, "isCacheLoaded");
-  const isAwaitingFirstPage = useStoreValue(syncScheduler, "isAwaitingFirstPage");
-  const restoreProgress = useRestoreProgress();
-  return isCacheLoaded && !isAwaitingFirstPage && restoreProgress === null;
+  const isCacheLoaded = useIsCacheLoaded();
+  const isDiaryDownloaded = useStoreValue(useDiaryData().syncScheduler, "isDiaryDownloaded");
+  return isCacheLoaded && isDiaryDownloaded;
 }
 
 /**

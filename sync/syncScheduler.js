@@ -28,6 +28,7 @@ export function createSyncScheduler({ queryClient, onServerChanged, ...syncConte
   let isStopped = false;
   const { getState, updateState, subscribe } = createObservableState({
     isAwaitingFirstPage: entryStore.getCursor() === null && onlineManager.isOnline(),
+    isDiaryDownloaded: entryStore.getCursor() !== null,
     restoreProgress: null,
     shouldOfferPaywall: false
   });
@@ -36,8 +37,9 @@ export function createSyncScheduler({ queryClient, onServerChanged, ...syncConte
     const loadedCount = (getState().restoreProgress?.loadedCount ?? 0) + entries.length;
     const restoreProgress =
       remainingCount > 0 ? { loadedCount, totalCount: loadedCount + remainingCount } : null;
-    updateState({ restoreProgress, isAwaitingFirstPage: false });
-    if (entries.length > 0 && remainingCount === 0) onServerChanged();
+    const isDiaryDownloaded = remainingCount === 0;
+    updateState({ restoreProgress, isDiaryDownloaded, isAwaitingFirstPage: false });
+    if (entries.length > 0 && isDiaryDownloaded) onServerChanged();
   }
 
   function offerPaywall() {

@@ -1,5 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
+import { removeCachedValues } from "../../../storage/userStorage";
+import { buildErrorResponse } from "../../fakes/api";
 import { buildPickedPhotos, pickPhotos } from "../../support/compose";
 import { buildEntriesWithPhotos, buildEntry } from "../../support/factories";
 import { pressControl } from "../../support/pressControl";
@@ -43,4 +45,16 @@ test("the photo count omits a photo that only another phone holds", async () => 
   await renderRoute("/settings", { entries: [entry] });
 
   expect(screen.getByText("0/100")).toBeOnTheScreen();
+});
+
+test("the photo count is the account's while the diary's first download fails", async () => {
+  const { api, services, relaunchApp } = await renderRoute("/", {
+    entries: buildEntriesWithPhotos(5)
+  });
+  await removeCachedValues(services.keyValueStore, api.account.id);
+  api.setRoute("GET /entries", () => buildErrorResponse(503, "unavailable"));
+
+  await relaunchApp("/settings");
+
+  expect(screen.getByText("5/100")).toBeOnTheScreen();
 });
