@@ -13,6 +13,7 @@ import ChipGroup from "../common/ChipGroup";
 
 const CAPTURE_LABEL = "撮影した日時";
 
+/** Takes the whole entry time, so that the memoized call reads the clock at each selection. */
 function getCurrentWallClockDate({ utcOffsetMinutes }) {
   return toWallClockDate({ occurredAt: new Date().toISOString(), utcOffsetMinutes });
 }

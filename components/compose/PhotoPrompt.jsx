@@ -1,10 +1,10 @@
-import { isToday, parseISO } from "date-fns";
 import Camera from "lucide-react-native/icons/camera";
 import Images from "lucide-react-native/icons/images";
 import { StyleSheet, View } from "react-native";
 
 import { radii, spacing } from "../../constants/theme";
 import { useThemedStyles } from "../../contexts/ThemeContext";
+import { useToday } from "../../hooks/clock";
 import { getLocalDate } from "../../utils/entryTime";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
@@ -12,7 +12,7 @@ import Mascot from "../common/Mascot";
 
 export default function PhotoPrompt({ time, isLoading, style, onSelectSource }) {
   const styles = useThemedStyles(createStyles);
-  const dayName = isToday(parseISO(getLocalDate(time))) ? "今日" : "この日";
+  const dayName = getLocalDate(time) === useToday() ? "今日" : "この日";
 
   return (
     <View style={[styles.prompt, style]}>

@@ -4,13 +4,9 @@ import { StyleSheet, View } from "react-native";
 
 import { radii, sizes, spacing } from "../../constants/theme";
 import { useThemedStyles } from "../../contexts/ThemeContext";
+import { useToday } from "../../hooks/clock";
 import { getDateColor } from "../../utils/calendar";
-import {
-  formatDayNumeral,
-  formatIsoDate,
-  formatJapaneseDate,
-  formatShortWeekday
-} from "../../utils/dateFormat";
+import { formatDayNumeral, formatJapaneseDate, formatShortWeekday } from "../../utils/dateFormat";
 import { formatEntryTime } from "../../utils/entryFormat";
 import { getLocalDate } from "../../utils/entryTime";
 import { shortenPlaceName } from "../../utils/placeName";
@@ -24,6 +20,7 @@ const CHECK_SIZE = 26;
 /** onEdit receives the name of the field to edit: "time" or "placeName". */
 export default function DayCardHeader({ day, time, placeName, onEdit, onToggle }) {
   const styles = useThemedStyles(createStyles);
+  const today = useToday();
   const date = getLocalDate(time);
   const dateLabel = formatJapaneseDate(date);
 
@@ -35,7 +32,7 @@ export default function DayCardHeader({ day, time, placeName, onEdit, onToggle }
           style={styles.button}
           onPress={() => onEdit("time")}
         >
-          <AppText variant="numeralL">{formatDayNumeral(date, formatIsoDate(new Date()))}</AppText>
+          <AppText variant="numeralL">{formatDayNumeral(date, today)}</AppText>
           <AppText variant="label" color={getDateColor(date, "textSecondary")}>
             {formatShortWeekday(date)}
           </AppText>

@@ -12,9 +12,18 @@ import {
 } from "../../support/compose";
 import { buildEntry } from "../../support/factories";
 import { pressControl } from "../../support/pressControl";
-import { renderRoute } from "../../support/renderRoute";
+import { advanceTime, renderRoute, renderRouteToday } from "../../support/renderRoute";
 
 describe("the date", () => {
+  test("is no longer called 今日 after midnight", async () => {
+    await renderRouteToday("/compose");
+
+    jest.setSystemTime(new Date("2026-09-27T00:00:00+09:00"));
+    await advanceTime(60_000);
+
+    expect(screen.getByText("この日は、どんな日でしたか？")).toBeOnTheScreen();
+  });
+
   test("defaults to the first photo's capture time", async () => {
     const { services } = await renderRoute("/compose");
 
