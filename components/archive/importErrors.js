@@ -10,7 +10,7 @@ const CAUSES_BY_CODE = {
   archive_version_unsupported:
     "対応していないバージョンのファイルです。\nもう一度書き出してください。",
   archive_photo_invalid: "こわれた写真か、たりない写真があります。\nもう一度書き出してください。",
-  archive_too_large: "読み込める大きさ（64GB・5万件）の\n上限をこえています。"
+  archive_too_large: "読み込める大きさ（64GB・20万件）の\n上限をこえています。"
 };
 
 export function getImportErrorMessage(error) {
