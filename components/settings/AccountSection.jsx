@@ -1,8 +1,6 @@
 import { router } from "expo-router";
 import Mail from "lucide-react-native/icons/mail";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import { StyleSheet } from "react-native";
-import { spacing } from "../../constants/theme";
 import { useAccountQuery } from "../../hooks/account";
 import SignOutRow from "../account/SignOutRow";
 import ListRow from "../common/ListRow";
@@ -17,7 +15,6 @@ export default function AccountSection() {
         icon={Mail}
         label="メールアドレス"
         description={account && (account.email ?? "未登録")}
-        style={styles.twoLineRow}
         onPress={() => router.navigate("/email")}
       />
       <SignOutRow />
@@ -30,7 +27,3 @@ export default function AccountSection() {
     </ListSection>
   );
 }
-
-const styles = StyleSheet.create({
-  twoLineRow: { paddingVertical: spacing.sm }
-});
