@@ -1,4 +1,7 @@
-"""Reads a JSON document one value at a time, because `json.load` holds all of it in memory."""
+"""Reads a JSON document one value at a time, in bounded memory.
+
+`json.load` holds the whole document, and ijson has no limit on the size of a value.
+"""
 
 import json
 import re
