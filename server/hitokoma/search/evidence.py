@@ -66,6 +66,8 @@ class EvidenceExtractor:
         )
 
     def extract_values(self, indexed: IndexedEntry) -> list[str]:
+        if self._question.extreme_amount:
+            return [self._question.extreme_amount]
         if dimension := self._question.dimension:
             amounts = (dimension.find_amounts(item.text) for item in self.rank_sentences(indexed))
             return next((found for found in amounts if found), [])

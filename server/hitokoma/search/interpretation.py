@@ -25,7 +25,12 @@ def interpret_question(
         if retrieval.entries or is_about_plan:
             return plan, retrieval
     if extreme := find_extreme_amount(index, question, provider):
-        amount = replace(question, intent=Intent.QUANTITY, dimension=extreme.dimension)
+        amount = replace(
+            question,
+            intent=Intent.QUANTITY,
+            dimension=extreme.dimension,
+            extreme_amount=extreme.amount,
+        )
         return amount, Retrieval({extreme.entry}, is_approximate=False)
     retrieval = retrieve_entries(index, question, provider)
     if question.asks_for_highlights and not (question.terms and retrieval.entries):

@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 from hitokoma.ai.provider import AiProvider
 from hitokoma.search.index import DiaryIndex, IndexedEntry
 from hitokoma.search.retrieval import retrieve_entries
-from hitokoma.text_analysis.index_keys import KeyKind, build_key
+from hitokoma.text_analysis.index_keys import KeyKind, build_key, select_keys
 from hitokoma.text_analysis.normalization import normalize_text
 from hitokoma.text_analysis.quantities import Dimension
 from hitokoma.text_analysis.questions.parser import Question
@@ -40,6 +40,16 @@ def find_extreme_amount(
             for amount in dimension.find_amounts(normalize_text(indexed.entry.note))
             if (magnitude := dimension.compute_magnitude(amount))
         ]
-        if amounts:
-            return max(amounts, key=lambda item: (item.score, item.entry.sort_key))
+        amounts.sort(key=lambda item: (item.score, item.entry.sort_key), reverse=True)
+        if extreme := next(filter(_is_factual, amounts), None):
+            return extreme
     return None
+
+
+def _is_factual(item: RankedAmount) -> bool:
+    """Return whether a sentence states item.amount outside a wish, a plan or hearsay."""
+    return any(
+        item.amount in item.dimension.find_amounts(sentence.text)
+        for sentence in item.entry.analysis.sentences
+        if not select_keys(sentence.keys, KeyKind.MODALITY)
+    )

@@ -26,9 +26,10 @@ class Dimension:
 
     def compute_magnitude(self, amount: str) -> float:
         """Return amount (1万2000円, 4時間48分) in the smallest unit. Kanji digits count as 0."""
+        digits_and_units = amount.replace(",", "").replace("時間半", "時間30分")
         return sum(
             float(number) * _MULTIPLIERS[multiplier] * self.scales.get(unit, 1)
-            for number, multiplier, unit in _NUMBER_WITH_UNIT.findall(amount.replace(",", ""))
+            for number, multiplier, unit in _NUMBER_WITH_UNIT.findall(digits_and_units)
         )
 
 

@@ -138,3 +138,33 @@ def test_requests_hold_no_image_id_or_address(signed_in_client, model_server, ru
 
     assert len(model_server.bodies) == 2
     assert not re.search(r"image|photo|@|[0-9a-f]{8}-|[\w+/]{100}", json.dumps(model_server.bodies))
+
+
+def test_model_receives_the_result_of_a_comparison(signed_in_client, model_server):
+    ask_question(signed_in_client, "ピザとかき氷どっちが多い？")
+
+    assert model_server.get_last_user_message()["facts"]["compared"] == [
+        {"alternative": "かき氷", "value": "1回"},
+        {"alternative": "ピザ", "value": "0回"},
+    ]
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "何件書いた？",
+        "お気に入りの日は？",
+        "写真のある日",
+        "一番の思い出は？",
+        "靴とかき氷どっちが先？",
+        "一番高かった買い物は？",
+        "京都の予定は？",
+    ],
+)
+def test_every_question_kind_sends_only_text_fields(user, signed_in_client, model_server, question):
+    create_entry(user, note="靴を9800円で買った。来年は京都に行く予定", is_favorite=True)
+
+    ask_question(signed_in_client, question)
+
+    entries = model_server.get_last_user_message()["entries"]
+    assert set().union(*entries) == {"id", "note", "placeName", "occurredAt", "tags"}

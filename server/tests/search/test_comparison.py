@@ -36,3 +36,7 @@ def test_alternative_without_entries_counts_as_zero(diary):
 
 def test_unknown_amount_is_not_compared(diary):
     assert diary.find_notes("カレーとうどんどっちが高かった？") == set()
+
+
+def test_three_alternatives_are_not_compared_as_two(diary):
+    assert diary.find_notes("ラーメンとうどんとカレーどっちが多い？") == set()

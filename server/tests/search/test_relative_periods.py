@@ -43,3 +43,11 @@ def test_sequence_within_a_note_is_not_a_period():
     note = "泳いでからカレーを食べた"
 
     assert build_diary(note).find_notes("泳いでから何食べた？") == {note}
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_notes"),
+    [("引っ越してから今年何食べた？", {"塩ラーメン"}), ("引っ越してから先月何食べた？", set())],
+)
+def test_date_phrase_narrows_the_relative_period(diary, question, expected_notes):
+    assert diary.find_notes(question) == expected_notes

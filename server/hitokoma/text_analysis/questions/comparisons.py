@@ -59,9 +59,9 @@ def parse_comparison(text: str, today: date) -> Comparison | None:
 def _split_alternatives(text: str, today: date) -> tuple[str, list[str]]:
     """Return the words that apply to both alternatives (今年, in 今年AとB) and the alternatives."""
     conjunctions = [token for token in tokenize_with_names(text) if token.surface == "と"]
-    if not conjunctions:
+    if len(conjunctions) != 1:
         return "", []
-    first, second = text[: conjunctions[-1].start], text[conjunctions[-1].end :]
+    first, second = text[: conjunctions[0].start], text[conjunctions[0].end :]
     context = ""
     if period := find_date_phrase(first, today):
         context, first = period.text, period.remaining_text

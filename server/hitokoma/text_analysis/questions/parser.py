@@ -58,6 +58,8 @@ class Question:
     is_about_self: bool
     # The question as a noun phrase, with which the answer begins.
     subject: str
+    # The amount that answers superlative, once the search has selected it.
+    extreme_amount: str = ""
 
     def has_action(self, *names: str) -> bool:
         return any(action.name in names for action in self.actions)
