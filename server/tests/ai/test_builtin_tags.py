@@ -282,3 +282,9 @@ def test_tags_are_unique_lowercase_and_limited(note, place_name, existing_tags):
 
     assert len(set(tags)) == len(tags) <= MAX_AI_TAG_COUNT
     assert all(tag and tag == tag.lower() for tag in tags)
+
+
+def test_funeral_gets_no_festive_tag():
+    note = "叔父の葬儀。久しぶりに親戚が集まった"
+
+    assert "正月" not in get_tags(note, existing_tags=["正月"], occurred_at="2027-01-06T12:00")

@@ -26,3 +26,17 @@ def test_note_is_quoted_without_yes(question, note):
 
 def test_sign_in_another_sentence_does_not_prevent_yes():
     assert build_diary("散歩した。雪降るかも").answer_question("散歩した？").startswith("はい")
+
+
+@pytest.mark.parametrize(
+    ("note", "expected_is_approximate"),
+    [
+        ("時計を買った。妻にはまだ言ってない", True),
+        ("妻に時計を買った", False),
+        ("妻の誕生日。時計をあげた", False),
+    ],
+)
+def test_purchase_confirms_a_gift_only_with_its_recipient(note, expected_is_approximate):
+    prompt = build_diary(note).build_prompt("妻に何をあげた？")
+
+    assert (len(prompt.entries), prompt.facts.is_approximate) == (1, expected_is_approximate)
