@@ -8,10 +8,10 @@ import numpy as np
 
 from hitokoma.ai.builtin.tag_candidates import CandidateFeatures, build_candidates
 from hitokoma.ai.builtin.tag_ranker import TAG_RANKER_PATH
-from hitokoma.ai.builtin.tag_vocabulary import get_tag_set
 from hitokoma.ai.builtin.topic_model import TOPIC_MODEL_PATH, TopicModel
 from hitokoma.text_analysis.concepts import load_concepts
 from hitokoma.text_analysis.gazetteer import load_places
+from hitokoma.text_analysis.tag_vocabulary import get_tag_set
 from training.corpus import Example, read_corpus, sort_by_count
 from training.fitting import fit_tag_ranker, fit_topic_model
 

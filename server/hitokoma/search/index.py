@@ -9,6 +9,8 @@ from datetime import date
 from typing import cast
 from uuid import UUID
 
+import numpy as np
+
 from hitokoma.ai.prompts import PromptEntry
 from hitokoma.search.analysis_spool import AnalysisSpool
 from hitokoma.search.packed_analysis import PackedAnalysis, decompress_analysis, pack_analysis
@@ -115,6 +117,18 @@ class DiaryIndex:
         entries = cast("list[IndexedEntry]", self._entries_by_number)
         postings = filter(None, map(self._postings.get, keys))
         return {entries[number] for numbers in postings for number in numbers}
+
+    def find_entries_by_score(
+        self, weighted_keys: Iterable[tuple[str, float]], min_score: float
+    ) -> set[IndexedEntry]:
+        """Return the entries whose keys' total weight is positive and at least min_score."""
+        scores = np.zeros(len(self._entries_by_number), np.float32)
+        for key, weight in weighted_keys:
+            if numbers := self._postings.get(key):
+                scores[np.array(numbers, np.intp)] += weight
+        entries = cast("list[IndexedEntry]", self._entries_by_number)
+        is_match = (scores > 0) & (scores >= min_score)
+        return {entries[number] for number in np.flatnonzero(is_match).tolist()}
 
     def find_entries_in_range(self, date_range: DateRange | None) -> set[IndexedEntry]:
         """Return the entries whose own local date is in date_range, or all entries for None."""

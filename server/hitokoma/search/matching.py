@@ -4,10 +4,12 @@ import re
 from collections.abc import Collection
 from functools import lru_cache
 
-from hitokoma.search.index import DiaryIndex, IndexedEntry, build_tag_key
+from hitokoma.search.concept_model import find_predicted_entries
+from hitokoma.search.index import DiaryIndex, IndexedEntry
 from hitokoma.search.inference import find_inferred_entries
 from hitokoma.search.kana_spellings import find_entries_in_kana
 from hitokoma.search.presence import find_absent_entries
+from hitokoma.search.tag_matching import find_tagged_entries
 from hitokoma.text_analysis.grammar import is_in_concept_group
 from hitokoma.text_analysis.index_keys import (
     KeyKind,
@@ -16,12 +18,14 @@ from hitokoma.text_analysis.index_keys import (
     qualify_key,
     select_keys,
 )
+from hitokoma.text_analysis.intents import Intent
 from hitokoma.text_analysis.modality import Modality
 from hitokoma.text_analysis.questions.parser import Question
 from hitokoma.text_analysis.questions.terms import Term, TermKind
 
 MIN_SUBSTRING_LENGTH = 4
 MIN_CATEGORY_SIZE = 7
+MIN_MATCH_PROBABILITY = 0.7
 
 
 def match_term(index: DiaryIndex, question: Question, term: Term) -> set[IndexedEntry]:
@@ -40,8 +44,10 @@ def match_term(index: DiaryIndex, question: Question, term: Term) -> set[Indexed
     if term.is_in_concept_group("all_day"):
         days = {entry.local_date for entry in matches}
         matches = {entry for entry in index.get_entries() if entry.local_date in days}
-    # Tags and substrings have no modality, so they cannot overrule a mention that has one.
+    # Tags, substrings and predictions have no modality, so they cannot overrule a mention with one.
     unqualified = _match_tags_and_substrings(index, term, has_matches=bool(matches))
+    if matches and question.intent is not Intent.YES_NO:
+        unqualified |= find_predicted_entries(index, term, MIN_MATCH_PROBABILITY)
     if additions := (unqualified | _find_suggested_members(index, term, matches)) - matches:
         matches |= additions - find_unrealized_mentions(index, question, term)
     return matches - find_absent_entries(index, question, term, matches)
@@ -110,7 +116,7 @@ def _find_suggested_members(
 def _match_tags_and_substrings(
     index: DiaryIndex, term: Term, *, has_matches: bool
 ) -> set[IndexedEntry]:
-    matches = index.find_entries([build_tag_key(term.text)])
+    matches = find_tagged_entries(index, term)
     if has_matches and (term.concept or term.place):
         return matches
     if term.kind is not TermKind.PREDICATE and not has_matches:

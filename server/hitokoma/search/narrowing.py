@@ -3,6 +3,7 @@
 from dataclasses import dataclass, field
 
 from hitokoma.ai.provider import AiProvider
+from hitokoma.search.concept_model import find_predicted_entries
 from hitokoma.search.index import DiaryIndex, IndexedEntry
 from hitokoma.search.matching import find_unrealized_mentions
 from hitokoma.search.ranking import select_highlights
@@ -16,6 +17,7 @@ from hitokoma.text_analysis.questions.terms import Necessity, Term, TermKind
 MAX_SPECIFIC_MATCH_COUNT = 3
 # So does a period of at most this many days.
 MAX_SPECIFIC_DAY_COUNT = 7
+MIN_PARAPHRASE_PROBABILITY = 0.4
 
 
 @dataclass
@@ -82,6 +84,9 @@ class Narrowing:
         # A similar spelling or vector would match the affirmative word.
         if related or select_keys(term.keys, KeyKind.NEGATED_WORD):
             return related
+        predicted = find_predicted_entries(self.index, term, MIN_PARAPHRASE_PROBABILITY)
+        if described := predicted & candidates:
+            return described
         # A diarist who uses the noun elsewhere would have used it, not a similar one, here too.
         if is_in_vocabulary and term.kind is not TermKind.PREDICATE:
             return set()

@@ -3,11 +3,11 @@
 import pytest
 
 from hitokoma.ai.builtin.tag_candidates import JOURNEY_TOPICS
-from hitokoma.ai.builtin.tag_vocabulary import get_canonical_tag, get_tag_set
 from hitokoma.ai.builtin.topic_model import load_topic_model
 from hitokoma.entries.limits import MAX_TAG_LENGTH
 from hitokoma.text_analysis.concepts import load_concepts
 from hitokoma.text_analysis.grammar import load_grammar
+from hitokoma.text_analysis.tag_vocabulary import get_canonical_tag, get_tag_set
 
 
 def get_topics():

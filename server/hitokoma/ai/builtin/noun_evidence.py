@@ -5,10 +5,10 @@ from collections.abc import Container, Iterator, Sequence
 from itertools import groupby
 
 from hitokoma.ai.builtin.entry_facts import is_factual, is_quoted
-from hitokoma.ai.builtin.tag_vocabulary import get_canonical_tag, get_tag_set
 from hitokoma.text_analysis.concepts import find_concept_mentions
 from hitokoma.text_analysis.grammar import is_in_word_class
 from hitokoma.text_analysis.parsed_text import ParsedText
+from hitokoma.text_analysis.tag_vocabulary import get_canonical_tag, get_tag_set
 from hitokoma.text_analysis.term_matcher import Span
 from hitokoma.text_analysis.tokenizer import Token
 from hitokoma.text_analysis.words import (

@@ -4,11 +4,11 @@ import re
 from collections.abc import Collection
 
 from hitokoma.ai.builtin.entry_facts import is_quoted
-from hitokoma.ai.builtin.tag_vocabulary import get_tag_set
 from hitokoma.text_analysis.concepts import ConceptMention
 from hitokoma.text_analysis.grammar import is_in_concept_group
 from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.people import NameMention
+from hitokoma.text_analysis.tag_vocabulary import get_tag_set
 from hitokoma.text_analysis.words import join_surfaces
 
 _SINGLE_SCRIPT_NAME = re.compile("[ぁ-ゖー]{2,4}|[ァ-ヶー]{2,4}|[一-龥々]{1,4}")

@@ -11,9 +11,9 @@ import numpy as np
 from hitokoma.ai.builtin.entry_facts import EntryFacts, is_factual
 from hitokoma.ai.builtin.noun_evidence import find_noun_evidence
 from hitokoma.ai.builtin.tag_evidence import collect_evidence
-from hitokoma.ai.builtin.tag_vocabulary import get_canonical_tag, get_tag_set
 from hitokoma.ai.builtin.topic_features import MAIN_DIARY_TAG_COUNT, extract_topic_features
 from hitokoma.ai.builtin.topic_model import TopicModel, compute_sigmoid, select_indexes
+from hitokoma.text_analysis.tag_vocabulary import get_canonical_tag, get_tag_set
 from hitokoma.text_analysis.vectors import Vector, embed_text
 
 # The input of the ranker for one tag. An absent feature is 0.

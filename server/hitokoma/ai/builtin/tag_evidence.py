@@ -6,12 +6,12 @@ from collections.abc import Container, Iterator, Sequence
 
 from hitokoma.ai.builtin.entry_facts import EntryFacts, is_quoted
 from hitokoma.ai.builtin.noun_evidence import find_noun_evidence
-from hitokoma.ai.builtin.tag_vocabulary import get_canonical_tag
 from hitokoma.text_analysis.clauses import split_sentences
 from hitokoma.text_analysis.concepts import Concept, ConceptMention
 from hitokoma.text_analysis.gazetteer import load_places
 from hitokoma.text_analysis.grammar import load_grammar
 from hitokoma.text_analysis.parsed_text import ParsedText
+from hitokoma.text_analysis.tag_vocabulary import get_canonical_tag
 from hitokoma.text_analysis.term_matcher import Span
 from hitokoma.text_analysis.tokenizer import tokenize_text
 from hitokoma.text_analysis.words import get_surface, is_adjective, is_particle

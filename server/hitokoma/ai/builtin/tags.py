@@ -7,7 +7,6 @@ from datetime import datetime
 from hitokoma.ai.builtin.entry_facts import EntryFacts, extract_facts, is_factual
 from hitokoma.ai.builtin.person_tags import find_person_tags
 from hitokoma.ai.builtin.tag_evidence import find_modality_tags
-from hitokoma.ai.builtin.tag_vocabulary import get_canonical_tag
 from hitokoma.ai.builtin.topic_tags import select_topic_tags
 from hitokoma.ai.prompts import MAX_AI_TAG_COUNT
 from hitokoma.text_analysis.concepts import Concept
@@ -17,6 +16,7 @@ from hitokoma.text_analysis.mentions import find_mentions
 from hitokoma.text_analysis.modality import Modality
 from hitokoma.text_analysis.normalization import normalize_text
 from hitokoma.text_analysis.parsed_text import ParsedText
+from hitokoma.text_analysis.tag_vocabulary import get_canonical_tag
 from hitokoma.text_analysis.term_matcher import TermMatcher, build_spelling_key
 from hitokoma.text_analysis.tokenizer import tokenize_text
 from hitokoma.text_analysis.words import join_surfaces

@@ -6,10 +6,10 @@ from typing import NamedTuple
 import numpy as np
 
 from hitokoma.ai.builtin.entry_facts import EntryFacts, is_factual
-from hitokoma.ai.builtin.tag_vocabulary import get_tag_set
 from hitokoma.text_analysis.concepts import Concept
 from hitokoma.text_analysis.grammar import load_grammar
 from hitokoma.text_analysis.modality import Modality
+from hitokoma.text_analysis.tag_vocabulary import get_tag_set
 from hitokoma.text_analysis.vectors import Vector, find_vector_row, load_vector_table
 
 MAIN_DIARY_TAG_COUNT = 10

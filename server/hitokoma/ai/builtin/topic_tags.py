@@ -5,8 +5,8 @@ from datetime import datetime
 
 from hitokoma.ai.builtin.entry_facts import EntryFacts
 from hitokoma.ai.builtin.tag_ranker import RankedTag, rank_tags
-from hitokoma.ai.builtin.tag_vocabulary import get_tag_set
 from hitokoma.text_analysis.grammar import load_grammar
+from hitokoma.text_analysis.tag_vocabulary import get_tag_set
 
 MAX_MAIN_TAG_COUNT = 3
 MIN_PROBABILITY = 0.55

@@ -159,8 +159,7 @@ def _create_concept_term(mention: ConceptMention, parsed: ParsedText) -> Term:
         span.text,
         kind,
         keys,
-        related_keys=_build_broader_keys(concept)
-        | {build_key(KeyKind.TAG, fold_text(concept.name))},
+        related_keys=_build_broader_keys(concept),
         spellings=(fold_text(span.text),),
         concept=concept,
     )
