@@ -288,3 +288,19 @@ def test_funeral_gets_no_festive_tag():
     note = "叔父の葬儀。久しぶりに親戚が集まった"
 
     assert "正月" not in get_tags(note, existing_tags=["正月"], occurred_at="2027-01-06T12:00")
+
+
+def test_dish_beside_the_main_subject_is_tagged():
+    assert "ラーメン" in get_tags("動物園でレッサーパンダを見て、お昼はラーメン。")
+
+
+def test_birthday_of_a_mother_in_may_is_not_mothers_day():
+    assert "母の日" not in get_tags(
+        "母の誕生日。いちごのケーキでお祝いした。", occurred_at="2026-05-21T15:00+09:00"
+    )
+
+
+def test_two_people_are_not_guessed_to_be_married():
+    assert "夫婦" not in get_tags(
+        "家でクリスマス。ケーキはふたりで食べきった。", occurred_at="2026-12-24T15:00+09:00"
+    )

@@ -5,6 +5,7 @@ from datetime import datetime
 
 from hitokoma.ai.builtin.entry_facts import EntryFacts
 from hitokoma.ai.builtin.tag_ranker import RankedTag, rank_tags
+from hitokoma.text_analysis.concepts import load_concepts
 from hitokoma.text_analysis.grammar import load_grammar
 from hitokoma.text_analysis.tag_vocabulary import get_tag_set
 
@@ -23,10 +24,13 @@ MIN_NON_CATEGORY_PROBABILITY = 0.35
 MAX_SHORT_TEXT_LENGTH = 14
 # For a guess from a short text, or one that would add a life area (育児) to the diary.
 MIN_RISKY_GUESS_PROBABILITY = 0.65
+# A filter by a dish should find it even where the note is mainly about something else.
+MIN_DISH_PROBABILITY = 0.35
+DISH_CONCEPT_NAMES = ("グルメ", "甘いもの")
 
 
 def select_topic_tags(facts: EntryFacts, existing_tags: Sequence[str]) -> list[str]:
-    """Return the subjects, the likeliest tags and the implied topics. A tag may be repeated."""
+    """Return the subjects, likeliest tags, implied topics and dishes. A tag may be repeated."""
     ranked_tags = [
         item
         for item in _drop_superseded_tags(rank_tags(facts, existing_tags))
@@ -37,6 +41,7 @@ def select_topic_tags(facts: EntryFacts, existing_tags: Sequence[str]) -> list[s
         *_select_subject_tags(ranked_tags, facts),
         *_select_main_tags(ranked_tags, existing_tags),
         *_select_implied_tags(ranked_tags, facts),
+        *_select_dish_tags(ranked_tags),
     ]
 
 
@@ -86,6 +91,17 @@ def _select_implied_tags(ranked_tags: Sequence[RankedTag], facts: EntryFacts) ->
     """Return topics that the text does not contain. They group entries that share no keyword."""
     implied_tags = (item for item in ranked_tags if not facts.contains_word(item.tag))
     return _apply_thresholds(implied_tags, MIN_IMPLIED_PROBABILITIES)
+
+
+def _select_dish_tags(ranked_tags: Sequence[RankedTag]) -> list[str]:
+    dishes = (
+        item
+        for item in ranked_tags
+        if item.is_named
+        and (concept := load_concepts().get(item.tag))
+        and any(map(concept.is_kind_of, DISH_CONCEPT_NAMES))
+    )
+    return _apply_thresholds(dishes, [MIN_DISH_PROBABILITY])
 
 
 def _apply_thresholds(ranked_tags: Iterable[RankedTag], thresholds: Sequence[float]) -> list[str]:
