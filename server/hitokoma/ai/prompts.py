@@ -50,6 +50,8 @@ class Evidence:
     excerpt: str
     place: str
     topics: tuple[str, ...]
+    # The note attaches a term of the question to another person or another verb.
+    is_indirect: bool = False
 
 
 @dataclass(frozen=True)

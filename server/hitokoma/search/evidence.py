@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable, Sequence
 
 from hitokoma.ai.prompts import Evidence
+from hitokoma.search.attribution import get_indirect_keys, is_indirect_match
 from hitokoma.search.index import IndexedEntry
 from hitokoma.search.matching import get_accepted_modalities, qualify_keys
 from hitokoma.text_analysis.aliases import Alias
@@ -63,6 +64,7 @@ class EvidenceExtractor:
             topics=tuple(self._list_topics(indexed))
             if self._question.intent not in _DATED_INTENTS
             else (),
+            is_indirect=is_indirect_match(self._question, indexed.analysis),
         )
 
     def extract_values(self, indexed: IndexedEntry) -> list[str]:
@@ -89,12 +91,27 @@ class EvidenceExtractor:
     def find_phrases(self, indexed: IndexedEntry) -> list[NounPhrase]:
         """Return the people for who, the things for what, and otherwise the places."""
         kind = _PHRASE_KINDS.get(self._question.intent, PhraseKind.PLACE)
+        indirect_keys = get_indirect_keys(self._question, indexed.analysis)
         phrases = [
             phrase
             for phrase in indexed.analysis.phrases
-            if phrase.kind == kind and self._is_new_information(phrase)
+            if phrase.kind == kind
+            and self._is_new_information(phrase)
+            and indirect_keys.isdisjoint(phrase.keys)
         ]
-        return self._select_things(phrases) if kind is PhraseKind.THING else phrases
+        if kind is not PhraseKind.THING:
+            return phrases
+        if self._question.has_action("eat", "make"):
+            phrases = [phrase for phrase in phrases if not self._is_meal_or_seasoning(phrase)]
+        return self._select_things(phrases)
+
+    def _is_meal_or_seasoning(self, phrase: NounPhrase) -> bool:
+        """A seasoning is a dish only as the object of the question's verb: ジャムを作った."""
+        names = get_concept_group("meals")
+        if not self._question.has_action(*phrase.action_names):
+            names = names + get_concept_group("seasonings")
+        keys = select_keys(phrase.keys, KeyKind.CONCEPT)
+        return bool(keys) and get_concept_keys(names).issuperset(keys)
 
     def _list_topics(self, indexed: IndexedEntry) -> list[str]:
         """Return the note's things: events first, then other known concepts, then the rest."""

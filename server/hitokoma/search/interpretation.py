@@ -4,13 +4,15 @@ from dataclasses import replace
 from datetime import date
 
 from hitokoma.ai.provider import AiProvider
-from hitokoma.search.index import DiaryIndex
+from hitokoma.search.index import DiaryIndex, IndexedEntry
+from hitokoma.search.matching import find_unrealized_mentions
 from hitokoma.search.plans import find_plans
 from hitokoma.search.ranking import select_highlights
 from hitokoma.search.retrieval import Retrieval, retrieve_entries
 from hitokoma.search.superlatives import find_extreme_amount
 from hitokoma.text_analysis.dates import DateRange
 from hitokoma.text_analysis.intents import Intent
+from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.questions.parser import PLAN_MODALITIES, Question
 from hitokoma.text_analysis.questions.terms import TermKind
 
@@ -41,7 +43,21 @@ def interpret_question(
         upcoming = replace(question, date_range=DateRange(today, date.max))
         plan, retrieval = _interpret_as_plan(index, upcoming, today, provider)
         return replace(plan, date_range=None), retrieval
+    if not retrieval.entries and question.intent is Intent.SUMMARY:
+        return question, Retrieval(_find_verbatim_mentions(index, question), is_approximate=True)
     return question, retrieval
+
+
+def _find_verbatim_mentions(index: DiaryIndex, question: Question) -> set[IndexedEntry]:
+    """Return the wishes and cancellations that contain question.subject verbatim."""
+    subject = fold_text(question.subject)
+    mentions = {
+        indexed
+        for term in question.terms
+        for indexed in find_unrealized_mentions(index, question, term)
+        if subject and subject in indexed.folded_text
+    }
+    return mentions & index.find_entries_in_range(question.date_range)
 
 
 def _interpret_as_plan(

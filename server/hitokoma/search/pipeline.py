@@ -5,6 +5,7 @@ from datetime import date
 
 from hitokoma.ai.prompts import AnswerFacts, AnswerPrompt, ValueCount
 from hitokoma.ai.provider import AiProvider
+from hitokoma.search.attribution import restate_as_record
 from hitokoma.search.certainty import is_unconfirmed
 from hitokoma.search.comparison import compare_alternatives
 from hitokoma.search.counting import count_occasions, group_by_value, list_leading_entries
@@ -22,6 +23,8 @@ from hitokoma.text_analysis.questions.parser import Question, parse_dated_questi
 
 MAX_PROMPT_ENTRY_COUNT = 40
 MAX_RANKED_VALUE_COUNT = 3
+# The date, count or place that answers these is also true of the entries themselves.
+_RECORD_INTENTS = (Intent.WHEN, Intent.YES_NO, Intent.COUNT, Intent.WHERE)
 
 
 def build_answer_prompt(
@@ -57,8 +60,11 @@ def _build_prompt_from_matches(
     groups = group_by_value(parsed, matches, extractor) if parsed.asks_most_frequent else []
     cited = list_leading_entries(groups) if groups else matches
     ranked = rank_entries(index, parsed, cited, MAX_PROMPT_ENTRY_COUNT)
+    intent = Intent.MOST_FREQUENT if groups else _resolve_intent(index, parsed, matches)
+    evidence = tuple(extractor.extract_evidence(indexed) for indexed in ranked)
+    states_only_record = intent in _RECORD_INTENTS and any(item.is_indirect for item in evidence)
     facts = AnswerFacts(
-        subject=parsed.subject,
+        subject=restate_as_record(parsed) if states_only_record else parsed.subject,
         occurrence=parsed.occurrence,
         is_approximate=retrieval.is_approximate or is_unconfirmed(index, parsed, ranked, extractor),
         match_count=len(matches),
@@ -70,9 +76,8 @@ def _build_prompt_from_matches(
         most_frequent=tuple(
             ValueCount(value, len(entries)) for value, entries in groups[:MAX_RANKED_VALUE_COUNT]
         ),
-        evidence=tuple(extractor.extract_evidence(indexed) for indexed in ranked),
+        evidence=evidence,
     )
-    intent = Intent.MOST_FREQUENT if groups else _resolve_intent(index, parsed, matches)
     entries = tuple(indexed.entry for indexed in ranked)
     return AnswerPrompt(question, intent, today, parsed.date_range, facts, entries)
 

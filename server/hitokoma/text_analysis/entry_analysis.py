@@ -29,6 +29,7 @@ from hitokoma.text_analysis.index_keys import (
     get_concept_keys,
     select_keys,
 )
+from hitokoma.text_analysis.indirect_mentions import find_indirect_keys
 from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.noun_phrases import NounPhrase, PhraseKind, find_noun_phrases
 from hitokoma.text_analysis.parsed_text import ParsedText, parse_place_name, parse_text
@@ -50,6 +51,8 @@ class EntryAnalysis(NamedTuple):
     aliases: Sequence[Alias]
     # The keys of the place name, and those that the entry implies as a whole.
     context_keys: Sequence[str]
+    # The keys of the note that are not about the diarist's own action: 熱 in 息子が熱を出した.
+    indirect_keys: Sequence[str]
     # The note and the place name, for words that the tokenizer splits differently in a question.
     folded_text: str
     pronunciation: str
@@ -84,6 +87,7 @@ def analyze_entry(note: str, place_name: str | None) -> EntryAnalysis:
             *_find_presence_keys(parsed_note, place_keys),
             *_find_subject_keys(parsed_note),
         ],
+        indirect_keys=find_indirect_keys(parsed_note, token_keys),
         folded_text=fold_text(f"{note} {place_name or ''}"),
         pronunciation=transcribe_tokens(parsed_note.tokens),
     )
@@ -94,14 +98,12 @@ def encode_analysis(analysis: EntryAnalysis) -> bytes:
 
 
 def decode_analysis(data: bytes) -> EntryAnalysis:
-    sentences, phrases, aliases, context_keys, folded_text, pronunciation = orjson.loads(data)
+    sentences, phrases, aliases, *other_fields = orjson.loads(data)
     return EntryAnalysis(
         [Sentence(*fields) for fields in sentences],
         [NounPhrase(*fields) for fields in phrases],
         [Alias(*fields) for fields in aliases],
-        context_keys,
-        folded_text,
-        pronunciation,
+        *other_fields,
     )
 
 

@@ -214,3 +214,22 @@ def test_few_entries_are_cited_in_time_order():
     result = BuiltinProvider().complete_prompt(build_diary(*entries).build_prompt("散歩"))
 
     assert result.cited_entry_ids == tuple(entry.id for entry in entries)
+
+
+def test_time_of_day_is_restated_as_part_of_the_period():
+    diary = build_diary(build_prompt_entry("昼はナポリタン", "2026-10-20T12:00"))
+
+    assert diary.answer_question("今日の昼は何を食べた？").startswith("今日の昼に食べたのは、")
+
+
+def test_list_of_places_has_no_trailing_topics():
+    diary = build_diary(
+        build_prompt_entry("あじさい", "2026-06-01", "鎌倉市"),
+        build_prompt_entry("花火大会", "2026-06-11", "墨田区"),
+        build_prompt_entry("海でかき氷", "2026-06-21", "藤沢市"),
+    )
+
+    assert (
+        diary.answer_question("6月はどこに行った？")
+        == "6月に行ったのは、鎌倉市、墨田区、藤沢市です。"
+    )

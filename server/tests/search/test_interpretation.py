@@ -74,3 +74,12 @@ def test_question_without_a_verb_finds_an_upcoming_event():
     diary = build_diary(build_prompt_entry("11月3日はライブの予定", "2026-10-02"))
 
     assert diary.find_notes("ライブいつ？") == {"11月3日はライブの予定"}
+
+
+@pytest.mark.parametrize("note", ["サッカーの試合は欠席", "サッカーの試合に出たい"])
+def test_summary_quotes_an_unrealized_event_with_its_exact_words(note):
+    assert f"「{note}」" in build_diary(note).answer_question("サッカーの試合どうだった？")
+
+
+def test_summary_does_not_match_an_unrealized_event_in_other_words():
+    assert build_diary("沖縄に行きたい").find_notes("沖縄旅行どうだった？") == set()

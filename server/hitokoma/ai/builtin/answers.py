@@ -76,7 +76,7 @@ def _compose_when(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
 
 
 def _compose_yes_no(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
-    if prompt.facts.is_approximate:
+    if prompt.facts.is_approximate or all(source.evidence.is_indirect for source in sources):
         return _compose_without_fact(prompt, sources)
     # はい would agree with a negative question: 遅刻してないよね?
     confirmation = "" if _NEGATION.search(prompt.question) else "はい、"
@@ -120,10 +120,10 @@ def _compose_names(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     if not values:
         missing = "場所" if prompt.intent is Intent.WHERE else "誰なのか"
         return f"{missing}までは読み取れませんでしたが、{quotation}"
-    topics = join_topics(sources, values) if len(sources) > MAX_QUOTED_SUMMARY_COUNT else ""
-    return _state_fact(prompt, values) + (
-        f"{topics}について書いています。" if topics else quotation
-    )
+    if len(sources) <= MAX_QUOTED_SUMMARY_COUNT:
+        return _state_fact(prompt, values) + quotation
+    others = [source for source in sources if not source.evidence.values]
+    return _state_fact(prompt, values) + _state_other_topics(others, values)
 
 
 def _compose_things(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
@@ -192,8 +192,12 @@ def _describe_sources(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     second = latest if (prompt.today - latest.local_date).days < RECENT_DAY_COUNT else others[0]
     others.remove(second)
     quotation = quote_dated_sources([best, second], prompt.today, includes_place=False)
-    topics = join_topics(others, quotation)
-    return quotation + (f"ほかに、{topics}の記録もあります。" if topics else "")
+    return quotation + _state_other_topics(others, quotation)
+
+
+def _state_other_topics(sources: Sequence[Source], stated_text: str) -> str:
+    topics = join_topics(sources, stated_text)
+    return f"ほかに、{topics}の記録もあります。" if topics else ""
 
 
 def _compose_without_fact(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:

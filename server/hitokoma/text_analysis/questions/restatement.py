@@ -6,7 +6,7 @@ from dataclasses import replace
 from itertools import pairwise
 
 from hitokoma.text_analysis.actions import Action
-from hitokoma.text_analysis.grammar import is_in_concept_group, is_in_word_class
+from hitokoma.text_analysis.grammar import get_word_class, is_in_concept_group, is_in_word_class
 from hitokoma.text_analysis.intents import Intent, Occurrence
 from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.questions.frames import QuestionFrame
@@ -68,6 +68,12 @@ def restate_question(parsed: ParsedText, frame: QuestionFrame, intent: Intent, p
         suffix = "" if intent is Intent.WHERE and modifier else _NOUN_SUFFIXES.get(intent, "")
         topic = modifier + _join_segments(segments) + suffix
         return f"{period}の{topic}" if period else topic
+    if (
+        period
+        and segments[0].text in get_word_class("times_of_day")
+        and segments[0].particle in ("", "に")
+    ):
+        period = f"{period}の{segments.pop(0).text}"
     return _append_period_particle(period) + _restate_clause(parsed, segments, frame, intent)
 
 
