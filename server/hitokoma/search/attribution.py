@@ -3,6 +3,8 @@
 from collections.abc import Sequence
 
 from hitokoma.text_analysis.entry_analysis import EntryAnalysis
+from hitokoma.text_analysis.grammar import get_concept_group
+from hitokoma.text_analysis.index_keys import OTHER_SUBJECT_KEY, get_concept_keys
 from hitokoma.text_analysis.intents import Intent, Occurrence
 from hitokoma.text_analysis.noun_phrases import NounPhrase, PhraseKind
 from hitokoma.text_analysis.questions.parser import Question
@@ -21,20 +23,34 @@ _RECORD_NOUNS = {
 
 def get_indirect_keys(question: Question, analysis: EntryAnalysis) -> frozenset[str]:
     """Return analysis.indirect_keys, or no keys if question is about another person."""
-    if analysis.indirect_keys and _asks_about_diarist(question):
+    if analysis.indirect_keys and (_asks_about_diarist(question) or _asks_who_was_met(question)):
         return frozenset(analysis.indirect_keys)
     return frozenset()
 
 
 def is_indirect_match(question: Question, analysis: EntryAnalysis) -> bool:
     """Return whether the note attaches a term of question to another person or another verb."""
+    if question.has_action("meet"):
+        people = [term for term in question.terms if term.kind is TermKind.PERSON]
+        return any(not term.keys.isdisjoint(analysis.indirect_keys) for term in people)
+    if other_keys := get_other_body_keys(question):
+        return not other_keys.isdisjoint(analysis.get_keys())
     return _asks_about_diarist(question) and any(
         _is_indirect_term(question, term, analysis) for term in _list_filtering_terms(question)
     )
 
 
-def restate_as_record(question: Question) -> str:
+def get_other_body_keys(question: Question) -> frozenset[str]:
+    """For a bare measurement (体重は?), return the keys of notes about a pet or another person."""
+    if len(question.terms) == 1 and question.terms[0].is_in_concept_group("body_measurements"):
+        return get_concept_keys(get_concept_group("dependents")) | {OTHER_SUBJECT_KEY}
+    return frozenset()
+
+
+def restate_as_record(question: Question, intent: Intent) -> str:
     """Return a subject without the verb of question: 結婚に関する記録があるの for 結婚したの."""
+    if intent is Intent.QUANTITY:
+        return "記録にあるの"
     topics = [
         term.concept.name if term.concept else term.text
         for term in _list_filtering_terms(question)
@@ -46,6 +62,11 @@ def restate_as_record(question: Question) -> str:
         + modifier
         + _RECORD_NOUNS[question.occurrence]
     )
+
+
+def _asks_who_was_met(question: Question) -> bool:
+    has_topic = bool(question.terms or question.actions)
+    return question.intent is Intent.WHO and (question.has_action("meet") or not has_topic)
 
 
 def _asks_about_diarist(question: Question) -> bool:

@@ -23,8 +23,8 @@ from hitokoma.text_analysis.questions.parser import Question, parse_dated_questi
 
 MAX_PROMPT_ENTRY_COUNT = 40
 MAX_RANKED_VALUE_COUNT = 3
-# The date, count or place that answers these is also true of the entries themselves.
-_RECORD_INTENTS = (Intent.WHEN, Intent.YES_NO, Intent.COUNT, Intent.WHERE)
+# The date, count, amount or place that answers these is also true of the entries themselves.
+_RECORD_INTENTS = (Intent.WHEN, Intent.YES_NO, Intent.COUNT, Intent.QUANTITY, Intent.WHERE)
 
 
 def build_answer_prompt(
@@ -64,7 +64,7 @@ def _build_prompt_from_matches(
     evidence = tuple(extractor.extract_evidence(indexed) for indexed in ranked)
     states_only_record = intent in _RECORD_INTENTS and any(item.is_indirect for item in evidence)
     facts = AnswerFacts(
-        subject=restate_as_record(parsed) if states_only_record else parsed.subject,
+        subject=restate_as_record(parsed, intent) if states_only_record else parsed.subject,
         occurrence=parsed.occurrence,
         is_approximate=retrieval.is_approximate or is_unconfirmed(index, parsed, ranked, extractor),
         match_count=len(matches),

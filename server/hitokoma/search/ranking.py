@@ -4,6 +4,7 @@ from collections import Counter, deque
 from collections.abc import Iterable, Iterator, Sequence
 from operator import attrgetter
 
+from hitokoma.search.attribution import get_other_body_keys
 from hitokoma.search.index import DiaryIndex, IndexedEntry
 from hitokoma.search.inference import find_trip_entries
 from hitokoma.text_analysis.grammar import get_concept_group
@@ -41,6 +42,8 @@ def select_answering_entries(
         matches = matches & index.find_entries([LOCATED_KEY])
     if question.is_about_self:
         matches = matches - index.find_entries([OTHER_SUBJECT_KEY]) or matches
+    if other_keys := get_other_body_keys(question):
+        matches = matches - index.find_entries(other_keys) or matches
     for keys in _list_preferred_keys(question):
         matches = matches & index.find_entries(keys) or matches
     return sorted(matches, key=attrgetter("sort_key"))

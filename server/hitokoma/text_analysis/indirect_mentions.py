@@ -14,6 +14,11 @@ def find_indirect_keys(note: ParsedText, token_keys: Sequence[Sequence[str]]) ->
     """Return the keys of token_keys that occur only in indirect mentions."""
     text = join_surfaces(note.tokens)
     indexes = {*_find_other_subject_indexes(note, text), *_find_context_indexes(note, text)}
+    for span in note.get_person_spans():
+        if _compile_pattern("absent_person").match(text, span.end):
+            indexes.update(get_token_range(span))
+        else:
+            indexes.difference_update(get_token_range(span))
     direct_keys = {
         key for index, keys in enumerate(token_keys) if index not in indexes for key in keys
     }
@@ -24,7 +29,7 @@ def _find_other_subject_indexes(note: ParsedText, text: str) -> Iterator[int]:
     """Yield the token indexes after a subject such as 息子が, up to its verb or the next topic."""
     tokens = note.tokens
     for span in note.get_person_spans():
-        if not (subject := _load_subject_pattern().match(text, span.end)):
+        if not (subject := _compile_pattern("other_subject").match(text, span.end)):
             continue
         for index in range(span.token_end, len(tokens)):
             is_next_topic = (
@@ -47,8 +52,8 @@ def _find_context_indexes(note: ParsedText, text: str) -> Iterator[int]:
 
 
 @cache
-def _load_subject_pattern() -> re.Pattern[str]:
-    return compile_alternatives(load_grammar("indirect_mentions")["other_subject"])
+def _compile_pattern(name: str) -> re.Pattern[str]:
+    return compile_alternatives(load_grammar("indirect_mentions")[name])
 
 
 @cache

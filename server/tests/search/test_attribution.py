@@ -14,6 +14,9 @@ from tests.support.diary import build_diary
         ("実家に帰ったのはいつ？", "実家に荷物を送った", "帰省に関する記録があるの"),
         ("病院に何回行った？", "病院に電話した", "病院に関する記録があるの"),
         ("小説を読んだのはいつ？", "小説を買った", "小説に関する記録があるの"),
+        ("父に会ったのはいつ？", "父の命日", "父に関する記録があるの"),
+        ("体重は？", "猫の体重は4.2kg", "記録にあるの"),
+        ("熱は何度だった？", "息子が熱38度", "記録にあるの"),
         ("今年、寿司を何回食べた？", "兄が寿司を食べた", "この期間で寿司に関する記録があるの"),
     ],
 )
@@ -55,8 +58,20 @@ def test_indirect_match_is_not_answered_with_yes():
         ("何を食べた？", "スパイスからカレーを作った", ("カレー",)),
         ("何を食べた？", "餃子にラー油", ("餃子",)),
         ("作った料理は？", "夕飯は麻婆豆腐を作った", ("麻婆豆腐",)),
+        ("誰に会った？", "父の命日。姉と墓参り", ("姉",)),
+        ("誰に会った？", "母からみかんが届いた。妹とランチ", ("妹",)),
+        ("誰に会った？", "母が父と来た", ("母", "父")),
         ("何を作った？", "ジャムを作った", ("ジャム",)),
     ],
 )
 def test_values_are_objects_of_the_questions_action(question, note, expected_values):
     assert build_diary(note).build_prompt(question).facts.evidence[0].values == expected_values
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_note"), [("今の体重は？", "体重74kg"), ("猫の体重は？", "猫は4.2kg")]
+)
+def test_measurement_without_an_owner_is_the_diarists(question, expected_note):
+    diary = build_diary("体重74kg", "猫は4.2kg", "娘の体重は20kg")
+
+    assert diary.find_notes(question) == {expected_note}
