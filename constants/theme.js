@@ -141,7 +141,7 @@ export const sizes = {
   tabBar: 60,
   floatingButton: 60,
   // How far beyond the visible area a list renders rows.
-  listDrawDistance: 250
+  listDrawDistance: 450
 };
 
 /** Milliseconds. */

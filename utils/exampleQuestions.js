@@ -7,7 +7,7 @@ const HOME_PATTERN = /自宅|^(?:お?家|お?うち)$/;
 
 const QUESTIONS_BY_TAG = {
   富士山: { kind: "scenery", question: "富士山を見たのはいつ？" },
-  温泉: { kind: "scenery", question: "最後に温泉に行ったのはいつ？" },
+  温泉: { kind: "place", question: "最後に温泉に行ったのはいつ？" },
   ラーメン: { kind: "meal", question: "ラーメンを何回食べた？" },
   映画: { kind: "memory", question: "最後に映画を見たのはいつ？" },
   スイーツ: { kind: "meal", question: "どんな甘いものを食べた？" }

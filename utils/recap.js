@@ -19,6 +19,6 @@ export function buildRecap(entries, month) {
       .filter(({ count }) => count >= MIN_FREQUENT_TAG_USES)
       .slice(0, FREQUENT_TAG_COUNT),
     coverEntries: centerEntry ? [centerEntry, ...sideEntries] : [],
-    favoriteEntry: rankedEntries.find((entry) => entry.isFavorite) ?? null
+    featuredEntry: rankedEntries.find((entry) => entry.isFavorite) ?? rankedEntries[0]
   };
 }

@@ -6,6 +6,7 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useTheme } from "../../contexts/ThemeContext";
 import { useToday } from "../../hooks/clock";
 import { useCrossFadeStyle } from "../../hooks/motion";
+import { useTimelineParams } from "../../hooks/timeline";
 import { getMonth, shiftMonth } from "../../utils/calendar";
 import { groupEntriesByDate, listEntriesInPeriod } from "../../utils/entryQueries";
 import { openCompose } from "../../utils/navigation";
@@ -51,8 +52,10 @@ export default function EntryCalendar({ entries, savedEntry, isCelebrating }) {
   const { haptics } = useServices();
   const today = useToday();
   const { scrollRef, trackScroll, scrollToEntries } = useEntriesScroll();
+  // The matches of a filter can all be in earlier months.
+  const initialDate = useTimelineParams().isFiltered ? entries[0].localDate : today;
   // A day, or a month whose newest day with entries is then selected.
-  const [selection, setSelection] = useState(isCelebrating ? savedEntry.localDate : today);
+  const [selection, setSelection] = useState(isCelebrating ? savedEntry.localDate : initialDate);
   const [revealedEntry, setRevealedEntry] = useState(savedEntry);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 

@@ -3,7 +3,7 @@ import Images from "lucide-react-native/icons/images";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { sizes, spacing } from "../../constants/theme";
-import { useTimelineListRef } from "../../hooks/timeline";
+import { useTimelineListRef, useTimelineParams } from "../../hooks/timeline";
 import { buildGridItems } from "../../utils/photoGrid";
 import PhotoImportButton from "../photoImport/PhotoImportButton";
 import { COMPOSE_BUTTON_CLEARANCE } from "../timeline/ComposeButton";
@@ -23,8 +23,11 @@ const renderItem = ({ item, index }) =>
 
 export default function PhotoGrid({ entries }) {
   const listRef = useTimelineListRef();
+  const { isFiltered } = useTimelineParams();
   const items = useMemo(() => buildGridItems(entries), [entries]);
 
+  if (items.length === 0 && isFiltered)
+    return <TimelineMessage pose="searching" title={"あてはまる写真は\nありません"} />;
   if (items.length === 0) {
     return (
       <TimelineMessage

@@ -1,5 +1,6 @@
 import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
+import { durations } from "../../constants/theme";
 import { useThemedStyles } from "../../contexts/ThemeContext";
 import { useIsPhotoLimitReached, usePhotoDownload, useStoredPhoto } from "../../hooks/photos";
 import PhotoContent from "./PhotoContent";
@@ -35,7 +36,14 @@ export default function EntryPhoto({ photoId, resolution = "thumbnail", style, .
 function DownloadedPhoto({ photo, ...contentProps }) {
   const download = usePhotoDownload(photo);
 
-  return <PhotoContent photoId={photo.id} {...download} {...contentProps} />;
+  return (
+    <PhotoContent
+      photoId={photo.id}
+      transition={durations.reducedMotion}
+      {...download}
+      {...contentProps}
+    />
+  );
 }
 
 /** A photo that neither this phone nor the server has. */

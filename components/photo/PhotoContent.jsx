@@ -4,7 +4,7 @@ import ImageOff from "lucide-react-native/icons/image-off";
 import Lock from "lucide-react-native/icons/lock";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { durations, iconSizes, spacing } from "../../constants/theme";
+import { iconSizes, spacing } from "../../constants/theme";
 import { useThemedStyles } from "../../contexts/ThemeContext";
 import AppText from "../common/AppText";
 import Badge from "../common/Badge";
@@ -48,7 +48,6 @@ export default function PhotoContent({
           // uri is a local file. A copy in the disk cache would outlive the photo's deletion.
           cachePolicy="memory"
           recyclingKey={photoId}
-          transition={durations.reducedMotion}
           style={StyleSheet.absoluteFill}
           onError={handleError}
           {...imageProps}

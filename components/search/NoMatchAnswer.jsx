@@ -19,6 +19,7 @@ export default function NoMatchAnswer({
   onRewrite
 }) {
   const { dateRange, canRetryWithoutDateRange } = searchQuery;
+  const hasSuggestion = keywordMatchCount > 0 || canRetryWithoutDateRange;
 
   return (
     <>
@@ -32,7 +33,7 @@ export default function NoMatchAnswer({
         </View>
       </AnswerCard>
       {(canRetryWithoutDateRange || onRewrite) && (
-        <ListSection title="こんなきき方はどうですか？">
+        <ListSection title={hasSuggestion ? "こんなきき方はどうですか？" : undefined}>
           {keywordMatchCount > 0 && (
             <ListRow
               icon={Search}

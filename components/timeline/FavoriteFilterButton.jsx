@@ -2,7 +2,7 @@ import Heart from "lucide-react-native/icons/heart";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
-import { useHasLargeText } from "../../hooks/layout";
+import { useIsNarrow } from "../../hooks/layout";
 import { useTimelineParams } from "../../hooks/timeline";
 import Chip from "../common/Chip";
 import RoundButton from "../common/RoundButton";
@@ -13,7 +13,7 @@ const ACCESSIBILITY_LABEL = "お気に入りだけ見る";
 export default function FavoriteFilterButton({ isIconOnly = false }) {
   const { filter, setFavoriteOnly } = useTimelineParams();
   const { isFavoriteOnly } = filter;
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
 
   if (isIconOnly) {
     return (
@@ -34,10 +34,10 @@ export default function FavoriteFilterButton({ isIconOnly = false }) {
   return (
     <View style={styles.chip}>
       <Chip
-        label={hasLargeText ? undefined : "お気に入りだけ"}
+        label={isNarrow ? undefined : "お気に入り"}
         accessibilityLabel={ACCESSIBILITY_LABEL}
         icon={ListFilter}
-        trailingIcon={hasLargeText ? Heart : undefined}
+        trailingIcon={isNarrow ? Heart : undefined}
         variant="neutral"
         onPress={() => setFavoriteOnly(true)}
       />

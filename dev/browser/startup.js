@@ -29,16 +29,19 @@ function preloadMascots() {
   }
 }
 
+function addStyleSheet(textContent) {
+  document.head.append(Object.assign(document.createElement("style"), { textContent }));
+}
+
 /**
  * A phone keeps the layout of a screen that another covers. In a browser the router sets it to
  * `display: none`, where FlashList measures every item as 0 points high and so mounts all of them.
  */
 function keepCoveredScreenLayout() {
-  const textContent = `[aria-hidden="true"][style*="display: none"] {
+  addStyleSheet(`[aria-hidden="true"][style*="display: none"] {
     display: flex !important;
     content-visibility: hidden;
-  }`;
-  document.head.append(Object.assign(document.createElement("style"), { textContent }));
+  }`);
 }
 
 export async function startInBrowser(services, RootComponent) {
@@ -48,6 +51,8 @@ export async function startInBrowser(services, RootComponent) {
   if (isDesktopWindow()) return showPhoneFrame();
   preloadMascots();
   keepCoveredScreenLayout();
+  // No line may start with ー or a small kana.
+  addStyleSheet("body { line-break: strict; }");
   const fontScale = localStorage.getItem(FONT_SCALE_KEY);
   if (fontScale) emulateFontScale(Number(fontScale));
   await importInitialSession(services);

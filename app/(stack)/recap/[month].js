@@ -9,7 +9,7 @@ import ScreenHeader from "../../../components/common/ScreenHeader";
 import StatRow from "../../../components/common/StatRow";
 import NotFoundScreen from "../../../components/layout/NotFoundScreen";
 import PhotoImportButton from "../../../components/photoImport/PhotoImportButton";
-import FavoriteEntryCard from "../../../components/recap/FavoriteEntryCard";
+import FeaturedEntryCard from "../../../components/recap/FeaturedEntryCard";
 import FrequentTagsCard from "../../../components/recap/FrequentTagsCard";
 import RecapCover from "../../../components/recap/RecapCover";
 import { useEntries } from "../../../hooks/entries";
@@ -55,7 +55,7 @@ export default function RecapScreen() {
         <StatRow stats={stats} />
       </Card>
       {recap.frequentTags.length > 0 && <FrequentTagsCard frequentTags={recap.frequentTags} />}
-      {recap.favoriteEntry && <FavoriteEntryCard entry={recap.favoriteEntry} />}
+      <FeaturedEntryCard entry={recap.featuredEntry} />
       <Button
         label={`${monthName}のひとこまをすべて見る`}
         variant="text"

@@ -116,6 +116,21 @@ describe("cards", () => {
 });
 
 describe("filters", () => {
+  test("the calendar opens at the newest match", async () => {
+    const oldEntry = buildEntryOn("2025-11-23", { tags: ["紅葉"] });
+    await renderRouteToday("/?tag=紅葉", { entries: [...entries, oldEntry] });
+
+    await pressControl("カレンダー", "radio");
+
+    expect(screen.getByRole("button", { name: "2025年11月、月をえらぶ" })).toBeOnTheScreen();
+  });
+
+  test("the grid says that no match has a photo", async () => {
+    await renderRouteToday("/?tag=カフェ&mode=grid", { entries });
+
+    expect(screen.getByText(/あてはまる写真は/)).toBeOnTheScreen();
+  });
+
   test("a tag leaves only its entries", async () => {
     await renderRouteToday("/", { entries });
 
@@ -138,7 +153,7 @@ describe("filters", () => {
 
     await pressControl("お気に入りだけ見る");
 
-    expect(screen.queryByText("お気に入りだけ")).toBeNull();
+    expect(screen.queryByRole("button", { name: "お気に入りだけ見る" })).toBeNull();
     expect(screen.getByText("川ぞいを散歩")).toBeOnTheScreen();
     expect(screen.queryByText("窓ぎわでラテ")).toBeNull();
   });

@@ -61,3 +61,13 @@ test("an invalid month is an unknown route", async () => {
 
   expect(screen.getByText("ページが見つかりません")).toBeOnTheScreen();
 });
+
+test("a month without a favorite features another entry", async () => {
+  await renderRouteToday("/recap/2026-07", {
+    entries: [buildEntryOn("2026-07-07", { note: "短冊を書いた" })]
+  });
+
+  expect(
+    screen.getByRole("button", { name: /^7月のひとこまから.*短冊を書いた/ })
+  ).toBeOnTheScreen();
+});

@@ -10,8 +10,8 @@ import Icon from "../common/Icon";
 import EntryCover from "../entry/EntryCover";
 import EntryMetadata from "../entry/EntryMetadata";
 
-export default function FavoriteEntryCard({ entry }) {
-  const title = `${formatJapaneseMonth(entry.localDate)}のお気に入り`;
+export default function FeaturedEntryCard({ entry }) {
+  const title = `${formatJapaneseMonth(entry.localDate)}の${entry.isFavorite ? "お気に入り" : "ひとこまから"}`;
 
   return (
     <Card
@@ -22,7 +22,9 @@ export default function FavoriteEntryCard({ entry }) {
       <EntryCover entry={entry} style={styles.cover} />
       <View style={styles.text}>
         <View style={styles.title}>
-          <Icon icon={Heart} size={iconSizes.inline} color="primary" isFilled />
+          {entry.isFavorite && (
+            <Icon icon={Heart} size={iconSizes.inline} color="primary" isFilled />
+          )}
           <AppText variant="label" color="primary">
             {title}
           </AppText>
