@@ -85,7 +85,11 @@ class EvidenceExtractor:
         if place_name and self._question.modalities == {Modality.FACTUAL}:
             place = _format_place_name(place_name)
             venues = [item.text for item in self._select_instances(phrases, TermKind.PLACE)]
-            return [f"{venue}（{place}）" for venue in venues[:1] if venue not in place] or [place]
+            return [
+                f"{venue}（{place}）"
+                for venue in venues[:1]
+                if venue not in place and place not in venue
+            ] or [place]
         return _list_distinct_texts(phrases)
 
     def find_phrases(self, indexed: IndexedEntry) -> list[NounPhrase]:
@@ -103,7 +107,15 @@ class EvidenceExtractor:
             return phrases
         if self._question.has_action("eat", "make"):
             phrases = [phrase for phrase in phrases if not self._is_meal_or_seasoning(phrase)]
+        if self._question.has_action("give", "receive"):
+            phrases = [phrase for phrase in phrases if not self._is_occasion(phrase)]
         return self._select_things(phrases)
+
+    def _is_occasion(self, phrase: NounPhrase) -> bool:
+        """An occasion is a gift only as the object of the question's verb: お祝いをもらった."""
+        occasion_keys = get_concept_keys(get_concept_group("occasions"))
+        is_object = self._question.has_action(*phrase.action_names)
+        return not (is_object or occasion_keys.isdisjoint(phrase.keys))
 
     def _is_meal_or_seasoning(self, phrase: NounPhrase) -> bool:
         """A seasoning is a dish only as the object of the question's verb: ジャムを作った."""

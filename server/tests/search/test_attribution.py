@@ -75,3 +75,18 @@ def test_measurement_without_an_owner_is_the_diarists(question, expected_note):
     diary = build_diary("体重74kg", "猫は4.2kg", "娘の体重は20kg")
 
     assert diary.find_notes(question) == {expected_note}
+
+
+@pytest.mark.parametrize("absence", ["風邪で来られず残念", "来れなかった", "都合がつかず"])
+def test_absent_person_is_not_a_companion(absence):
+    diary = build_diary(f"佐藤さんと箱根に一泊。田中さんは{absence}")
+
+    statement, _quotation = diary.answer_question("箱根には誰と行った？").split("。", 1)
+
+    assert statement.endswith("は、佐藤さんです")
+
+
+def test_occasion_is_not_the_gift():
+    diary = build_diary("夫のお誕生日。プレゼントはセーター")
+
+    assert "お誕生日です" not in diary.answer_question("夫の誕生日に何をあげた？")
