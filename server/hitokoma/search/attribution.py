@@ -3,12 +3,16 @@
 from collections.abc import Sequence
 
 from hitokoma.text_analysis.entry_analysis import EntryAnalysis
-from hitokoma.text_analysis.grammar import get_concept_group
-from hitokoma.text_analysis.index_keys import OTHER_SUBJECT_KEY, get_concept_keys
+from hitokoma.text_analysis.grammar import get_concept_group, is_in_word_class
+from hitokoma.text_analysis.index_keys import (
+    OTHER_SUBJECT_KEY,
+    get_concept_keys,
+)
 from hitokoma.text_analysis.intents import Intent, Occurrence
 from hitokoma.text_analysis.noun_phrases import NounPhrase, PhraseKind
 from hitokoma.text_analysis.questions.parser import Question
 from hitokoma.text_analysis.questions.terms import Necessity, Term, TermKind
+from hitokoma.text_analysis.tokenizer import tokenize_text
 
 # A note states these with the other person as its subject: 母が送ってきた for もらった.
 _TWO_PARTY_ACTIONS = ("receive", "learn", "meet", "come", "bring")
@@ -35,6 +39,8 @@ def is_indirect_match(question: Question, analysis: EntryAnalysis) -> bool:
         return any(not term.keys.isdisjoint(analysis.indirect_keys) for term in people)
     if other_keys := get_other_body_keys(question):
         return not other_keys.isdisjoint(analysis.get_keys())
+    if _lacks_intransitive_verb(question, analysis):
+        return True
     return _asks_about_diarist(question) and any(
         _is_indirect_term(question, term, analysis) for term in _list_filtering_terms(question)
     )
@@ -80,6 +86,20 @@ def _asks_about_diarist(question: Question) -> bool:
 def _list_filtering_terms(question: Question) -> list[Term]:
     necessities = (Necessity.REQUIRED, Necessity.EXPECTED)
     return [term for term in question.terms if term.necessity in necessities]
+
+
+def _lacks_intransitive_verb(question: Question, analysis: EntryAnalysis) -> bool:
+    """A note that only names the subject does not confirm が咲いた or が治った."""
+    _subject, _particle, predicate = question.subject.partition("が")
+    verbs = _find_intransitive_verbs(predicate) if predicate else set()
+    return bool(verbs) and all(
+        verbs.isdisjoint(_find_intransitive_verbs(sentence.text)) for sentence in analysis.sentences
+    )
+
+
+def _find_intransitive_verbs(text: str) -> set[str]:
+    tokens = tokenize_text(text)
+    return {item.normalized_form for item in tokens if is_in_word_class(item, "intransitive_verbs")}
 
 
 def _is_indirect_term(question: Question, term: Term, analysis: EntryAnalysis) -> bool:

@@ -90,3 +90,17 @@ def test_occasion_is_not_the_gift():
     diary = build_diary("夫のお誕生日。プレゼントはセーター")
 
     assert "お誕生日です" not in diary.answer_question("夫の誕生日に何をあげた？")
+
+
+def test_planting_does_not_confirm_flowering():
+    answer = build_diary("水仙の球根を植えた").answer_question("水仙はいつ咲いた？")
+
+    assert "咲いたの" not in answer
+
+
+@pytest.mark.parametrize(
+    ("question", "note"),
+    [("水仙はいつ咲いた？", "水仙が咲いた"), ("トマトはいつ採れた？", "トマトが採れた")],
+)
+def test_subject_of_an_intransitive_verb_takes_ga(question, note):
+    assert build_diary(note).answer_question(question).startswith(f"{note}のは、")

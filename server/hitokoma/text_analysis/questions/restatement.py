@@ -164,8 +164,11 @@ def _choose_particle(parsed: ParsedText, segment: Segment, following: Segment) -
     )
     if following.is_noun:
         return "が" if is_person and segment.particle else "の"
-    if parsed.tokens[following.token_range.start].normalized_form == "出来る":
+    predicate = parsed.tokens[following.token_range.start]
+    if predicate.normalized_form == "出来る":
         return ""
+    if is_in_word_class(predicate, "intransitive_verbs"):
+        return "が"
     for mention in parsed.actions:
         if mention.span.token_start == following.token_range.start and not mention.is_cue:
             is_agent = is_person and "person" not in mention.action.presumed_term_kinds
