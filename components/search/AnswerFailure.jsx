@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { HTTP_STATUS } from "../../api/client";
 import { spacing } from "../../constants/theme";
 import { useAnnouncement } from "../../hooks/announcement";
+import { useIsOnline } from "../../hooks/network";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import MessageState from "../common/MessageState";
@@ -12,6 +13,7 @@ import MessageState from "../common/MessageState";
 const TITLE = "うまくさがせませんでした";
 
 export default function AnswerFailure({ error, onRetry, onShowKeywordMatches }) {
+  const isOnline = useIsOnline();
   useAnnouncement(TITLE);
   // Without a response the phone cannot know whether the server counted the search.
   const message =
@@ -22,7 +24,7 @@ export default function AnswerFailure({ error, onRetry, onShowKeywordMatches }) 
   return (
     <Card style={styles.card}>
       <MessageState pose="sleeping" badgeIcon={CircleAlert} title={TITLE} message={message}>
-        <Button label="もう一度きく" icon={RotateCw} onPress={onRetry} />
+        <Button label="もう一度きく" icon={RotateCw} disabled={!isOnline} onPress={onRetry} />
         {onShowKeywordMatches && (
           <Button label="キーワードでさがす" variant="text" onPress={onShowKeywordMatches} />
         )}

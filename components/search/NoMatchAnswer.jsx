@@ -4,6 +4,7 @@ import Search from "lucide-react-native/icons/search";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
+import { useIsOnline } from "../../hooks/network";
 import AppText from "../common/AppText";
 import ListRow from "../common/ListRow";
 import ListSection from "../common/ListSection";
@@ -19,7 +20,8 @@ export default function NoMatchAnswer({
   onRewrite
 }) {
   const { dateRange, canRetryWithoutDateRange } = searchQuery;
-  const hasSuggestion = keywordMatchCount > 0 || canRetryWithoutDateRange;
+  const canRetry = useIsOnline() && canRetryWithoutDateRange;
+  const hasSuggestion = keywordMatchCount > 0 || canRetry;
 
   return (
     <>
@@ -32,7 +34,7 @@ export default function NoMatchAnswer({
           </AppText>
         </View>
       </AnswerCard>
-      {(canRetryWithoutDateRange || onRewrite) && (
+      {(canRetry || onRewrite) && (
         <ListSection title={hasSuggestion ? "こんなきき方はどうですか？" : undefined}>
           {keywordMatchCount > 0 && (
             <ListRow
@@ -42,7 +44,7 @@ export default function NoMatchAnswer({
               onPress={onShowKeywordMatches}
             />
           )}
-          {canRetryWithoutDateRange && (
+          {canRetry && (
             <ListRow
               icon={CalendarRange}
               label="期間をしぼらずにさがす"

@@ -16,10 +16,12 @@ import SearchOfflineBanner from "./SearchOfflineBanner";
 export default function SearchBody({ form, onFocusField }) {
   const isOnline = useIsOnline();
   const matches = useKeywordMatches(form.text);
+  const offlineBanner = !isOnline && <SearchOfflineBanner />;
 
   if (form.isPending) {
     return (
       <Page key="loading">
+        {offlineBanner}
         <AnswerLoading />
       </Page>
     );
@@ -27,6 +29,7 @@ export default function SearchBody({ form, onFocusField }) {
   if (form.error) {
     return (
       <Page key="failure">
+        {offlineBanner}
         <AnswerFailure
           error={form.error}
           onRetry={form.repeatRequest}
@@ -38,6 +41,7 @@ export default function SearchBody({ form, onFocusField }) {
   if (form.searchQuery) {
     return (
       <Page key="answer">
+        {offlineBanner}
         <SearchAnswer
           searchQuery={form.searchQuery}
           keywordMatchCount={matches.entries.length}
@@ -56,11 +60,8 @@ export default function SearchBody({ form, onFocusField }) {
   return (
     <Page key="idle">
       {form.isDiaryEmpty && <EmptyDiaryBanner />}
-      {isOnline ? (
-        <ExampleQuestions onSubmit={form.submitQuestion} onFill={form.changeText} />
-      ) : (
-        <SearchOfflineBanner />
-      )}
+      {offlineBanner}
+      {isOnline && <ExampleQuestions onSubmit={form.submitQuestion} onFill={form.changeText} />}
       <RecentQuestions />
     </Page>
   );

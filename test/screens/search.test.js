@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { fireEvent, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 import { AccessibilityInfo } from "react-native";
 
 import { buildErrorResponse } from "../fakes/api";
@@ -111,6 +111,66 @@ describe("an answer", () => {
     await pressButton(/同じことばの記録が1件あります/);
 
     expect(screen.getByText("海でカキ氷")).toBeOnTheScreen();
+  });
+});
+
+describe("going offline", () => {
+  const noMatchQuery = buildSearchQuery({
+    citedEntryIds: [],
+    dateRange: SUMMER,
+    canRetryWithoutDateRange: true
+  });
+  const buildFailure = () => buildErrorResponse(502, "ai_unavailable");
+
+  async function disconnectNetwork({ services }) {
+    act(() => services.network.setConnected(false));
+    await advanceTime();
+  }
+
+  async function disconnectAfterResponse(buildResponse) {
+    const app = await renderSearch({ routes: { "POST /search": buildResponse } });
+    await submitQuestion();
+    await disconnectNetwork(app);
+  }
+
+  test.each([
+    ["an answer", () => buildSearchQuery()],
+    ["a no-match", () => noMatchQuery],
+    ["a failure", buildFailure]
+  ])("shows the offline message above %s", async (_, buildResponse) => {
+    await disconnectAfterResponse(buildResponse);
+
+    expect(screen.getByText("オフラインです")).toBeOnTheScreen();
+  });
+
+  test("keeps the answer", async () => {
+    await disconnectAfterResponse(() => buildSearchQuery());
+
+    expect(screen.getByText("由比ヶ浜へ行きました。")).toBeOnTheScreen();
+  });
+
+  test("disables the retry of a failure", async () => {
+    await disconnectAfterResponse(buildFailure);
+
+    expect(screen.getByRole("button", { name: "もう一度きく" })).toBeDisabled();
+  });
+
+  test("hides the retry without a date range", async () => {
+    await disconnectAfterResponse(() => noMatchQuery);
+
+    expect(screen.queryByRole("button", { name: /期間をしぼらずにさがす/ })).toBeNull();
+  });
+
+  test("shows the offline message on a stored answer that has a retry", async () => {
+    const app = await renderSearch({
+      route: `/answer/${noMatchQuery.id}`,
+      history: [noMatchQuery]
+    });
+    await screen.findByText(noMatchQuery.question);
+
+    await disconnectNetwork(app);
+
+    expect(screen.getByText("オフラインです")).toBeOnTheScreen();
   });
 });
 

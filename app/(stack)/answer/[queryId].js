@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 
 import AppText from "../../../components/common/AppText";
+import OfflineNotice from "../../../components/common/OfflineNotice";
 import Screen from "../../../components/common/Screen";
 import ScreenHeader from "../../../components/common/ScreenHeader";
 import AnswerFailure from "../../../components/search/AnswerFailure";
@@ -36,6 +37,9 @@ export default function StoredAnswerScreen() {
       header={<ScreenHeader title={`${formatJapaneseDate(searchQuery.createdAt)}の質問`} />}
     >
       <AppText variant="title2">{searchQuery.question}</AppText>
+      {searchQuery.canRetryWithoutDateRange && (
+        <OfflineNotice message="つながると、期間をしぼらずにさがせます。" />
+      )}
       {retry.isPending && <AnswerLoading />}
       {retry.isError && <AnswerFailure error={retry.error} onRetry={removeDateRange} />}
       {(retry.isIdle || retry.isSuccess) && (
