@@ -109,6 +109,7 @@ export function useDraftPhotos(draft, updateDraft) {
     limitSheet: {
       ...refusal,
       draftPhotoCount: photoCount,
+      netAddedCount: addedCount,
       photoLimit: quota.photoLimit,
       usedCount: quota.usedCount + addedCount,
       onClose: () => setRefusal({ ...refusal, isVisible: false })

@@ -58,7 +58,10 @@ export function dismissToTimeline(navigation, { hasNewEntry }) {
   else router.dismissTo({ pathname: "/", params: mode === "calendar" ? { mode } : {} });
 }
 
-/** reason is the limit that was reached, "photos" or "search", if any. */
-export function openPaywall(reason) {
-  router.navigate({ pathname: "/paywall", params: { reason } });
+/**
+ * reason is the limit that was reached, "photos" or "search", if any. draftPhotoCount is the number
+ * of photos that the open editor's draft adds to the diary.
+ */
+export function openPaywall(reason, draftPhotoCount) {
+  router.navigate({ pathname: "/paywall", params: { reason, draftPhotoCount } });
 }

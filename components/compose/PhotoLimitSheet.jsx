@@ -44,6 +44,7 @@ export default function PhotoLimitSheet({
   addedPhotoIds,
   refusedPhotos,
   draftPhotoCount,
+  netAddedCount,
   photoLimit,
   usedCount,
   onClose
@@ -70,7 +71,7 @@ export default function PhotoLimitSheet({
           写真を削除すると、そのぶん空きができます。
         </AppText>
       </View>
-      <PhotoUpgradeButton onBeforeOpen={onClose} />
+      <PhotoUpgradeButton draftPhotoCount={netAddedCount} onBeforeOpen={onClose} />
       <Button
         label={draftPhotoCount > 0 ? `${draftPhotoCount}枚のまま続ける` : "写真なしで続ける"}
         variant="text"

@@ -18,8 +18,8 @@ const RIGHT_SCENE = require("../../assets/scenes/cherry-blossoms.jpg");
 // In a shorter window, the illustration and the usage would push the purchase button off screen.
 const MIN_FULL_LAYOUT_HEIGHT = 720;
 
-/** reason is the limit that opened the paywall: "photos", "search" or undefined. */
-export default function SubscriptionOffer({ reason }) {
+/** See openPaywall for reason and draftPhotoCount. */
+export default function SubscriptionOffer({ reason, draftPhotoCount }) {
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height < MIN_FULL_LAYOUT_HEIGHT * fontScale;
   const top = useSafeAreaInsets().top + spacing.xs;
@@ -49,11 +49,11 @@ export default function SubscriptionOffer({ reason }) {
           思い出を、数えずにのこそう。
         </AppText>
       </View>
-      {!isCompact && <UsageCard />}
+      {!isCompact && <UsageCard draftPhotoCount={draftPhotoCount} />}
       <BenefitList firstBenefit={reason} />
       <Divider bold />
       <PurchasePanel />
-      {isCompact && <UsageCard />}
+      {isCompact && <UsageCard draftPhotoCount={draftPhotoCount} />}
     </Screen>
   );
 }

@@ -10,12 +10,13 @@ import Meter from "../common/Meter";
 
 const MIN_COLUMN_WIDTH = 132;
 
-function describePhotoUsage(remainingCount, blockedPhotoCount) {
+function describePhotoUsage({ remainingCount, draftPhotoCount, blockedPhotoCount }) {
+  if (draftPhotoCount > 0) return `保存前の${draftPhotoCount}枚をふくみます`;
   if (blockedPhotoCount > 0) return `${blockedPhotoCount}枚が上限で未同期です`;
   return remainingCount > 0 ? `あと${remainingCount}枚のこせます` : "上限になりました";
 }
 
-export default function UsageCard() {
+export default function UsageCard({ draftPhotoCount }) {
   const { data: account } = useAccountQuery();
   const { photoLimit, usedCount, remainingCount } = usePhotoQuota();
   const { blockedPhotoCount } = useSyncStatus();
@@ -32,9 +33,9 @@ export default function UsageCard() {
     <Card style={styles.card}>
       <UsageColumn
         label="写真"
-        value={usedCount}
+        value={usedCount + draftPhotoCount}
         max={photoLimit}
-        caption={describePhotoUsage(remainingCount, blockedPhotoCount)}
+        caption={describePhotoUsage({ remainingCount, draftPhotoCount, blockedPhotoCount })}
       />
       <UsageColumn
         isSegmented

@@ -39,7 +39,7 @@ export default function ReviewFooter({ draft, quota, onSave }) {
         </AppText>
       )}
       {isOverLimit ? (
-        <PhotoUpgradeButton />
+        <PhotoUpgradeButton draftPhotoCount={photoCount} />
       ) : (
         <Button
           label={dayCount > 0 ? `${dayCount}日分をのこす` : "のこす日をえらんでください"}

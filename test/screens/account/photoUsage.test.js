@@ -39,6 +39,12 @@ describe.each(["/settings", "/paywall"])("the photo count on %s", (route) => {
   });
 });
 
+test.each(["abc", "-3"])("the paywall ignores draftPhotoCount=%s in a link", async (value) => {
+  await renderRoute(`/paywall?draftPhotoCount=${value}`, { entries: buildEntriesWithPhotos(5) });
+
+  expect(screen.getByText("5/100")).toBeOnTheScreen();
+});
+
 test("the photo count omits a photo that only another phone holds", async () => {
   const entry = buildEntry({ photoIds: ["a"], uploadedPhotos: [] });
 

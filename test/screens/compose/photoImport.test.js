@@ -92,6 +92,17 @@ test("selecting more photos than the free plan has room for offers the paywall",
   expect(getButton("ひとこま プラスを見る")).toBeOnTheScreen();
 });
 
+test("the paywall counts the selected photos", async () => {
+  await importPhotos([MORNING, EVENING], { entries: buildEntriesWithPhotos(99) });
+  await pressControl("2026年8月15日の写真をえらびなおす");
+  toggleCheckbox("19:30の写真");
+  await pressControl("完了");
+
+  await pressControl("ひとこま プラスを見る");
+
+  expect(screen.getByText("101/100")).toBeOnTheScreen();
+});
+
 test("a photo without a date is saved on the date that the user gives", async () => {
   const { api } = await importPhotos([buildPickedPhoto()]);
 

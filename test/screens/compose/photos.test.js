@@ -136,6 +136,16 @@ describe("the free photo limit", () => {
     expect(queryPhotoSlots()).toHaveLength(1);
   });
 
+  test("counts the draft's photos on the paywall", async () => {
+    const { services } = await renderRoute("/compose", { entries: buildEntriesWithPhotos(97) });
+    await pickPhotos(services, buildPickedPhotos(4));
+
+    await pressControl("ひとこま プラスを見る");
+
+    expect(screen.getByRole("progressbar", { name: "写真" })).toHaveTextContent(/100\/100/);
+    expect(screen.getByText("保存前の3枚をふくみます")).toBeOnTheScreen();
+  });
+
   test("releases the refused photos after a purchase", async () => {
     const { api, services } = await renderRoute("/compose", {
       entries: buildEntriesWithPhotos(99)
