@@ -58,8 +58,8 @@ export function rankCoverEntries(entries) {
 export const findCoverEntry = (entries) => rankCoverEntries(entries)[0] ?? null;
 
 /**
- * Returns `{ entry, label }` for the latest earlier year with an entry on today's date, or null.
- * In a diary's first year, the date one month earlier is used, then one week earlier.
+ * Returns `{ entry, label }` for the latest earlier year with an entry on today's date, else for
+ * the date one month earlier, else for one week earlier, else null.
  */
 export function findOnThisDay(entries, today) {
   for (const { date, label } of listOnThisDayCandidates(entries, today)) {
@@ -78,10 +78,6 @@ function listOnThisDayCandidates(entries, today) {
     const date = anniversary.localDate;
     return [{ date, label: `${getYear(today) - getYear(date)}年前の今日` }];
   }
-
-  const isInFirstYear =
-    entries.length > 0 && entries.at(-1).localDate > shiftDate(today, { years: -1 });
-  if (!isInFirstYear) return [];
 
   const monthAgo = { date: shiftDate(today, { months: -1 }), label: "1か月前の今日" };
   const weekAgo = { date: shiftDate(today, { weeks: -1 }), label: "1週間前の今日" };
