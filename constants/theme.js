@@ -159,5 +159,6 @@ export const durations = {
   loadingLoop: 1200,
   minRefresh: 600,
   skeletonDelay: 200,
+  spinnerDelay: 500,
   reducedMotion: 120
 };

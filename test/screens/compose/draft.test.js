@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 import { DeviceEventEmitter, Platform } from "react-native";
 
+import { durations } from "../../../constants/theme";
 import { buildErrorResponse } from "../../fakes/api";
 import { buildPickedPhoto } from "../../fakes/photoPicker";
 import {
@@ -155,3 +156,21 @@ test("a draft that cannot be stored shows a warning", async () => {
 
   expect(screen.getByText("書きかけの内容を保存できません")).toBeOnTheScreen();
 });
+
+describe.each(["ひとこまをのこす", "写真からふりかえる"])(
+  "reading the draft of %s",
+  (buttonName) => {
+    test.each([
+      [0, 0],
+      [1, durations.spinnerDelay]
+    ])("shows %i spinners after %i ms", async (expectedCount, durationMs) => {
+      const { services } = await renderRoute("/");
+      services.keyValueStore.getItem = () => new Promise(() => {});
+
+      await pressControl(buttonName);
+      await advanceTime(durationMs);
+
+      expect(screen.queryAllByLabelText("読み込み中")).toHaveLength(expectedCount);
+    });
+  }
+);
