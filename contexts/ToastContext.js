@@ -7,7 +7,9 @@ const CurrentToastContext = createContext(null);
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
+  const [hasFloatingButton, setHasFloatingButton] = useState(false);
   const actions = {
+    setHasFloatingButton,
     showToast: (message, kind = "info") =>
       setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, kind }))
   };
@@ -21,7 +23,7 @@ export function ToastProvider({ children }) {
 
   return (
     <ToastActionsContext value={actions}>
-      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+      <CurrentToastContext value={{ toast, hasFloatingButton }}>{children}</CurrentToastContext>
     </ToastActionsContext>
   );
 }
@@ -34,6 +36,17 @@ export function useToast() {
   return use(ToastActionsContext);
 }
 
+/** Keeps the toast on Timeline clear of the calling floating button while that is mounted. */
+export function useFloatingButtonRegistration() {
+  const { setHasFloatingButton } = use(ToastActionsContext);
+
+  useEffect(() => {
+    setHasFloatingButton(true);
+    return () => setHasFloatingButton(false);
+  }, [setHasFloatingButton]);
+}
+
+/** Returns `{ toast, hasFloatingButton }`. */
 export function useCurrentToast() {
   return use(CurrentToastContext);
 }

@@ -24,7 +24,7 @@ const ABOVE_TAB_BAR = { marginBottom: sizes.tabBar + spacing.md };
 
 // Keeps the toast clear of each route's bottom controls.
 const MARGINS_BY_PATHNAME = {
-  "/": { ...ABOVE_TAB_BAR, marginRight: sizes.floatingButton + spacing.md },
+  "/": ABOVE_TAB_BAR,
   "/search": ABOVE_TAB_BAR,
   "/settings": ABOVE_TAB_BAR,
   "/sign-in": { marginBottom: 132 },
@@ -38,7 +38,8 @@ export default function ToastHost() {
   const insets = useSafeAreaInsets();
   const isNarrow = useIsNarrow();
   const pathname = usePathname();
-  const toast = useCurrentToast();
+  const { toast, hasFloatingButton } = useCurrentToast();
+  const isBesideButton = hasFloatingButton && pathname === "/";
   const fadeIn = useFadeInStyle({ duration: durations.toast, distance: spacing.md });
 
   return (
@@ -51,7 +52,12 @@ export default function ToastHost() {
           <Animated.View
             accessible
             role="alert"
-            style={[styles.toast, MARGINS_BY_PATHNAME[pathname], fadeIn]}
+            style={[
+              styles.toast,
+              MARGINS_BY_PATHNAME[pathname],
+              isBesideButton && styles.besideButton,
+              fadeIn
+            ]}
           >
             {!isNarrow && <Icon icon={ICONS[toast.kind]} size={20} color="onInverseSurface" />}
             <AppText color="onInverseSurface" style={styles.message}>
@@ -86,5 +92,6 @@ const createStyles = ({ colors, shadows }) =>
       backgroundColor: colors.inverseSurface,
       ...shadows.floating
     },
+    besideButton: { marginRight: sizes.floatingButton + spacing.md },
     message: { flex: 1, fontSize: 14, lineHeight: 22 }
   });

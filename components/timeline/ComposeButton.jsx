@@ -2,6 +2,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { StyleSheet } from "react-native";
 import { sizes, spacing } from "../../constants/theme";
 import { useThemedStyles } from "../../contexts/ThemeContext";
+import { useFloatingButtonRegistration } from "../../contexts/ToastContext";
 import { openCompose } from "../../utils/navigation";
 import RoundButton from "../common/RoundButton";
 
@@ -10,6 +11,7 @@ export const COMPOSE_BUTTON_CLEARANCE = sizes.floatingButton + 2 * spacing.lg;
 
 export default function ComposeButton() {
   const styles = useThemedStyles(createStyles);
+  useFloatingButtonRegistration();
 
   return (
     <RoundButton

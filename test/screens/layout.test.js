@@ -1,5 +1,6 @@
 import { readdirSync } from "node:fs";
 import { screen } from "expo-router/testing-library";
+import { sizes, spacing } from "../../constants/theme";
 import * as entryQueries from "../../utils/entryQueries";
 import { buildEntry } from "../support/factories";
 import { pressControl } from "../support/pressControl";
@@ -43,6 +44,28 @@ test.each([
   await pressControl("はじめの画面にもどる");
 
   expect(screen).toHavePathname(expectedPathname);
+});
+
+describe("the toast on Timeline", () => {
+  const BESIDE_BUTTON = { marginRight: sizes.floatingButton + spacing.md };
+
+  async function deleteFirstEntry(entries) {
+    await renderRoute(`/compose?entryId=${entries[0].id}`, { entries });
+    await pressControl("このひとこまを削除");
+    await pressControl("削除する");
+  }
+
+  test("clears the Compose button", async () => {
+    await deleteFirstEntry([buildEntry(), buildEntry()]);
+
+    expect(screen.getByRole("alert")).toHaveStyle(BESIDE_BUTTON);
+  });
+
+  test("has the full width in the empty state", async () => {
+    await deleteFirstEntry([buildEntry()]);
+
+    expect(screen.getByRole("alert")).not.toHaveStyle(BESIDE_BUTTON);
+  });
 });
 
 test("the diary reopens after a render error", async () => {
