@@ -45,6 +45,10 @@ export function useEntryActions() {
       await entryStore.fillMissingPlaceName(entryId, placeName);
       syncScheduler.requestSync();
     },
+    async toggleFavorite(entryId) {
+      await entryStore.toggleFavorite(entryId);
+      syncScheduler.requestSync();
+    },
     async deleteEntry(entryId) {
       await entryStore.deleteEntry(entryId);
       syncScheduler.requestSync();

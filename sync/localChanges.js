@@ -39,6 +39,15 @@ export function createLocalChanges(context, cacheLoaded) {
     );
   }
 
+  /** Inverts the latest value, which the screen does not show while an earlier write is pending. */
+  function toggleFavorite(entryId) {
+    return queueChange(entryId, (entry, mutation) =>
+      entry && !entry.deletedAt
+        ? stampEdit(entry, { isFavorite: !entry.isFavorite }, mutation)
+        : null
+    );
+  }
+
   function deleteEntry(entryId) {
     return queueChange(entryId, (entry, mutation) =>
       entry && !entry.deletedAt ? stampDeletion(entry, mutation) : null
@@ -53,5 +62,5 @@ export function createLocalChanges(context, cacheLoaded) {
     });
   }
 
-  return { saveEntry, fillMissingPlaceName, deleteEntry, discardPhoto };
+  return { saveEntry, fillMissingPlaceName, toggleFavorite, deleteEntry, discardPhoto };
 }

@@ -18,15 +18,15 @@ const PEAK_SCALE = 1.25;
 export default function FavoriteButton({ entry: { id, isFavorite } }) {
   const { haptics } = useServices();
   const { showToast } = useToast();
-  const { saveEntry } = useEntryActions();
+  const { toggleFavorite } = useEntryActions();
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
-  const toggleFavorite = async () => {
+  const handlePress = async () => {
     haptics.playLightImpact();
     scale.set(withSequence(withTiming(PEAK_SCALE, { duration: durations.press }), withSpring(1)));
     try {
-      await saveEntry({ id, isFavorite: !isFavorite });
+      await toggleFavorite(id);
     } catch {
       showToast(STORAGE_ERROR_MESSAGE, "error");
     }
@@ -41,7 +41,7 @@ export default function FavoriteButton({ entry: { id, isFavorite } }) {
         label="お気に入り"
         color={isFavorite ? "primary" : "textPrimary"}
         isFilled={isFavorite}
-        onPress={toggleFavorite}
+        onPress={handlePress}
       />
     </Animated.View>
   );

@@ -16,6 +16,7 @@ export default function AppLockRow() {
   });
 
   function changeEnabled(shouldEnable) {
+    if (authentication.isPending) return;
     if (shouldEnable) authentication.mutate({ isPasscodeAllowed: true }, { onError: showFailure });
     else setEnabled(false).catch(showFailure);
   }

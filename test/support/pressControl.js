@@ -6,3 +6,11 @@ export async function pressControl(name, role = "button") {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }
+
+/** Presses the control pressCount times before any promise of the first press settles. */
+export async function pressControlRapidly(name, role, pressCount) {
+  for (let index = 0; index < pressCount; index += 1) {
+    fireEvent.press(screen.getByRole(role, { name }));
+  }
+  await advanceTime();
+}

@@ -42,6 +42,16 @@ describe("setting", () => {
     expect(getLockSwitch()).toBeChecked();
   });
 
+  test("opens no second prompt while the first is pending", async () => {
+    const { services } = await renderRoute("/settings");
+    services.deviceAuthentication.authenticateOwner.mockReturnValue(new Promise(() => {}));
+    await pressControl(SWITCH_LABEL, "switch");
+
+    await pressControl(SWITCH_LABEL, "switch");
+
+    expect(services.deviceAuthentication.authenticateOwner).toHaveBeenCalledTimes(1);
+  });
+
   test("stays off when the prompt is cancelled", async () => {
     const { services } = await renderRoute("/settings");
     services.deviceAuthentication.authenticateOwner.mockResolvedValue("cancelled");

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { openEntry } from "../../../utils/navigation";
 import { buildEntryOn } from "../../support/factories";
-import { pressControl } from "../../support/pressControl";
+import { pressControl, pressControlRapidly } from "../../support/pressControl";
 import { renderRouteToday } from "../../support/renderRoute";
 
 const newestEntry = buildEntryOn("2026-09-24", { note: "金木犀の香り", tags: ["秋"] });
@@ -79,6 +79,18 @@ describe("favorite", () => {
 
     expect(screen.getByRole("switch", { name: "お気に入り" })).toBeChecked();
     expect(api.entries.get(newestEntry.id).isFavorite).toBe(true);
+  });
+
+  test.each([
+    [2, false],
+    [3, true]
+  ])("after %i rapid presses is %s", async (pressCount, expected) => {
+    const { api } = await renderDetail(newestEntry);
+
+    await pressControlRapidly("お気に入り", "switch", pressCount);
+
+    expect(screen.getByRole("switch", { name: "お気に入り", checked: expected })).toBeOnTheScreen();
+    expect(api.entries.get(newestEntry.id).isFavorite).toBe(expected);
   });
 
   test("reports a failed local write", async () => {
