@@ -4,21 +4,27 @@ import { DEVICE_QUERY_ROOT } from "../api/queryClient";
 import { useServices } from "../contexts/ServicesContext";
 import { loadPreference, savePreference } from "../storage/preferences";
 
-/** Reads and writes a JSON setting of this phone. setValue rejects when the write fails. */
+/**
+ * Reads and writes a JSON setting of this phone. getValue returns the latest value, which can be
+ * newer than the rendered one. setValue rejects when the write fails.
+ */
 export function usePreference(name, defaultValue) {
   const { keyValueStore, queryClient } = useServices();
+  const queryKey = [DEVICE_QUERY_ROOT, "preference", name];
   const { data, isPending } = useQuery({
-    queryKey: [DEVICE_QUERY_ROOT, "preference", name],
+    queryKey,
     queryFn: () => loadPreference(keyValueStore, name),
     networkMode: "always",
     staleTime: Infinity,
     gcTime: Infinity
   });
 
+  const getValue = () => queryClient.getQueryData(queryKey) ?? defaultValue;
+
   async function setValue(value) {
     await savePreference(keyValueStore, name, value);
-    queryClient.setQueryData([DEVICE_QUERY_ROOT, "preference", name], value);
+    queryClient.setQueryData(queryKey, value);
   }
 
-  return { value: data ?? defaultValue, setValue, isLoading: isPending };
+  return { value: data ?? defaultValue, getValue, setValue, isLoading: isPending };
 }

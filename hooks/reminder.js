@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { Mutex } from "async-mutex";
 import { useEffect, useState } from "react";
 import { DEVICE_QUERY_ROOT } from "../api/queryClient";
 import { DEFAULT_REMINDER_TIME } from "../constants/reminder";
@@ -8,6 +9,8 @@ import { usePreference } from "./preferences";
 const DEFAULT_REMINDER = { enabled: false, time: DEFAULT_REMINDER_TIME, notificationId: null };
 const PERMISSION_QUERY_KEY = [DEVICE_QUERY_ROOT, "notificationPermission"];
 
+const reminderMutex = new Mutex();
+
 /**
  * The stored `enabled` is the user's choice and survives a denied permission, so the reminder
  * starts as soon as notifications are allowed in the system settings. The actions reject when
@@ -15,7 +18,12 @@ const PERMISSION_QUERY_KEY = [DEVICE_QUERY_ROOT, "notificationPermission"];
  */
 export function useReminder() {
   const { queryClient, reminders } = useServices();
-  const { value: reminder, setValue, isLoading } = usePreference("reminder", DEFAULT_REMINDER);
+  const {
+    value: reminder,
+    getValue,
+    setValue,
+    isLoading
+  } = usePreference("reminder", DEFAULT_REMINDER);
   const { data: hasPermission } = useQuery({
     queryKey: PERMISSION_QUERY_KEY,
     queryFn: reminders.hasPermission,
@@ -28,22 +36,26 @@ export function useReminder() {
   }
 
   /** Resolves to whether notifications are allowed. */
-  async function enableReminder() {
+  async function enableReminder(current) {
     const isGranted = await reminders.requestPermission();
     queryClient.setQueryData(PERMISSION_QUERY_KEY, isGranted);
-    if (isGranted) await scheduleReminder(reminder.time);
-    else await setValue({ ...reminder, enabled: true });
+    if (isGranted) await scheduleReminder(current.time);
+    else await setValue({ ...current, enabled: true });
     return isGranted;
   }
 
-  async function disableReminder() {
-    if (reminder.notificationId !== null) await reminders.cancelReminder(reminder.notificationId);
-    await setValue({ ...DEFAULT_REMINDER, time: reminder.time });
+  async function disableReminder({ notificationId, time }) {
+    if (notificationId !== null) await reminders.cancelReminder(notificationId);
+    await setValue({ ...DEFAULT_REMINDER, time });
   }
 
-  function changeTime(time) {
-    return reminder.enabled ? scheduleReminder(time) : setValue({ ...reminder, time });
+  function toggleReminder(current) {
+    const isActive = current.enabled && queryClient.getQueryData(PERMISSION_QUERY_KEY);
+    return isActive ? disableReminder(current) : enableReminder(current);
   }
+
+  /** Runs callback with the stored reminder, after every earlier callback has settled. */
+  const lockReminder = (callback) => reminderMutex.runExclusive(() => callback(getValue()));
 
   return {
     time: reminder.time,
@@ -51,21 +63,25 @@ export function useReminder() {
     isEnabled: reminder.enabled,
     isActive: reminder.enabled && hasPermission === true,
     isPermissionDenied: reminder.enabled && hasPermission === false,
-    scheduleReminder,
-    enableReminder,
-    disableReminder,
-    changeTime
+    enableReminder: () => lockReminder(enableReminder),
+    disableReminder: () => lockReminder(disableReminder),
+    toggleReminder: () => lockReminder(toggleReminder),
+    renewSchedule: () => lockReminder(({ enabled, time }) => enabled && scheduleReminder(time)),
+    changeTime: (time) =>
+      lockReminder((current) =>
+        current.enabled ? scheduleReminder(time) : setValue({ ...current, time })
+      )
   };
 }
 
-/** isOffered is true for the first caller on this phone whose reminder is off, until dismissed. */
-export function useReminderOffer() {
+/** isOffered is true once per phone, from a save while the reminder is off until dismissOffer. */
+export function useReminderOffer({ hasSavedEntry }) {
   const reminder = useReminder();
   const { value: wasOffered, setValue, isLoading } = usePreference("wasReminderOffered", false);
   const [status, setStatus] = useState("waiting");
 
   const isDue = !isLoading && !wasOffered && !reminder.isLoading && !reminder.isEnabled;
-  if (isDue && status === "waiting") setStatus("offered");
+  if (hasSavedEntry && isDue && status === "waiting") setStatus("offered");
 
   useEffect(() => {
     if (status !== "offered") return;

@@ -1,7 +1,6 @@
 import { useIsFocused, usePathname } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import Screen from "../../components/common/Screen";
-import ReminderOfferCard from "../../components/reminder/ReminderOfferCard";
 import ComposeButton from "../../components/timeline/ComposeButton";
 import EmptyTimeline from "../../components/timeline/EmptyTimeline";
 import RefreshIndicator from "../../components/timeline/RefreshIndicator";
@@ -39,7 +38,6 @@ export default function TimelineScreen() {
     >
       <CompactTextProvider>
         <SyncNotice style={styles.notice} />
-        {savedEntry && <ReminderOfferCard style={styles.notice} />}
       </CompactTextProvider>
       <View style={styles.content}>
         {isLoading && <TimelineSkeleton />}

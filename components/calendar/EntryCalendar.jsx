@@ -1,7 +1,7 @@
 import { useDeferredValue, useRef, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated from "react-native-reanimated";
-import { spacing } from "../../constants/theme";
+import { sizes, spacing } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import { useTheme } from "../../contexts/ThemeContext";
 import { useToday } from "../../hooks/clock";
@@ -48,7 +48,7 @@ function useEntriesScroll() {
   return { scrollRef, trackScroll, scrollToEntries };
 }
 
-export default function EntryCalendar({ entries, savedEntry, isCelebrating }) {
+export default function EntryCalendar({ entries, header, savedEntry, isCelebrating }) {
   const { haptics } = useServices();
   const today = useToday();
   const { scrollRef, trackScroll, scrollToEntries } = useEntriesScroll();
@@ -88,11 +88,13 @@ export default function EntryCalendar({ entries, savedEntry, isCelebrating }) {
   return (
     <ScrollView
       ref={scrollRef}
+      testID="entry-calendar"
       refreshControl={<SyncRefreshControl />}
       scrollEventThrottle={32}
       contentContainerStyle={styles.content}
       onScroll={trackScroll}
     >
+      {header && <View style={styles.header}>{header}</View>}
       <MonthHeader
         month={month}
         dayCount={groupEntriesByDate(entries, month).size}
@@ -133,6 +135,7 @@ export default function EntryCalendar({ entries, savedEntry, isCelebrating }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.md, paddingBottom: COMPOSE_BUTTON_CLEARANCE },
+  header: { marginTop: spacing.xs, marginHorizontal: sizes.screenMargin - spacing.md },
   // Unlike `display: none`, this keeps the page's native views mounted.
   hiddenPage: { height: 0, overflow: "hidden", opacity: 0 }
 });

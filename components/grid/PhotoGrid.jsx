@@ -21,7 +21,7 @@ const renderItem = ({ item, index }) =>
     <GridRow row={item} />
   );
 
-export default function PhotoGrid({ entries }) {
+export default function PhotoGrid({ entries, header }) {
   const listRef = useTimelineListRef();
   const { isFiltered } = useTimelineParams();
   const items = useMemo(() => buildGridItems(entries), [entries]);
@@ -44,6 +44,7 @@ export default function PhotoGrid({ entries }) {
   return (
     <FlashList
       ref={listRef}
+      testID="photo-grid"
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
@@ -51,6 +52,7 @@ export default function PhotoGrid({ entries }) {
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<SyncRefreshControl />}
       contentContainerStyle={styles.content}
+      ListHeaderComponent={header}
     />
   );
 }

@@ -7,16 +7,16 @@ import { useReminder } from "../../hooks/reminder";
 export default function ReminderObserver() {
   const { reminders } = useServices();
   const navigation = useNavigation();
-  const { isActive, time, scheduleReminder } = useReminder();
+  const { isActive, time, renewSchedule } = useReminder();
 
   // A restored backup, a changed time zone or a newly granted permission needs a new schedule.
-  const renewSchedule = useEffectEvent(() =>
-    scheduleReminder(time).catch((error) =>
+  const handleActivation = useEffectEvent(() =>
+    renewSchedule().catch((error) =>
       console.warn(`The reminder with time=${time} was not scheduled: ${error.message}`)
     )
   );
   useEffect(() => {
-    if (isActive) renewSchedule();
+    if (isActive) handleActivation();
   }, [isActive]);
 
   useEffect(

@@ -3,33 +3,29 @@ import { StyleSheet, View } from "react-native";
 import { PERMISSION_DENIED_MESSAGE, SCHEDULING_FAILED_MESSAGE } from "../../constants/reminder";
 import { spacing } from "../../constants/theme";
 import { useToast } from "../../contexts/ToastContext";
-import { useReminder, useReminderOffer } from "../../hooks/reminder";
+import { useReminder } from "../../hooks/reminder";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import Decoration from "../common/Decoration";
 import IconTile from "../common/IconTile";
 
-/** Offers the daily reminder the first time it mounts on this phone, and is empty afterwards. */
-export default function ReminderOfferCard({ style }) {
+export default function ReminderOfferCard({ onDismiss }) {
   const { showToast } = useToast();
   const { time, enableReminder } = useReminder();
-  const { isOffered, dismissOffer } = useReminderOffer();
-
-  if (!isOffered) return null;
 
   async function acceptOffer() {
     try {
       if (await enableReminder()) showToast(`毎日${time}にお知らせします`, "success");
       else showToast(PERMISSION_DENIED_MESSAGE);
-      dismissOffer();
+      onDismiss();
     } catch {
       showToast(SCHEDULING_FAILED_MESSAGE, "error");
     }
   }
 
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <View style={styles.heading}>
         <Decoration>
           <IconTile icon={Bell} size={44} isRound />
@@ -44,7 +40,7 @@ export default function ReminderOfferCard({ style }) {
         </View>
       </View>
       <View style={styles.actions}>
-        <Button variant="text" label="今はしない" onPress={dismissOffer} />
+        <Button variant="text" label="今はしない" onPress={onDismiss} />
         <Button
           variant="tonal"
           size="small"
@@ -58,7 +54,7 @@ export default function ReminderOfferCard({ style }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
+  card: { gap: spacing.md, marginBottom: spacing.sm },
   heading: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   text: { flex: 1 },
   actions: { flexDirection: "row", flexWrap: "wrap-reverse", justifyContent: "center" },

@@ -23,11 +23,6 @@ export default function ReminderSection() {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const showFailure = () => showToast(SCHEDULING_FAILED_MESSAGE, "error");
 
-  function changeEnabled(shouldEnable) {
-    if (shouldEnable) reminder.enableReminder().catch(showFailure);
-    else reminder.disableReminder().catch(showFailure);
-  }
-
   function confirmTime(time) {
     reminder.changeTime(time).then(() => setIsSheetVisible(false), showFailure);
   }
@@ -40,7 +35,7 @@ export default function ReminderSection() {
             icon={reminder.isPermissionDenied ? BellOff : Bell}
             label="毎日のお知らせ"
             value={reminder.isActive}
-            onValueChange={changeEnabled}
+            onValueChange={() => reminder.toggleReminder().catch(showFailure)}
           />
           {reminder.isPermissionDenied && (
             <Banner

@@ -18,7 +18,7 @@ const FIRST_SCREEN_CARD_COUNT = 3;
 const getEntryKey = (entry) => entry.id;
 const getEntryType = (entry) => (hasPhotos(entry) ? "photo" : "note");
 
-export default function EntryList({ entries, savedEntry, isCelebrating }) {
+export default function EntryList({ entries, header, savedEntry, isCelebrating }) {
   const listRef = useTimelineListRef();
   const today = useToday();
   const { filter, isFiltered, selectTag } = useTimelineParams();
@@ -28,7 +28,7 @@ export default function EntryList({ entries, savedEntry, isCelebrating }) {
   // A new filter and a saved first entry show the top, so their first frame omits later cards.
   const isFirstFrame = isFilterNew || (isSaveNew && savedEntry.id === items[0].id);
   const hasFavorites = useMemo(() => entries.some((entry) => entry.isFavorite), [entries]);
-  // The newest months alone look like a diary in its first year, which selects another entry.
+  // The newest months alone lack the earlier years, so they could select another entry.
   const isCacheLoaded = useIsCacheLoaded();
   const onThisDay = useMemo(
     () => (isFiltered || !isCacheLoaded ? null : findOnThisDay(entries, today)),
@@ -71,7 +71,10 @@ export default function EntryList({ entries, savedEntry, isCelebrating }) {
       refreshControl={<SyncRefreshControl />}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <View style={styles.header}>{onThisDay && <OnThisDayCard {...onThisDay} />}</View>
+        <View style={styles.header}>
+          {header}
+          {onThisDay && <OnThisDayCard {...onThisDay} />}
+        </View>
       }
     />
   );

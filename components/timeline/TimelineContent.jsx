@@ -2,10 +2,12 @@ import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 import { useCrossFadeStyle } from "../../hooks/motion";
+import { useReminderOffer } from "../../hooks/reminder";
 import { useTimelineParams } from "../../hooks/timeline";
 import { filterEntries } from "../../utils/entryQueries";
 import EntryCalendar from "../calendar/EntryCalendar";
 import PhotoGrid from "../grid/PhotoGrid";
+import ReminderOfferCard from "../reminder/ReminderOfferCard";
 import EntryList from "./EntryList";
 import FilterBar from "./FilterBar";
 import NoFilterMatches from "./NoFilterMatches";
@@ -17,6 +19,7 @@ export default function TimelineContent({ entries, savedEntry, isCelebrating }) 
   const { mode, filter, isFiltered } = useTimelineParams();
   const crossFade = useCrossFadeStyle(JSON.stringify([mode, filter]));
   const matches = useMemo(() => filterEntries(entries, filter), [entries, filter]);
+  const { isOffered, dismissOffer } = useReminderOffer({ hasSavedEntry: savedEntry !== null });
   const ModeView = VIEWS_BY_MODE[mode];
 
   return (
@@ -24,7 +27,12 @@ export default function TimelineContent({ entries, savedEntry, isCelebrating }) 
       {isFiltered && <FilterBar matchCount={matches.length} />}
       <Animated.View style={[styles.view, crossFade]}>
         {matches.length > 0 ? (
-          <ModeView entries={matches} savedEntry={savedEntry} isCelebrating={isCelebrating} />
+          <ModeView
+            entries={matches}
+            header={isOffered ? <ReminderOfferCard onDismiss={dismissOffer} /> : null}
+            savedEntry={savedEntry}
+            isCelebrating={isCelebrating}
+          />
         ) : (
           <NoFilterMatches />
         )}

@@ -1,8 +1,9 @@
 import { router } from "expo-router";
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen, within } from "expo-router/testing-library";
 
 import { createFakeReminders } from "../../fakes/reminders";
-import { pressControl } from "../../support/pressControl";
+import { buildEntry } from "../../support/factories";
+import { pressControl, pressControlRapidly } from "../../support/pressControl";
 import { advanceTime, renderRoute } from "../../support/renderRoute";
 
 const SWITCH_LABEL = "毎日のお知らせ";
@@ -34,6 +35,17 @@ describe("settings", () => {
     await pressControl(SWITCH_LABEL, "switch");
 
     expect(services.reminders.getScheduledTimes()).toEqual([]);
+  });
+
+  test.each([
+    [2, []],
+    [3, ["21:00"]]
+  ])("after %i rapid presses of the switch schedules %j", async (pressCount, expectedTimes) => {
+    const { services } = await renderRoute("/settings");
+
+    await pressControlRapidly(SWITCH_LABEL, "switch", pressCount);
+
+    expect(services.reminders.getScheduledTimes()).toEqual(expectedTimes);
   });
 
   test("reschedules when the time changes after a relaunch", async () => {
@@ -145,6 +157,19 @@ describe("offer", () => {
     await pressControl("今はしない");
 
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+  });
+
+  test.each([
+    ["リスト", "entry-list"],
+    ["カレンダー", "entry-calendar"],
+    ["写真", "photo-grid"]
+  ])("scrolls with the content of the %s mode", async (modeLabel, testId) => {
+    await renderRoute("/", { entries: [buildEntry({ photoIds: ["a"] })], isConnected: false });
+    await saveEntry();
+
+    await pressControl(modeLabel, "radio");
+
+    expect(within(screen.getByTestId(testId)).getByText(OFFER_TITLE)).toBeOnTheScreen();
   });
 
   test("appears once per phone", async () => {
