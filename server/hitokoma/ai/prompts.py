@@ -50,8 +50,8 @@ class Evidence:
     excerpt: str
     place: str
     topics: tuple[str, ...]
-    # The note attaches a term of the question to another person or another verb.
-    is_indirect: bool = False
+    # The entry states what the question describes, with every word in the same role.
+    is_confirmed: bool
 
 
 @dataclass(frozen=True)
@@ -74,8 +74,10 @@ class AnswerFacts:
     # The question as a noun phrase that は can follow: 最後にラーメンを食べたの.
     subject: str = ""
     occurrence: Occurrence | None = None
-    # The matches resemble the question but do not confirm all of it.
+    # The matches only paraphrase a word of the question, or lack it.
     is_approximate: bool = False
+    # subject restates the question. Otherwise it refers only to the records: 猫の最後の記録.
+    is_confirmed: bool = False
     match_count: int = 0
     # Several entries about one visit or trip are one occasion.
     occasion_count: int = 0

@@ -83,7 +83,7 @@ def _list_labels(
         category_name = categories[-1].concept.name
         keys = indexed.analysis.get_keys() & categories[-1].keys
     elif question.intent is Intent.WHAT:
-        keys = {key for phrase in extractor.find_phrases(indexed) for key in phrase.keys}
+        keys = {key for phrase in extractor.extract_things(indexed) for key in phrase.keys}
     else:
         keys = set()
     labels = {_get_label(key, category_name) for key in select_keys(keys, KeyKind.CONCEPT)}

@@ -11,6 +11,7 @@ from hitokoma.text_analysis.index_keys import (
     AWAY_KEY,
     LOCATED_KEY,
     OUTING_KEY,
+    get_concept_group_keys,
     get_concept_keys,
     get_place_keys,
 )
@@ -35,9 +36,7 @@ def find_inferred_entries(index: DiaryIndex, term: Term) -> set[IndexedEntry]:
     if term.concept.name in get_concept_group("travel"):
         return find_trip_entries(index)
     if term.concept.name in get_concept_group("business_trips"):
-        return find_trip_entries(index) & index.find_entries(
-            get_concept_keys(get_concept_group("work"))
-        )
+        return find_trip_entries(index) & index.find_entries(get_concept_group_keys("work"))
     if rule := load_grammar("calendar").get(term.concept.name):
         return _apply_calendar_rule(index, rule)
     is_role = term.kind is TermKind.PERSON or term.is_in_concept_group("pets")

@@ -37,8 +37,10 @@ def interpret_question(
     retrieval = retrieve_entries(index, question, provider)
     if question.asks_for_highlights and not (question.terms and retrieval.entries):
         highlights = select_highlights(index, index.find_entries_in_range(question.date_range))
-        guess = replace(question, intent=Intent.WHEN, terms=(), subject="特に心に残った日")
-        return guess, Retrieval(highlights, is_approximate=True)
+        guess = replace(
+            question, intent=Intent.WHEN, terms=(), actions=(), subject="心に残っていそうな日"
+        )
+        return guess, Retrieval(highlights, is_approximate=False)
     if not retrieval.entries and _asks_date_without_tense(question):
         upcoming = replace(question, date_range=DateRange(today, date.max))
         plan, retrieval = _interpret_as_plan(index, upcoming, today, provider)

@@ -77,7 +77,10 @@ def _find_unrealized_topics(
 
 def get_accepted_modalities(question: Question, term: Term) -> frozenset[Modality]:
     """Accept hearsay about another person, and broadcasts of what can be watched."""
-    is_about_another_person = any(
+    asks_for_agent = question.intent is Intent.WHO and not (
+        question.person_particle or question.has_action("meet")
+    )
+    is_about_another_person = asks_for_agent or any(
         other.kind is TermKind.PERSON and other.particle in ("が", "は", "の")
         for other in question.terms
     )

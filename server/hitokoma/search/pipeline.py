@@ -5,8 +5,7 @@ from datetime import date
 
 from hitokoma.ai.prompts import AnswerFacts, AnswerPrompt, ValueCount
 from hitokoma.ai.provider import AiProvider
-from hitokoma.search.attribution import restate_as_record
-from hitokoma.search.certainty import is_unconfirmed
+from hitokoma.search.answer_subjects import build_record_subject, is_question_confirmed
 from hitokoma.search.comparison import compare_alternatives
 from hitokoma.search.counting import count_occasions, group_by_value, list_leading_entries
 from hitokoma.search.evidence import EvidenceExtractor
@@ -23,8 +22,6 @@ from hitokoma.text_analysis.questions.parser import Question, parse_dated_questi
 
 MAX_PROMPT_ENTRY_COUNT = 40
 MAX_RANKED_VALUE_COUNT = 3
-# The date, count, amount or place that answers these is also true of the entries themselves.
-_RECORD_INTENTS = (Intent.WHEN, Intent.YES_NO, Intent.COUNT, Intent.QUANTITY, Intent.WHERE)
 
 
 def build_answer_prompt(
@@ -52,21 +49,30 @@ def build_answer_prompt(
 def _build_prompt_from_matches(
     index: DiaryIndex, question: str, today: date, parsed: Question, retrieval: Retrieval
 ) -> AnswerPrompt:
-    extractor = EvidenceExtractor(parsed, index.get_aliases())
     matches = select_answering_entries(index, parsed, retrieval.entries)
     if not matches:
         return AnswerPrompt(question, parsed.intent, today, parsed.date_range, AnswerFacts(), ())
 
+    value_intent = _resolve_intent(index, parsed, matches)
+    extractor = EvidenceExtractor(parsed, value_intent, index.get_aliases())
     groups = group_by_value(parsed, matches, extractor) if parsed.asks_most_frequent else []
     cited = list_leading_entries(groups) if groups else matches
     ranked = rank_entries(index, parsed, cited, MAX_PROMPT_ENTRY_COUNT)
-    intent = Intent.MOST_FREQUENT if groups else _resolve_intent(index, parsed, matches)
-    evidence = tuple(extractor.extract_evidence(indexed) for indexed in ranked)
-    states_only_record = intent in _RECORD_INTENTS and any(item.is_indirect for item in evidence)
+    intent = Intent.MOST_FREQUENT if groups else value_intent
+    evidence_by_entry = extractor.collect_evidence(ranked)
+    if irrelevant := set(ranked) - evidence_by_entry.keys():
+        matches = [indexed for indexed in matches if indexed not in irrelevant]
+    ranked, evidence = list(evidence_by_entry), tuple(evidence_by_entry.values())
+    is_approximate = retrieval.is_approximate
+    is_confirmed = (
+        bool(parsed.subject) and not is_approximate and is_question_confirmed(intent, evidence)
+    )
+    record_subject = build_record_subject(parsed, intent, is_approximate=is_approximate)
     facts = AnswerFacts(
-        subject=restate_as_record(parsed, intent) if states_only_record else parsed.subject,
+        subject=parsed.subject if is_confirmed else record_subject,
         occurrence=parsed.occurrence,
-        is_approximate=retrieval.is_approximate or is_unconfirmed(index, parsed, ranked, extractor),
+        is_approximate=is_approximate,
+        is_confirmed=is_confirmed,
         match_count=len(matches),
         occasion_count=count_occasions(parsed, matches),
         counter=parsed.get_counter(),

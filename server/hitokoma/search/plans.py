@@ -1,5 +1,6 @@
 """Finds the notes that announce a plan: 来月の予定は? matches 来月は京都."""
 
+import re
 from dataclasses import replace
 from datetime import date
 from heapq import nlargest
@@ -15,18 +16,24 @@ from hitokoma.text_analysis.questions.parser import Question
 
 # Planned dates are parsed for each question, so only the latest plans are considered.
 MAX_PARSED_PLAN_COUNT = 40
+_CALENDAR_DATE = re.compile(r"\d[月日]")
 
 
 def find_plans(
     index: DiaryIndex, question: Question, today: date, provider: AiProvider
 ) -> set[IndexedEntry]:
     """The period of question applies to the planned date, not to the date of the entry."""
-    matches = retrieve_entries(index, replace(question, date_range=None), provider)
-    plans = matches.get_exact_entries() & index.find_entries(
+    undated = replace(question, date_range=None)
+    plans = retrieve_entries(index, undated, provider).get_exact_entries() & index.find_entries(
         [build_key(KeyKind.MODALITY, Modality.INTENDED)]
     )
     if question.terms and question.date_range is None:
-        return plans
+        if plans:
+            return plans
+        # A note can announce a plan with only a date: 締切は15日.
+        any_modality = replace(undated, modalities=frozenset(Modality))
+        mentions = retrieve_entries(index, any_modality, provider).get_exact_entries()
+        plans = {indexed for indexed in mentions if _CALENDAR_DATE.search(indexed.folded_text)}
     period = question.date_range or DateRange(today, date.max)
     latest_plans = nlargest(MAX_PARSED_PLAN_COUNT, plans, key=attrgetter("sort_key"))
     return {indexed for indexed in latest_plans if _is_planned_within(indexed, period)}

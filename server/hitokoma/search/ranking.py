@@ -4,10 +4,8 @@ from collections import Counter, deque
 from collections.abc import Iterable, Iterator, Sequence
 from operator import attrgetter
 
-from hitokoma.search.attribution import get_other_body_keys
 from hitokoma.search.index import DiaryIndex, IndexedEntry
 from hitokoma.search.inference import find_trip_entries
-from hitokoma.text_analysis.grammar import get_concept_group
 from hitokoma.text_analysis.index_keys import (
     FAVORITE_KEY,
     LOCATED_KEY,
@@ -17,7 +15,7 @@ from hitokoma.text_analysis.index_keys import (
     PLACE_KEY,
     KeyKind,
     build_key,
-    get_concept_keys,
+    get_concept_group_keys,
     get_word_class_keys,
 )
 from hitokoma.text_analysis.intents import Intent, Occurrence
@@ -31,18 +29,19 @@ def select_answering_entries(
     index: DiaryIndex, question: Question, matches: set[IndexedEntry]
 ) -> list[IndexedEntry]:
     """Return the matches that hold the kind of value asked for, the oldest first."""
-    if _asks_for_outings(question):
+    if _asks_for_outings(question) and not question.has_action("do"):
         matches = matches & index.find_entries([PLACE_KEY])
     if question.intent is Intent.WHO and not question.terms:
         matches = matches & index.find_entries([PERSON_KEY])
     if question.has_action("meet"):
-        remote_keys = get_concept_keys(get_concept_group("remote_contact"))
+        remote_keys = get_concept_group_keys("remote_contact")
         matches = matches - index.find_entries(remote_keys) or matches
     if any(term.place and term.necessity is Necessity.EXCLUDED for term in question.terms):
         matches = matches & index.find_entries([LOCATED_KEY])
     if question.is_about_self:
         matches = matches - index.find_entries([OTHER_SUBJECT_KEY]) or matches
-    if other_keys := get_other_body_keys(question):
+    if len(question.terms) == 1 and question.terms[0].is_in_concept_group("body_measurements"):
+        other_keys = get_concept_group_keys("dependents") | {OTHER_SUBJECT_KEY}
         matches = matches - index.find_entries(other_keys) or matches
     for keys in _list_preferred_keys(question):
         matches = matches & index.find_entries(keys) or matches
@@ -80,7 +79,7 @@ def rank_entries(
 
 def select_highlights(index: DiaryIndex, candidates: set[IndexedEntry]) -> set[IndexedEntry]:
     """Return a few favorites, or else notes of a positive feeling, or else notable outings."""
-    positive_keys = get_concept_keys(get_concept_group("positive_feelings"))
+    positive_keys = get_concept_group_keys("positive_feelings")
     highlights = (
         candidates & index.find_entries([FAVORITE_KEY])
         or candidates & index.find_entries(positive_keys)
@@ -91,7 +90,7 @@ def select_highlights(index: DiaryIndex, candidates: set[IndexedEntry]) -> set[I
 
 def _find_notable_entries(index: DiaryIndex) -> set[IndexedEntry]:
     """Return the entries of trips and events."""
-    notable_keys = get_concept_keys(get_concept_group("notable"))
+    notable_keys = get_concept_group_keys("notable")
     return find_trip_entries(index) | index.find_entries(notable_keys)
 
 

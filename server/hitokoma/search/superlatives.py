@@ -47,9 +47,9 @@ def find_extreme_amount(
 
 
 def _is_factual(item: RankedAmount) -> bool:
-    """Return whether a sentence states item.amount outside a wish, a plan or hearsay."""
+    """Return whether the note states item.amount outside a wish, a plan or hearsay."""
     return any(
-        item.amount in item.dimension.find_amounts(sentence.text)
-        for sentence in item.entry.analysis.sentences
-        if not select_keys(sentence.keys, KeyKind.MODALITY)
+        item.amount in item.dimension.find_amounts(proposition.text)
+        for proposition in item.entry.analysis.propositions
+        if not select_keys(proposition.keys, KeyKind.MODALITY)
     )

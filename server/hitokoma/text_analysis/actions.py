@@ -33,7 +33,10 @@ class Action:
 class ActionMention:
     action: Action
     span: Span
+    # The word does not name the action.
     is_cue: bool
+    # The word names or entails the action.
+    is_certain: bool
 
 
 @cache
@@ -55,12 +58,12 @@ def load_actions() -> Mapping[str, Action]:
 def find_action_mentions(tokens: Sequence[Token]) -> list[ActionMention]:
     """Return the actions in tokens, in text order, except negated and auxiliary verbs."""
     return [
-        ActionMention(action, match.span, is_cue)
+        ActionMention(action, match.span, is_cue=field != "verbs", is_certain=field != "cues")
         for match in _build_matcher().find_matches(tokens)
         if not is_auxiliary_verb(tokens, match.span.token_start)
         and not is_negated(tokens, match.span.token_end - 1)
-        for action, is_cue in match.values
-        if not (is_cue and _is_homograph_of_verb_stem(tokens, match.span, action))
+        for action, field in match.values
+        if field == "verbs" or not _is_homograph_of_verb_stem(tokens, match.span, action)
     ]
 
 
@@ -80,10 +83,10 @@ def _is_homograph_of_verb_stem(tokens: Sequence[Token], span: Span, action: Acti
 
 
 @cache
-def _build_matcher() -> TermMatcher[tuple[Action, bool]]:
+def _build_matcher() -> TermMatcher[tuple[Action, str]]:
     return TermMatcher(
-        (term, (load_actions()[name], field == "cues"))
-        for field in ("verbs", "cues")
+        (term, (load_actions()[name], field))
+        for field in ("verbs", "entailed_by", "cues")
         for name, table in load_grammar("actions").items()
         for term in table.get(field, "").split()
     )

@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from typing import NamedTuple
 
 from hitokoma.text_analysis.concepts import ConceptMention
-from hitokoma.text_analysis.grammar import is_in_concept_group
+from hitokoma.text_analysis.grammar import get_word_class, is_in_concept_group
 from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.words import join_surfaces
@@ -43,3 +43,7 @@ def _find_names(note: ParsedText, mention: ConceptMention) -> Iterator[str]:
         yield naming[1] or naming[2]
     elif mention.span.text.startswith("愛") and (apposition := _PET_APPOSITION.match(text, end)):
         yield apposition[1]
+    else:
+        yield from (
+            name for name in get_word_class("pet_names") if text.startswith(f"の{name}", end)
+        )

@@ -31,7 +31,8 @@ def _split_tokens(
 
 
 def is_sentence_start(tokens: Sequence[Token], index: int) -> bool:
-    previous = tokens[index - 2] if tokens[index - 1].surface == " " else tokens[index - 1]
+    is_after_space = index > 1 and tokens[index - 1].surface == " "
+    previous = tokens[index - 2] if is_after_space else tokens[index - 1]
     return _is_boundary_symbol(previous) and previous.surface not in _CLAUSE_SEPARATORS
 
 

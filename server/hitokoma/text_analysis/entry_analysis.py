@@ -11,11 +11,11 @@ import orjson
 
 from hitokoma.text_analysis.aliases import Alias, find_aliases
 from hitokoma.text_analysis.associations import find_associated_keys
-from hitokoma.text_analysis.clauses import split_sentences
+from hitokoma.text_analysis.compounds import PhraseKind
 from hitokoma.text_analysis.entry_keys import build_token_keys
-from hitokoma.text_analysis.grammar import get_concept_group
 from hitokoma.text_analysis.implications import find_implied_keys
 from hitokoma.text_analysis.index_keys import (
+    ALIAS_KEY,
     AWAY_KEY,
     DOUBT_KEY,
     LOCATED_KEY,
@@ -26,39 +26,33 @@ from hitokoma.text_analysis.index_keys import (
     PRESENCE_KEY,
     KeyKind,
     build_key,
-    get_concept_keys,
+    get_concept_group_keys,
     select_keys,
 )
-from hitokoma.text_analysis.indirect_mentions import find_indirect_keys
 from hitokoma.text_analysis.normalization import fold_text
-from hitokoma.text_analysis.noun_phrases import NounPhrase, PhraseKind, find_noun_phrases
 from hitokoma.text_analysis.parsed_text import ParsedText, parse_place_name, parse_text
-from hitokoma.text_analysis.quantities import find_stated_dimensions
+from hitokoma.text_analysis.propositions import NounPhrase, Proposition, find_propositions
+from hitokoma.text_analysis.roles import Role
 from hitokoma.text_analysis.visits import states_presence, suggests_absence
-from hitokoma.text_analysis.words import get_surface, join_surfaces, transcribe_tokens
+from hitokoma.text_analysis.words import get_surface, transcribe_tokens
 
 _MODEL_PACKAGES = ("SudachiPy", "SudachiDict-core", "ja-ginza")
 
 
-class Sentence(NamedTuple):
-    text: str
-    keys: Sequence[str]
-
-
 class EntryAnalysis(NamedTuple):
-    sentences: Sequence[Sentence]
-    phrases: Sequence[NounPhrase]
+    propositions: Sequence[Proposition]
     aliases: Sequence[Alias]
-    # The keys of the place name, and those that the entry implies as a whole.
+    # The keys of the place name.
+    place_keys: Sequence[str]
+    # The keys that the entry implies as a whole.
     context_keys: Sequence[str]
-    # The keys of the note that are not about the diarist's own action: 熱 in 息子が熱を出した.
-    indirect_keys: Sequence[str]
     # The note and the place name, for words that the tokenizer splits differently in a question.
     folded_text: str
     pronunciation: str
 
     def get_keys(self) -> set[str]:
-        return set(self.context_keys).union(*(sentence.keys for sentence in self.sentences))
+        note_keys = (proposition.keys for proposition in self.propositions)
+        return set(self.context_keys).union(self.place_keys, *note_keys)
 
 
 def analyze_entry(note: str, place_name: str | None) -> EntryAnalysis:
@@ -68,26 +62,21 @@ def analyze_entry(note: str, place_name: str | None) -> EntryAnalysis:
     place_keys = _build_place_keys(parsed_place)
     stated_keys = _merge_keys([*token_keys, place_keys])
     factual_text = f"{parsed_note.get_factual_text()}。{parsed_place.get_factual_text()}"
-    phrases = find_noun_phrases(parsed_note, token_keys)
+    propositions = find_propositions(parsed_note, token_keys)
+    phrases = [phrase for proposition in propositions for phrase in proposition.phrases]
+    aliases = find_aliases(parsed_note)
     return EntryAnalysis(
-        sentences=[
-            _create_sentence(
-                join_surfaces(parsed_note.tokens[sentence.start : sentence.stop]).strip(),
-                token_keys[sentence.start : sentence.stop],
-            )
-            for sentence in split_sentences(parsed_note.tokens)
-        ],
-        phrases=phrases,
-        aliases=find_aliases(parsed_note),
+        propositions=propositions,
+        aliases=aliases,
+        place_keys=place_keys,
         context_keys=[
-            *place_keys,
             *find_implied_keys(factual_text, stated_keys),
             *find_associated_keys(factual_text),
             *_find_trait_keys(phrases, place_keys),
-            *_find_presence_keys(parsed_note, place_keys),
+            *_find_presence_keys(parsed_note, propositions, place_keys),
             *_find_subject_keys(parsed_note),
+            *([ALIAS_KEY] if aliases else []),
         ],
-        indirect_keys=find_indirect_keys(parsed_note, token_keys),
         folded_text=fold_text(f"{note} {place_name or ''}"),
         pronunciation=transcribe_tokens(parsed_note.tokens),
     )
@@ -98,10 +87,12 @@ def encode_analysis(analysis: EntryAnalysis) -> bytes:
 
 
 def decode_analysis(data: bytes) -> EntryAnalysis:
-    sentences, phrases, aliases, *other_fields = orjson.loads(data)
+    propositions, aliases, *other_fields = orjson.loads(data)
     return EntryAnalysis(
-        [Sentence(*fields) for fields in sentences],
-        [NounPhrase(*fields) for fields in phrases],
+        [
+            Proposition([NounPhrase(*phrase) for phrase in phrases], *fields)
+            for phrases, *fields in propositions
+        ],
         [Alias(*fields) for fields in aliases],
         *other_fields,
     )
@@ -115,13 +106,6 @@ def get_analyzer_version() -> str:
         if path.suffix in (".py", ".txt", ".toml"):
             digest.update(path.read_bytes())
     return digest.hexdigest()[:16]
-
-
-def _create_sentence(text: str, token_keys: Sequence[Sequence[str]]) -> Sentence:
-    dimension_keys = [
-        build_key(KeyKind.DIMENSION, dimension.name) for dimension in find_stated_dimensions(text)
-    ]
-    return Sentence(text, _merge_keys([*token_keys, dimension_keys]))
 
 
 def _build_place_keys(parsed_place: ParsedText) -> list[str]:
@@ -147,19 +131,27 @@ def _find_trait_keys(phrases: Sequence[NounPhrase], place_keys: Sequence[str]) -
     keys_by_place = [place_keys] if place_keys else note_places
     if keys_by_place:
         yield PLACE_KEY
-    routine_keys = get_concept_keys(get_concept_group("routine_places"))
+    routine_keys = get_concept_group_keys("routine_places")
     if any(routine_keys.isdisjoint(keys) for keys in keys_by_place):
         yield OUTING_KEY
 
 
-def _find_presence_keys(note: ParsedText, place_keys: Sequence[str]) -> Iterator[str]:
-    if place_keys and get_concept_keys(get_concept_group("home")).isdisjoint(place_keys):
+def _find_presence_keys(
+    note: ParsedText, propositions: Sequence[Proposition], place_keys: Sequence[str]
+) -> Iterator[str]:
+    if place_keys and get_concept_group_keys("home").isdisjoint(place_keys):
         yield AWAY_KEY
     if select_keys(place_keys, KeyKind.PLACE):
         yield LOCATED_KEY
     if suggests_absence(note):
         yield DOUBT_KEY
-    if states_presence(note):
+    if states_presence(note) or any(
+        phrase.kind == PhraseKind.PLACE
+        for item in propositions
+        # A lone noun may be only the heading of a cancellation: 水族館。行けなかった。
+        if item.is_asserted and item.select_phrases(Role.SETTING, Role.COMPANION)
+        for phrase in item.select_phrases(Role.DESTINATION)
+    ):
         yield PRESENCE_KEY
 
 

@@ -9,7 +9,7 @@ from functools import cache, lru_cache
 from hitokoma.text_analysis.actions import load_actions
 from hitokoma.text_analysis.concepts import Concept, load_concepts
 from hitokoma.text_analysis.gazetteer import Place, load_places
-from hitokoma.text_analysis.grammar import get_word_class
+from hitokoma.text_analysis.grammar import get_concept_group, get_word_class
 from hitokoma.text_analysis.modality import Modality
 from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.people import NameMention
@@ -75,6 +75,8 @@ OTHER_SUBJECT_KEY = build_key(KeyKind.TRAIT, "subject")
 DOUBT_KEY = build_key(KeyKind.TRAIT, "doubt")
 # The note says that the diarist went somewhere.
 PRESENCE_KEY = build_key(KeyKind.TRAIT, "presence")
+# The note introduces the name of a person or a pet.
+ALIAS_KEY = build_key(KeyKind.TRAIT, "alias")
 # Flags come from the entry's row, not from its text, so a stored analysis does not contain them.
 FAVORITE_KEY = build_key(KeyKind.TRAIT, "favorite")
 PHOTO_KEY = build_key(KeyKind.TRAIT, "photo")
@@ -145,6 +147,10 @@ def build_consonant_keys(word: str, *, is_transliterated: bool = False) -> list[
 def get_concept_keys(concept_names: Iterable[str]) -> frozenset[str]:
     """Return the keys of the named concepts, of their descendants and of the cues of both."""
     return _merge_concept_keys(tuple(concept_names))
+
+
+def get_concept_group_keys(group_name: str) -> frozenset[str]:
+    return get_concept_keys(get_concept_group(group_name))
 
 
 @cache

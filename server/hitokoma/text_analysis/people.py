@@ -66,14 +66,24 @@ def find_name_mentions(tokens: Sequence[Token], mentions: Mentions) -> list[Name
 def compile_hiragana_name_pattern() -> re.Pattern[str]:
     """Return the pattern of a listed name between particles, punctuation or other scripts."""
     names = sorted(get_word_class("hiragana_names"), key=len, reverse=True)
-    # After a kanji, two hiragana are more likely its inflection: 入れん.
-    alternatives = "|".join(name if len(name) > 2 else f"(?<![一-龥]){name}" for name in names)
+    alternatives = "|".join(map(_build_name_pattern, names))
     ambiguous_names = "|".join(sorted(get_word_class("ambiguous_hiragana_names")))
     return re.compile(
         f"(?:(?<![ぁ-ゖ])|(?<=[とがのはもにをで])|(?<=から)|(?<=めて))(?:{alternatives})"
         "(?=[^ぁ-ゖー]|$|[とがのはもにをへ]|から|って|ちゃん|くん|さん|たち)"
         f"|(?<![ぁ-ゖ一-龥])(?:{ambiguous_names})(?=と[^ぁ-ゖ]|ちゃん|くん)"
+        "|(?:(?<![ぁ-ゖ一-龥])|(?<=[とのは]))[ぁ-ゖ][っー](?=ちゃん|くん)"
     )
+
+
+def _build_name_pattern(name: str) -> str:
+    # After a kanji, two hiragana are more likely its inflection: 入れん.
+    if len(name) <= 2:
+        return f"(?<![一-龥]){name}"
+    # Before another word, the end of ゆいと is more likely the particle after ゆい.
+    if name.endswith("と") and name[:-1] in get_word_class("hiragana_names"):
+        return f"{name}(?![一-龥ァ-ヶ])"
+    return name
 
 
 def _merge_name_tokens(tokens: list[Token], match: re.Match[str]) -> list[Token]:

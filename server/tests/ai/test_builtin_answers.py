@@ -46,17 +46,11 @@ def test_last_occurrence_cites_only_that_entry(diary):
 def test_unconfirmed_verb_is_not_asserted(diary):
     answer = diary.answer_question("水族館ではしゃいだのはいつ？")
 
-    assert answer.startswith("水族館ではしゃいだのは、5月2日（土）かもしれません。")
+    assert answer.startswith("関係がありそうな記録があるのは、5月2日（土）です。")
 
 
 def test_unconfirmed_event_is_not_answered_with_yes(diary):
     assert not diary.answer_question("水族館ではしゃいだことある？").startswith("はい")
-
-
-def test_another_persons_purchase_is_not_asserted():
-    diary = build_diary("弟が車を買った")
-
-    assert "かもしれません" in diary.answer_question("車を買ったのはいつ？")
 
 
 def test_summary_names_the_topics_of_the_notes_that_it_does_not_quote():
@@ -147,9 +141,18 @@ def test_repeated_value_is_listed_once():
     assert diary.answer_question("どんな甘いものを食べた？").count("プリン") == 1
 
 
-def test_answer_says_that_the_entry_has_no_place(diary):
-    assert diary.answer_question("塩ラーメンはどこで食べた？").startswith(
-        "場所までは読み取れません"
+def test_entry_without_a_place_is_only_quoted(diary):
+    answer = diary.answer_question("塩ラーメンはどこで食べた？")
+
+    assert answer == "3月7日（土）に「中村さんと塩ラーメン」と書いています。"
+
+
+def test_count_does_not_list_more_dates_than_occasions():
+    days = ("2026-05-01", "2026-05-02", "2026-08-01")
+    diary = build_diary(*(build_prompt_entry("散歩", day, "小樽市") for day in days))
+
+    assert diary.answer_question("小樽に何回行った？").endswith(
+        "2回です。最後は8月1日（土）でした。"
     )
 
 

@@ -28,7 +28,7 @@ def test_plan_is_not_an_event_and_cancellation_is_neither(question):
 def test_unstated_enjoyment_is_answered_with_hedged_outings():
     answer = build_diary(OUTING).answer_question("去年いちばん楽しかったことは")
 
-    assert "かもしれません" in answer
+    assert answer.startswith("心に残っていそうな日は、")
     assert "水族館" in answer
 
 
@@ -51,6 +51,12 @@ def test_plan_is_selected_by_its_planned_date(question):
     )
 
     assert diary.find_notes(question) == {"来月は京都"}
+
+
+def test_date_alone_announces_the_next_occasion():
+    diary = build_diary(build_prompt_entry("原稿の締切は25日", "2026-10-19"), "締切に間に合った")
+
+    assert diary.find_notes("次の締切はいつ？") == {"原稿の締切は25日"}
 
 
 def test_question_about_a_plan_does_not_match_past_events():

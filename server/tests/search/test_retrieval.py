@@ -42,6 +42,10 @@ UNRELATED_NOTES = ("洗濯物がよく乾いた", "会議が長引いた", "駅�
         pytest.param("体調どう？", "風邪で寝込む", id="general word"),
         pytest.param("今年の目標は？", "目標は毎日5km走ること", id="intention"),
         pytest.param("掃除したのいつ？", "換気扇をぴかぴかに", id="described housework"),
+        pytest.param("真鯛を釣ったのはどこ？", "真鯛3キロ", id="detail without the verb"),
+        pytest.param("中島さんの仕事は？", "中島さんは消防士", id="attribute"),
+        pytest.param("なんでプールやめた？", "熱でプールはキャンセル", id="reason"),
+        pytest.param("バイク買ったの誰？", "木村さんがバイク買ったらしい", id="reported agent"),
     ],
 )
 def test_finds_a_note_in_other_words(question, note):
@@ -128,6 +132,18 @@ def test_introduced_name_stands_for_its_role():
     diary = build_diary("孫の美咲が生まれた", "美咲と動物園へ", "妻と動物園へ")
 
     assert diary.find_notes("孫と動物園に行ったのはいつ？") == {"美咲と動物園へ"}
+
+
+def test_question_for_a_name_finds_the_entry_that_introduces_it():
+    diary = build_diary("猫のむぎが来た", "猫が膝で寝ている")
+
+    assert diary.find_notes("猫の名前は？") == {"猫のむぎが来た"}
+
+
+def test_entry_with_the_verb_outranks_one_with_only_the_pet():
+    diary = build_diary("朝から3回吐いた", "猫が膝で寝ている")
+
+    assert diary.find_notes("猫が吐いたのはいつ？") == {"朝から3回吐いた"}
 
 
 def test_meal_is_recognized_by_its_hour():

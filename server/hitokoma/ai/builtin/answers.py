@@ -10,7 +10,13 @@ from hitokoma.ai.builtin.listings import (
     join_usual_places,
     join_values,
 )
-from hitokoma.ai.builtin.quotations import Source, quote_dated_sources, quote_sources, sort_by_time
+from hitokoma.ai.builtin.quotations import (
+    MAX_QUOTED_COUNT,
+    Source,
+    quote_dated_sources,
+    quote_sources,
+    sort_by_time,
+)
 from hitokoma.ai.builtin.wording import (
     format_date,
     format_date_range,
@@ -28,8 +34,6 @@ MAX_VALUES_PER_ENTRY = 3
 MAX_DETAILED_COUNT = 3
 MAX_QUOTED_SUMMARY_COUNT = 2
 RECENT_DAY_COUNT = 7
-# Replaces です when the entries do not confirm all of the question.
-UNCERTAIN_ENDING = "かもしれません。"
 _NEGATION = re.compile("ない|なかった|ません")
 
 
@@ -38,12 +42,34 @@ def compose_answer(prompt: AnswerPrompt) -> str:
     if prompt.facts.compared:
         return _compose_comparison(prompt)
     sources = list(map(Source, prompt.entries, prompt.facts.evidence))
+    if not prompt.facts.is_confirmed and _needs_only_quotation(prompt, sources):
+        return _compose_quotation(prompt, sources)
     answer = _COMPOSERS[prompt.intent](prompt, sources)
-    if prompt.facts.is_approximate and UNCERTAIN_ENDING not in answer:
-        return _compose_without_fact(prompt, sources)
     if prompt.facts.elapsed_day_count > 0:
         return f"{answer}それから{prompt.facts.elapsed_day_count}日になります。"
     return answer
+
+
+def _needs_only_quotation(prompt: AnswerPrompt, sources: Sequence[Source]) -> bool:
+    """Dates, places and counts hold for the records themselves. Other values need the note."""
+    if prompt.intent in (Intent.WHEN, Intent.COUNT, Intent.MOST_FREQUENT):
+        return False
+    if prompt.intent is Intent.WHERE and not prompt.facts.is_approximate:
+        return False
+    return len(sources) <= MAX_DETAILED_COUNT
+
+
+def _compose_quotation(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
+    """Present the entries without asserting that they are what the question describes."""
+    is_complete = len(sources) <= MAX_QUOTED_COUNT
+    quotation = quote_dated_sources(
+        sources, prompt.today, includes_place=len(sources) <= MAX_DETAILED_COUNT
+    )
+    if not is_complete:
+        return f"関係がありそうな記録が{prompt.facts.match_count}件あります。{quotation}"
+    # The quotation alone answers a question of yes or no, whichever way the note goes.
+    needs_caveat = prompt.facts.is_approximate and prompt.intent is not Intent.YES_NO
+    return f"関係がありそうな記録です。{quotation}" if needs_caveat else quotation
 
 
 def _compose_comparison(prompt: AnswerPrompt) -> str:
@@ -76,10 +102,10 @@ def _compose_when(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
 
 
 def _compose_yes_no(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
-    if prompt.facts.is_approximate or all(source.evidence.is_indirect for source in sources):
-        return _compose_without_fact(prompt, sources)
     # はい would agree with a negative question: 遅刻してないよね?
-    confirmation = "" if _NEGATION.search(prompt.question) else "はい、"
+    is_affirmed = prompt.facts.is_confirmed and not _NEGATION.search(prompt.question)
+    confirmation = "はい、" if is_affirmed else ""
+    sources = [source for source in sources if source.evidence.is_confirmed] or sources
     if len(sources) <= MAX_DETAILED_COUNT:
         return confirmation + quote_dated_sources(sources, prompt.today, includes_place=True)
     places = join_usual_places(prompt, sources)
@@ -88,13 +114,15 @@ def _compose_yes_no(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
 
 def _compose_count(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     facts = prompt.facts
-    statement = _state_fact(prompt, f"{facts.occasion_count}{facts.counter}")
+    # Records are not counted in 本 or 杯.
+    counter = facts.counter if facts.is_confirmed or facts.counter in ("日", "件") else "回"
+    statement = _state_fact(prompt, f"{facts.occasion_count}{counter}")
     days = sorted({source.local_date for source in sources})
-    if len(days) > MAX_DATE_COUNT or _has_unlisted_matches(prompt):
-        return f"{statement}最後は{format_date(days[-1], prompt.today)}でした。"
     if len(sources) <= MAX_QUOTED_SUMMARY_COUNT:
         return statement + quote_dated_sources(sources, prompt.today, includes_place=False)
-    return f"{statement}{join_words(format_dates(days, prompt.today))}に記録があります。"
+    if len(days) > MAX_DATE_COUNT or len(days) != facts.occasion_count:
+        return f"{statement}最後は{format_date(days[-1], prompt.today)}でした。"
+    return f"{statement}日付は{join_words(format_dates(days, prompt.today))}でした。"
 
 
 def _compose_most_frequent(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
@@ -116,30 +144,31 @@ def _compose_most_frequent(prompt: AnswerPrompt, sources: Sequence[Source]) -> s
 def _compose_names(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     """Answer where and who, whose values make sense without their dates."""
     quotation = quote_dated_sources(sources, prompt.today, includes_place=False)
-    values = join_values(prompt, sources, MAX_LISTED_COUNT)
+    is_partial = not all(source.evidence.values for source in sources)
+    values = join_values(prompt, sources, MAX_LISTED_COUNT, is_partial=is_partial)
     if not values:
-        missing = "場所" if prompt.intent is Intent.WHERE else "誰なのか"
-        return f"{missing}までは読み取れませんでしたが、{quotation}"
-    if len(sources) <= MAX_QUOTED_SUMMARY_COUNT:
-        return _state_fact(prompt, values) + quotation
-    others = [source for source in sources if not source.evidence.values]
-    return _state_fact(prompt, values) + _state_other_topics(others, values)
+        return _compose_quotation(prompt, sources)
+    return _state_fact(prompt, values) + (
+        quotation if len(sources) <= MAX_QUOTED_SUMMARY_COUNT else ""
+    )
 
 
 def _compose_things(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     """Answer what and how much. An entry without a value is represented by its own words."""
-    with_values = [source for source in sources if source.evidence.values]
-    others = [source for source in sources if not source.evidence.values]
+    with_values = [
+        source
+        for source in sources
+        if source.evidence.values
+        and (source.evidence.is_confirmed or not prompt.facts.is_confirmed)
+    ]
+    others = [source for source in sources if source not in with_values]
     if len(with_values) <= 1:
-        values = join_values(prompt, with_values, MAX_LISTED_COUNT)
+        is_partial = prompt.intent is Intent.WHAT and bool(others)
+        values = join_values(prompt, with_values, MAX_LISTED_COUNT, is_partial=is_partial)
         quotation = quote_dated_sources(sources, prompt.today, includes_place=len(sources) == 1)
-        if not values or (prompt.facts.is_approximate and prompt.intent is Intent.WHAT):
-            return (
-                _compose_summary(prompt, sources)
-                if len(sources) > MAX_DETAILED_COUNT
-                else quotation
-            )
-        return _state_fact(prompt, values + ("など" if others else "")) + quotation
+        if not values:
+            return _compose_quotation(prompt, sources)
+        return _state_fact(prompt, values) + quotation
 
     distinct: dict[tuple[str, ...], Source] = {}
     for source in with_values:
@@ -175,7 +204,7 @@ def _compose_summary(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     else:
         places = join_usual_places(prompt, sources)
         ending = f"あり、場所は{places}です。" if places else "あります。"
-    return f"{topic}は{facts.match_count}件{ending}{_describe_sources(prompt, sources)}"
+    return _describe_sources(prompt, sources, f"{topic}は{facts.match_count}件{ending}")
 
 
 def _name_entries(subject: str) -> str:
@@ -185,28 +214,19 @@ def _name_entries(subject: str) -> str:
     return f"{subject}の記録"
 
 
-def _describe_sources(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
+def _describe_sources(prompt: AnswerPrompt, sources: Sequence[Source], introduction: str) -> str:
     """Quote the best source and the next best or a recent one, and name the others' topics."""
     best, *others = sources
     latest = sort_by_time(others)[-1]
     second = latest if (prompt.today - latest.local_date).days < RECENT_DAY_COUNT else others[0]
     others.remove(second)
-    quotation = quote_dated_sources([best, second], prompt.today, includes_place=False)
-    return quotation + _state_other_topics(others, quotation)
+    text = introduction + quote_dated_sources([best, second], prompt.today, includes_place=False)
+    return text + _state_other_topics(others, text)
 
 
 def _state_other_topics(sources: Sequence[Source], stated_text: str) -> str:
     topics = join_topics(sources, stated_text)
     return f"ほかに、{topics}の記録もあります。" if topics else ""
-
-
-def _compose_without_fact(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
-    """Present the entries without asserting that they are what the question describes."""
-    quotation = quote_dated_sources(sources, prompt.today, includes_place=len(sources) == 1)
-    if len(sources) > MAX_DETAILED_COUNT or prompt.intent is Intent.SUMMARY:
-        return f"関係がありそうな記録が{prompt.facts.match_count}件あります。{quotation}"
-    # The quotation alone answers a question of yes or no, whichever way the note goes.
-    return quotation if prompt.intent is Intent.YES_NO else f"はっきりとは言えませんが、{quotation}"
 
 
 def _names_place(prompt: AnswerPrompt) -> bool:
@@ -221,8 +241,7 @@ def _has_unlisted_matches(prompt: AnswerPrompt) -> bool:
 
 
 def _state_fact(prompt: AnswerPrompt, fact: str) -> str:
-    ending = UNCERTAIN_ENDING if prompt.facts.is_approximate else "です。"
-    return f"{prompt.facts.subject or '記録にあるの'}は、{fact}{ending}"
+    return f"{prompt.facts.subject}は、{fact}です。"
 
 
 def _state_match_count(prompt: AnswerPrompt) -> str:

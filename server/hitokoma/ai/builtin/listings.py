@@ -34,7 +34,9 @@ def join_usual_places(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     return join_values(prompt, placed, MAX_PLACE_COUNT_IN_SUMMARY) if is_typical else ""
 
 
-def join_values(prompt: AnswerPrompt, sources: Sequence[Source], max_count: int) -> str:
+def join_values(
+    prompt: AnswerPrompt, sources: Sequence[Source], max_count: int, *, is_partial: bool = False
+) -> str:
     """Join the values of the best-ranked sources, in time order."""
     all_values = list(dict.fromkeys(value for item in sources for value in item.evidence.values))
     # 石垣市 adds nothing beside 石垣市の川平.
@@ -48,9 +50,9 @@ def join_values(prompt: AnswerPrompt, sources: Sequence[Source], max_count: int)
         for value in source.evidence.values:
             if value in ranked_values[:max_count]:
                 months_by_value[value].append(source.local_date.month)
-    return list_words(
-        _label_values(prompt, months_by_value), is_partial=len(ranked_values) > max_count
-    )
+    labels = _label_values(prompt, months_by_value)
+    is_partial = is_partial or len(ranked_values) > max_count
+    return list_words(labels, is_partial=is_partial) if labels else ""
 
 
 def _label_values(prompt: AnswerPrompt, months_by_value: dict[str, list[int]]) -> list[str]:

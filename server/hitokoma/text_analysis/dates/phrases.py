@@ -11,6 +11,7 @@ from hitokoma.text_analysis.dates.expressions import DateExpression, list_expres
 from hitokoma.text_analysis.dates.ranges import EARLIEST_DATE, ONE_DAY, DateRange
 from hitokoma.text_analysis.normalization import normalize_text
 from hitokoma.text_analysis.tokenizer import tokenize_text
+from hitokoma.text_analysis.words import is_verbal_noun
 
 # Resolving an expression can search several years, and a repetitive text has thousands of them.
 MAX_RESOLVED_EXPRESSION_COUNT = 20
@@ -41,6 +42,7 @@ _COMPOUNDING_WORD = re.compile(
     f"|{DIGIT}+日|[一二三四五六七八九十]+月"
 )
 _KANA_SEASON_AS_NAME = re.compile("(?:はる|なつ|あき|ふゆ)(?![にの])")
+_SEASON_IN_NAME = re.compile("(?!年)[一-龥][春夏秋冬]")
 
 
 @dataclass(frozen=True)
@@ -126,6 +128,8 @@ class _PhraseScanner:
             for pattern in (_DAY_AS_DURATION, _KANA_SEASON_AS_NAME)
         ):
             return False
+        if _SEASON_IN_NAME.fullmatch(self._text, max(start_index - 1, 0), end_index):
+            return False
         if end_index == len(self._text):
             return True
         next_token = self._tokens_by_start.get(end_index)
@@ -133,6 +137,8 @@ class _PhraseScanner:
             return next_token is not None and (
                 next_token.surface.startswith(("何", "一番", "いちばん"))
                 or next_token.part_of_speech[0] not in ("名詞", "接尾辞")
+                or next_token.is_proper_noun
+                or (is_verbal_noun(next_token) and self._text.startswith("し", next_token.end))
             )
         if next_token and next_token.surface in _NAME_SUFFIXES:
             return False

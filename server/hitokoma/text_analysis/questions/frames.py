@@ -10,7 +10,7 @@ from hitokoma.text_analysis.intents import Intent, Occurrence
 from hitokoma.text_analysis.quantities import Dimension, find_asked_dimension, list_units
 from hitokoma.text_analysis.questions.spelling import replace_outside_names
 
-_PERSON_PARTICLE = re.compile("誰か?(と|に|から)")
+_PERSON_PARTICLE = re.compile("誰か??(と|に|から)")
 
 
 @dataclass(frozen=True)
@@ -69,6 +69,7 @@ def parse_frame(text: str) -> QuestionFrame:
     ]
     asks_experience = remove_matches(grammar["experience"])
     remove_matches(grammar["copulas"])
+    asks_explanation = _compile_patterns(tuple(grammar["explanations"])).search(text)
     person_particle = _PERSON_PARTICLE.search(text)
     return QuestionFrame(
         content=content,
@@ -79,7 +80,7 @@ def parse_frame(text: str) -> QuestionFrame:
         asks_most_frequent=asks_most_frequent,
         asks_experience=asks_experience,
         asks_confirmation=not _compile_patterns(tuple(grammar["topic_endings"])).search(content),
-        includes_mentions=includes_mentions,
+        includes_mentions=includes_mentions or bool(asks_explanation),
         is_about_self=is_about_self,
         is_about_writing=is_about_writing,
         asks_for_highlights=asks_for_highlights,

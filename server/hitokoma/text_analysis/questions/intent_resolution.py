@@ -56,13 +56,15 @@ def _ends_with_diary_word(parsed: ParsedText, segments: Sequence[Segment]) -> bo
 
 def _infer_omitted_interrogative(parsed: ParsedText, topics: Sequence[Term]) -> Intent:
     """…したのは? asks for the verb's object if that is missing, and otherwise for the date."""
-    has_object = any(
-        term.kind is not TermKind.PERSON and term.particle not in ("で", "から") for term in topics
-    )
     actions = [mention.action for mention in select_action_mentions(parsed)]
+    oblique_particles = {"で", "から", "に"} - {action.particle for action in actions}
+    has_object = any(
+        term.kind is not TermKind.PERSON and term.particle not in oblique_particles
+        for term in topics
+    )
     if has_object or not actions:
         return Intent.WHEN
-    if any(action.object_concept_names or action.name == "receive" for action in actions):
+    if any(action.object_concept_names or action.name in ("receive", "give") for action in actions):
         return Intent.WHAT
     if actions[-1].name == "meet" and not topics:
         return Intent.WHO

@@ -8,13 +8,18 @@ from datetime import date
 from hitokoma.text_analysis.actions import Action, load_actions
 from hitokoma.text_analysis.dates import DatePhrase, DateRange, find_date_phrase
 from hitokoma.text_analysis.grammar import get_word_class, is_in_word_class, load_grammar
+from hitokoma.text_analysis.index_keys import build_word_key
 from hitokoma.text_analysis.intents import Intent, Occurrence
 from hitokoma.text_analysis.modality import Marker, Modality, find_markers
 from hitokoma.text_analysis.parsed_text import ParsedText, parse_text
 from hitokoma.text_analysis.quantities import Dimension, Superlative, find_superlative
 from hitokoma.text_analysis.questions.frames import QuestionFrame, is_small_talk, parse_frame
 from hitokoma.text_analysis.questions.intent_resolution import resolve_intent
-from hitokoma.text_analysis.questions.restatement import restate_diary_question, restate_question
+from hitokoma.text_analysis.questions.restatement import (
+    append_period_particle,
+    restate_diary_question,
+    restate_question,
+)
 from hitokoma.text_analysis.questions.segments import split_segments
 from hitokoma.text_analysis.questions.spelling import standardize_spelling
 from hitokoma.text_analysis.questions.term_selection import (
@@ -56,6 +61,12 @@ class Question:
     asks_elapsed_time: bool
     # The diarist is the stated subject: 私が風邪をひいたのは?
     is_about_self: bool
+    # The keys of all verbs, including those that a noun makes redundant as terms: 桜が咲く.
+    verb_keys: frozenset[str]
+    # The period as an adverb, with which an answer can begin: 去年の夏に.
+    period_adverb: str
+    # The particle after 誰, which tells a companion (と) from a giver (に, から).
+    person_particle: str
     # The question as a noun phrase, with which the answer begins.
     subject: str
     # The amount that answers superlative, once the search has selected it.
@@ -124,6 +135,13 @@ def parse_dated_question(
         asks_for_highlights=_asks_for_highlights(frame, parsed, intent, terms),
         asks_elapsed_time=frame.asks_elapsed_time,
         is_about_self=frame.is_about_self,
+        verb_keys=frozenset(
+            build_word_key(token)
+            for token in parsed.tokens
+            if is_verb(token) and token.dictionary_form != "する"
+        ),
+        period_adverb=append_period_particle(period_text),
+        person_particle=frame.person_particle,
         subject=subject,
     )
 

@@ -19,6 +19,9 @@ MAX_SEGMENT_COUNT = 5
 _DEICTIC_PERIOD = re.compile(
     "([今昨]日|きのう|おととい|[今先]々?[週月]|[今去昨]年|おととし|最近|[今昨][朝夜晩]|から|以降|て)$"
 )
+_NOUN_PARTICLE = re.compile("[がをにのやな]|([でとへ]|から|まで)の?|とか")
+_VERB_PARTICLE = re.compile("[にな]")
+_MEASURING_VERBS = ("した", "出た", "あった", "かかった")
 _ACTIONS_WITH_SETTING = ("eat", "drink", "buy", "make", "receive", "give")
 _SETTING_PARTICLES = {"occasions": "に", "away": "で"}
 # Their answers give past dates, so 飼ってる becomes 飼った.
@@ -42,7 +45,7 @@ def restate_diary_question(
     """Return the subject for a question that names no topic: 何件書いた? or 最初の日記は?"""
     if intent in _PRESENCE_CLAUSES:
         adverb = "いちばんよく" if frame.asks_most_frequent else ""
-        return _append_period_particle(period) + adverb + _PRESENCE_CLAUSES[intent]
+        return append_period_particle(period) + adverb + _PRESENCE_CLAUSES[intent]
     if intent is Intent.WHEN and frame.asks_most_frequent:
         noun = "記録がいちばん多いの"
     elif intent is Intent.QUANTITY and frame.dimension and frame.dimension.name == "日":
@@ -53,16 +56,23 @@ def restate_diary_question(
 
 
 def restate_question(parsed: ParsedText, frame: QuestionFrame, intent: Intent, period: str) -> str:
-    """Return a noun phrase that は can follow, or an empty string for a long question."""
+    """Return a noun phrase that は can follow, or an empty string if it would be ill-formed."""
     segments = split_segments(parsed)
     if not segments or len(segments) > MAX_SEGMENT_COUNT:
         return ""
     segments = _drop_existential_verb(parsed, _drop_afterthought(segments))
+    is_attribute = is_in_word_class(parsed.tokens[segments[-1].token_range[-1]], "attribute_nouns")
+    if intent is Intent.SUMMARY and is_attribute:
+        segments = segments[:-1] or segments
+    if intent is Intent.QUANTITY and frame.dimension and not frame.dimension.can_count_occasions:
+        segments = _drop_measuring_verb(segments)
     segments[-1] = _end_sentence(parsed, segments[-1], intent)
     segments[:-1] = [
         replace(segment, particle=_choose_particle(parsed, segment, following))
         for segment, following in pairwise(segments)
     ]
+    if not _is_well_formed(parsed, segments, frame):
+        return ""
     if all(segment.is_noun for segment in segments):
         modifier = "いちばん多い" if frame.asks_most_frequent else _NOUN_MODIFIERS[frame.occurrence]
         suffix = "" if intent is Intent.WHERE and modifier else _NOUN_SUFFIXES.get(intent, "")
@@ -74,10 +84,30 @@ def restate_question(parsed: ParsedText, frame: QuestionFrame, intent: Intent, p
         and segments[0].particle in ("", "に")
     ):
         period = f"{period}の{segments.pop(0).text}"
-    return _append_period_particle(period) + _restate_clause(parsed, segments, frame, intent)
+    return append_period_particle(period) + _restate_clause(parsed, segments, frame, intent)
 
 
-def _append_period_particle(period: str) -> str:
+def _is_well_formed(parsed: ParsedText, segments: Sequence[Segment], frame: QuestionFrame) -> bool:
+    """Each noun needs one case particle, and a final verb needs the past tense or a habit."""
+    last = segments[-1]
+    if all(segment.is_noun for segment in segments) and frame.intent is Intent.WHO:
+        is_complete = frame.person_particle == "と"
+    else:
+        is_complete = last.is_noun or last.text.endswith(("た", "だ")) or frame.asks_most_frequent
+    return is_complete and all(_is_connected(parsed, *pair) for pair in pairwise(segments))
+
+
+def _is_connected(parsed: ParsedText, segment: Segment, following: Segment) -> bool:
+    if segment.particle:
+        return (_NOUN_PARTICLE if segment.is_noun else _VERB_PARTICLE).fullmatch(
+            segment.particle
+        ) is not None
+    if segment.is_noun:
+        return is_adverbial_noun(parsed.tokens[segment.token_range[-1]])
+    return following.is_noun or segment.text.endswith(("て", "で", "く"))
+
+
+def append_period_particle(period: str) -> str:
     return f"{period}に" if period and not _DEICTIC_PERIOD.search(period) else period
 
 
@@ -95,6 +125,12 @@ def _drop_existential_verb(parsed: ParsedText, segments: list[Segment]) -> list[
     if not (has_time_noun and _is_existential_verb(parsed, segments[-1])):
         return segments
     return segments[:-1] if segments[-3].is_noun else segments[:-2]
+
+
+def _drop_measuring_verb(segments: list[Segment]) -> list[Segment]:
+    """Reduce 洗濯機いくらした to 洗濯機."""
+    is_topic = len(segments) > 1 and segments[-2].particle in ("", "は", "って")
+    return segments[:-1] if is_topic and segments[-1].text in _MEASURING_VERBS else segments
 
 
 def _is_existential_verb(parsed: ParsedText, segment: Segment) -> bool:
@@ -170,7 +206,7 @@ def _choose_particle(parsed: ParsedText, segment: Segment, following: Segment) -
     if is_in_word_class(predicate, "intransitive_verbs"):
         return "が"
     for mention in parsed.actions:
-        if mention.span.token_start == following.token_range.start and not mention.is_cue:
+        if mention.span.token_start == following.token_range.start and mention.is_certain:
             is_agent = is_person and "person" not in mention.action.presumed_term_kinds
             return "が" if is_agent else _choose_argument_particle(parsed, segment, mention.action)
     return "が" if is_person else _choose_predicate_particle(parsed, following)

@@ -72,6 +72,7 @@ def extract_terms(parsed: ParsedText, ignored_indexes: Set[int] = frozenset()) -
                 _attach_transliteration(_attach_components(term, words), words),
                 reading="".join(word.reading for word in words),
                 pronunciation=transcribe_tokens(words),
+                is_noun=is_nominal(words[-1]),
                 token_range=get_token_range(span),
                 particle=_find_particle(tokens[span.token_end :]),
             )

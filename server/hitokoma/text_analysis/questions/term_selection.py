@@ -14,10 +14,13 @@ from hitokoma.text_analysis.grammar import (
 )
 from hitokoma.text_analysis.implications import find_implied_keys
 from hitokoma.text_analysis.index_keys import (
+    ALIAS_KEY,
     FAVORITE_KEY,
     PHOTO_KEY,
     KeyKind,
     build_key,
+    build_word_key,
+    get_concept_group_keys,
     get_concept_keys,
     get_key_value,
     qualify_key,
@@ -101,6 +104,16 @@ def complete_terms(
     if intent is Intent.WHERE and ends_with_venue:
         terms.pop()
     terms += _merge_action_alternatives(parsed, list(_create_action_terms(actions, terms, intent)))
+    terms += [
+        Term(
+            "",
+            TermKind.PREDICATE,
+            frozenset([ALIAS_KEY, build_word_key(token)]),
+            Necessity.OPTIONAL,
+        )
+        for token in parsed.tokens
+        if token.normalized_form == "名前" and not actions
+    ]
     is_period_enough = has_period and not any(FAVORITE_KEY in term.keys for term in terms)
     if is_period_enough or any(term.necessity is not Necessity.OPTIONAL for term in terms):
         return terms
@@ -162,7 +175,7 @@ def find_paraphrase_keys(parsed: ParsedText) -> frozenset[str]:
         get_key_value(key)
         for kind in (KeyKind.IMPLIED_CONCEPT, KeyKind.SUGGESTED_CONCEPT)
         for key in select_keys(keys, kind)
-        if key not in get_concept_keys(get_concept_group("incidental"))
+        if key not in get_concept_group_keys("incidental")
     ]
     named_spans = {mention.span for mention in parsed.concepts if not mention.is_implied}
     names += [

@@ -46,6 +46,7 @@ class Term:
     alternatives: tuple["Term", ...] = ()
     concept: Concept | None = None
     place: Place | None = None
+    is_noun: bool = False
     is_proper_noun: bool = False
     # The tokens of the term in the question, and the particle that follows them.
     token_range: range = range(0)
