@@ -1,6 +1,7 @@
 """Account deletion: the request destroys the data key and all access, and a job purges the rest."""
 
 import logging
+from contextlib import suppress
 from datetime import datetime
 
 from sqlalchemy import delete
@@ -37,6 +38,9 @@ def delete_account(user: User, now: datetime) -> None:
     enqueue_job(PURGE_ACCOUNT_JOB, user.id, now, apple_tokens=apple_tokens)
     publish_event(user.id, LiveEvent.ACCOUNT_CHANGED)
     db.session.commit()
+    # Restoring a backup can discard the job before it runs. The job retries a failed write.
+    with suppress(OSError):
+        write_deletion_marker(user.id)
 
 
 def purge_account(job: Job, now: datetime) -> None:

@@ -1,5 +1,8 @@
+import errno
 from datetime import timedelta
 from http import HTTPStatus
+from pathlib import Path
+from unittest.mock import patch
 
 import pytest
 from sqlalchemy import select
@@ -50,6 +53,25 @@ def test_account_deleted_after_the_backup_stays_deleted(owner_client, browser, r
     restore_backup(backup)
 
     assert browser.sign_in_by_email().user_id != owner_client.user_id
+
+
+def test_deleted_account_stays_deleted_if_its_purge_job_never_ran(owner_client, browser):
+    backup = create_backup()
+    owner_client.delete("/account")
+
+    restore_backup(backup)
+
+    assert browser.sign_in_by_email().user_id != owner_client.user_id
+
+
+def test_purge_job_writes_the_marker_that_the_request_could_not(signed_in_client, user, run_jobs):
+    user_id = user.id
+    with patch.object(Path, "touch", side_effect=OSError(errno.ENOSPC, "No space left")):
+        assert signed_in_client.delete("/account").status_code == HTTPStatus.NO_CONTENT
+
+    run_jobs()
+
+    assert has_deletion_marker(user_id)
 
 
 def test_owner_signs_in_to_the_restored_diary(owner_client, browser):
