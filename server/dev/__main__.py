@@ -29,7 +29,8 @@ def load_or_create_keys(path: Path) -> KeyConfig:
     if not path.exists():
         path.touch(mode=0o600)
         path.write_text(json.dumps(asdict(generate_keys())))
-    return KeyConfig(**json.loads(path.read_text()))
+    values = json.loads(path.read_text())
+    return KeyConfig(master_keys=tuple(values.pop("master_keys")), **values)
 
 
 def prepare_database(database_url: str) -> None:
