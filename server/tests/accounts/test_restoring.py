@@ -5,30 +5,11 @@ from pathlib import Path
 from unittest.mock import patch
 
 import pytest
-from sqlalchemy import select
 
 from hitokoma.accounts.deletion_markers import delete_expired_markers, has_deletion_marker
-from hitokoma.accounts.restoring import finish_restore
 from hitokoma.clock import read_system_clock
-from hitokoma.extensions import db
-from tests.support.clock import NOW
-from tests.support.database import delete_all_rows
+from tests.support.backups import create_database_backup, restore_database_backup
 from tests.support.entry_requests import fetch_entry, save_new_entry
-
-
-def create_backup():
-    return {
-        table: db.session.execute(select(table)).mappings().all()
-        for table in db.metadata.sorted_tables
-    }
-
-
-def restore_backup(backup):
-    delete_all_rows()
-    for table, rows in backup.items():
-        for row in rows:
-            db.session.execute(table.insert().values(dict(row)))
-    finish_restore(NOW)
 
 
 @pytest.fixture
@@ -37,29 +18,29 @@ def owner_client(browser):
 
 
 def test_session_revoked_after_the_backup_stays_revoked(owner_client):
-    backup = create_backup()
+    backup = create_database_backup()
     owner_client.delete("/session")
 
-    restore_backup(backup)
+    restore_database_backup(backup)
 
     assert owner_client.get("/account").status_code == HTTPStatus.UNAUTHORIZED
 
 
 def test_account_deleted_after_the_backup_stays_deleted(owner_client, browser, run_jobs):
-    backup = create_backup()
+    backup = create_database_backup()
     owner_client.delete("/account")
     run_jobs()
 
-    restore_backup(backup)
+    restore_database_backup(backup)
 
     assert browser.sign_in_by_email().user_id != owner_client.user_id
 
 
 def test_deleted_account_stays_deleted_if_its_purge_job_never_ran(owner_client, browser):
-    backup = create_backup()
+    backup = create_database_backup()
     owner_client.delete("/account")
 
-    restore_backup(backup)
+    restore_database_backup(backup)
 
     assert browser.sign_in_by_email().user_id != owner_client.user_id
 
@@ -77,7 +58,7 @@ def test_purge_job_writes_the_marker_that_the_request_could_not(signed_in_client
 def test_owner_signs_in_to_the_restored_diary(owner_client, browser):
     body = save_new_entry(owner_client, note="雨の鎌倉")
 
-    restore_backup(create_backup())
+    restore_database_backup(create_database_backup())
 
     assert fetch_entry(browser.sign_in_by_email(), body)["note"] == "雨の鎌倉"
 
@@ -85,7 +66,7 @@ def test_owner_signs_in_to_the_restored_diary(owner_client, browser):
 def test_cursor_from_before_the_restore_is_reset(owner_client, browser):
     cursor = owner_client.get("/entries").json["cursor"]
 
-    restore_backup(create_backup())
+    restore_database_backup(create_database_backup())
 
     assert browser.sign_in_by_email().get(f"/entries?cursor={cursor}").json["isReset"] is True
 

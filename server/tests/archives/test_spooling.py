@@ -13,7 +13,7 @@ from tests.support.inspection import get_error
 CONTENT = Random(0).randbytes(spooling.CHUNK_BYTES + 100)
 
 
-@settings(derandomize=True, deadline=None, max_examples=50)
+@settings(max_examples=50)
 @given(st.integers(len(CONTENT) - 200, len(CONTENT)), st.integers(0, 200))
 def test_read_at_any_offset_returns_the_uploaded_bytes(offset, byte_count):
     with spooling.spool_stream(BytesIO(CONTENT)) as file:
