@@ -7,6 +7,7 @@ from unittest.mock import Mock
 import pytest
 
 from hitokoma.photos.models import Photo
+from tests.support.archives import post_archive
 from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
 from tests.support.entry_requests import (
@@ -61,7 +62,7 @@ def test_deleted_photo_that_an_import_lists_again_can_be_uploaded(signed_in_clie
     archive = signed_in_client.get("/archive").data
     delete_entry(signed_in_client, body, updated_at=2)
     update_row(user, photo_count=100)
-    assert signed_in_client.post("/archive", data=archive, content_type="application/zip").data
+    assert post_archive(signed_in_client, archive).json["overLimitPhotoCount"] == 1
     update_row(user, photo_count=99)
 
     post_photo(signed_in_client, body["id"], body["photoIds"][0])
