@@ -53,7 +53,7 @@ def issue_authorization_code(user: User, request: AuthorizationRequest, now: dat
 def exchange_authorization_code(
     code: str, code_verifier: str, redirect_uri: str, now: datetime
 ) -> TokenGrant:
-    """Start a session for the owner of code. Any attempt, failed or not, uses up code.
+    """Start a session for the owner of code. Any attempt, failed or not, consumes code.
 
     :raises InvalidGrantError: code is unknown, used or expired, or another argument differs from
         the authorization request.

@@ -44,7 +44,7 @@ def delete_account(user: User, now: datetime) -> None:
 
 
 def purge_account(job: Job, now: datetime) -> None:
-    """Remove a deleted account. The user's row goes last because it takes the job with it."""
+    """Remove a deleted account. The user's row is last: its deletion cascades to the job."""
     write_deletion_marker(job.user_id)
     get_object_store().delete_user_objects(job.user_id)
     _revoke_apple_tokens(job, now)

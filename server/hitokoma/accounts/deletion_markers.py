@@ -1,4 +1,4 @@
-"""Remembers deleted accounts outside the database, so that restoring it cannot revive them.
+"""Records account deletions outside the database, so that restoring it cannot undo them.
 
 A marker is an empty file in the object directory, named by a keyed hash of the user's id.
 """

@@ -42,7 +42,7 @@ class CodeRequest:
     """What a code is valid for.
 
     :param requester_id: The browser flow or user that asked for the code. Nobody else can redeem
-        it, replace it or use up its attempts.
+        it, replace it or exhaust its attempts.
     :param email: The normalized address.
     """
 
@@ -96,7 +96,7 @@ def send_code(
 
 
 def redeem_code(code_request: CodeRequest, typed_code: str, now: datetime) -> None:
-    """Use up the latest code of code_request. The caller commits.
+    """Consume the latest code of code_request. The caller commits.
 
     :raises InvalidCodeError: typed_code is wrong, expired, used, or has no attempt left.
     """

@@ -20,11 +20,11 @@ def finish_restore(now: datetime) -> int:
     for model in (AuthorizationCode, EmailCode, Session):
         db.session.execute(delete(model))
     reset_sync_epochs()
-    revived_users = [
+    marked_users = [
         user
         for user in db.session.scalars(select(User))
         if not user.is_deleted and has_deletion_marker(user.id)
     ]
-    for user in revived_users:
+    for user in marked_users:
         delete_account(user, now)
-    return len(revived_users)
+    return len(marked_users)

@@ -54,7 +54,7 @@ def list_changes(user: User, cursor_text: str) -> ChangePage:
 
 
 def reset_sync_epochs() -> None:
-    """Outdate every cursor, so that all phones push and pull everything that they hold."""
+    """Invalidate every cursor, so that all phones push and pull everything that they hold."""
     db.session.execute(update(User).values(sync_epoch=func.gen_random_uuid()))
     db.session.commit()
 

@@ -1,4 +1,4 @@
-"""Keeps an entry's photos, and the user's photo count, in step with the entry."""
+"""Keeps an entry's photos, and the user's photo count, consistent with the entry."""
 
 from collections.abc import Sequence
 from datetime import datetime

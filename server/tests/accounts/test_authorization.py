@@ -90,7 +90,7 @@ def test_token_request_needs_a_code_verifier(browser):
     assert response.json["error"]["code"] == "invalid_request"
 
 
-def test_failed_exchange_uses_up_the_authorization_code(browser):
+def test_failed_exchange_consumes_the_authorization_code(browser):
     redirect = browser.authorize_by_email()
     browser.exchange_code(redirect, code_verifier="x" * 128)
 

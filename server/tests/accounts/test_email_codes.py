@@ -63,7 +63,7 @@ def test_code_is_accepted_on_the_fifth_attempt(browser, code):
     assert_accepted(browser.submit_form(code=code))
 
 
-def test_five_concurrent_wrong_attempts_use_up_the_code(app, browser, code):
+def test_five_concurrent_wrong_attempts_invalidate_the_code(app, browser, code):
     submit_concurrently(app, browser, [build_wrong_code(code)] * 5)
 
     assert_rejected(browser.submit_form(code=code))
@@ -117,7 +117,7 @@ def test_code_is_rejected_in_another_browser(app, inbox, code):
     assert_rejected(other_browser.submit_form(code=code))
 
 
-def test_another_browser_cannot_use_up_the_code(app, inbox, browser, code):
+def test_another_browser_cannot_invalidate_the_code(app, inbox, browser, code):
     other_browser = Browser(app, inbox)
     other_browser.request_code()
     for _ in range(5):

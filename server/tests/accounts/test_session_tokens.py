@@ -35,7 +35,7 @@ def test_token_is_not_stored(user):
     assert token.encode() not in db.session.scalar(select(Session.token_hash))
 
 
-def test_clean_up_deletes_only_expired_sessions(user, clock):
+def test_cleanup_deletes_only_expired_sessions(user, clock):
     create_session_token(user)
     clock.advance_time(days=180)
     create_session_token(user)

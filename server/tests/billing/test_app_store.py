@@ -91,7 +91,7 @@ def test_plan_lapses_at_expiry_without_a_notification(receipt, signed_in_client,
     assert signed_in_client.get("/account").json["plan"] == "free"
 
 
-def test_replayed_receipt_does_not_revive_a_lapsed_plan(receipt, signed_in_client, clock):
+def test_replayed_receipt_does_not_reactivate_a_lapsed_plan(receipt, signed_in_client, clock):
     clock.now = RENEWED_AT
 
     assert submit_receipt(signed_in_client, receipt).json["plan"] == "free"

@@ -117,7 +117,7 @@ def test_restoring_an_entry_cannot_exceed_the_photo_limit(signed_in_client, user
     assert user.photo_count == 100
 
 
-def test_purge_spares_a_restored_entry(signed_in_client, run_purge_jobs):
+def test_purge_skips_a_restored_entry(signed_in_client, run_purge_jobs):
     body = save_new_entry_with_photos(signed_in_client, 1)
     delete_entry(signed_in_client, body, updated_at=2)
     put_entry(signed_in_client, edit_entry_body(body, 3, note="書きなおした"))
@@ -128,7 +128,7 @@ def test_purge_spares_a_restored_entry(signed_in_client, run_purge_jobs):
     assert len(list_object_paths()) == 2
 
 
-def test_purge_of_an_earlier_removal_spares_a_recent_deletion(signed_in_client, clock, run_jobs):
+def test_purge_of_an_earlier_removal_skips_a_recent_deletion(signed_in_client, clock, run_jobs):
     body = save_new_entry_with_photos(signed_in_client, 2)
     body = edit_entry_body(body, 2, photoIds=body["photoIds"][1:])
     put_entry(signed_in_client, edit_entry_body(body, 2, placeName="江の島"))

@@ -8,7 +8,7 @@ from tests.support.factories import create_entry_with_photos
 from tests.support.inspection import list_object_paths
 
 
-def sweep_after(**duration):
+def run_sweep_after(**duration):
     # An object's age comes from the file system, which the fake clock does not control.
     delete_orphaned_objects(read_system_clock() + timedelta(**duration))
 
@@ -18,7 +18,7 @@ def test_sweep_deletes_only_objects_without_a_row(user):
     referenced_paths = list_object_paths()
     get_object_store().create_object(user.id, b"orphan")
 
-    sweep_after(days=1)
+    run_sweep_after(days=1)
 
     assert list_object_paths() == referenced_paths
 
@@ -26,7 +26,7 @@ def test_sweep_deletes_only_objects_without_a_row(user):
 def test_sweep_keeps_the_object_of_an_upload_in_progress(user):
     get_object_store().create_object(user.id, b"uncommitted")
 
-    sweep_after(minutes=10)
+    run_sweep_after(minutes=10)
 
     assert len(list_object_paths()) == 1
 
@@ -34,6 +34,6 @@ def test_sweep_keeps_the_object_of_an_upload_in_progress(user):
 def test_sweep_keeps_objects_of_a_user_that_the_database_lacks(app):
     get_object_store().create_object(uuid4(), b"belongs to another database")
 
-    sweep_after(days=1)
+    run_sweep_after(days=1)
 
     assert len(list_object_paths()) == 1
