@@ -79,6 +79,8 @@ class AnswerFacts:
     # subject restates the question. Otherwise it refers only to the records: 猫の最後の記録.
     is_confirmed: bool = False
     match_count: int = 0
+    # Further entries, which are neither counted nor cited, only suggest the action.
+    has_weak_matches: bool = False
     # Several entries about one visit or trip are one occasion.
     occasion_count: int = 0
     # The counter word of the question, such as 回, 本 or 日.

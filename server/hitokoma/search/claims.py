@@ -6,9 +6,8 @@ from dataclasses import dataclass
 from hitokoma.text_analysis.actions import Action
 from hitokoma.text_analysis.aliases import Alias
 from hitokoma.text_analysis.grammar import get_word_class
-from hitokoma.text_analysis.index_keys import FLAG_KEYS
+from hitokoma.text_analysis.index_keys import FLAG_KEYS, get_word_class_keys
 from hitokoma.text_analysis.intents import Intent
-from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.questions.parser import Question
 from hitokoma.text_analysis.questions.terms import Necessity, Term, TermKind
 from hitokoma.text_analysis.roles import Role
@@ -20,6 +19,8 @@ _SETTING_GROUPS = ("occasions", "meals", "away", "notable")
 
 @dataclass(frozen=True)
 class Claim:
+    # Every word that an entry has to match.
+    terms: tuple[Term, ...]
     # The actions other than the generic ones, and the verbs and adjectives that name no action.
     actions: tuple[Action, ...]
     predicates: tuple[Term, ...]
@@ -33,8 +34,7 @@ class Claim:
     people: tuple[tuple[Term, Role], ...]
     # The role of 誰, or Role.OTHER if the question asks for no person.
     asked_role: Role
-    # Neither of these folded texts is the thing asked for. Pets are often named after food.
-    term_texts: frozenset[str]
+    # The folded names that the diary introduces. Pets are often named after food.
     alias_names: frozenset[str]
 
     @property
@@ -50,17 +50,17 @@ class Claim:
 
 
 def build_claim(question: Question, aliases: Iterable[Alias] = ()) -> Claim:
-    terms = list_stated_terms(question)
+    terms = _list_stated_terms(question)
     nouns = [term for term in terms if term.kind in (TermKind.THING, TermKind.PLACE)]
     theme = _select_theme(question, nouns)
     others = [term for term in terms if term is not theme]
     qualifiers = [term for term in others if _is_qualifier(term, theme)]
     return Claim(
+        terms=tuple(terms),
         actions=tuple(item for item in question.actions if item.name not in GENERIC_ACTIONS),
         predicates=tuple(term for term in others if term.kind is TermKind.PREDICATE),
         verb_keys=question.verb_keys,
         is_outing=question.has_action("go", "attend"),
-        term_texts=frozenset(fold_text(term.text) for term in terms),
         alias_names=frozenset(alias.folded_name for alias in aliases),
         theme=theme,
         qualifiers=(*qualifiers, *_list_circumstances(question)),
@@ -76,8 +76,7 @@ def build_claim(question: Question, aliases: Iterable[Alias] = ()) -> Claim:
     )
 
 
-def list_stated_terms(question: Question) -> list[Term]:
-    """Return the words of question that an entry has to match."""
+def _list_stated_terms(question: Question) -> list[Term]:
     return [
         term
         for term in question.terms
@@ -131,6 +130,7 @@ def _resolve_person_role(question: Question, particle: str) -> Role:
         return Role.MODIFIER
     if particle in ("と", "で", "の") or question.has_action("meet"):
         return Role.COMPANION
-    if particle == "から" or question.has_action("receive"):
+    is_favor = not question.verb_keys.isdisjoint(get_word_class_keys("favor_verbs"))
+    if particle == "から" or (question.has_action("receive") and (particle == "に") != is_favor):
         return Role.GIVER
     return Role.RECIPIENT if particle in ("に", "へ") else Role.AGENT

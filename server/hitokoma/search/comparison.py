@@ -5,11 +5,13 @@ from datetime import date
 
 from hitokoma.ai.prompts import AnswerFacts, ComparedValue
 from hitokoma.ai.provider import AiProvider
+from hitokoma.search.amounts import find_claimed_amounts
+from hitokoma.search.claims import build_claim
 from hitokoma.search.counting import count_occasions
 from hitokoma.search.index import DiaryIndex, IndexedEntry
 from hitokoma.search.ranking import select_answering_entries
 from hitokoma.search.retrieval import retrieve_entries
-from hitokoma.search.superlatives import find_extreme_amount
+from hitokoma.search.superlatives import find_extreme_amount, remove_superlative_terms
 from hitokoma.text_analysis.questions.comparisons import Comparison, Criterion
 from hitokoma.text_analysis.questions.parser import Question, parse_question
 
@@ -47,8 +49,7 @@ def _measure_matches(
     index: DiaryIndex, question: Question, criterion: Criterion, provider: AiProvider
 ) -> _Measurement | None:
     if criterion is Criterion.AMOUNT:
-        extreme = find_extreme_amount(index, question, provider)
-        return _Measurement(extreme.score, extreme.amount, [extreme.entry]) if extreme else None
+        return _measure_amount(index, question, provider)
     retrieval = retrieve_entries(index, question, provider)
     if retrieval.entries and retrieval.is_approximate:
         return None
@@ -60,3 +61,15 @@ def _measure_matches(
         return None
     entry, sign = (matches[0], -1) if criterion is Criterion.EARLIER else (matches[-1], 1)
     return _Measurement(sign * entry.local_date.toordinal(), entry.local_date, [entry])
+
+
+def _measure_amount(
+    index: DiaryIndex, question: Question, provider: AiProvider
+) -> _Measurement | None:
+    extreme = find_extreme_amount(index, question, provider)
+    claim = build_claim(remove_superlative_terms(question))
+    if extreme and extreme.amount in find_claimed_amounts(
+        claim, extreme.dimension, extreme.entry.analysis
+    ):
+        return _Measurement(extreme.score, extreme.amount, [extreme.entry])
+    return None

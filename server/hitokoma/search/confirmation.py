@@ -10,15 +10,16 @@ from hitokoma.text_analysis.index_keys import (
     KeyKind,
     build_key,
     get_concept_group_keys,
+    select_keys,
 )
 from hitokoma.text_analysis.predicates import VISITOR_ACTIONS
 from hitokoma.text_analysis.propositions import NounPhrase, Proposition
 from hitokoma.text_analysis.questions.terms import Term
 from hitokoma.text_analysis.roles import Role
 
-# Any of these shows that its theme took place: 大掃除が終わった confirms 大掃除をした.
-_EXPERIENCE_ACTIONS = GENERIC_ACTIONS | {"eat", "drink", "see", "listen", "ride", "start", "finish"}
-# These leave the usual action on a theme standing: カレーを作った confirms カレーを食べた.
+# Any of these entails that its theme occurred: 大掃除が終わった confirms 大掃除をした.
+_OCCURRENCE_ACTIONS = GENERIC_ACTIONS | {"eat", "drink", "ride", "start", "finish"}
+# With these, a noun still implies its default action: カレーを作った confirms カレーを食べた.
 _COMPATIBLE_ACTIONS = {Role.THEME: {"do", "make"}, Role.DESTINATION: {"go"}, Role.SETTING: set()}
 LOCATION_ROLES = (Role.SETTING, Role.DESTINATION)
 
@@ -27,15 +28,16 @@ def find_confirming_propositions(claim: Claim, analysis: EntryAnalysis) -> list[
     propositions = [item for item in analysis.propositions if item.is_asserted]
     if analysis.place_keys:
         propositions.append(_create_place_proposition(analysis))
-    visits = [item for item in propositions if _has_claimed_agent(claim, item)]
-    if not all(_is_visited(term, visits) for term in claim.locations):
+    propositions = [item for item in propositions if has_claimed_agent(claim, item)]
+    if not all(_is_visited(term, propositions) for term in claim.locations):
         return []
     return [
         item
-        for item in visits
+        for item in propositions
         if all(_has_person(item, term, role) for term, role in claim.people)
-        and all(_has_keys(term, [*item.keys, *analysis.place_keys]) for term in claim.qualifiers)
+        and all(_has_any_key(term, [*item.keys, *analysis.place_keys]) for term in claim.qualifiers)
         and all(_states_predicate(claim, item, term) for term in claim.predicates)
+        and not _has_other_location(claim, item)
         and _states_event(claim, item, analysis.place_keys)
     ]
 
@@ -46,9 +48,9 @@ def select_themes(claim: Claim, proposition: Proposition) -> list[NounPhrase]:
         phrase
         for phrase in proposition.select_phrases(Role.THEME, *LOCATION_ROLES)
         if (claim.theme is None or _is_named(claim.theme, phrase))
-        and all(_applies_action(action, proposition, phrase) for action in claim.actions)
+        and all(_applies_action(claim, action, proposition, phrase) for action in claim.actions)
         and not _has_other_owner(claim, proposition, phrase)
-        and (claim.has_predicate or _took_place(claim, proposition, phrase))
+        and (claim.has_predicate or _states_occurrence(claim, proposition, phrase))
     ]
 
 
@@ -73,8 +75,8 @@ def _create_place_proposition(analysis: EntryAnalysis) -> Proposition:
     )
 
 
-def _has_claimed_agent(claim: Claim, proposition: Proposition) -> bool:
-    """An event of another person confirms only a claim about that person."""
+def has_claimed_agent(claim: Claim, proposition: Proposition) -> bool:
+    """Return whether the agent of proposition is the diarist, or one that claim allows."""
     is_visitor = claim.asked_role is Role.COMPANION and _states_visitor(proposition)
     return (
         not proposition.agent_keys
@@ -85,8 +87,7 @@ def _has_claimed_agent(claim: Claim, proposition: Proposition) -> bool:
 
 
 def _is_claimed(claim: Claim, person_keys: Sequence[str]) -> bool:
-    terms = [*(term for term, _ in claim.people), *claim.qualifiers]
-    return any(_has_keys(term, person_keys) for term in terms)
+    return any(_has_any_key(term, person_keys) for term in claim.terms)
 
 
 def _is_visited(location: Term, propositions: Sequence[Proposition]) -> bool:
@@ -97,8 +98,20 @@ def _is_visited(location: Term, propositions: Sequence[Proposition]) -> bool:
     )
 
 
+def _has_other_location(claim: Claim, proposition: Proposition) -> bool:
+    """Return whether proposition names a town of its own that is not the one in claim."""
+    towns = [
+        phrase
+        for phrase in proposition.select_phrases(Role.SETTING)
+        if select_keys(phrase.keys, KeyKind.PLACE) or select_keys(phrase.keys, KeyKind.MODALITY)
+    ]
+    return any(
+        not _is_named(term, town) for term in claim.locations if term.place for town in towns
+    )
+
+
 def select_people(proposition: Proposition, role: Role) -> list[NounPhrase]:
-    """A visitor is a companion too, but the other party of a phone call is not."""
+    """Return the phrases with role. Companions include visitors, but no one on the phone."""
     if role is not Role.COMPANION:
         return proposition.select_phrases(role)
     if not get_concept_group_keys("remote_contact").isdisjoint(proposition.keys):
@@ -115,17 +128,19 @@ def _has_person(proposition: Proposition, person: Term, role: Role) -> bool:
     if role is Role.MODIFIER:
         return True
     if role is Role.AGENT:
-        # An agent may lapse without a word, so only the proposition that names it is certain.
-        return _has_keys(person, proposition.agent_keys) and _has_keys(person, proposition.keys)
+        # An inherited agent is uncertain, so the proposition itself has to name the person.
+        return _has_any_key(person, proposition.agent_keys) and _has_any_key(
+            person, proposition.keys
+        )
     return any(_is_named(person, phrase) for phrase in select_people(proposition, role))
 
 
 def _states_predicate(claim: Claim, proposition: Proposition, term: Term) -> bool:
     """A verbal noun states its verb: 転倒 for 転んだ."""
-    if _has_keys(term, proposition.predicate_keys):
+    if _has_any_key(term, proposition.predicate_keys):
         return True
     return "do" in proposition.action_names and any(
-        _has_keys(term, phrase.keys) and not _has_other_owner(claim, proposition, phrase)
+        _has_any_key(term, phrase.keys) and not _has_other_owner(claim, proposition, phrase)
         for phrase in proposition.select_phrases(Role.THEME)
     )
 
@@ -133,16 +148,25 @@ def _states_predicate(claim: Claim, proposition: Proposition, term: Term) -> boo
 def _states_event(claim: Claim, proposition: Proposition, place_keys: Sequence[str]) -> bool:
     """The theme needs no noun if it includes its verb (熱を出す) or is the entry's place."""
     theme = claim.theme
-    needs_noun = theme and not _has_keys(
+    needs_noun = theme is not None and not _has_any_key(
         theme, [*proposition.predicate_keys, *(place_keys if theme.place and claim.actions else [])]
     )
-    states_actions = all(action.name in proposition.action_names for action in claim.actions)
+    states_actions = all(_states_action(claim, action, proposition) for action in claim.actions)
     return (states_actions and not needs_noun) or bool(select_themes(claim, proposition))
 
 
-def _applies_action(action: Action, proposition: Proposition, phrase: NounPhrase) -> bool:
-    """A fragment shows the usual action on its theme: a dish is eaten, and a film is seen."""
-    if action.name in proposition.action_names:
+def _states_action(claim: Claim, action: Action, proposition: Proposition) -> bool:
+    has_same_verb = not claim.verb_keys.isdisjoint(proposition.predicate_keys)
+    return action.name in proposition.action_names and (
+        has_same_verb or action.has_synonymous_verbs
+    )
+
+
+def _applies_action(
+    claim: Claim, action: Action, proposition: Proposition, phrase: NounPhrase
+) -> bool:
+    """Return whether action is stated or is the default for phrase: a dish is eaten."""
+    if _states_action(claim, action, proposition):
         return True
     return (
         not action.is_strict
@@ -162,20 +186,22 @@ def _has_other_owner(claim: Claim, proposition: Proposition, phrase: NounPhrase)
     )
 
 
-def _took_place(claim: Claim, proposition: Proposition, phrase: NounPhrase) -> bool:
+def _states_occurrence(claim: Claim, proposition: Proposition, phrase: NounPhrase) -> bool:
     if phrase.role in LOCATION_ROLES or not claim.verb_keys.isdisjoint(proposition.predicate_keys):
         return True
     if claim.asked_role is Role.GIVER:
         return "receive" in proposition.action_names
     # A place or an event can be seen without going there.
     needs_visit = claim.is_outing or phrase.kind == PhraseKind.PLACE
-    actions = GENERIC_ACTIONS if needs_visit else _EXPERIENCE_ACTIONS
+    actions = GENERIC_ACTIONS if needs_visit else _OCCURRENCE_ACTIONS
     return not actions.isdisjoint(proposition.action_names)
 
 
 def _is_named(term: Term, phrase: NounPhrase) -> bool:
-    return _has_keys(term, phrase.keys) or (not term.concept and phrase.text.endswith(term.text))
+    return _has_any_key(term, phrase.keys) or (
+        not term.concept and phrase.text.rstrip("」』").endswith(term.text)
+    )
 
 
-def _has_keys(term: Term, keys: Iterable[str]) -> bool:
+def _has_any_key(term: Term, keys: Iterable[str]) -> bool:
     return not term.keys.isdisjoint(keys)

@@ -10,6 +10,7 @@ from operator import attrgetter
 from hitokoma.search.evidence import EvidenceExtractor
 from hitokoma.search.index import IndexedEntry
 from hitokoma.text_analysis.concepts import load_concepts
+from hitokoma.text_analysis.dates.vocabulary import WEEKDAYS
 from hitokoma.text_analysis.grammar import is_in_concept_group
 from hitokoma.text_analysis.index_keys import KeyKind, get_key_value, select_keys
 from hitokoma.text_analysis.intents import Intent
@@ -71,13 +72,14 @@ def _list_labels(
     question: Question, indexed: IndexedEntry, extractor: EvidenceExtractor
 ) -> list[str]:
     """Label by concept where there is one, so that スタバ and スターバックス count together."""
+    if question.asks_weekday:
+        return [f"{WEEKDAYS[indexed.local_date.weekday()]}曜日"]
     if question.intent is Intent.WHEN:
         return [f"{indexed.local_date.year}年{indexed.local_date.month}月"]
     if question.intent is Intent.WHO:
         return extractor.extract_values(indexed)
-    categories = [
-        term for term in question.terms if term.kind is not TermKind.PERSON and term.concept
-    ]
+    category_kind = TermKind.PLACE if question.intent is Intent.WHERE else TermKind.THING
+    categories = [term for term in question.terms if term.kind is category_kind and term.concept]
     category_name = ""
     if categories and categories[-1].concept:
         category_name = categories[-1].concept.name

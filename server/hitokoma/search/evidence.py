@@ -1,27 +1,25 @@
 """Extracts from a matching entry what it says about a question."""
 
-import re
 from collections.abc import Iterable, Sequence
 
 from hitokoma.ai.prompts import Evidence
-from hitokoma.search.claims import build_claim, list_stated_terms
-from hitokoma.search.confirmation import LOCATION_ROLES, find_confirming_propositions
+from hitokoma.search.amounts import find_claimed_amounts
+from hitokoma.search.claims import build_claim
+from hitokoma.search.confirmation import find_confirming_propositions
 from hitokoma.search.index import IndexedEntry
 from hitokoma.search.matching import get_accepted_modalities, qualify_keys
+from hitokoma.search.place_names import format_place_name
+from hitokoma.search.topics import list_topics
 from hitokoma.search.values import (
-    find_amounts,
     find_mentioned_things,
     find_people,
-    find_places,
     find_things,
     list_distinct_texts,
+    list_places,
 )
 from hitokoma.text_analysis.aliases import Alias
 from hitokoma.text_analysis.index_keys import (
     OUTING_KEY,
-    KeyKind,
-    get_concept_group_keys,
-    select_keys,
 )
 from hitokoma.text_analysis.intents import Intent
 from hitokoma.text_analysis.modality import Modality
@@ -29,15 +27,10 @@ from hitokoma.text_analysis.normalization import normalize_text
 from hitokoma.text_analysis.propositions import NounPhrase, Proposition
 from hitokoma.text_analysis.questions.parser import Question
 from hitokoma.text_analysis.questions.terms import TermKind
-from hitokoma.text_analysis.roles import Role
 
 # Their answers give dates and have no use for topics.
 _DATED_INTENTS = (Intent.WHEN, Intent.YES_NO, Intent.COUNT, Intent.QUANTITY)
 _VALUE_INTENTS = (Intent.WHERE, Intent.WHO, Intent.WHAT, Intent.QUANTITY)
-# A rural district, or a prefecture before its city of the same name: 京都府京都市.
-_REDUNDANT_AREA = re.compile(r"[^ ]+郡 |^(.{2,3})[府県] ?(?=\1市)")
-_SPACE_IN_ADDRESS = re.compile("(?<=[都道府県市郡]) (?=[^ ]+[市区町村郡]( |$))")
-_SPACE_AFTER_ADDRESS = re.compile("(?<=[都道府県市区町村]) ")
 
 
 class EvidenceExtractor:
@@ -52,10 +45,10 @@ class EvidenceExtractor:
         ]
 
     def collect_evidence(self, entries: Sequence[IndexedEntry]) -> dict[IndexedEntry, Evidence]:
-        """Once an entry answers 何買った?, omit the entries that match it by a cue alone."""
+        """Return the evidence of entries, without those that match 何買った? by a cue alone."""
         evidence = {indexed: self._extract_evidence(indexed) for indexed in entries}
         is_open_question = self._intent in (Intent.WHAT, Intent.WHERE) and not any(
-            term.kind is not TermKind.PERSON for term in list_stated_terms(self._question)
+            term.kind is not TermKind.PERSON for term in self._claim.terms
         )
         if not (is_open_question and any(item.is_confirmed for item in evidence.values())):
             return evidence
@@ -78,8 +71,8 @@ class EvidenceExtractor:
         return Evidence(
             values=tuple(values or self._list_mentioned_values(indexed)),
             excerpt=self._find_excerpt(indexed),
-            place=_format_place_name(indexed),
-            topics=() if self._intent in _DATED_INTENTS else tuple(_list_topics(indexed)),
+            place=format_place_name(indexed),
+            topics=() if self._intent in _DATED_INTENTS else tuple(list_topics(indexed)),
             is_confirmed=bool(
                 values if self._intent in _VALUE_INTENTS else propositions or self._claim.is_empty
             ),
@@ -99,20 +92,25 @@ class EvidenceExtractor:
     def _list_confirmed_values(
         self, indexed: IndexedEntry, propositions: Sequence[Proposition]
     ) -> list[str]:
-        question = self._question
-        if question.extreme_amount:
-            return [question.extreme_amount]
         if self._intent is Intent.QUANTITY:
-            return find_amounts(question, indexed.analysis)
+            return self._list_confirmed_amounts(indexed)
         if self._intent is Intent.WHO:
             return list_distinct_texts(find_people(self._claim, propositions))
         if self._intent is Intent.WHAT:
             return list_distinct_texts(find_things(self._claim, propositions))
-        is_outing = OUTING_KEY in indexed.analysis.context_keys
-        if not (propositions and (self._intent is Intent.WHERE or is_outing)):
+        if self._intent is Intent.WHERE or OUTING_KEY in indexed.analysis.context_keys:
+            return list_places(self._claim, propositions, format_place_name(indexed))
+        return []
+
+    def _list_confirmed_amounts(self, indexed: IndexedEntry) -> list[str]:
+        """Return the amount that a superlative selected, or the note's only one."""
+        dimension, extreme_amount = self._question.dimension, self._question.extreme_amount
+        if dimension is None:
             return []
-        place = _format_place_name(indexed)
-        return [place] if place else list_distinct_texts(find_places(self._claim, propositions))
+        stated = dimension.find_amounts(normalize_text(indexed.entry.note))
+        amounts = [extreme_amount] if extreme_amount else stated
+        claimed = find_claimed_amounts(self._claim, dimension, indexed.analysis)
+        return amounts if len(amounts) == 1 and amounts[0] in claimed else []
 
     def _list_mentioned_values(self, indexed: IndexedEntry) -> list[str]:
         """Return the values of the right kind that the entry has in any role."""
@@ -120,11 +118,11 @@ class EvidenceExtractor:
             return list_distinct_texts(find_mentioned_things(self._claim, indexed.analysis))
         if self._intent is Intent.QUANTITY and self._question.dimension:
             return self._question.dimension.find_amounts(self._find_excerpt(indexed))
-        theme = self._claim.theme
+        theme = self._claim.theme if self._intent is Intent.SUMMARY else None
         is_about_outings = theme is not None and theme.is_in_concept_group("away")
         has_place = (self._intent is Intent.WHERE or is_about_outings) and indexed.entry.place_name
         # The place name of an entry with a wish is not the place wished for.
-        return [_format_place_name(indexed)] if has_place and self._is_about_facts else []
+        return [format_place_name(indexed)] if has_place and self._is_about_facts else []
 
     def _find_excerpt(self, indexed: IndexedEntry) -> str:
         """Return the note from the first sentence with the most terms of the question."""
@@ -136,28 +134,3 @@ class EvidenceExtractor:
             return sum(keys.isdisjoint(keys_by_start[start]) for keys in self._key_groups)
 
         return normalize_text(indexed.entry.note)[min(keys_by_start, key=count_missing_terms) :]
-
-
-def _list_topics(indexed: IndexedEntry) -> list[str]:
-    """Return the known things that the note states, events first."""
-    home_keys = get_concept_group_keys("home")
-    phrases = [
-        phrase
-        for proposition in indexed.analysis.propositions
-        if proposition.is_asserted
-        for phrase in proposition.select_phrases(Role.THEME, *LOCATION_ROLES)
-        if select_keys(phrase.keys, KeyKind.CONCEPT)
-        and home_keys.isdisjoint(phrase.keys)
-        and phrase.text not in (indexed.entry.place_name or "")
-    ]
-    incidental_keys = get_concept_group_keys("incidental")
-    phrases = [phrase for phrase in phrases if incidental_keys.isdisjoint(phrase.keys)] or phrases
-    notable_keys = get_concept_group_keys("notable")
-    return list_distinct_texts(sorted(phrases, key=lambda item: notable_keys.isdisjoint(item.keys)))
-
-
-def _format_place_name(indexed: IndexedEntry) -> str:
-    """Return the place name as it reads in a sentence: 鎌倉市 明月院 becomes 鎌倉市の明月院."""
-    place_name = normalize_text(indexed.entry.place_name or "")
-    address = _SPACE_IN_ADDRESS.sub("", _REDUNDANT_AREA.sub("", place_name))
-    return _SPACE_AFTER_ADDRESS.sub("の", address, count=1)

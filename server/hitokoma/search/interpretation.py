@@ -9,7 +9,7 @@ from hitokoma.search.matching import find_unrealized_mentions
 from hitokoma.search.plans import find_plans
 from hitokoma.search.ranking import select_highlights
 from hitokoma.search.retrieval import Retrieval, retrieve_entries
-from hitokoma.search.superlatives import find_extreme_amount
+from hitokoma.search.superlatives import find_extreme_amount, remove_superlative_terms
 from hitokoma.text_analysis.dates import DateRange
 from hitokoma.text_analysis.intents import Intent
 from hitokoma.text_analysis.normalization import fold_text
@@ -28,7 +28,7 @@ def interpret_question(
             return plan, retrieval
     if extreme := find_extreme_amount(index, question, provider):
         amount = replace(
-            question,
+            remove_superlative_terms(question),
             intent=Intent.QUANTITY,
             dimension=extreme.dimension,
             extreme_amount=extreme.amount,

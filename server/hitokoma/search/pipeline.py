@@ -5,7 +5,7 @@ from datetime import date
 
 from hitokoma.ai.prompts import AnswerFacts, AnswerPrompt, ValueCount
 from hitokoma.ai.provider import AiProvider
-from hitokoma.search.answer_subjects import build_record_subject, is_question_confirmed
+from hitokoma.search.answer_subjects import build_record_subject, can_restate_question
 from hitokoma.search.comparison import compare_alternatives
 from hitokoma.search.counting import count_occasions, group_by_value, list_leading_entries
 from hitokoma.search.evidence import EvidenceExtractor
@@ -60,12 +60,14 @@ def _build_prompt_from_matches(
     ranked = rank_entries(index, parsed, cited, MAX_PROMPT_ENTRY_COUNT)
     intent = Intent.MOST_FREQUENT if groups else value_intent
     evidence_by_entry = extractor.collect_evidence(ranked)
-    if irrelevant := set(ranked) - evidence_by_entry.keys():
-        matches = [indexed for indexed in matches if indexed not in irrelevant]
+    weak_matches = set(ranked) - evidence_by_entry.keys()
+    matches = [indexed for indexed in matches if indexed not in weak_matches]
     ranked, evidence = list(evidence_by_entry), tuple(evidence_by_entry.values())
     is_approximate = retrieval.is_approximate
     is_confirmed = (
-        bool(parsed.subject) and not is_approximate and is_question_confirmed(intent, evidence)
+        bool(parsed.subject)
+        and not is_approximate
+        and can_restate_question(intent, evidence, len(matches))
     )
     record_subject = build_record_subject(parsed, intent, is_approximate=is_approximate)
     facts = AnswerFacts(
@@ -74,6 +76,7 @@ def _build_prompt_from_matches(
         is_approximate=is_approximate,
         is_confirmed=is_confirmed,
         match_count=len(matches),
+        has_weak_matches=bool(weak_matches),
         occasion_count=count_occasions(parsed, matches),
         counter=parsed.get_counter(),
         first_date=matches[0].local_date,

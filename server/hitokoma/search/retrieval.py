@@ -5,15 +5,14 @@ from dataclasses import dataclass, replace
 from hitokoma.ai.provider import AiProvider
 from hitokoma.search.index import DiaryIndex, IndexedEntry
 from hitokoma.search.matching import find_unrealized_mentions, match_term
-from hitokoma.search.narrowing import MAX_SPECIFIC_MATCH_COUNT, Narrowing
+from hitokoma.search.narrowing import Narrowing
+from hitokoma.search.noun_fallback import find_entries_by_nouns
 from hitokoma.search.similarity import find_related_entries
 from hitokoma.search.subjects import find_entries_about_others, is_omissible_subject
 from hitokoma.search.topical_scores import find_closest_entries
 from hitokoma.text_analysis.intents import Intent
-from hitokoma.text_analysis.modality import Modality
-from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.questions.parser import Question
-from hitokoma.text_analysis.questions.terms import Necessity, Term, TermKind
+from hitokoma.text_analysis.questions.terms import Term, TermKind
 
 
 @dataclass(frozen=True)
@@ -36,7 +35,7 @@ def retrieve_entries(index: DiaryIndex, question: Question, provider: AiProvider
             without_subject.get_exact_entries()
             or retrieval.entries
             or without_subject.entries
-            or _find_entries_by_topic(index, question, candidates)
+            or find_entries_by_nouns(index, question, candidates)
         )
         retrieval = Retrieval(entries, is_approximate=True)
     if retrieval.is_approximate and _expects_one_event(question) and len(retrieval.entries) > 2:
@@ -92,42 +91,6 @@ def _retrieve_without_subject(
         return Retrieval(set(), is_approximate=False)
     candidates = candidates - find_entries_about_others(index, subjects[0])
     return _retrieve_among(index, replace(question, terms=other_terms), provider, candidates)
-
-
-def _find_entries_by_topic(
-    index: DiaryIndex, question: Question, candidates: set[IndexedEntry]
-) -> set[IndexedEntry]:
-    """Return the few entries with the nouns of a question whose detail they state in other words.
-
-    A date or a count would be that of another event, so those questions get no entries.
-    """
-    nouns = [
-        term
-        for term in question.terms
-        if term.kind is not TermKind.PREDICATE and term.necessity is not Necessity.EXCLUDED
-    ]
-    asks_experience = question.intent is Intent.YES_NO and not question.includes_mentions
-    if not nouns or asks_experience or question.intent in (Intent.WHEN, Intent.COUNT):
-        return set()
-    if question.includes_mentions:
-        question = replace(question, modalities=frozenset(Modality))
-    topic, *details = (_match_spelling(index, question, term, candidates) for term in nouns)
-    entries = topic.intersection(*details)
-    # A note rarely has the word for an attribute: 中島君の仕事, 竿の修理代.
-    if nouns[0].particle == "の" and nouns[0].kind is not TermKind.PLACE and not question.verb_keys:
-        entries = entries or topic
-    return entries if len(entries) <= MAX_SPECIFIC_MATCH_COUNT else set()
-
-
-def _match_spelling(
-    index: DiaryIndex, question: Question, term: Term, candidates: set[IndexedEntry]
-) -> set[IndexedEntry]:
-    """Sudachi can split one word differently in a question and in a note: 初/給料, 初給/料."""
-    if matches := match_term(index, question, term):
-        return matches & candidates
-    spelling = fold_text(term.text)
-    spelled = {entry for entry in candidates if spelling in entry.folded_text}
-    return spelled - find_unrealized_mentions(index, question, term) if len(spelling) > 1 else set()
 
 
 def _expects_one_event(question: Question) -> bool:

@@ -3,9 +3,10 @@
 from dataclasses import dataclass, replace
 
 from hitokoma.ai.provider import AiProvider
+from hitokoma.search.amounts import find_asserted_amounts
 from hitokoma.search.index import DiaryIndex, IndexedEntry
 from hitokoma.search.retrieval import retrieve_entries
-from hitokoma.text_analysis.index_keys import KeyKind, build_key, select_keys
+from hitokoma.text_analysis.index_keys import KeyKind, build_key
 from hitokoma.text_analysis.normalization import normalize_text
 from hitokoma.text_analysis.quantities import Dimension
 from hitokoma.text_analysis.questions.parser import Question
@@ -27,10 +28,8 @@ def find_extreme_amount(
     superlative = question.superlative
     if superlative is None:
         return None
-    terms = tuple(
-        term for term in question.terms if not term.text or term.text not in superlative.text
-    )
-    matches = retrieve_entries(index, replace(question, terms=terms), provider).get_exact_entries()
+    question = remove_superlative_terms(question)
+    matches = retrieve_entries(index, question, provider).get_exact_entries()
     sign = 1 if superlative.selects_largest else -1
     for dimension in superlative.dimensions:
         amounts = [
@@ -41,15 +40,13 @@ def find_extreme_amount(
             if (magnitude := dimension.compute_magnitude(amount))
         ]
         amounts.sort(key=lambda item: (item.score, item.entry.sort_key), reverse=True)
-        if extreme := next(filter(_is_factual, amounts), None):
-            return extreme
+        for item in amounts:
+            if item.amount in find_asserted_amounts(dimension, item.entry.analysis):
+                return item
     return None
 
 
-def _is_factual(item: RankedAmount) -> bool:
-    """Return whether the note states item.amount outside a wish, a plan or hearsay."""
-    return any(
-        item.amount in item.dimension.find_amounts(proposition.text)
-        for proposition in item.entry.analysis.propositions
-        if not select_keys(proposition.keys, KeyKind.MODALITY)
-    )
+def remove_superlative_terms(question: Question) -> Question:
+    adjective = question.superlative.text if question.superlative else ""
+    terms = tuple(term for term in question.terms if not term.text or term.text not in adjective)
+    return replace(question, terms=terms)

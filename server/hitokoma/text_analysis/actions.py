@@ -26,6 +26,7 @@ class Action:
     event_concept_names: tuple[str, ...]
     presumed_term_kinds: tuple[str, ...]
     is_strict: bool
+    has_synonymous_verbs: bool
     particle: str
 
 
@@ -49,6 +50,7 @@ def load_actions() -> Mapping[str, Action]:
             event_concept_names=tuple(table.get("events", "").split()),
             presumed_term_kinds=tuple(table.get("presumed_for", "").split()),
             is_strict=table.get("is_strict", False),
+            has_synonymous_verbs=table.get("synonymous", True),
             particle=table["particle"],
         )
         for name, table in load_grammar("actions").items()

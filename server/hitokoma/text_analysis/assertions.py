@@ -22,22 +22,22 @@ _INDEPENDENT_ENDING = re.compile("(けど|けれど|が|から|[のん]で|の�
 _ATTRIBUTIVE_FORMS = ("連体形", "終止形")
 
 
-def find_assertions(parsed: ParsedText, frames: Sequence[PredicateFrame]) -> list[bool]:
+def classify_frames(parsed: ParsedText, frames: Sequence[PredicateFrame]) -> list[bool]:
     """Return for each of frames, which make up one sentence, whether it asserts its event."""
     results: list[bool] = []
-    is_next_asserted, has_next_noun = True, False
+    is_next_asserted, has_next_word = True, False
     for frame in reversed(frames):
         tokens = parsed.tokens[frames[0].token_range.start : frame.token_range.stop]
         text = join_surfaces(tokens)
         # A relative clause may describe any earlier day: 母にもらった財布.
-        is_relative = has_next_noun and tokens[-1].conjugation_form.startswith(_ATTRIBUTIVE_FORMS)
+        is_relative = has_next_word and tokens[-1].conjugation_form.startswith(_ATTRIBUTIVE_FORMS)
         is_next_asserted = (
             (is_next_asserted or _INDEPENDENT_ENDING.search(text) is not None)
             and not is_relative
-            and not _load_signs().search(text)
+            and not _load_blocking_pattern().search(text)
             and _has_only_affirmative_words(parsed, frame)
         )
-        has_next_noun = bool(frame.compounds or frame.predicate_indexes)
+        has_next_word = bool(frame.compounds or frame.predicate_indexes)
         results.insert(0, is_next_asserted)
     return results
 
@@ -79,5 +79,5 @@ def _is_listed(token: Token, list_name: str) -> bool:
 
 
 @cache
-def _load_signs() -> re.Pattern[str]:
-    return compile_alternatives(load_grammar("assertions")["signs"])
+def _load_blocking_pattern() -> re.Pattern[str]:
+    return compile_alternatives(load_grammar("assertions")["blocking_patterns"])

@@ -1,7 +1,7 @@
 """What the search needs from an entry's text. It is computed once per edit and stored."""
 
 import hashlib
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Iterator, Sequence
 from functools import cache
 from importlib.metadata import version
 from pathlib import Path
@@ -31,10 +31,16 @@ from hitokoma.text_analysis.index_keys import (
 )
 from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.parsed_text import ParsedText, parse_place_name, parse_text
-from hitokoma.text_analysis.propositions import NounPhrase, Proposition, find_propositions
+from hitokoma.text_analysis.predicates import VISITOR_ACTIONS
+from hitokoma.text_analysis.propositions import (
+    NounPhrase,
+    Proposition,
+    find_propositions,
+    merge_keys,
+)
 from hitokoma.text_analysis.roles import Role
 from hitokoma.text_analysis.visits import states_presence, suggests_absence
-from hitokoma.text_analysis.words import get_surface, transcribe_tokens
+from hitokoma.text_analysis.words import transcribe_tokens
 
 _MODEL_PACKAGES = ("SudachiPy", "SudachiDict-core", "ja-ginza")
 
@@ -60,7 +66,7 @@ def analyze_entry(note: str, place_name: str | None) -> EntryAnalysis:
     parsed_place = parse_place_name(place_name or "")
     token_keys = build_token_keys(parsed_note, [mention.place for mention in parsed_place.places])
     place_keys = _build_place_keys(parsed_place)
-    stated_keys = _merge_keys([*token_keys, place_keys])
+    stated_keys = merge_keys([*token_keys, place_keys])
     factual_text = f"{parsed_note.get_factual_text()}。{parsed_place.get_factual_text()}"
     propositions = find_propositions(parsed_note, token_keys)
     phrases = [phrase for proposition in propositions for phrase in proposition.phrases]
@@ -74,7 +80,7 @@ def analyze_entry(note: str, place_name: str | None) -> EntryAnalysis:
             *find_associated_keys(factual_text),
             *_find_trait_keys(phrases, place_keys),
             *_find_presence_keys(parsed_note, propositions, place_keys),
-            *_find_subject_keys(parsed_note),
+            *_find_subject_keys(propositions),
             *([ALIAS_KEY] if aliases else []),
         ],
         folded_text=fold_text(f"{note} {place_name or ''}"),
@@ -115,7 +121,7 @@ def _build_place_keys(parsed_place: ParsedText) -> list[str]:
         for word in (token, *token.parts[:1])
         if word.is_noun
     ]
-    return _merge_keys(
+    return merge_keys(
         [
             *build_token_keys(parsed_place, [item.place for item in parsed_place.places]),
             address_keys,
@@ -155,14 +161,10 @@ def _find_presence_keys(
         yield PRESENCE_KEY
 
 
-def _find_subject_keys(note: ParsedText) -> Iterator[str]:
+def _find_subject_keys(propositions: Sequence[Proposition]) -> Iterator[str]:
     if any(
-        span.start == 0
-        and get_surface(note.tokens, span.token_end) not in ("と", "に", "から", "の")
-        for span in note.get_person_spans()
+        phrase.kind == PhraseKind.PERSON and VISITOR_ACTIONS.isdisjoint(proposition.action_names)
+        for proposition in propositions[:1]
+        for phrase in proposition.select_phrases(Role.AGENT)
     ):
         yield OTHER_SUBJECT_KEY
-
-
-def _merge_keys(key_groups: Iterable[Sequence[str]]) -> list[str]:
-    return list(dict.fromkeys(key for keys in key_groups for key in keys))

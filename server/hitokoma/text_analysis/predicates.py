@@ -119,10 +119,10 @@ def _is_dependent_word(tokens: Sequence[Token], index: int) -> bool:
 
 
 def _ends_fragment(tokens: Sequence[Token]) -> bool:
-    """母は団子、 is complete, but ルンバ、 and 団子を、 belong to what follows."""
-    return (
-        len(tokens) > 1
-        and tokens[-1].surface in ("、", " ", "→")
-        and is_nominal(tokens[-2])
-        and any(is_particle(token) and token.surface not in ("の", "や") for token in tokens)
+    """Return True for 母は団子、 and 団子300円、. ルンバ、 and 団子を、 belong to what follows."""
+    if len(tokens) < 2 or tokens[-1].surface not in ("、", " ", "→") or not is_nominal(tokens[-2]):
+        return False
+    return any(
+        is_numeral(token) or (is_particle(token) and token.surface not in ("の", "や"))
+        for token in tokens[1:]
     )

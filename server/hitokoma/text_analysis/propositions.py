@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Sequence
 from typing import NamedTuple
 
-from hitokoma.text_analysis.assertions import find_assertions
+from hitokoma.text_analysis.assertions import classify_frames
 from hitokoma.text_analysis.clauses import split_sentences
 from hitokoma.text_analysis.compounds import Compound, PhraseKind, find_compounds
 from hitokoma.text_analysis.grammar import is_in_word_class
@@ -56,11 +56,11 @@ def find_propositions(parsed: ParsedText, token_keys: TokenKeys) -> list[Proposi
     agent_keys: Sequence[str] = []
     for sentence in split_sentences(parsed.tokens):
         frames = split_predicate_frames(parsed, sentence, compounds)
-        for frame, is_asserted in zip(frames, find_assertions(parsed, frames), strict=True):
+        for frame, is_asserted in zip(frames, classify_frames(parsed, frames), strict=True):
             tokens = parsed.tokens[frame.token_range.start : frame.token_range.stop]
             text = join_surfaces(tokens)
             phrases = _create_phrases(parsed, frame, token_keys)
-            action_names = _list_action_names(parsed, frame, phrases)
+            action_names = _list_action_names(parsed, frame, phrases, token_keys)
             agents = [phrase for phrase in phrases if phrase.role == Role.AGENT]
             if any(is_in_word_class(token, "first_person_pronouns") for token in tokens):
                 agent_keys = []
@@ -148,7 +148,7 @@ def _collect_head_keys(
 
 
 def _list_action_names(
-    parsed: ParsedText, frame: PredicateFrame, phrases: Sequence[NounPhrase]
+    parsed: ParsedText, frame: PredicateFrame, phrases: Sequence[NounPhrase], token_keys: TokenKeys
 ) -> list[str]:
     predicate = [parsed.tokens[index] for index in frame.predicate_indexes]
     roles = {
@@ -166,9 +166,18 @@ def _list_action_names(
         return ["do"]
     if frame.actions or not all(is_in_word_class(token, "comment_nouns") for token in predicate):
         return [action.name for action in frame.actions]
-    if Role.TOPIC in roles:
+    if Role.TOPIC in roles or (names_food and _is_acquisition(frame, token_keys)):
         return []
-    # Nothing changes hands in 母から電話.
+    # A verbal noun is no gift: 母から電話.
     if frame.compounds and is_verbal_noun(parsed.tokens[frame.compounds[-1].token_range[-1]]):
         roles -= {Role.GIVER, Role.RECIPIENT}
     return [name for role, name in _FRAGMENT_ACTIONS.items() if role in roles] or ["do"]
+
+
+def _is_acquisition(frame: PredicateFrame, token_keys: TokenKeys) -> bool:
+    """Return whether a fragment's food may be bought, caught or harvested instead of eaten."""
+    frame_keys = merge_keys(token_keys[frame.token_range.start : frame.token_range.stop])
+    note_keys = merge_keys(token_keys[: frame.token_range.stop])
+    return build_key(KeyKind.ACTION, "buy") in frame_keys or any(
+        build_key(KeyKind.ACTION, name) in note_keys for name in ("catch", "harvest")
+    )

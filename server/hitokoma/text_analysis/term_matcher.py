@@ -1,6 +1,7 @@
 """Longest-match lookup of dictionary terms in a token sequence."""
 
 import re
+from bisect import bisect_left
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass, replace
 from typing import Generic, TypeVar
@@ -62,6 +63,8 @@ class TermMatcher(Generic[Value]):
                 values.append(value)
         for phrase in excluded_phrases:
             self._index_term(phrase)
+        self._sorted_spellings = sorted({*self._values_by_spelling, *self._values_by_reading})
+        self._first_lemmas = {key[0] for key in self._values_by_lemmas if len(key) > 1}
 
     def find_matches(self, tokens: Sequence[Token]) -> Iterator[TermMatch[Value]]:
         """Yield non-overlapping matches from left to right, preferring the longest."""
@@ -87,7 +90,7 @@ class TermMatcher(Generic[Value]):
         return values
 
     def _find_longest_match(self, tokens: Sequence[Token], index: int) -> TermMatch[Value] | None:
-        for token_end in range(min(len(tokens), index + MAX_TERM_TOKEN_COUNT), index, -1):
+        for token_end in range(self._find_max_token_end(tokens, index), index, -1):
             window = tokens[index:token_end]
             text = "".join(token.surface for token in window)
             values = self._get_values(text, window)
@@ -95,6 +98,21 @@ class TermMatcher(Generic[Value]):
                 span = Span(text, window[0].start, window[-1].end, index, token_end)
                 return TermMatch(values, span, window)
         return None
+
+    def _find_max_token_end(self, tokens: Sequence[Token], index: int) -> int:
+        """Return the end of the longest window at index that a term can still match."""
+        max_token_end = min(len(tokens), index + MAX_TERM_TOKEN_COUNT)
+        if _get_lemma(tokens[index]) in self._first_lemmas:
+            return max_token_end
+        for token_end in range(index + 1, max_token_end):
+            prefix = build_spelling_key(
+                "".join(item.surface for item in tokens[index : token_end + 1])
+            )
+            position = bisect_left(self._sorted_spellings, prefix)
+            next_spellings = self._sorted_spellings[position : position + 1]
+            if not any(spelling.startswith(prefix) for spelling in next_spellings):
+                return token_end
+        return max_token_end
 
     def _find_matches_in_compound(self, token: Token, index: int) -> Iterator[TermMatch[Value]]:
         for match in self.find_matches(token.parts):

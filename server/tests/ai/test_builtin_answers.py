@@ -32,6 +32,7 @@ def diary():
         ("味噌ラーメンはいくらだった？", "味噌ラーメンは、950円です。"),
         ("一番よく会ったのは誰？", "いちばんよく会ったのは、中村さんで、2回です。"),
         ("水族館に行ったことある？", "はい、5月2日（土）に品川区で「中村さんと水族館へ」"),
+        ("今年はどんな一年でしたか", "今年の記録は4件あり、"),
         ("今年は何してた？", "今年の記録は4件あり、品川区に出かけています。"),
     ],
 )
@@ -99,6 +100,18 @@ def test_varieties_of_a_dish_are_ranked_together():
     assert "ラーメンで、2回です。" in diary.answer_question("好きな食べ物は？")
 
 
+def test_most_frequent_place_of_a_dish_is_no_dish():
+    diary = build_diary(*(build_prompt_entry("塩ラーメン", place_name="小樽市") for _ in range(2)))
+
+    assert "小樽市で、2回" in diary.answer_question("ラーメンを一番よく食べた場所は？")
+
+
+def test_most_frequent_weekday_is_named():
+    assert "水曜日で、2回" in build_diary("散歩した", "散歩した").answer_question(
+        "何曜日に一番よく散歩した？"
+    )
+
+
 def test_single_occurrences_are_not_called_frequent():
     answer = build_diary("母とランチ", "姉と映画").answer_question("一番よく会ったのは誰？")
 
@@ -160,7 +173,7 @@ def test_count_includes_matches_beyond_the_entry_limit():
     diary = build_diary(*["カレーを食べた"] * 45)
 
     assert diary.answer_question("カレーを何回食べた？").startswith(
-        "カレーを食べたのは、45回です。"
+        "カレーのことを書いたのは、45回です。"
     )
 
 

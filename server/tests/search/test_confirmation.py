@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.diary import build_diary, build_prompt_entry
+from tests.support.diary import build_diary
 
 
 @pytest.mark.parametrize(
@@ -48,49 +48,17 @@ def test_confirmed_question_is_restated(question, note, expected_subject):
         pytest.param("忘年会行った？", "忘年会いけず", id="cancellation"),
         pytest.param("妻に何をあげた？", "時計を買った。妻は留守", id="purchase as gift"),
         pytest.param("娘に何を買った？", "娘から花が届いた", id="giver as recipient"),
-        pytest.param("熱は何度だった？", "息子が熱38度", id="another person's amount"),
-        pytest.param("ピアスはいくら？", "ランチ3000円。ピアスを買った", id="another price"),
-        pytest.param("お年玉はいくら？", "お年玉は兄5000円、妹2000円", id="several amounts"),
+        pytest.param("母は何をもらった？", "母から時計をもらった", id="giver as agent"),
+        pytest.param("冷蔵庫売った？", "冷蔵庫を捨てた", id="another verb of the class"),
+        pytest.param("サッカーした？", "サッカーを見た", id="seen as done"),
+        pytest.param(
+            "京都でたこ焼き食べた？", "京都で寺を見て、大阪でたこ焼きを食べた", id="another town"
+        ),
+        pytest.param("アジ食べた？", "健太と釣り。アジ5匹", id="catch as meal"),
+        pytest.param("牛乳飲んだ？", "スーパーで卵と牛乳", id="purchase as drink"),
     ],
 )
 def test_question_is_not_confirmed_by_its_words_in_other_roles(question, note):
     prompt = build_diary(note).build_prompt(question)
-
-    assert (len(prompt.entries), prompt.facts.is_confirmed) == (1, False)
-
-
-@pytest.mark.parametrize(
-    ("question", "expected_sentence"),
-    [
-        ("寿司を食べたのはいつ？", "寿司のことを書いたのは、6月10日（水）です。"),
-        ("最後に寿司を食べたのは？", "最後に寿司のことを書いたのは、6月10日（水）です。"),
-        ("今年、寿司を何回食べた？", "今年寿司のことを書いたのは、1回です。"),
-        ("寿司はどこで食べた？", "寿司の記録にある場所は、小樽市です。"),
-        ("寿司食べた？", "6月10日（水）に小樽市で「兄が寿司を食べた」と書いています。"),
-    ],
-)
-def test_unconfirmed_question_gets_a_statement_about_the_record(question, expected_sentence):
-    diary = build_diary(build_prompt_entry("兄が寿司を食べた", place_name="小樽市"))
-
-    assert diary.answer_question(question).startswith(expected_sentence)
-
-
-def test_entry_selected_by_a_verb_is_not_called_the_first_about_its_noun():
-    diary = build_diary(build_prompt_entry("車を洗った", "2026-01-05"), "弟が車を買った")
-
-    assert diary.answer_question("初めて車を買ったのは？").startswith("関係する最初の記録は、")
-
-
-def test_negative_question_is_not_answered_with_yes():
-    assert build_diary("15分遅刻").answer_question("遅刻してないよね？").startswith("6月10日")
-
-
-@pytest.mark.parametrize(
-    "question", ["友達の子供はいつ生まれる？", "どら焼きは誰から？", "行きたい所はどこでしたか？"]
-)
-def test_question_without_a_grammatical_restatement_is_not_restated(question):
-    diary = build_diary("友達の子供が生まれた", "母からどら焼き", "京都に行きたい")
-
-    prompt = diary.build_prompt(question)
 
     assert (len(prompt.entries), prompt.facts.is_confirmed) == (1, False)

@@ -44,6 +44,8 @@ UNRELATED_NOTES = ("洗濯物がよく乾いた", "会議が長引いた", "駅�
         pytest.param("掃除したのいつ？", "換気扇をぴかぴかに", id="described housework"),
         pytest.param("真鯛を釣ったのはどこ？", "真鯛3キロ", id="detail without the verb"),
         pytest.param("中島さんの仕事は？", "中島さんは消防士", id="attribute"),
+        pytest.param("初給料いくらだった？", "初給料48000円", id="different tokens"),
+        pytest.param("ワクチン代いくら？", "ワクチン6600円", id="fee"),
         pytest.param("なんでプールやめた？", "熱でプールはキャンセル", id="reason"),
         pytest.param("バイク買ったの誰？", "木村さんがバイク買ったらしい", id="reported agent"),
     ],
@@ -140,7 +142,7 @@ def test_question_for_a_name_finds_the_entry_that_introduces_it():
     assert diary.find_notes("猫の名前は？") == {"猫のむぎが来た"}
 
 
-def test_entry_with_the_verb_outranks_one_with_only_the_pet():
+def test_pet_is_dropped_from_a_question_before_its_verb():
     diary = build_diary("朝から3回吐いた", "猫が膝で寝ている")
 
     assert diary.find_notes("猫が吐いたのはいつ？") == {"朝から3回吐いた"}

@@ -31,3 +31,9 @@ def test_answer_states_only_the_selected_amount():
     assert diary.answer_question("一番高かった買い物は？").startswith(
         "一番高かった買い物は、3万円です。"
     )
+
+
+def test_reported_amount_is_not_selected():
+    diary = build_diary("靴を買った。9800円", "先輩が車を買った。400万円だって")
+
+    assert diary.find_notes("一番高かった買い物は？") == {"靴を買った。9800円"}

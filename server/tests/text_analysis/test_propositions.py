@@ -16,6 +16,7 @@ def find_propositions(note):
     [
         ("海で泳いで、かき氷を食べた", ["海で泳いで、", "かき氷を食べた"]),
         ("母は団子、私は甘酒", ["母は団子、", "私は甘酒"]),
+        ("注射5500円、体重は2kg", ["注射5500円、", "体重は2kg"]),
         ("ルンバ、ついに買った", ["ルンバ、ついに買った"]),
         ("きれいな梅を見に行った", ["きれいな梅を見に行った"]),
     ],
@@ -133,7 +134,7 @@ def test_propositions_cover_the_whole_note(note):
     assert "".join(item.text for item in find_propositions(note)) == normalize_text(note)
 
 
-def test_analysis_survives_encoding():
+def test_analysis_round_trips_through_its_encoding():
     analysis = analyze_entry("孫の美咲と上野へ。弟は寿司を食べた", "台東区")
 
     assert decode_analysis(encode_analysis(analysis)) == analysis

@@ -79,8 +79,8 @@ def _compose_comparison(prompt: AnswerPrompt) -> str:
         for item in prompt.facts.compared
     )
     if first_value == second_value:
-        return f"{first}も{second}も、同じ{first_value}です。"
-    details = f"記録では、{first}が{first_value}、{second}が{second_value}でした。"
+        return f"{first}も{second}も、記録では同じ{first_value}です。"
+    details = f"{first}が{first_value}、{second}が{second_value}でした。"
     return _state_fact(prompt, first) + details
 
 
@@ -108,8 +108,7 @@ def _compose_yes_no(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     sources = [source for source in sources if source.evidence.is_confirmed] or sources
     if len(sources) <= MAX_DETAILED_COUNT:
         return confirmation + quote_dated_sources(sources, prompt.today, includes_place=True)
-    places = join_usual_places(prompt, sources)
-    return confirmation + _compose_when(prompt, sources) + (places and f"場所は{places}でした。")
+    return confirmation + _compose_when(prompt, sources)
 
 
 def _compose_count(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
@@ -120,6 +119,8 @@ def _compose_count(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     days = sorted({source.local_date for source in sources})
     if len(sources) <= MAX_QUOTED_SUMMARY_COUNT:
         return statement + quote_dated_sources(sources, prompt.today, includes_place=False)
+    if facts.occasion_count == 1:
+        return f"{statement}日付は{format_date_range(days[0], days[-1], prompt.today)}でした。"
     if len(days) > MAX_DATE_COUNT or len(days) != facts.occasion_count:
         return f"{statement}最後は{format_date(days[-1], prompt.today)}でした。"
     return f"{statement}日付は{join_words(format_dates(days, prompt.today))}でした。"
@@ -141,7 +142,7 @@ def _compose_most_frequent(prompt: AnswerPrompt, sources: Sequence[Source]) -> s
     return f"{statement}次いで{join_words(runners_up)}でした。" if runners_up else statement
 
 
-def _compose_names(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
+def _compose_places_or_people(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     """Answer where and who, whose values make sense without their dates."""
     quotation = quote_dated_sources(sources, prompt.today, includes_place=False)
     is_partial = not all(source.evidence.values for source in sources)
@@ -163,7 +164,9 @@ def _compose_things(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     ]
     others = [source for source in sources if source not in with_values]
     if len(with_values) <= 1:
-        is_partial = prompt.intent is Intent.WHAT and bool(others)
+        is_partial = prompt.intent is Intent.WHAT and (
+            bool(others) or prompt.facts.has_weak_matches
+        )
         values = join_values(prompt, with_values, MAX_LISTED_COUNT, is_partial=is_partial)
         quotation = quote_dated_sources(sources, prompt.today, includes_place=len(sources) == 1)
         if not values:
@@ -180,7 +183,8 @@ def _compose_things(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
         for source, date_text in zip(listed, date_texts, strict=True)
     ]
     is_partial = bool(others) or len(listed) < len(distinct) or _has_unlisted_matches(prompt)
-    statement = _state_fact(prompt, list_words(items, is_partial=is_partial))
+    may_have_more = is_partial or prompt.facts.has_weak_matches
+    statement = _state_fact(prompt, list_words(items, is_partial=may_have_more))
     if others and len(with_values) < MAX_LISTED_COUNT:
         quotation = quote_dated_sources(
             others[:MAX_DETAILED_COUNT], prompt.today, includes_place=False
@@ -209,6 +213,7 @@ def _compose_summary(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
 
 def _name_entries(subject: str) -> str:
     """Return 猫の記録 for 猫, and 泣いた記録 for 泣いたの."""
+    subject = subject.removesuffix("のこと")
     if not subject or subject.endswith(("の", "記録")):
         return subject.removesuffix("の").removesuffix("記録") + "記録"
     return f"{subject}の記録"
@@ -253,8 +258,8 @@ _COMPOSERS: dict[Intent, Callable[[AnswerPrompt, Sequence[Source]], str]] = {
     Intent.YES_NO: _compose_yes_no,
     Intent.COUNT: _compose_count,
     Intent.MOST_FREQUENT: _compose_most_frequent,
-    Intent.WHERE: _compose_names,
-    Intent.WHO: _compose_names,
+    Intent.WHERE: _compose_places_or_people,
+    Intent.WHO: _compose_places_or_people,
     Intent.WHAT: _compose_things,
     Intent.QUANTITY: _compose_things,
     Intent.SUMMARY: _compose_summary,

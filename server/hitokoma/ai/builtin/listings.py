@@ -29,9 +29,9 @@ def join_topics(sources: Sequence[Source], stated_text: str) -> str:
 
 def join_usual_places(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     """Return no places unless at least half of sources have one, because few are not typical."""
-    placed = [source for source in sources if source.evidence.values]
-    is_typical = len(placed) * 2 >= len(sources)
-    return join_values(prompt, placed, MAX_PLACE_COUNT_IN_SUMMARY) if is_typical else ""
+    with_places = [source for source in sources if source.evidence.values]
+    is_typical = len(with_places) * 2 >= len(sources)
+    return join_values(prompt, with_places, MAX_PLACE_COUNT_IN_SUMMARY) if is_typical else ""
 
 
 def join_values(

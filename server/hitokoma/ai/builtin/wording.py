@@ -5,8 +5,10 @@ from collections.abc import Iterable, Sequence
 from datetime import date
 from itertools import accumulate
 
+from hitokoma.text_analysis.dates.vocabulary import WEEKDAYS
+
 MAX_LIST_LENGTH = 100
-_WEEKDAYS = "月火水木金土日"
+MAX_MONTH_COUNT = 3
 _NESTED_BRACKETS = str.maketrans("「」", "『』")
 _FULL_WIDTH_MARKS = str.maketrans("!?", "！？")
 _PREFECTURE = re.compile("^(東京都|北海道|京都府|大阪府|.{2,3}県)(?=[^の]{1,6}[市区町村郡])")
@@ -15,7 +17,7 @@ _UP_TO_LAST_BREAK = re.compile(".{8,}(?=[、。！？ ])")
 
 def format_date(day: date, today: date) -> str:
     """Return 1月7日（木）, with the year unless it is today's."""
-    return f"{format_dates([day], today)[0]}（{_WEEKDAYS[day.weekday()]}）"
+    return f"{format_dates([day], today)[0]}（{WEEKDAYS[day.weekday()]}）"
 
 
 def format_date_range(first_day: date, last_day: date, today: date) -> str:
@@ -36,7 +38,8 @@ def format_dates(days: Iterable[date], today: date) -> list[str]:
 
 
 def format_months(months: Iterable[int]) -> str:
-    return "・".join(f"{month}月" for month in dict.fromkeys(months))
+    texts = [f"{month}月" for month in dict.fromkeys(months)]
+    return "・".join(texts[:MAX_MONTH_COUNT]) + ("ほか" if len(texts) > MAX_MONTH_COUNT else "")
 
 
 def remove_prefecture(place: str) -> str:

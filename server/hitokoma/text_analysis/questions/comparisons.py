@@ -19,9 +19,9 @@ class Criterion(StrEnum):
 
 # The words that ask for one alternative's value, and the subject of the answer.
 _WORDINGS = {
-    Criterion.COUNT: ("何回", "多いの"),
-    Criterion.EARLIER: ("最初にいつ", "先だったの"),
-    Criterion.LATER: ("最後にいつ", "あとだったの"),
+    Criterion.COUNT: ("何回", "記録が多いの"),
+    Criterion.EARLIER: ("最初にいつ", "先に記録があるの"),
+    Criterion.LATER: ("最後にいつ", "記録が新しいの"),
 }
 
 

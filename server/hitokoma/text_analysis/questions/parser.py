@@ -59,6 +59,7 @@ class Question:
     asks_for_highlights: bool
     # The question asks for the time since the event: 髪を切ってから何日?
     asks_elapsed_time: bool
+    asks_weekday: bool
     # The diarist is the stated subject: 私が風邪をひいたのは?
     is_about_self: bool
     # The keys of all verbs, including those that a noun makes redundant as terms: 桜が咲く.
@@ -108,7 +109,7 @@ def parse_dated_question(
     if not (content_terms or actions or date_phrase or _asks_about_whole_diary(frame, parsed)):
         return None
     intent = resolve_intent(frame, parsed, content_terms)
-    if content_terms or actions:
+    if content_terms or any(action.name != "do" for action in actions):
         terms = complete_terms(parsed, content_terms, actions, intent, has_period=bool(date_phrase))
         subject = restate_question(parsed, frame, intent, period_text)
     else:
@@ -134,6 +135,7 @@ def parse_dated_question(
         may_ask_about_plan=not markers and _asks_about_plan(frame, parsed),
         asks_for_highlights=_asks_for_highlights(frame, parsed, intent, terms),
         asks_elapsed_time=frame.asks_elapsed_time,
+        asks_weekday="何曜" in text,
         is_about_self=frame.is_about_self,
         verb_keys=frozenset(
             build_word_key(token)

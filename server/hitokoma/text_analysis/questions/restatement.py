@@ -5,15 +5,15 @@ from collections.abc import Sequence
 from dataclasses import replace
 from itertools import pairwise
 
-from hitokoma.text_analysis.actions import Action
-from hitokoma.text_analysis.grammar import get_word_class, is_in_concept_group, is_in_word_class
+from hitokoma.text_analysis.grammar import get_word_class, is_in_word_class
 from hitokoma.text_analysis.intents import Intent, Occurrence
 from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.questions.frames import QuestionFrame
+from hitokoma.text_analysis.questions.particles import choose_particle, is_existential_verb
 from hitokoma.text_analysis.questions.segments import Segment, split_segments
-from hitokoma.text_analysis.words import get_surface, is_adjective, is_adverbial_noun
+from hitokoma.text_analysis.words import get_surface, is_adverbial_noun
 
-# A longer question rarely survives restating, so its answer begins without a subject.
+# The restatement of a longer question is rarely grammatical.
 MAX_SEGMENT_COUNT = 5
 # These periods take no に: 先月食べた, but 3月に食べた.
 _DEICTIC_PERIOD = re.compile(
@@ -21,9 +21,8 @@ _DEICTIC_PERIOD = re.compile(
 )
 _NOUN_PARTICLE = re.compile("[がをにのやな]|([でとへ]|から|まで)の?|とか")
 _VERB_PARTICLE = re.compile("[にな]")
+_VOICE_AUXILIARIES = ("れる", "られる", "せる", "させる")
 _MEASURING_VERBS = ("した", "出た", "あった", "かかった")
-_ACTIONS_WITH_SETTING = ("eat", "drink", "buy", "make", "receive", "give")
-_SETTING_PARTICLES = {"occasions": "に", "away": "で"}
 # Their answers give past dates, so 飼ってる becomes 飼った.
 _DATING_INTENTS = (Intent.WHEN, Intent.YES_NO)
 _TIME_NOUNS = ("日", "時", "とき")
@@ -60,7 +59,7 @@ def restate_question(parsed: ParsedText, frame: QuestionFrame, intent: Intent, p
     segments = split_segments(parsed)
     if not segments or len(segments) > MAX_SEGMENT_COUNT:
         return ""
-    segments = _drop_existential_verb(parsed, _drop_afterthought(segments))
+    segments = _drop_existential_verb(parsed, _drop_after_topic(segments))
     is_attribute = is_in_word_class(parsed.tokens[segments[-1].token_range[-1]], "attribute_nouns")
     if intent is Intent.SUMMARY and is_attribute:
         segments = segments[:-1] or segments
@@ -68,7 +67,7 @@ def restate_question(parsed: ParsedText, frame: QuestionFrame, intent: Intent, p
         segments = _drop_measuring_verb(segments)
     segments[-1] = _end_sentence(parsed, segments[-1], intent)
     segments[:-1] = [
-        replace(segment, particle=_choose_particle(parsed, segment, following))
+        replace(segment, particle=choose_particle(parsed, segment, following))
         for segment, following in pairwise(segments)
     ]
     if not _is_well_formed(parsed, segments, frame):
@@ -94,7 +93,13 @@ def _is_well_formed(parsed: ParsedText, segments: Sequence[Segment], frame: Ques
         is_complete = frame.person_particle == "と"
     else:
         is_complete = last.is_noun or last.text.endswith(("た", "だ")) or frame.asks_most_frequent
-    return is_complete and all(_is_connected(parsed, *pair) for pair in pairwise(segments))
+    # The proposition 息子を褒めた has every word of 褒められた.
+    is_active = all(token.normalized_form not in _VOICE_AUXILIARIES for token in parsed.tokens)
+    return (
+        is_complete
+        and is_active
+        and all(_is_connected(parsed, *pair) for pair in pairwise(segments))
+    )
 
 
 def _is_connected(parsed: ParsedText, segment: Segment, following: Segment) -> bool:
@@ -111,7 +116,7 @@ def append_period_particle(period: str) -> str:
     return f"{period}に" if period and not _DEICTIC_PERIOD.search(period) else period
 
 
-def _drop_afterthought(segments: list[Segment]) -> list[Segment]:
+def _drop_after_topic(segments: list[Segment]) -> list[Segment]:
     """Keep only the topic of 倒れたのって、どんな時?"""
     for index, segment in enumerate(segments):
         if not segment.is_noun and re.match("[のん](は|って)", segment.particle):
@@ -122,19 +127,15 @@ def _drop_afterthought(segments: list[Segment]) -> list[Segment]:
 def _drop_existential_verb(parsed: ParsedText, segments: list[Segment]) -> list[Segment]:
     """Reduce 泣いた日ある to 泣いた, and 雪の日あった to 雪の日."""
     has_time_noun = len(segments) > 2 and segments[-2].text in _TIME_NOUNS
-    if not (has_time_noun and _is_existential_verb(parsed, segments[-1])):
+    if not (has_time_noun and is_existential_verb(parsed, segments[-1])):
         return segments
     return segments[:-1] if segments[-3].is_noun else segments[:-2]
 
 
 def _drop_measuring_verb(segments: list[Segment]) -> list[Segment]:
     """Reduce 洗濯機いくらした to 洗濯機."""
-    is_topic = len(segments) > 1 and segments[-2].particle in ("", "は", "って")
+    is_topic = len(segments) > 1 and segments[-2].particle in ("", "は", "には", "って")
     return segments[:-1] if is_topic and segments[-1].text in _MEASURING_VERBS else segments
-
-
-def _is_existential_verb(parsed: ParsedText, segment: Segment) -> bool:
-    return parsed.tokens[segment.token_range.start].normalized_form == "有る"
 
 
 def _end_sentence(parsed: ParsedText, segment: Segment, intent: Intent) -> Segment:
@@ -170,7 +171,8 @@ def _restate_clause(
         # 鍋を食べた becomes 食べた鍋, because the answer is a kind or an amount of 鍋.
         return _join_segments(agent) + adverb + _relativize_object(arguments, last)
     elif frame.person_particle == "と" and not is_reciprocal:
-        ending = f"一緒に{last.text}の"
+        purpose = [arguments.pop()] if arguments and not arguments[-1].is_noun else []
+        ending = f"一緒に{_join_segments(purpose)}{last.text}の"
     else:
         is_adjectival_noun = parsed.tokens[last.token_range[-1]].part_of_speech[0] == "形状詞"
         ending = f"{last.text.removesuffix('だった')}だった" if is_adjectival_noun else last.text
@@ -184,68 +186,6 @@ def _relativize_object(arguments: Sequence[Segment], verb: Segment) -> str:
         start -= 1
     object_text = _join_segments(arguments[start:]).removesuffix("を")
     return _join_segments(arguments[:start]) + verb.text + object_text
-
-
-def _choose_particle(parsed: ParsedText, segment: Segment, following: Segment) -> str:
-    """Supply the case particle that casual speech omits or replaces with は or って."""
-    if segment.particle == "って" and following.text.startswith(("言", "聞", "思")):
-        return "と"
-    particle = re.sub("(は|って|(?<=で)と)$", "", segment.particle)
-    if not particle and segment.text.endswith("以外") and not following.is_noun:
-        return "で"
-    if particle or not segment.is_noun or is_adverbial_noun(parsed.tokens[segment.token_range[-1]]):
-        return particle
-    is_person = any(
-        span.token_end == segment.token_range.stop for span in parsed.get_person_spans()
-    )
-    if following.is_noun:
-        return "が" if is_person and segment.particle else "の"
-    predicate = parsed.tokens[following.token_range.start]
-    if predicate.normalized_form == "出来る":
-        return ""
-    if is_in_word_class(predicate, "intransitive_verbs"):
-        return "が"
-    for mention in parsed.actions:
-        if mention.span.token_start == following.token_range.start and mention.is_certain:
-            is_agent = is_person and "person" not in mention.action.presumed_term_kinds
-            return "が" if is_agent else _choose_argument_particle(parsed, segment, mention.action)
-    return "が" if is_person else _choose_predicate_particle(parsed, following)
-
-
-def _choose_predicate_particle(parsed: ParsedText, following: Segment) -> str:
-    """Return the particle of a thing before following, a predicate that names no action."""
-    predicate = parsed.tokens[following.token_range.start]
-    next_forms = [token.dictionary_form for token in parsed.tokens[following.token_range.stop :]]
-    # An adjective forms a transitive verb with する: 短くした, なくした.
-    if is_adjective(predicate) and next_forms[:1] == ["する"]:
-        return "を"
-    if (
-        is_adjective(predicate)
-        or following.text.endswith("だった")
-        or _is_existential_verb(parsed, following)
-    ):
-        return "が"
-    # Without knowing that the verb is transitive, no particle is better than a wrong one.
-    return (
-        "を"
-        if is_in_word_class(predicate, "transitive_verbs")
-        or predicate.dictionary_form.endswith("す")
-        else ""
-    )
-
-
-def _choose_argument_particle(parsed: ParsedText, segment: Segment, action: Action) -> str:
-    """In 誕生日は何を食べた, the topic is the setting of the meal and not its object."""
-    concepts = [
-        mention.concept
-        for mention in parsed.concepts
-        if not mention.is_implied and mention.span.token_end == segment.token_range.stop
-    ]
-    if action.name in _ACTIONS_WITH_SETTING:
-        for group_name, particle in _SETTING_PARTICLES.items():
-            if any(is_in_concept_group(concept, group_name) for concept in concepts):
-                return particle
-    return action.particle
 
 
 def _join_segments(segments: Sequence[Segment]) -> str:
