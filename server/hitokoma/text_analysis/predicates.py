@@ -14,6 +14,7 @@ from hitokoma.text_analysis.words import (
     is_adjective,
     is_auxiliary_verb,
     is_nominal,
+    is_numeral,
     is_particle,
     is_separator,
     is_verb,
