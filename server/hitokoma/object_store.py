@@ -32,6 +32,7 @@ class ObjectStore:
                 if not defer_sync:
                     file.flush()
                     os.fsync(file.fileno())
+                    _sync_directories([path])
         except OSError:
             self.delete_object(key)
             raise
@@ -39,13 +40,10 @@ class ObjectStore:
 
     def sync_objects(self, keys: Iterable[str]) -> None:
         """Make objects that were created with defer_sync durable."""
-
-        def sync_object(key: str) -> None:
-            with (self.directory / key).open("r+b") as file:
-                os.fsync(file.fileno())
-
+        paths = [self.directory / key for key in keys]
         with ThreadPoolExecutor(SYNC_THREAD_COUNT) as executor:
-            list(executor.map(sync_object, keys))
+            list(executor.map(_sync_path, paths))
+        _sync_directories(paths)
 
     def read_object(self, key: str) -> bytes:
         return (self.directory / key).read_bytes()
@@ -66,3 +64,17 @@ class ObjectStore:
                 if path.stat().st_mtime < created_before.timestamp():
                     keys.add(f"{user_id}/{path.name}")
         return keys
+
+
+def _sync_directories(object_paths: Iterable[Path]) -> None:
+    """POSIX does not make a new file or directory durable until its parent is synced."""
+    for directory in {parent for path in object_paths for parent in path.parents[:2]}:
+        _sync_path(directory)
+
+
+def _sync_path(path: Path) -> None:
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)

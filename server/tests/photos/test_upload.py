@@ -131,11 +131,11 @@ def test_body_over_8_megabytes_is_refused(signed_in_client):
     assert get_error(response) == (413, "payload_too_large")
 
 
-@pytest.mark.parametrize("successful_write_count", [0, 1])
+@pytest.mark.parametrize("successful_sync_count", [0, 1, 3])
 def test_full_disk_is_reported_and_leaves_no_partial_state(
-    signed_in_client, user, monkeypatch, successful_write_count
+    signed_in_client, user, monkeypatch, successful_sync_count
 ):
-    results = [None] * successful_write_count + [OSError(errno.ENOSPC, "No space left on device")]
+    results = [None] * successful_sync_count + [OSError(errno.ENOSPC, "No space left on device")]
     monkeypatch.setattr(os, "fsync", Mock(side_effect=results))
 
     response = post_photo(signed_in_client, *queue_photo(signed_in_client))
