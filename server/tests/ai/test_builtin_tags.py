@@ -43,8 +43,20 @@ def test_noun_within_a_cue_is_tagged():
     assert "こたつ" in get_tags("こたつを出す")
 
 
-def test_short_note_is_tagged_with_a_noun_that_the_lexicon_lacks():
-    assert get_tags("マンホールかわいい") == ["マンホール"]
+@pytest.mark.parametrize(
+    ("note", "word"),
+    [("ブスすぎて無理", "ブス"), ("ダメ人間", "ダメ人間"), ("寝坊。オワタ", "オワタ")],
+)
+def test_noun_outside_the_vocabulary_is_not_a_tag(note, word):
+    assert word not in get_tags(note)
+
+
+def test_rare_subject_is_tagged_only_with_its_category():
+    assert get_tags("埼京線ぎゅうぎゅう") == ["電車"]
+
+
+def test_rare_subject_that_the_diary_uses_is_tagged():
+    assert "埼京線" in get_tags("埼京線ぎゅうぎゅう", existing_tags=["埼京線"])
 
 
 @pytest.mark.parametrize("note", ["味噌ラーメン", "塩ラーメン"])
@@ -113,6 +125,13 @@ def test_number_or_url_fragment_is_no_hashtag(note, word):
 
 def test_half_width_kana_gives_the_same_tags():
     assert get_tags("ｽﾀﾊﾞで新作ﾗﾃ") == get_tags("スタバで新作ラテ")
+
+
+@pytest.mark.parametrize(("existing_tags", "is_expected"), [(["散歩"], True), ([], False)])
+def test_uncertain_guess_adds_no_new_tag_to_the_diary(existing_tags, is_expected):
+    tags = get_tags("駅まで歩いていたら知らない人に道を聞かれた", existing_tags=existing_tags)
+
+    assert ("散歩" in tags) is is_expected
 
 
 def test_subject_is_tagged_in_the_word_of_the_diarist():
@@ -199,6 +218,13 @@ def test_place_that_was_not_visited_is_not_tagged():
     assert "京都" not in get_tags("京都のお土産をもらった")
 
 
+@pytest.mark.parametrize(
+    ("note", "is_expected"), [("フランスに着いた", True), ("フランスのワインあけた", False)]
+)
+def test_place_abroad_needs_a_sign_of_presence(note, is_expected):
+    assert ("フランス" in get_tags(note)) is is_expected
+
+
 def test_place_abroad_is_tagged_with_its_country():
     assert "台湾" in get_tags("着いた", "台北")
 
@@ -212,10 +238,35 @@ def test_seasonal_tag_depends_on_the_local_date(occurred_at, is_expected):
 
 
 @pytest.mark.parametrize(
+    ("note", "tag", "date", "is_expected"),
+    [
+        ("久しぶりの連休、温泉でのんびり", "gw", "05-04", True),
+        ("久しぶりの連休、温泉でのんびり", "gw", "05-20", False),
+        ("家族そろって雑煮", "正月", "01-01", True),
+        ("家族そろって雑煮", "正月", "06-15", False),
+    ],
+)
+def test_implied_calendar_tag_is_limited_to_its_period(note, tag, date, is_expected):
+    assert (tag in get_tags(note, occurred_at=f"2026-{date}T15:00+09:00")) is is_expected
+
+
+def test_named_calendar_tag_is_not_limited_to_its_period():
+    assert "初詣" in get_tags("やっと初詣に行った", occurred_at="2026-01-25T15:00+09:00")
+
+
+@pytest.mark.parametrize(
+    "note", ["玄関の鍵がまわりにくくなってきた気がする", "ブルーシールの紅いも"]
+)
+def test_note_without_a_seasonal_word_gets_no_season(note):
+    assert "冬" not in get_tags(note, occurred_at="2026-01-19T15:00+09:00")
+
+
+@pytest.mark.parametrize(
     ("note", "expected_tag"),
     [
         ("佐藤課長と面談", "佐藤課長"),
         ("田中さんとランチ", "田中さん"),
+        ("和子さんとお茶", "和子さん"),
         ("はるとと公園", "はると"),
         ("せがれと釣り", "息子"),
     ],
@@ -225,8 +276,31 @@ def test_companion_is_tagged(note, expected_tag):
 
 
 @pytest.mark.parametrize(
+    ("name", "existing_tag"), [("和子さん", "和子"), ("和子", "和子さん"), ("そうたくん", "そうた")]
+)
+def test_person_keeps_the_existing_tag_with_or_without_an_honorific(name, existing_tag):
+    tags = get_tags(f"{name}と散歩", existing_tags=[existing_tag])
+
+    assert {name, existing_tag}.intersection(tags) == {existing_tag}
+
+
+@pytest.mark.parametrize(
+    ("name", "existing_tag"), [("ゆうくん", "ゆうちゃん"), ("山口さん", "山口")]
+)
+def test_person_does_not_get_the_tag_of_a_namesake(name, existing_tag):
+    assert name in get_tags(f"{name}と散歩", existing_tags=[existing_tag])
+
+
+@pytest.mark.parametrize(
+    ("note", "relation"), [("友達の彼氏に会った", "彼氏"), ("田中さんの息子さんが合格", "息子")]
+)
+def test_relation_of_another_person_is_not_tagged(note, relation):
+    assert relation not in get_tags(note)
+
+
+@pytest.mark.parametrize(
     ("note", "word"),
-    [("もう干さんでええ", "干さん"), ("守衛さんに挨拶", "守衛さん"), ("パパと公園", "父")],
+    [("もう干さんでええ", "干さん"), ("運転手さんに挨拶", "運転手さん"), ("パパと公園", "父")],
 )
 def test_word_that_identifies_no_person_is_not_a_tag(note, word):
     assert word not in get_tags(note)

@@ -2,7 +2,7 @@
 
 import pytest
 
-from hitokoma.ai.builtin.tag_candidates import JOURNEY_TOPICS
+from hitokoma.ai.builtin.tag_candidates import JOURNEY_TOPICS, SEASON_TOPICS
 from hitokoma.ai.builtin.topic_model import load_topic_model
 from hitokoma.entries.limits import MAX_TAG_LENGTH
 from hitokoma.text_analysis.concepts import load_concepts
@@ -15,7 +15,8 @@ def get_topics():
 
 
 def test_settings_name_defined_tags():
-    tags = {*get_tag_set("life_areas"), *load_grammar("tagging")["superseded_tags"]}
+    settings = load_grammar("tagging")
+    tags = {*get_tag_set("life_areas"), *settings["superseded_tags"], *settings["periods"]}
 
     assert tags - load_concepts().keys() - get_topics() == set()
 
@@ -24,8 +25,8 @@ def test_verbatim_relations_are_concepts():
     assert get_tag_set("verbatim_relations") <= load_concepts().keys()
 
 
-def test_journey_topics_are_trained():
-    assert set(JOURNEY_TOPICS) <= get_topics()
+def test_journey_and_season_topics_are_trained():
+    assert {*JOURNEY_TOPICS, *SEASON_TOPICS} <= get_topics()
 
 
 def test_categories_are_trained():

@@ -1,19 +1,20 @@
 """What an entry says happened, in the form that tagging needs."""
 
 import re
-from dataclasses import dataclass
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
 from datetime import datetime
 
 from hitokoma.text_analysis.actions import ActionMention
 from hitokoma.text_analysis.concepts import Concept, ConceptMention, load_concepts
 from hitokoma.text_analysis.entry_analysis import analyze_entry
-from hitokoma.text_analysis.gazetteer import Place
+from hitokoma.text_analysis.gazetteer import Place, PlaceMention
 from hitokoma.text_analysis.index_keys import KeyKind, get_key_value, select_keys
 from hitokoma.text_analysis.modality import Modality
 from hitokoma.text_analysis.normalization import fold_text
 from hitokoma.text_analysis.parsed_text import ParsedText, parse_place_name, parse_text
 from hitokoma.text_analysis.term_matcher import Span
-from hitokoma.text_analysis.visits import get_place_modality
+from hitokoma.text_analysis.visits import get_place_modality, states_presence
 from hitokoma.text_analysis.words import join_surfaces
 
 _QUOTATION = re.compile("「.*?」|『.*?』")
@@ -47,7 +48,8 @@ class EntryFacts:
 def extract_facts(note: str, place_name: str, occurred_at: datetime) -> EntryFacts:
     home = load_concepts()["家"]
     place_name = "" if place_name.strip() in (home.name, *home.variants) else place_name
-    parsed_note, parsed_place_name = parse_text(note), parse_place_name(place_name)
+    parsed_note = _drop_indirect_relations(parse_text(note))
+    parsed_place_name = parse_place_name(place_name)
     entry_places = [item.place for item in parsed_place_name.places if item.is_location]
     venue_names = {item.concept.name for item in parsed_place_name.concepts}
     context_keys = analyze_entry(note, place_name).context_keys
@@ -67,10 +69,29 @@ def extract_facts(note: str, place_name: str, occurred_at: datetime) -> EntryFac
         note_places=[
             item.place
             for item in parsed_note.places
-            if get_place_modality(parsed_note, item, entry_places) is Modality.FACTUAL
+            if _is_visited(parsed_note, item, entry_places)
         ],
         entry_places=entry_places,
         actions=[item for item in parsed_note.actions if is_factual(parsed_note, item.span)],
+    )
+
+
+def _drop_indirect_relations(note: ParsedText) -> ParsedText:
+    """Drop the mentions of another person's relation: 彼氏 in 友達の彼氏 is not the diarist's."""
+    text, person_spans = join_surfaces(note.tokens), note.get_person_spans()
+    indirect_spans = [
+        span
+        for span in person_spans
+        if any(text[owner.end : span.start] == "の" for owner in person_spans)
+    ]
+    concepts = [item for item in note.concepts if item.span not in indirect_spans]
+    return replace(note, concepts=concepts)
+
+
+def _is_visited(note: ParsedText, mention: PlaceMention, entry_places: Sequence[Place]) -> bool:
+    """A place abroad needs a sign of presence, which フランスのワイン lacks."""
+    return get_place_modality(note, mention, entry_places) is Modality.FACTUAL and bool(
+        entry_places or not mention.place.is_within("海外") or states_presence(note)
     )
 
 

@@ -1,6 +1,5 @@
-"""Evidence for tags from the nouns of a note that name no known concept, place or person."""
+"""Evidence from the nouns of a note that are topics but name no concept, place or person."""
 
-import re
 from collections.abc import Container, Iterator, Sequence
 from itertools import groupby
 
@@ -20,20 +19,18 @@ from hitokoma.text_analysis.words import (
     is_verbal_noun,
 )
 
-# Two to twelve letters that are not all the same, as in www.
-_WORD = re.compile(r"(?!(.)\1*$)[^\W\d_]{2,12}")
-_HIRAGANA = re.compile("[ぁ-ゖー]+")
-
 
 def find_noun_evidence(note: ParsedText, topics: Container[str]) -> Iterator[tuple[str, str]]:
-    """Yield each noun with each kind of evidence. Part of a compound must be one of `topics`."""
+    """Yield each noun that is one of `topics`, with each kind of evidence.
+
+    Other nouns are excluded because they include slang, insults and word fragments.
+    """
     for compound in _find_compounds(note.tokens):
         parts = (create_span(note.tokens, index, index + 1) for index in get_token_range(compound))
         for span in dict.fromkeys((compound, *parts)):
             is_topic = get_canonical_tag(span.text) in topics
-            is_word = is_topic or (span == compound and _is_reliable_word(note, span))
             is_excluded = _overlaps_mention(note, span) or _is_homograph(note, span)
-            if is_word and is_factual(note, span) and not is_excluded:
+            if is_topic and is_factual(note, span) and not is_excluded:
                 yield from ((span.text, kind) for kind in _describe_noun(note, span, compound))
 
 
@@ -55,12 +52,6 @@ def _is_noun_part(tokens: Sequence[Token], index: int) -> bool:
         or is_in_word_class(token, "comment_nouns")
         or token.surface in get_tag_set("vague_tags")
     )
-
-
-def _is_reliable_word(note: ParsedText, span: Span) -> bool:
-    """Sudachi reads slang and casual predicates in hiragana as nouns: うま, むり."""
-    head = note.tokens[span.token_end - 1]
-    return bool(_WORD.fullmatch(span.text)) and not _HIRAGANA.fullmatch(head.surface)
 
 
 def _overlaps_mention(note: ParsedText, span: Span) -> bool:

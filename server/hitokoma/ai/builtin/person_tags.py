@@ -12,27 +12,32 @@ from hitokoma.text_analysis.tag_vocabulary import get_tag_set
 from hitokoma.text_analysis.words import join_surfaces
 
 _SINGLE_SCRIPT_NAME = re.compile("[ぁ-ゖー]{2,4}|[ァ-ヶー]{2,4}|[一-龥々]{1,4}")
-_SEPARABLE_TITLE = re.compile("(?<![ぁ-ゖ])さん$")
+_HONORIFICS = ("さん", "ちゃん", "くん", "君")
 _NAME_START = re.compile("(?:^|[^ぁ-ヶ一-龥]|[とがのはもにでを]|から)$")
 _UNTITLED_NAME_START = re.compile("(?:^|[^ぁ-ヶ一-龥]|と|[孫娘子男女姉妹兄弟達]の)$")
 _UNTITLED_NAME_END = re.compile("[とがのはもにを、\\d]|から")
 
 
 def find_person_tags(note: ParsedText, existing_tags: Collection[str]) -> list[str]:
-    names = [tag for name in note.names if (tag := _get_name_tag(note, name, existing_tags))]
+    names = [
+        _get_name_tag(name, existing_tags)
+        for name in note.names
+        if name.span.text in existing_tags or _is_reliable_name(note, name)
+    ]
     relations = [
         _get_relation_tag(note, item) for item in note.concepts if _is_relation(note, item)
     ]
     return list(dict.fromkeys([*names, *relations]))
 
 
-def _get_name_tag(
-    note: ParsedText, name: NameMention, existing_tags: Collection[str]
-) -> str | None:
-    """健太さん and 健太 share a tag. Hiragana keeps さん: しおり alone is a common noun."""
-    is_given_name = note.tokens[name.span.token_start].part_of_speech[3] == "名"
-    tag = _SEPARABLE_TITLE.sub("", name.span.text) if is_given_name else name.span.text
-    return tag if tag in existing_tags or _is_reliable_name(note, name) else None
+def _get_name_tag(name: NameMention, existing_tags: Collection[str]) -> str:
+    """Return `name` as written, unless `existing_tags` has it with or without an honorific.
+
+    One honorific never replaces another: ゆうくん and ゆうちゃん may be two people.
+    """
+    suffixes = _HONORIFICS if name.span.text == name.name else ("",)
+    spellings = (name.span.text, *(name.name + suffix for suffix in suffixes))
+    return next((tag for tag in spellings if tag in existing_tags), name.span.text)
 
 
 def _is_reliable_name(note: ParsedText, name: NameMention) -> bool:

@@ -9,10 +9,10 @@ from typing import NamedTuple
 import numpy as np
 
 from hitokoma.ai.builtin.entry_facts import EntryFacts, is_factual
-from hitokoma.ai.builtin.noun_evidence import find_noun_evidence
 from hitokoma.ai.builtin.tag_evidence import collect_evidence
 from hitokoma.ai.builtin.topic_features import MAIN_DIARY_TAG_COUNT, extract_topic_features
 from hitokoma.ai.builtin.topic_model import TopicModel, compute_sigmoid, select_indexes
+from hitokoma.text_analysis.grammar import load_grammar
 from hitokoma.text_analysis.tag_vocabulary import get_canonical_tag, get_tag_set
 from hitokoma.text_analysis.vectors import Vector, embed_text
 
@@ -22,10 +22,11 @@ CandidateFeatures = Mapping[str, float]
 MAX_GUESS_COUNT = 10
 # In log-odds. The date and the diary can strengthen a guess, but the text has to suggest it.
 MIN_TEXT_SUPPORT = 3
-# Names and jargon mean little to the topic model, so the date and the diary may explain them.
-MIN_TEXT_SUPPORT_WITH_UNKNOWN_WORD = 0.5
+# The name of a person or a place means little to the topic model, so the diary may explain it.
+MIN_TEXT_SUPPORT_WITH_NAME = 0.5
 # Below this ratio a topic is out of season: rain in November is not 梅雨.
 MIN_MONTH_RATIO = 0.25
+SEASON_TOPICS = ("春", "夏", "秋", "冬")
 JOURNEY_TOPICS = ("旅行", "出張", "遠征")
 # Divisor that brings logarithms into the range of the binary features.
 _LOG_SCALE = 4
@@ -88,16 +89,24 @@ def build_candidates(
 def _guess_categories(
     facts: EntryFacts, model: TopicModel, logits: Vector, text_support: Vector
 ) -> list[str]:
-    has_unknown_word = (
-        facts.note.names
-        or facts.place_name.tokens
-        or any(find_noun_evidence(facts.note, topics=()))
-    )
-    min_support = MIN_TEXT_SUPPORT_WITH_UNKNOWN_WORD if has_unknown_word else MIN_TEXT_SUPPORT
-    is_in_season = model.month_ratios[facts.occurred_at.month - 1] >= MIN_MONTH_RATIO
-    indexes = np.flatnonzero(is_in_season & (text_support >= min_support))
+    """Return the likeliest categories that the text suggests, with at most one season."""
+    support = dict(zip(model.topic_indexes, text_support.tolist(), strict=True))
+    *weaker_seasons, _best_season = sorted(SEASON_TOPICS, key=lambda topic: support[topic])
+    categories = {
+        category
+        for category in get_tag_set("categories").difference(weaker_seasons)
+        if support[category] >= _get_min_text_support(category, facts)
+    }
+    indexes = np.flatnonzero(model.month_ratios[facts.occurred_at.month - 1] >= MIN_MONTH_RATIO)
     topics: list[str] = model.topics[indexes[np.argsort(-logits[indexes])]].tolist()
-    return [topic for topic in topics if topic in get_tag_set("categories")][:MAX_GUESS_COUNT]
+    return [topic for topic in topics if topic in categories][:MAX_GUESS_COUNT]
+
+
+def _get_min_text_support(category: str, facts: EntryFacts) -> float:
+    """A name never lowers the minimum for a calendar tag, which the date alone makes likely."""
+    has_name = facts.note.names or facts.place_name.tokens
+    is_calendar_tag = category in load_grammar("tagging")["periods"]
+    return MIN_TEXT_SUPPORT_WITH_NAME if has_name and not is_calendar_tag else MIN_TEXT_SUPPORT
 
 
 def _drop_unrealized_tags(facts: EntryFacts, tags: Sequence[str]) -> list[str]:

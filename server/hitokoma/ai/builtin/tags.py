@@ -1,7 +1,7 @@
 """The built-in provider's tags for an entry, in the words that the diary already uses."""
 
 import re
-from collections.abc import Iterator, Mapping, Sequence
+from collections.abc import Iterator, Sequence
 from datetime import datetime
 
 from hitokoma.ai.builtin.entry_facts import EntryFacts, extract_facts, is_factual
@@ -44,10 +44,13 @@ def select_tags(
     if not facts.folded_text:
         return []
     tags_by_meaning = {_resolve_meaning(tag): tag for tag in reversed(existing_tags)}
-    person_tags = find_person_tags(facts.note, existing_tags)[:MAX_PERSON_COUNT]
+    custom_tags = [
+        tag for meaning, tag in tags_by_meaning.items() if meaning and isinstance(meaning, str)
+    ]
+    person_tags = find_person_tags(facts.note, custom_tags)[:MAX_PERSON_COUNT]
     found_tags = [
         *_HASHTAG.findall(normalize_text(note)),
-        *(tag for tag in _find_custom_tags(facts, tags_by_meaning) if tag not in person_tags),
+        *(tag for tag in _find_custom_tags(facts, custom_tags) if tag not in person_tags),
         *_find_place_tags(facts)[:MAX_PLACE_COUNT],
         *select_topic_tags(facts, existing_tags),
         *person_tags,
@@ -93,12 +96,8 @@ def _resolve_meaning(tag: str) -> Meaning:
     return meanings[0] if meanings else build_spelling_key(text)
 
 
-def _find_custom_tags(facts: EntryFacts, tags_by_meaning: Mapping[Meaning, str]) -> Iterator[str]:
-    matcher = TermMatcher(
-        (tag, tag)
-        for meaning, tag in tags_by_meaning.items()
-        if meaning and isinstance(meaning, str)
-    )
+def _find_custom_tags(facts: EntryFacts, custom_tags: Sequence[str]) -> Iterator[str]:
+    matcher = TermMatcher((tag, tag) for tag in custom_tags)
     for text in (facts.note, facts.place_name):
         for match in matcher.find_matches(text.tokens):
             if is_factual(text, match.span):

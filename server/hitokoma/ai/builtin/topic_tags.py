@@ -5,20 +5,21 @@ from datetime import datetime
 
 from hitokoma.ai.builtin.entry_facts import EntryFacts
 from hitokoma.ai.builtin.tag_ranker import RankedTag, rank_tags
+from hitokoma.ai.builtin.topic_model import load_topic_model
 from hitokoma.text_analysis.concepts import load_concepts
 from hitokoma.text_analysis.grammar import load_grammar
-from hitokoma.text_analysis.tag_vocabulary import get_tag_set
+from hitokoma.text_analysis.tag_vocabulary import get_tag_set, matches_period
 
 MAX_MAIN_TAG_COUNT = 3
 MIN_PROBABILITY = 0.55
 # A tag that the diary has not used yet needs more confidence, which keeps its tag list short.
 MIN_NEW_TAG_PROBABILITY = 0.7
-# For the two likeliest tags that the note names: the shorter the text, the more each noun matters.
-SUBJECT_PROBABILITIES_PER_CHARACTER = (0.02, 0.03)
-# From this length on, the thresholds for subjects stay constant.
+# For the likeliest tag that the note names: the shorter the text, the more its subject matters.
+SUBJECT_PROBABILITY_PER_CHARACTER = 0.02
+# From this length on, the threshold for the subject stays constant.
 LONG_TEXT_LENGTH = 27
 # For the two likeliest tags that the text does not contain.
-MIN_IMPLIED_PROBABILITIES = (0.15, 0.4)
+MIN_IMPLIED_PROBABILITIES = (0.15, 0.3)
 # For an implied tag that tagging.toml does not list as a category.
 MIN_NON_CATEGORY_PROBABILITY = 0.35
 MAX_SHORT_TEXT_LENGTH = 14
@@ -30,19 +31,32 @@ DISH_CONCEPT_NAMES = ("グルメ", "甘いもの")
 
 
 def select_topic_tags(facts: EntryFacts, existing_tags: Sequence[str]) -> list[str]:
-    """Return the subjects, likeliest tags, implied topics and dishes. A tag may be repeated."""
+    """Return the subject, likeliest tags, implied topics and dishes. A tag may be repeated."""
     ranked_tags = [
         item
         for item in _drop_superseded_tags(rank_tags(facts, existing_tags))
         if item.probability >= _get_min_probability(item, facts, existing_tags)
+        and (item.is_named or matches_period(item.tag, facts.occurred_at))
         and (not item.is_guess or _matches_hour(item.tag, facts.occurred_at))
     ]
+    reusable_tags = [item for item in ranked_tags if not _is_rare_subject(item, existing_tags)]
+    main_tags = _select_main_tags(reusable_tags, existing_tags)
     return [
-        *_select_subject_tags(ranked_tags, facts),
-        *_select_main_tags(ranked_tags, existing_tags),
-        *_select_implied_tags(ranked_tags, facts),
-        *_select_dish_tags(ranked_tags),
+        *_select_subject_tags(reusable_tags if main_tags else ranked_tags, facts),
+        *main_tags,
+        *_select_implied_tags(reusable_tags, facts),
+        *_select_dish_tags(reusable_tags),
     ]
+
+
+def _is_rare_subject(item: RankedTag, existing_tags: Sequence[str]) -> bool:
+    """Return whether the note names a tag that few entries would share: 埼京線, but not 電車."""
+    concept = load_concepts().get(item.tag)
+    return item.is_named and not (
+        item.tag in existing_tags
+        or item.tag in load_topic_model().topic_indexes
+        or (concept and item.tag in concept.tags)
+    )
 
 
 def _drop_superseded_tags(ranked_tags: Sequence[RankedTag]) -> list[RankedTag]:
@@ -58,9 +72,11 @@ def _drop_superseded_tags(ranked_tags: Sequence[RankedTag]) -> list[RankedTag]:
 def _get_min_probability(item: RankedTag, facts: EntryFacts, existing_tags: Sequence[str]) -> float:
     """Guesses need extra confidence, and so do implied non-categories, which may be sensitive."""
     is_short_text = len(facts.folded_text) <= MAX_SHORT_TEXT_LENGTH
-    is_new_life_area = item.tag in get_tag_set("life_areas") and item.tag not in existing_tags
+    is_new_tag = item.tag not in existing_tags
     if item.is_guess:
-        return MIN_RISKY_GUESS_PROBABILITY if is_short_text or is_new_life_area else 0
+        if is_short_text or (is_new_tag and item.tag in get_tag_set("life_areas")):
+            return MIN_RISKY_GUESS_PROBABILITY
+        return MIN_PROBABILITY if is_new_tag else 0
     if item.is_named or item.tag in get_tag_set("categories"):
         return 0
     return MIN_PROBABILITY if is_short_text else MIN_NON_CATEGORY_PROBABILITY
@@ -74,8 +90,8 @@ def _matches_hour(tag: str, occurred_at: datetime) -> bool:
 
 def _select_subject_tags(ranked_tags: Sequence[RankedTag], facts: EntryFacts) -> list[str]:
     length = min(len(facts.folded_text), LONG_TEXT_LENGTH)
-    thresholds = [length * probability for probability in SUBJECT_PROBABILITIES_PER_CHARACTER]
-    return _apply_thresholds((item for item in ranked_tags if item.is_named), thresholds)
+    named_tags = (item for item in ranked_tags if item.is_named)
+    return _apply_thresholds(named_tags, [length * SUBJECT_PROBABILITY_PER_CHARACTER])
 
 
 def _select_main_tags(ranked_tags: Sequence[RankedTag], existing_tags: Sequence[str]) -> list[str]:
