@@ -64,10 +64,8 @@ def _build_prompt_from_matches(
     matches = [indexed for indexed in matches if indexed not in weak_matches]
     ranked, evidence = list(evidence_by_entry), tuple(evidence_by_entry.values())
     is_approximate = retrieval.is_approximate
-    is_confirmed = (
-        bool(parsed.subject)
-        and not is_approximate
-        and can_restate_question(intent, evidence, len(matches))
+    is_confirmed = not is_approximate and can_restate_question(
+        parsed, intent, evidence, len(matches)
     )
     record_subject = build_record_subject(parsed, intent, is_approximate=is_approximate)
     facts = AnswerFacts(

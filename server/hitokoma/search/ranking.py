@@ -33,6 +33,10 @@ def select_answering_entries(
         matches = matches & index.find_entries([PLACE_KEY])
     if question.intent is Intent.WHO and not question.terms:
         matches = matches & index.find_entries([PERSON_KEY])
+    if question.dimension and not (question.terms or question.dimension.can_count_occasions):
+        matches = matches & index.find_entries(
+            [build_key(KeyKind.DIMENSION, question.dimension.name)]
+        )
     if question.has_action("meet"):
         remote_keys = get_concept_group_keys("remote_contact")
         matches = matches - index.find_entries(remote_keys) or matches

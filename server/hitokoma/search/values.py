@@ -21,6 +21,9 @@ _TRAILING_SYMBOLS = re.compile(r"(?<=\w)[^\w」』)]+$")
 
 
 def find_people(claim: Claim, propositions: Sequence[Proposition]) -> list[NounPhrase]:
+    # Without a verb, the question asks for an identity, which no role holds: 主将は誰?
+    if claim.asked_role is Role.AGENT and not (claim.has_predicate or claim.verb_keys):
+        return []
     return [
         phrase
         for proposition in propositions
@@ -79,7 +82,7 @@ def find_mentioned_things(claim: Claim, analysis: EntryAnalysis) -> list[NounPhr
 
 
 def list_places(claim: Claim, propositions: Sequence[Proposition], place_name: str) -> list[str]:
-    """Return place_name, unless it is empty or the note puts the event in a distant town."""
+    """Return place_name, unless it is empty or the note puts the event elsewhere."""
     phrases = [
         phrase
         for proposition in propositions
@@ -88,7 +91,13 @@ def list_places(claim: Claim, propositions: Sequence[Proposition], place_name: s
     ]
     visited = [phrase for phrase in phrases if not select_keys(phrase.keys, KeyKind.MODALITY)]
     is_about_event = claim.has_predicate or claim.theme is not None
-    if place_name and propositions and not (is_about_event and len(visited) < len(phrases)):
+    # The に of 電車に傘を忘れた may mark the place asked for.
+    has_other_place = len(visited) < len(phrases) or any(
+        select_keys(phrase.keys, KeyKind.CONCEPT)
+        for proposition in propositions
+        for phrase in proposition.select_phrases(Role.OTHER)
+    )
+    if place_name and propositions and not (is_about_event and has_other_place):
         return [place_name]
     # Home answers where something happened, but not where the diarist went.
     home_keys = frozenset() if is_about_event else get_concept_group_keys("home")

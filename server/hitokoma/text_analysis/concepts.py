@@ -17,7 +17,9 @@ from hitokoma.text_analysis.tokenizer import Token
 
 _AMBIGUOUS_AFFIXES = frozenset("本家人米空熱星親島川森港庭器")
 # 雨やけど行く means "although", not a burn.
-_KANSAI_CONJUNCTION = re.compile("(?<=[^でをにての。、 大])やけど(?![しをのでがにも。!]|$)")
+_KANSAI_CONJUNCTION = re.compile(
+    "(?<=[たるいな]ん)やけど|(?<=[^でをにての。、 大])やけど(?![しをのでがにも。!]|$)"
+)
 
 
 @dataclass(frozen=True, slots=True, eq=False)

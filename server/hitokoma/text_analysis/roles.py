@@ -20,7 +20,7 @@ _MOTION_ACTIONS = ("go", "attend", "return", "stay", "worship", "climb", "come")
 # These stand for an omitted particle: before the predicate, and before a pause or another noun.
 _BARE = ""
 _DETACHED = "、"
-_LISTING = re.compile(r"(\d+\D{1,2})?[とや、・]")
+_LISTING = re.compile(r"(\d[\d,]*[^\d,]{1,2}){0,2}[とや、・]")
 _TOGETHER = re.compile("も(一緒|いっしょ)|を連れ")
 
 

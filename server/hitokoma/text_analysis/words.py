@@ -9,13 +9,14 @@ from hitokoma.text_analysis.term_matcher import Span
 from hitokoma.text_analysis.tokenizer import Token
 
 _CONTENT_CATEGORIES = frozenset(["名詞", "動詞", "形容詞", "形状詞"])
+_PARTNER_PRONOUNS = ("彼", "彼女")
 _NEGATIONS = frozenset(["ない", "無い", "ず", "ぬ", "へん"])
 
 
 def is_content_word(tokens: Sequence[Token], index: int) -> bool:
     token = tokens[index]
     return (
-        (token.part_of_speech[0] in _CONTENT_CATEGORIES or token.surface in ("彼", "彼女"))
+        (token.part_of_speech[0] in _CONTENT_CATEGORIES or token.surface in _PARTNER_PRONOUNS)
         and not is_in_word_class(token, "function_words")
         and not is_auxiliary_verb(tokens, index)
     )
@@ -73,7 +74,7 @@ def is_adverbial_noun(token: Token) -> bool:
 
 def is_nominal(token: Token) -> bool:
     """Return whether token can be part of a compound noun."""
-    if token.is_noun:
+    if token.is_noun or token.surface in _PARTNER_PRONOUNS:
         return not _is_pictograph(token)
     return token.part_of_speech[0] == "接頭辞" or token.part_of_speech[1] == "名詞的"
 

@@ -173,7 +173,7 @@ def test_count_includes_matches_beyond_the_entry_limit():
     diary = build_diary(*["カレーを食べた"] * 45)
 
     assert diary.answer_question("カレーを何回食べた？").startswith(
-        "カレーのことを書いたのは、45回です。"
+        "カレーの記録は、45件見つかりました。"
     )
 
 

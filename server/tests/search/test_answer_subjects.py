@@ -7,8 +7,8 @@ from tests.support.diary import build_diary, build_prompt_entry
     ("question", "expected_sentence"),
     [
         ("寿司を食べたのはいつ？", "寿司のことを書いたのは、6月10日（水）です。"),
-        ("最後に寿司を食べたのは？", "最後に寿司のことを書いたのは、6月10日（水）です。"),
-        ("今年、寿司を何回食べた？", "今年寿司のことを書いたのは、1回です。"),
+        ("最後に寿司を食べたのは？", "見つかった中で最後の寿司の記録は、6月10日（水）です。"),
+        ("今年、寿司を何回食べた？", "寿司の記録は、1件見つかりました。"),
         ("寿司はどこで食べた？", "寿司の記録にある場所は、小樽市です。"),
         ("寿司食べた？", "6月10日（水）に小樽市で「兄が寿司を食べた」と書いています。"),
     ],
@@ -19,10 +19,10 @@ def test_unconfirmed_question_gets_a_statement_about_the_record(question, expect
     assert diary.answer_question(question).startswith(expected_sentence)
 
 
-def test_entry_selected_by_a_verb_is_not_called_the_first_about_its_noun():
-    diary = build_diary(build_prompt_entry("車を洗った", "2026-01-05"), "弟が車を買った")
+def test_nouns_that_only_a_verb_relates_are_not_joined():
+    answer = build_diary("妻と仙台へ").answer_question("妻が仙台に来たのはいつ？")
 
-    assert diary.answer_question("初めて車を買ったのは？").startswith("関係する最初の記録は、")
+    assert answer.startswith("関係がありそうな記録があるのは、")
 
 
 def test_negative_question_is_not_answered_with_yes():

@@ -21,6 +21,7 @@ from tests.support.diary import build_diary, build_prompt_entry
         ("何を飲んだ？", "忘年会。烏龍茶", ("烏龍茶",)),
         ("作った料理は？", "夕飯は麻婆豆腐を作った", ("麻婆豆腐",)),
         ("何を作った？", "ジャムを作った", ("ジャム",)),
+        ("何を買った？", "カニ2杯8000円と鮭買った", ("カニ", "鮭")),
         ("何をあげた？", "母にカーディガン。兄からは花が届いた", ("カーディガン",)),
         ("何をもらった？", "母から電話。姉から花束", ("花束",)),
         ("咲いた花は？", "蝋梅が咲いた。水仙はまだ蕾", ("蝋梅",)),
@@ -57,7 +58,7 @@ def test_entry_with_only_a_cue_is_omitted_beside_a_confirmed_value():
 
 
 def test_list_is_marked_as_partial_if_an_entry_has_no_value():
-    diary = build_diary("姉とランチ", "弟の家へ")
+    diary = build_diary("姉とランチ", "姉と映画", "弟の家へ")
 
     assert diary.answer_question("誰に会った？").startswith("会った相手は、姉などです。")
 

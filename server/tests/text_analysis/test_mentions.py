@@ -71,6 +71,7 @@ def test_cue_or_modifier_only_implies_the_concept(text, expected_name):
         "いるかと思った",
         "そばにいる",
         "山ほどある",
+        "腹パン",
         "3本あった",
         "専門家",
         "ちゃんとやる",

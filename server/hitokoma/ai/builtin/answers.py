@@ -113,9 +113,11 @@ def _compose_yes_no(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
 
 def _compose_count(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     facts = prompt.facts
-    # Records are not counted in 本 or 杯.
-    counter = facts.counter if facts.is_confirmed or facts.counter in ("日", "件") else "回"
-    statement = _state_fact(prompt, f"{facts.occasion_count}{counter}")
+    if facts.is_confirmed:
+        statement = _state_fact(prompt, f"{facts.occasion_count}{facts.counter}")
+    else:
+        counter = "件" if facts.occasion_count == facts.match_count else f"{facts.counter}分"
+        statement = f"{facts.subject}は、{facts.occasion_count}{counter}見つかりました。"
     days = sorted({source.local_date for source in sources})
     if len(sources) <= MAX_QUOTED_SUMMARY_COUNT:
         return statement + quote_dated_sources(sources, prompt.today, includes_place=False)
@@ -145,13 +147,12 @@ def _compose_most_frequent(prompt: AnswerPrompt, sources: Sequence[Source]) -> s
 def _compose_places_or_people(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     """Answer where and who, whose values make sense without their dates."""
     quotation = quote_dated_sources(sources, prompt.today, includes_place=False)
-    is_partial = not all(source.evidence.values for source in sources)
+    is_quoted = len(sources) <= MAX_QUOTED_SUMMARY_COUNT
+    is_partial = not (is_quoted or all(source.evidence.values for source in sources))
     values = join_values(prompt, sources, MAX_LISTED_COUNT, is_partial=is_partial)
     if not values:
         return _compose_quotation(prompt, sources)
-    return _state_fact(prompt, values) + (
-        quotation if len(sources) <= MAX_QUOTED_SUMMARY_COUNT else ""
-    )
+    return _state_fact(prompt, values) + (quotation if is_quoted else "")
 
 
 def _compose_things(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:

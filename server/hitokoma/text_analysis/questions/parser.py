@@ -122,7 +122,8 @@ def parse_dated_question(
     asks_outcome = intent is Intent.YES_NO and not frame.asks_experience
     return Question(
         intent=intent,
-        asks_most_frequent=frame.asks_most_frequent and intent is not Intent.SUMMARY,
+        asks_most_frequent=frame.asks_most_frequent
+        and intent not in (Intent.SUMMARY, Intent.QUANTITY),
         occurrence=_resolve_occurrence(frame, intent, actions),
         dimension=frame.dimension if intent is Intent.QUANTITY else None,
         superlative=find_superlative(text),

@@ -89,8 +89,11 @@ def restate_question(parsed: ParsedText, frame: QuestionFrame, intent: Intent, p
 def _is_well_formed(parsed: ParsedText, segments: Sequence[Segment], frame: QuestionFrame) -> bool:
     """Each noun needs one case particle, and a final verb needs the past tense or a habit."""
     last = segments[-1]
-    if all(segment.is_noun for segment in segments) and frame.intent is Intent.WHO:
-        is_complete = frame.person_particle == "と"
+    if all(segment.is_noun for segment in segments):
+        lacks_verb = any(segment.particle in ("が", "を", "に") for segment in segments)
+        is_complete = not lacks_verb and (
+            frame.intent is not Intent.WHO or frame.person_particle == "と"
+        )
     else:
         is_complete = last.is_noun or last.text.endswith(("た", "だ")) or frame.asks_most_frequent
     # The proposition 息子を褒めた has every word of 褒められた.

@@ -62,7 +62,7 @@ def _is_segment_start(parsed: ParsedText, index: int) -> bool:
         is_inside_noun
         or token.part_of_speech[0] == "接尾辞"
         or is_auxiliary_verb(parsed.tokens, index)
-        or (is_nominal(previous) and is_nominal(token))
+        or ((is_nominal(previous) or previous.surface == "-") and is_nominal(token))
         or ((is_verbal_noun(previous) or is_verb(previous)) and token.dictionary_form == "する")
     )
 
