@@ -13,6 +13,8 @@ import RoundButton from "../common/RoundButton";
 import EntryPhoto from "./EntryPhoto";
 
 const DISMISS_DISTANCE = 120;
+// The gallery's long press, which the viewer does not use, cancels any later pan or pinch.
+const LONG_PRESS_DURATION_MS = 3_600_000;
 
 /** Shows photos full screen. Swipe to page, pinch or double-tap to zoom, pull to close. */
 export default function PhotoViewer({ isVisible, onClose, ...galleryProps }) {
@@ -41,6 +43,7 @@ function PhotoGallery({ photoIds, initialIndex = 0, onClose }) {
         renderItem={renderPhoto}
         initialIndex={initialIndex}
         gap={spacing.lg}
+        longPressDuration={LONG_PRESS_DURATION_MS}
         onIndexChange={setIndex}
         onVerticalPull={handleVerticalPull}
       />
