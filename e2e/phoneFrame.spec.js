@@ -44,3 +44,25 @@ test("narrowing the window to a phone's width removes the frame", async ({ page,
 
   await expect(page.getByRole("tab", { name: "タイムライン" })).toBeVisible();
 });
+
+test.describe("the date sheet", () => {
+  const getDayWheel = (page) => getApp(page).getByRole("combobox", { name: "日" });
+
+  test.beforeEach(async ({ page, openApp }) => {
+    await openApp("/compose?date=2025-08-15");
+    await getApp(page).getByRole("button", { name: /^日付/ }).click();
+    await getDayWheel(page).hover();
+  });
+
+  test("turns a wheel with the mouse wheel", async ({ page }) => {
+    await page.mouse.wheel(0, 100);
+
+    await expect(getDayWheel(page)).toHaveValue("16");
+  });
+
+  test("closes with Escape", async ({ page }) => {
+    await page.keyboard.press("Escape");
+
+    await expect(getApp(page).getByRole("dialog")).toBeHidden();
+  });
+});

@@ -65,6 +65,7 @@ export default function Overlay({
         // Screen readers would stop on the default backdrop, which has no label.
         customBackdrop={
           <Pressable
+            testID={isVisible ? "overlay-backdrop" : undefined}
             aria-hidden
             accessible={false}
             tabIndex={-1}

@@ -16,6 +16,7 @@ import {
   startOfMonth,
   startOfYear
 } from "date-fns";
+import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import AppText from "../../components/common/AppText";
@@ -81,9 +82,10 @@ const COLUMNS = {
   datetime: [...DATE_COLUMNS, ...TIME_COLUMNS]
 };
 
-/** A click on a neighboring row turns the wheel; a transparent select covers the middle row. */
+/** Scrolling or a click on another row turns the wheel. A transparent select covers the middle row. */
 function Wheel({ column, value, maximumDate, onChange }) {
   const styles = useThemedStyles(createStyles);
+  const scrollDistanceRef = useRef(0);
   const { name, suffix = "", separator, digitCount = 1, width, setNumber, getStart } = column;
   const [first, last] = column.getRange(value);
   const selectedNumber = column.getNumber(value);
@@ -97,8 +99,17 @@ function Wheel({ column, value, maximumDate, onChange }) {
     onChange(min([date, maximumDate ?? date]));
   }
 
+  /** A trackpad sends many small deltas, so they add up to one row before the wheel turns. */
+  function handleWheel({ deltaY }) {
+    scrollDistanceRef.current += deltaY;
+    if (Math.abs(scrollDistanceRef.current) < ROW_HEIGHT) return;
+    const number = selectedNumber + Math.sign(scrollDistanceRef.current);
+    scrollDistanceRef.current = 0;
+    if (numbers.includes(number)) selectNumber(number);
+  }
+
   return (
-    <View style={[styles.wheel, { width }]}>
+    <View style={[styles.wheel, { width }]} onWheel={handleWheel}>
       {ROW_OFFSETS.map((offset) => (
         <View key={offset} aria-hidden style={styles.row}>
           {numbers.includes(selectedNumber + offset) && (

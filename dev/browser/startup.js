@@ -44,6 +44,17 @@ function keepCoveredScreenLayout() {
   }`);
 }
 
+/** Escape stands in for Android's back button on the top overlay. */
+function closeOverlayOnEscape() {
+  function handleKeyDown({ key, isComposing }) {
+    // An input method and a system dialog each handle Escape themselves.
+    if (key !== "Escape" || isComposing || document.querySelector("dialog[open]")) return;
+    [...document.querySelectorAll('[data-testid="overlay-backdrop"]')].at(-1)?.click();
+  }
+  // A text field stops the propagation of its key events.
+  document.addEventListener("keydown", handleKeyDown, { capture: true });
+}
+
 export async function startInBrowser(services, RootComponent) {
   // The sign-in popup returns to this page only to pass its URL to the opener.
   if (window.opener && maybeCompleteAuthSession().type === "success") return;
@@ -51,6 +62,7 @@ export async function startInBrowser(services, RootComponent) {
   if (isDesktopWindow()) return showPhoneFrame();
   preloadMascots();
   keepCoveredScreenLayout();
+  closeOverlayOnEscape();
   // No line may start with ー or a small kana.
   addStyleSheet("body { line-break: strict; }");
   const fontScale = localStorage.getItem(FONT_SCALE_KEY);
