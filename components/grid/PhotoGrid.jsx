@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { sizes, spacing } from "../../constants/theme";
 import { useTimelineListRef, useTimelineParams } from "../../hooks/timeline";
 import { buildGridItems } from "../../utils/photoGrid";
+import Button from "../common/Button";
 import PhotoImportButton from "../photoImport/PhotoImportButton";
 import { COMPOSE_BUTTON_CLEARANCE } from "../timeline/ComposeButton";
 import SyncRefreshControl from "../timeline/SyncRefreshControl";
@@ -23,11 +24,21 @@ const renderItem = ({ item, index }) =>
 
 export default function PhotoGrid({ entries, header }) {
   const listRef = useTimelineListRef();
-  const { isFiltered } = useTimelineParams();
+  const { isFiltered, selectMode } = useTimelineParams();
   const items = useMemo(() => buildGridItems(entries), [entries]);
 
-  if (items.length === 0 && isFiltered)
-    return <TimelineMessage pose="searching" title={"あてはまる写真は\nありません"} />;
+  if (items.length === 0 && isFiltered) {
+    return (
+      <TimelineMessage
+        pose="searching"
+        badgeIcon={Images}
+        title={"あてはまる写真は\nありません"}
+        message={"写真のないひとこまは、\nリストで見られます。"}
+      >
+        <Button label="リストで見る" variant="tonal" onPress={() => selectMode("list")} />
+      </TimelineMessage>
+    );
+  }
   if (items.length === 0) {
     return (
       <TimelineMessage

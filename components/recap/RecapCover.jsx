@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import { getYear } from "../../utils/calendar";
 import {
   formatDottedMonthDay,
@@ -12,6 +13,7 @@ import EntryCover from "../entry/EntryCover";
 import PhotoFan from "../photo/PhotoFan";
 
 export default function RecapCover({ month, coverEntries }) {
+  const { isDark } = useTheme();
   const prints = coverEntries.map((entry) => ({
     key: entry.id,
     caption: formatDottedMonthDay(entry.localDate),
@@ -34,7 +36,9 @@ export default function RecapCover({ month, coverEntries }) {
       {prints.length > 0 ? (
         <PhotoFan prints={prints} />
       ) : (
-        <MascotCircle pose="waving" size={168} fill="surface" />
+        <View style={styles.mascot}>
+          <MascotCircle pose="waving" size={168} fill={isDark ? "primaryContainer" : "surface"} />
+        </View>
       )}
     </View>
   );
@@ -42,6 +46,7 @@ export default function RecapCover({ month, coverEntries }) {
 
 const styles = StyleSheet.create({
   cover: { gap: spacing.xs, marginBottom: spacing.xs },
+  mascot: { marginTop: spacing.sm },
   title: {
     flexDirection: "row",
     flexWrap: "wrap",

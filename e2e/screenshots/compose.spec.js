@@ -130,4 +130,8 @@ test("photo limit", async ({ page, account, openApp, captureScreen }) => {
   await choosePhotos(page, buildPhotoFiles(SCENES.slice(0, 2)));
   await expect(page.getByText("写真が100枚になりました")).toBeVisible();
   await captureScreen("compose-photo-limit");
+
+  await clickButton(page, "ひとこま プラスを見る");
+  await expect(page.getByText("保存前の1枚をふくみます")).toBeVisible();
+  await captureScreen("paywall-with-draft");
 });

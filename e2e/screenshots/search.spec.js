@@ -38,6 +38,9 @@ test("search results", async ({ page, context, openApp, captureScreen }) => {
   await submitQuestion(page, "去年の夏、どこに行った？");
   await expect(getAnswerCard(page)).toBeVisible();
   await captureScreen("search-answer");
+  await context.setOffline(true);
+  await captureScreen("search-answer-offline");
+  await context.setOffline(false);
   await submitQuestion(page, "先月、スキーに行った？");
   await expect(getAnswerCard(page)).toBeVisible();
   await captureScreen("search-no-match");

@@ -81,6 +81,10 @@ test("empty states", async ({ page, account, openApp, captureScreen }) => {
   await openApp("/?favorites=only");
   await expect(page.getByText("0件")).toBeVisible();
   await captureScreen("timeline-no-favorites");
+
+  await openApp("/?mode=grid&tag=秋");
+  await expect(page.getByText(/あてはまる写真は/)).toBeVisible();
+  await captureScreen("timeline-grid-no-matches");
 });
 
 test("loading and restoring", async ({ page, account, openApp, captureScreen }) => {
@@ -170,6 +174,19 @@ test("recap", async ({ page, account, openApp, captureScreen }) => {
   await openApp("/recap/2026-08");
   await waitForPhoto(page, /8月のお気に入り/);
   await captureScreen("recap");
+});
+
+test("recap without a favorite", async ({ page, account, openApp, captureScreen }) => {
+  await createSampleEntries(account, ["osmanthus", "lateSummer", "shavedIce", "hydrangea"]);
+  for (const [name, month] of [
+    ["recap-no-favorite", "2026-08"],
+    ["recap-one-entry", "2026-06"],
+    ["recap-no-photo", "2026-09"]
+  ]) {
+    await openApp(`/recap/${month}`);
+    await expect(page.getByRole("button", { name: /月のひとこまから/ })).toBeVisible();
+    await captureScreen(name);
+  }
 });
 
 for (const [name, route, title] of [

@@ -46,3 +46,13 @@ test("a diary without photos shows the empty state", async () => {
 
   expect(screen.getByText("写真はまだありません")).toBeOnTheScreen();
 });
+
+test("a filter whose matches have no photo links to them in the list", async () => {
+  const noteEntry = buildEntryOn("2026-09-24", { note: "金木犀の香り", tags: ["秋"] });
+  await renderRouteToday("/?mode=grid&tag=秋", { entries: [cakeEntry, noteEntry] });
+
+  await pressControl("リストで見る");
+
+  expect(screen).toHaveSearchParams({ mode: "list", tag: "秋" });
+  expect(screen.getByText("金木犀の香り")).toBeOnTheScreen();
+});
