@@ -15,6 +15,11 @@ function createPhoneProject(displayName, platform, directories) {
     testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.js`),
     setupFiles: ["./test/setup.js"],
     modulePathIgnorePatterns,
+    moduleNameMapper: {
+      "^@expo/ui/jetpack-compose$": "<rootDir>/test/fakes/jetpackCompose.js",
+      // Metro bundles this `react-native` entry. The package's `main` has the outdated JSX transform.
+      "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src"
+    },
     transform: {
       "\\.[jt]sx?$": ["babel-jest", { caller }],
       // Lucide ships its icons as ES modules.
