@@ -48,6 +48,21 @@ describe("settings", () => {
     expect(services.reminders.getScheduledTimes()).toEqual(expectedTimes);
   });
 
+  test("stays off when switched off while its schedule is renewed", async () => {
+    const reminders = createFakeReminders();
+    const { scheduleReminder } = reminders;
+    reminders.scheduleReminder = (time) =>
+      new Promise((resolve) => setTimeout(() => resolve(scheduleReminder(time)), 1000));
+    await renderRoute("/settings", { services: { reminders } });
+    await pressControl(SWITCH_LABEL, "switch");
+    await advanceTime(1500);
+
+    await pressControl(SWITCH_LABEL, "switch");
+    await advanceTime(1500);
+
+    expect(reminders.getScheduledTimes()).toEqual([]);
+  });
+
   test("reschedules when the time changes after a relaunch", async () => {
     const { relaunchApp } = await renderRoute("/settings");
     await pressControl(SWITCH_LABEL, "switch");
