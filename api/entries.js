@@ -16,12 +16,13 @@ export function listEntryChanges(apiClient, cursor, { signal }) {
  * @returns {Promise<Entry>} the merged entry.
  */
 export function putEntry(apiClient, entry, { signal }) {
-  const { note, occurredAt, utcOffsetMinutes, placeName, photoIds, isFavorite } = entry;
+  const { note, occurredAt, utcOffsetMinutes, placeName, isFavorite } = entry;
+  const photos = { photoIds: entry.photoIds, removedPhotoIds: entry.removedPhotoIds };
   const stamps = { ...entry.stamps, deletion: undefined };
   const tags = stamps.tags ? entry.tags : undefined;
   return apiClient.sendRequest("put", "/entries/{entry_id}", {
     params: { path: { entry_id: entry.id } },
-    body: { note, occurredAt, utcOffsetMinutes, placeName, photoIds, isFavorite, tags, stamps },
+    body: { note, occurredAt, utcOffsetMinutes, placeName, ...photos, isFavorite, tags, stamps },
     signal
   });
 }

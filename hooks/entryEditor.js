@@ -30,6 +30,17 @@ function removeMissingPhotos(draft, photoFiles) {
     .reduce((result, { id }) => removeDraftPhoto(result, id), draft);
 }
 
+/** Edited photos keep their base list, so that another phone's addition is not read as a removal. */
+function rebaseUneditedFields(draft, entry) {
+  if (!entry || !draft.edits.photoIds) return rebaseDraft(draft, entry);
+  return rebaseDraft(draft, { ...entry, photoIds: draft.baseFields.photoIds });
+}
+
+function listRemovedPhotoIds(draft) {
+  const { photoIds } = getDraftFields(draft);
+  return draft.baseFields.photoIds.filter((photoId) => !photoIds.includes(photoId));
+}
+
 /** Returns the draft, based on the latest copy of its entry, and a function that updates it. */
 function useDraftState({ entry, date, storedDraft }) {
   const { crypto } = useServices();
@@ -40,9 +51,12 @@ function useDraftState({ entry, date, storedDraft }) {
     return createNewDraft({ entryId: crypto.generateId(), now: new Date(), date });
   });
   const savedEntry = useEntry(state.entryId).entry;
-  const draft = useMemo(() => rebaseDraft(state, savedEntry), [state, savedEntry]);
+  const draft = useMemo(() => rebaseUneditedFields(state, savedEntry), [state, savedEntry]);
 
-  return [draft, (update) => setState((current) => update(rebaseDraft(current, savedEntry)))];
+  return [
+    draft,
+    (update) => setState((current) => update(rebaseUneditedFields(current, savedEntry)))
+  ];
 }
 
 /** The state and actions of Compose, starting from storedDraft, else entry, else a new entry. */
@@ -74,9 +88,10 @@ export function useEntryEditor({ entry, date, storedDraft }) {
     }
     setIsSaving(true);
     const changes = isSaved ? getChangedFields(draft) : getInitialFields(draft);
+    const removedPhotoIds = listRemovedPhotoIds(draft);
     try {
       await entryActions.saveEntry(
-        { id: draft.entryId, ...buildEntryFields(changes) },
+        { id: draft.entryId, ...buildEntryFields(changes), removedPhotoIds },
         draft.newPhotos.map(buildPhotoRecord)
       );
     } catch {

@@ -15,6 +15,12 @@ function getPartitionPrefix(entry) {
     : `${PARTITION_PREFIX}month/${entry.occurredAt.slice(0, 7)}/`;
 }
 
+/** Adds the properties that a stored entry can lack. */
+function upgradeEntry(entry) {
+  entry.removedPhotoIds ??= [];
+  entry.photoDestinations ??= {};
+}
+
 /** Opens the phone's copy of the server's entries. */
 export async function openEntryCache(userStorage) {
   const mutex = new Mutex();
@@ -55,6 +61,7 @@ export async function openEntryCache(userStorage) {
   async function loadEntries(onPartitionLoaded) {
     for (const name of storedNames.sort().reverse()) {
       const entries = (await readPartition(name)) ?? [];
+      entries.forEach(upgradeEntry);
       partitions.set(name, entries);
       entries.forEach((entry) => indexEntry(entry, name));
       onPartitionLoaded(entries.map((entry) => entry.id));

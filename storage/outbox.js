@@ -20,6 +20,17 @@ const OUTBOX_PREFIX = "outbox/";
  *   PendingPhoto
  */
 
+/** A change stored without removedPhotoIds removed each photo that it holds but does not list. */
+function upgradeItem(item) {
+  const entry = item.change?.entry;
+  if (!entry || entry.removedPhotoIds) return item;
+  const removedPhotoIds = [...entry.uploadedPhotos, ...item.photos]
+    .map((photo) => photo.id)
+    .filter((photoId) => !entry.photoIds.includes(photoId));
+  const upgradedEntry = { ...entry, removedPhotoIds, photoDestinations: {} };
+  return { ...item, change: { ...item.change, entry: upgradedEntry } };
+}
+
 export async function openOutbox(userStorage) {
   /** @type {Map<string, OutboxItem>} */
   const itemsByEntryId = new Map();
@@ -31,7 +42,7 @@ export async function openOutbox(userStorage) {
   async function loadItem(entryId) {
     try {
       const item = await userStorage.getValue(OUTBOX_PREFIX + entryId);
-      itemsByEntryId.set(item.entryId, item);
+      itemsByEntryId.set(item.entryId, upgradeItem(item));
     } catch (error) {
       // The value stays stored. The next launch, or a change of the entry, reads it again.
       unreadableEntryIds.add(entryId);
@@ -41,6 +52,11 @@ export async function openOutbox(userStorage) {
   const storedNames = await userStorage.listNames(OUTBOX_PREFIX);
   await Promise.all(storedNames.map((name) => loadItem(name.slice(OUTBOX_PREFIX.length))));
 
+  async function readItem(entryId) {
+    if (unreadableEntryIds.delete(entryId)) await loadItem(entryId);
+    return itemsByEntryId.get(entryId) ?? { entryId, change: null, photos: [] };
+  }
+
   return {
     getItem: (entryId) => itemsByEntryId.get(entryId),
     listItems,
@@ -48,10 +64,10 @@ export async function openOutbox(userStorage) {
 
     /** Runs callback with the entry's item, or an empty one, while no other callback runs. */
     lockItem: (entryId, callback) =>
-      mutex.runExclusive(async () => {
-        if (unreadableEntryIds.delete(entryId)) await loadItem(entryId);
-        return callback(itemsByEntryId.get(entryId) ?? { entryId, change: null, photos: [] });
-      }),
+      mutex.runExclusive(async () => callback(await readItem(entryId))),
+
+    /** Resolves another entry's item, or an empty one. Call inside lockItem. */
+    readItem,
 
     /** Runs callback with all items, while no other callback runs. */
     lockItems: (callback) => mutex.runExclusive(() => callback(listItems())),

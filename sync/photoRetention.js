@@ -1,7 +1,6 @@
 import { loadRetainedPhotos, storeRetainedPhotos } from "../storage/retainedPhotos";
-import { isEntryEmpty } from "../utils/entryRules";
 import { addPhotos, includesPhoto, isPhotoAwaited, isPhotoUploaded } from "./photoLists";
-import { hasServerContent, stampPhotoRemoval } from "./stamps";
+import { hasServerContent, removePhoto } from "./stamps";
 
 // Exceeds the server's 12 hours for uploaded photos, also when the phone's clock moves by days.
 export const RETENTION_MS = 3 * 24 * 60 * 60 * 1000;
@@ -30,17 +29,22 @@ export function createPhotoRetention(context) {
   }
 
   async function queueRemoval(item, serverEntry, photoId) {
-    const mutationId = generateId();
-    const entry = stampPhotoRemoval(serverEntry, photoId, mutationId);
-    if (item.change || isEntryEmpty(entry)) return;
-    await outbox.putItem({ ...item, change: { mutationId, entry } });
+    if (item.change) return;
+    const change = { mutationId: generateId(), entry: removePhoto(serverEntry, photoId) };
+    await outbox.putItem({ ...item, change });
     view.refreshEntries([item.entryId]);
+  }
+
+  /** Returns entryId, or the id of the entry to which merges have moved the photo from it. */
+  function resolveEntryId(entryId, photoId) {
+    const destinationId = cache.getEntry(entryId)?.photoDestinations[photoId];
+    return destinationId ? resolveEntryId(destinationId, photoId) : entryId;
   }
 
   /** Resolves the record to keep, or null. */
   async function reconcileRecord(record, item) {
     const { photo, expiresAt } = record;
-    const serverEntry = cache.getEntry(record.entryId);
+    const serverEntry = cache.getEntry(item.entryId);
     if (!serverEntry || includesPhoto(item.photos, photo.id)) return record;
 
     if (isPhotoUploaded(serverEntry, photo.id)) {
@@ -62,7 +66,8 @@ export function createPhotoRetention(context) {
     const records = await loadRetainedPhotos(userStorage);
     const results = [];
     for (const record of records) {
-      results.push(await outbox.lockItem(record.entryId, (item) => reconcileRecord(record, item)));
+      const entryId = resolveEntryId(record.entryId, record.photo.id);
+      results.push(await outbox.lockItem(entryId, (item) => reconcileRecord(record, item)));
     }
     if (results.every((result, index) => result === records[index])) return;
     await storeRetainedPhotos(userStorage, results.filter(Boolean));

@@ -6,6 +6,22 @@ export function createServerChanges(context) {
   const { photoStorage, cache, outbox, transfers, view, generateId } = context;
   const { retainPhotos, reconcileRetainedPhotos } = createPhotoRetention(context);
 
+  /** Queues each of photos that a merge moved out of serverEntry for its destination entry. */
+  async function queueMovedPhotos({ photoDestinations }, photos) {
+    for (const photo of photos.filter(({ id }) => id in photoDestinations)) {
+      const item = await outbox.readItem(photoDestinations[photo.id]);
+      await outbox.putItem({ ...item, photos: addPhotos(item.photos, [photo]) });
+    }
+  }
+
+  /** Also refreshes the entries to which photos have moved from those of entryIds. */
+  function refreshEntries(entryIds) {
+    const destinationIds = entryIds.flatMap((entryId) =>
+      Object.values(cache.getEntry(entryId)?.photoDestinations ?? {})
+    );
+    view.refreshEntries([...entryIds, ...destinationIds]);
+  }
+
   /** Removes the pending photos that the server has received or no longer lists. */
   async function prunePhotos(item) {
     const serverEntry = cache.getEntry(item.entryId);
@@ -15,6 +31,7 @@ export function createServerChanges(context) {
 
     const uploadedPhotos = item.photos.filter(({ id }) => isPhotoUploaded(serverEntry, id));
     const unlistedPhotos = item.photos.filter(({ id }) => !serverEntry.photoIds.includes(id));
+    await queueMovedPhotos(serverEntry, unlistedPhotos);
     await retainPhotos(serverEntry, unlistedPhotos);
     await outbox.putItem({ ...item, photos });
     [...uploadedPhotos, ...unlistedPhotos].forEach(({ id }) => transfers.setStatus(id, null));
@@ -25,7 +42,8 @@ export function createServerChanges(context) {
   async function recoverPhotos(sentEntry, serverEntry) {
     const photos = [];
     for (const photo of sentEntry.uploadedPhotos) {
-      if (!isPhotoAwaited(serverEntry, photo.id)) continue;
+      const isMoved = photo.id in serverEntry.photoDestinations;
+      if (!isMoved && !isPhotoAwaited(serverEntry, photo.id)) continue;
       if (await photoStorage.restoreFromCache(photo.id)) photos.push(photo);
     }
     return photos;
@@ -52,13 +70,15 @@ export function createServerChanges(context) {
         await prunePhotos(acknowledgedItem);
       });
     } finally {
-      view.refreshEntries([serverEntry.id]);
+      refreshEntries([serverEntry.id]);
     }
   }
 
   /** After the server was restored from a backup, queues every entry that this phone holds. */
   async function requeueCachedEntries() {
     for (const entry of cache.listEntries()) {
+      // The tombstone of an entry that a merge emptied has no deletion to send.
+      if (entry.deletedAt && !entry.stamps.deletion) continue;
       await outbox.lockItem(entry.id, async (item) => {
         if (item.change) return;
         await outbox.putItem({ ...item, change: { mutationId: generateId(), entry } });
@@ -83,7 +103,7 @@ export function createServerChanges(context) {
       }
     } finally {
       const prunedItems = previousItems.filter((item) => outbox.getItem(item.entryId) !== item);
-      view.refreshEntries([
+      refreshEntries([
         ...changedEntries.map((entry) => entry.id),
         ...prunedItems.map((item) => item.entryId)
       ]);

@@ -1,11 +1,13 @@
 // The server keeps the value with the latest stamp, per field. These functions stamp local changes.
 
+import { MAX_PHOTOS_PER_ENTRY } from "../constants/limits";
+
 /** The entry properties that each stamp covers. */
 const PROPERTIES_BY_STAMP = {
   note: ["note"],
   occurredAt: ["occurredAt", "utcOffsetMinutes"],
   placeName: ["placeName"],
-  photoIds: ["photoIds"],
+  photoIds: ["photoIds", "removedPhotoIds"],
   isFavorite: ["isFavorite"],
   tags: ["tags"]
 };
@@ -25,6 +27,8 @@ function createBlankEntry(id, timestamp) {
     utcOffsetMinutes: 0,
     placeName: null,
     photoIds: [],
+    removedPhotoIds: [],
+    photoDestinations: {},
     uploadedPhotos: [],
     tags: [],
     tagSource: "ai",
@@ -41,6 +45,19 @@ function isPropertyChanged(property, previousEntry, entry) {
 }
 
 /**
+ * A photo of entry that is in neither list came from another phone during the edit, and stays. If it
+ * exceeds MAX_PHOTOS_PER_ENTRY, only this copy omits it, and the server's merge keeps it.
+ */
+function applyPhotoEdit(entry, { photoIds = entry.photoIds, removedPhotoIds = [] }) {
+  return {
+    photoIds: [...new Set([...photoIds, ...entry.photoIds])]
+      .filter((photoId) => !removedPhotoIds.includes(photoId))
+      .slice(0, MAX_PHOTOS_PER_ENTRY),
+    removedPhotoIds: [...new Set([...entry.removedPhotoIds, ...removedPhotoIds])]
+  };
+}
+
+/**
  * Applies fields to currentEntry and stamps those whose value differs. A new or restored entry
  * gets every stamp except the one for tags, which marks tags as edited by the user.
  *
@@ -54,6 +71,7 @@ export function stampEdit(currentEntry, fields, mutation) {
   for (const property of EDITABLE_PROPERTIES) {
     if (fields[property] !== undefined) entry[property] = fields[property];
   }
+  Object.assign(entry, applyPhotoEdit(previousEntry, fields));
 
   const isCreated = !currentEntry || Boolean(currentEntry.deletedAt);
   const stampNames = Object.keys(PROPERTIES_BY_STAMP).filter(
@@ -76,11 +94,9 @@ export function stampDeletion(entry, mutation) {
   return { ...entry, deletedAt, stamps: { ...entry.stamps, deletion } };
 }
 
-/** Removes photoId with the lowest stamp that takes effect, so that a user's photo edit wins. */
-export function stampPhotoRemoval(entry, photoId, mutationId) {
-  const stamp = createStamp({ now: 0, mutationId }, [entry.stamps.photoIds]);
-  const photoIds = entry.photoIds.filter((id) => id !== photoId);
-  return { ...entry, photoIds, stamps: { ...entry.stamps, photoIds: stamp } };
+/** Changes no stamp, so that it neither restores a deleted entry nor outranks a user's order. */
+export function removePhoto(entry, photoId) {
+  return { ...entry, ...applyPhotoEdit(entry, { removedPhotoIds: [photoId] }) };
 }
 
 /** False for the tombstone of an entry that the server has purged or never received. */

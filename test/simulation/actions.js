@@ -1,3 +1,4 @@
+import { MAX_PHOTOS_PER_ENTRY } from "../../constants/limits";
 import { SimulatedWriteError } from "./phone";
 
 const FIRST_DAY = Date.parse("2024-01-01T00:00:00Z");
@@ -16,18 +17,20 @@ function listEditableEntries({ phone, fixedEntryIds }) {
 /** Runs changeEntry and describes it for the oracle, with what the phone showed just before it. */
 async function observeAction({ phone }, entryId, changeEntry) {
   const { entryStore } = phone.diary;
-  const shownStamps = entryStore.getEntry(entryId)?.stamps ?? {};
+  const shownEntry = entryStore.getEntry(entryId) ?? { stamps: {}, photoIds: [] };
+  const { stamps: shownStamps, photoIds: shownPhotoIds } = shownEntry;
   await changeEntry(entryStore);
   const { change } = entryStore.listOutboxItems().find((item) => item.entryId === entryId);
   const { mutationId } = change;
-  return { entryId, mutationId, clockTime: phone.getNow(), shownStamps };
+  return { entryId, mutationId, clockTime: phone.getNow(), shownStamps, shownPhotoIds };
 }
 
-async function saveEntry(context, entryId, changedValues, newPhotos) {
+async function saveEntry(context, entryId, fields, newPhotos = []) {
   const action = await observeAction(context, entryId, (entryStore) =>
-    entryStore.saveEntry({ id: entryId, ...changedValues }, newPhotos)
+    entryStore.saveEntry({ id: entryId, ...fields }, newPhotos)
   );
-  context.oracle.recordSave(action, changedValues);
+  const addedPhotoIds = newPhotos.map((photo) => photo.id);
+  context.oracle.recordSave(action, { ...fields, addedPhotoIds });
 }
 
 function takePhotos({ phone, random }, photoCount) {
@@ -64,17 +67,42 @@ async function editEntry(context, entry) {
   await saveEntry(context, entry.id, changedValues);
 }
 
-/** Reverses the photos, removes one at random, and adds one at random or if nothing else changes. */
-async function changePhotos(context, entry) {
+/** Reverses the photos of entry, removes some, and adds at least minAddedCount. */
+async function changePhotos(context, entry, minAddedCount = 0) {
   const { random } = context;
-  const keptIds = [...entry.photoIds].reverse().slice(random.drawInteger(2));
-  const shouldAddPhoto =
-    keptIds.join() === entry.photoIds.join() ||
-    (keptIds.length === 0 && entry.note === "") ||
-    (keptIds.length < 4 && random.drawBoolean(0.4));
-  const photos = await takePhotos(context, shouldAddPhoto ? 1 : 0);
+  const reversedIds = entry.photoIds.toReversed();
+  const keptIds = reversedIds
+    .slice(random.drawItem([0, 0, 1, 1, 2]))
+    .slice(0, MAX_PHOTOS_PER_ENTRY - minAddedCount);
+  const removedPhotoIds = reversedIds.filter((photoId) => !keptIds.includes(photoId));
+  const needsPhoto =
+    keptIds.join() === entry.photoIds.join() || (keptIds.length === 0 && entry.note === "");
+  const addedCount = Math.max(minAddedCount, Number(needsPhoto), random.drawItem([0, 0, 0, 1, 3]));
+  const freeSlotCount = MAX_PHOTOS_PER_ENTRY - keptIds.length;
+  const photos = await takePhotos(context, Math.min(addedCount, freeSlotCount));
   const photoIds = [...keptIds, ...photos.map((photo) => photo.id)];
-  await saveEntry(context, entry.id, { photoIds }, photos);
+  await saveEntry(context, entry.id, { photoIds, removedPhotoIds }, photos);
+}
+
+/** The editor opens before a sync, so its list lacks the changes that the sync pulls. */
+async function changePhotosInStaleEditor(context, entry) {
+  const { phone } = context;
+  await phone.requestSync();
+  await phone.waitForWrites();
+  if (phone.diary.entryStore.getEntry(entry.id)) await changePhotos(context, entry, 1);
+}
+
+/** Keeps only the note or one photo, so that two such edits can leave an entry with neither. */
+async function reduceContent(context, entry) {
+  const parts = entry.note === "" ? entry.photoIds : [entry.note, ...entry.photoIds];
+  if (parts.length < 2) return;
+  const keptPart = context.random.drawItem(parts);
+  const photoIds = entry.photoIds.filter((photoId) => photoId === keptPart);
+  const removedPhotoIds = entry.photoIds.filter((photoId) => photoId !== keptPart);
+  await saveEntry(context, entry.id, {
+    ...(entry.note !== "" && entry.note !== keptPart && { note: "" }),
+    ...(removedPhotoIds.length > 0 && { photoIds, removedPhotoIds })
+  });
 }
 
 async function deleteEntry(context, { id }) {
@@ -118,6 +146,8 @@ const WEIGHTED_ACTIONS = [
   [8, withRandomEntry(editEntry)],
   [4, withRandomEntry(editDuringSync)],
   [6, withRandomEntry(changePhotos)],
+  [3, withRandomEntry(changePhotosInStaleEditor)],
+  [4, withRandomEntry(reduceContent)],
   [2, withRandomEntry(deleteEntry)],
   [12, ({ phone }) => phone.requestSync()],
   [5, startSync],

@@ -15,6 +15,8 @@ function compareEdits(first, second) {
  */
 export function createOracle() {
   const edits = [];
+  const entryIdsByAddedPhotoId = new Map();
+  const removedIds = new Set();
 
   function findEdit(field, stamp) {
     return edits.find((edit) => edit.field === field && edit.mutationId === stamp?.mutationId);
@@ -32,19 +34,34 @@ export function createOracle() {
     return edits.filter((edit) => edit.entryId === entryId).sort(compareEdits);
   }
 
-  function predictEntry(entryId) {
-    const values = {};
-    let isDeleted = true;
-    for (const { field, value } of listEdits(entryId)) {
-      if (field !== DELETION) values[field] = value;
-      if (field === DELETION || RESTORING_FIELDS.includes(field)) isDeleted = field === DELETION;
-    }
-    return isDeleted ? [] : [{ id: entryId, ...values }];
+  function findLatestEdit(entryId, fields) {
+    return listEdits(entryId).findLast((edit) => fields.includes(edit.field));
   }
 
+  function isEntryDeleted(entryId) {
+    return findLatestEdit(entryId, [DELETION, ...RESTORING_FIELDS])?.field === DELETION;
+  }
+
+  /** Returns the id, and the latest value of each field that a user has edited. */
+  function predictEntry(entryId) {
+    const fieldEdits = listEdits(entryId).filter((edit) => edit.field !== DELETION);
+    const values = Object.fromEntries(fieldEdits.map(({ field, value }) => [field, value]));
+    return { id: entryId, ...values };
+  }
+
+  /** A merge can move a photo, so these are its first entry and each one that showed it. */
+  function listPhotoEntryIds(photoId) {
+    const showingEdits = edits.filter((edit) => edit.shownPhotoIds.includes(photoId));
+    return [entryIdsByAddedPhotoId.get(photoId), ...showingEdits.map((edit) => edit.entryId)];
+  }
+
+  const listPhotoIds = () => [...entryIdsByAddedPhotoId.keys()];
+
   return {
-    /** action is { entryId, mutationId, clockTime, shownStamps }. */
-    recordSave(action, changedValues) {
+    /** action is { entryId, mutationId, clockTime, shownStamps, shownPhotoIds }. */
+    recordSave(action, { addedPhotoIds, removedPhotoIds = [], ...changedValues }) {
+      addedPhotoIds.forEach((photoId) => entryIdsByAddedPhotoId.set(photoId, action.entryId));
+      removedPhotoIds.forEach((photoId) => removedIds.add(photoId));
       for (const [field, value] of Object.entries(changedValues)) {
         recordEdit({ ...action, field, value }, [field, DELETION]);
       }
@@ -54,19 +71,36 @@ export function createOracle() {
       recordEdit({ ...action, field: DELETION }, Object.keys(action.shownStamps));
     },
 
-    /** Returns the id and the latest value of each field, for the entries that are not deleted. */
-    predictEntries: () => [...new Set(edits.map((edit) => edit.entryId))].flatMap(predictEntry),
+    /** Predicts the entries that a user has edited and that are not deleted. */
+    predictEntries: () =>
+      [...new Set(edits.map((edit) => edit.entryId))]
+        .filter((entryId) => !isEntryDeleted(entryId))
+        .map(predictEntry),
 
-    listPhotoIds: () => [
-      ...new Set(edits.flatMap(({ field, value }) => (field === "photoIds" ? value : [])))
-    ],
+    /**
+     * Returns the photos that no user removed, and whose entry is not deleted. With
+     * isNearPhotoLimit, it also omits those of a restored entry, which may no longer fit the plan.
+     */
+    predictKeptPhotoIds({ isNearPhotoLimit }) {
+      const hasDeletion = (entryId) => findLatestEdit(entryId, [DELETION]) !== undefined;
+      const canLosePhotos = isNearPhotoLimit ? hasDeletion : isEntryDeleted;
+      return listPhotoIds().filter(
+        (photoId) => !removedIds.has(photoId) && !listPhotoEntryIds(photoId).some(canLosePhotos)
+      );
+    },
 
-    /** Whether a later deletion or edit removed the photo, even if another edit listed it again. */
-    wasPhotoRemoved(entryId, photoId) {
-      const listings = listEdits(entryId)
-        .filter((edit) => ["photoIds", DELETION].includes(edit.field))
-        .map(({ value = [] }) => value.includes(photoId));
-      return listings.includes(false, listings.indexOf(true));
-    }
+    /** A cleared note can return once the entry has none of the photos shown at the clearing. */
+    listAllowedNotes({ id, photoIds }) {
+      const noteEdits = listEdits(id).filter((edit) => edit.field === "note");
+      const { value = "", shownPhotoIds = [] } = noteEdits.at(-1) ?? {};
+      const hasContent =
+        value !== "" || shownPhotoIds.some((shownId) => photoIds.includes(shownId));
+      return hasContent ? [value] : [value, ...noteEdits.map((edit) => edit.value)];
+    },
+
+    predictEntry,
+    isEntryDeleted,
+    isPhotoRemoved: (photoId) => removedIds.has(photoId),
+    listPhotoIds
   };
 }

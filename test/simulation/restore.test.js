@@ -1,10 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import { createFaultyNetwork } from "./network";
-import { disableBackoffTimers, startPhone } from "./phone";
-import { createRandom } from "./random";
+import { disableBackoffTimers } from "./phone";
 import { createAccount, startServer } from "./server";
-import { syncUntilUnchanged } from "./simulation";
+import { startReliablePhones, syncUntilUnchanged } from "./simulation";
 
 const [unchangedId, editedId, deletedId, createdId, unsentId] = Array.from({ length: 5 }, () =>
   randomUUID()
@@ -23,20 +21,6 @@ let serverEntries;
 
 const indexNotes = (entries) => Object.fromEntries(entries.map(({ id, note }) => [id, note]));
 
-function startReliablePhone(name) {
-  const random = createRandom(name);
-  const network = createFaultyNetwork({ random });
-  const { baseUrl } = server;
-  return startPhone({
-    name,
-    baseUrl,
-    session: account.session,
-    network,
-    random,
-    getTrueTime: Date.now
-  });
-}
-
 async function createEntryWithPhoto(phone, id, note) {
   const photo = await phone.takePhoto(randomUUID());
   await phone.diary.entryStore.saveEntry({ id, note, photoIds: [photo.id] }, [photo]);
@@ -52,7 +36,7 @@ beforeAll(async () => {
   disableBackoffTimers();
   server = await startServer();
   account = await createAccount(server.baseUrl);
-  phones = await Promise.all(["A", "B"].map(startReliablePhone));
+  phones = await startReliablePhones(server.baseUrl, account.session);
   const [firstPhone, secondPhone] = phones;
   await createEntryWithPhoto(firstPhone, unchangedId, EXPECTED_NOTES[unchangedId]);
   await createEntryWithPhoto(firstPhone, editedId, "ランチ");

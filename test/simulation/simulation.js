@@ -11,6 +11,17 @@ const START_TIME = Date.parse("2025-01-01T00:00:00Z");
 // 96 photos, four below the free plan's limit.
 const NEAR_LIMIT_ENTRY_COUNT = 24;
 
+/** Starts two phones of one account, with correct clocks and without faults. */
+export function startReliablePhones(baseUrl, session) {
+  return Promise.all(
+    ["A", "B"].map((name) => {
+      const random = createRandom(name);
+      const network = createFaultyNetwork({ random });
+      return startPhone({ name, baseUrl, session, network, random, getTrueTime: Date.now });
+    })
+  );
+}
+
 /** Syncs without faults. Each pass lets every phone react to the changes of the previous pass. */
 async function drainOutboxes(phones) {
   for (const { network } of phones) Object.assign(network, { isConnected: true, hasFaults: false });

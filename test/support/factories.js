@@ -50,6 +50,8 @@ export function buildEntry(overrides = {}) {
     utcOffsetMinutes,
     placeName: null,
     photoIds: [],
+    removedPhotoIds: [],
+    photoDestinations: {},
     uploadedPhotos: (overrides.photoIds ?? []).map((id) => buildPhoto({ id })),
     tags: [],
     tagSource: "ai",

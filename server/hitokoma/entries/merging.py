@@ -1,4 +1,4 @@
-"""Merges copies of an entry field by field. The result does not depend on their order."""
+"""Merges copies of an entry field by field, and their photos as sets of additions and removals."""
 
 from collections.abc import Mapping
 from dataclasses import dataclass, field, replace
@@ -11,7 +11,8 @@ ATTRIBUTES_BY_STAMP_NAME = {
     "note": ("note",),
     "occurredAt": ("occurred_at", "utc_offset_minutes"),
     "placeName": ("place_name",),
-    "photoIds": ("photo_ids",),
+    # This stamp decides only the order of the photos.
+    "photoIds": (),
     "tags": ("tags",),
     "isFavorite": ("is_favorite",),
     DELETION_STAMP: (),
@@ -31,13 +32,14 @@ class Stamp(NamedTuple):
 
 @dataclass(frozen=True, kw_only=True)
 class EntryCopy:
-    """One holder's state of an entry. Merging ignores a value that has no stamp."""
+    """One holder's state of an entry. Except for photos, merging ignores an unstamped value."""
 
     note: str = ""
     occurred_at: datetime = datetime(1970, 1, 1, tzinfo=UTC)
     utc_offset_minutes: int = 0
     place_name: str | None = None
     photo_ids: tuple[UUID, ...] = ()
+    removed_photo_ids: frozenset[UUID] = frozenset()
     tags: tuple[str, ...] = ()
     is_favorite: bool = False
     stamps: Mapping[str, Stamp] = field(default_factory=dict)
@@ -70,4 +72,17 @@ def merge_copies(stored: EntryCopy, incoming: EntryCopy) -> EntryCopy:
         for name in newer_stamps
         for attribute in ATTRIBUTES_BY_STAMP_NAME[name]
     }
-    return replace(stored, **newer_values, stamps={**stored.stamps, **newer_stamps})
+    later, earlier = (incoming, stored) if "photoIds" in newer_stamps else (stored, incoming)
+    listed_ids = dict.fromkeys(later.photo_ids + earlier.photo_ids)
+    removed_ids = stored.removed_photo_ids | incoming.removed_photo_ids
+    merged = replace(
+        stored,
+        **newer_values,
+        photo_ids=tuple(photo_id for photo_id in listed_ids if photo_id not in removed_ids),
+        removed_photo_ids=removed_ids,
+        stamps={**stored.stamps, **newer_stamps},
+    )
+    # One copy cleared the note and the other removed the photos. Neither deleted the entry.
+    if merged.is_empty:
+        return replace(merged, note=stored.note if stored.note.strip() else incoming.note)
+    return merged

@@ -59,6 +59,10 @@ class Entry(Model):
     occurred_at: Mapped[datetime]
     utc_offset_minutes: Mapped[int]
     photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    # Kept permanently, so that a stale copy cannot list these photos again.
+    removed_photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    # By photo id, the id of the overflow entry to which a merge moved the photo.
+    photo_destinations: Mapped[dict[str, str]] = mapped_column(JSONB, default=dict)
     # The width and height of each uploaded photo by id, so that a response needs no photo query.
     photo_dimensions: Mapped[dict[str, dict[str, int]]] = mapped_column(JSONB, default=dict)
     is_favorite: Mapped[bool]
@@ -89,6 +93,7 @@ class Entry(Model):
             utc_offset_minutes=self.utc_offset_minutes,
             place_name=text.place_name,
             photo_ids=tuple(self.photo_ids),
+            removed_photo_ids=frozenset(self.removed_photo_ids),
             tags=text.tags,
             is_favorite=self.is_favorite,
             stamps={
@@ -98,15 +103,22 @@ class Entry(Model):
         )
 
     def write_copy(self, cipher: Cipher, copy: EntryCopy) -> None:
+        """Overwrite the entry. A photo that was removed stays removed unless copy lists it."""
         self.write_text(cipher, EntryText(copy.note, copy.place_name, copy.tags))
         self.occurred_at = copy.occurred_at
         self.utc_offset_minutes = copy.utc_offset_minutes
         self.photo_ids = list(copy.photo_ids)
+        removed_ids = copy.removed_photo_ids.union(self.removed_photo_ids or ())
+        self.removed_photo_ids = sorted(removed_ids.difference(copy.photo_ids))
         self.is_favorite = copy.is_favorite
         self.stamps = {
             name: {"updatedAt": stamp.updated_at, "mutationId": str(stamp.mutation_id)}
             for name, stamp in copy.stamps.items()
         }
+
+    def remove_photo(self, photo_id: UUID) -> None:
+        self.photo_ids = [listed_id for listed_id in self.photo_ids if listed_id != photo_id]
+        self.removed_photo_ids = [*self.removed_photo_ids, photo_id]
 
     def record_uploaded_photo(self, photo: Photo) -> None:
         dimensions = {"width": photo.width, "height": photo.height}

@@ -31,9 +31,10 @@ def purge_entry(job: Job, now: datetime) -> None:
     entry = db.session.get_one(Entry, (user.id, UUID(job.payload["entry_id"])))
     if entry.deleted_at is not None and entry.deleted_at <= cutoff_time:
         cipher = get_user_cipher(user)
-        deletion = entry.read_copy(cipher).stamps[DELETION_STAMP]
+        stamps = entry.read_copy(cipher).stamps
         # The erased fields lose their stamps, so a restoring copy supplies all of its values.
-        entry.write_copy(cipher, EntryCopy(stamps={DELETION_STAMP: deletion}))
+        kept_stamps = {name: stamp for name, stamp in stamps.items() if name == DELETION_STAMP}
+        entry.write_copy(cipher, EntryCopy(stamps=kept_stamps))
         entry.tag_source = TagSource.AI
     purged_photos = mark_deleted_photos_purged(entry, cutoff_time)
     # Committed first, so that a crash cannot leave a restorable photo without its objects.

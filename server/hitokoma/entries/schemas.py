@@ -10,6 +10,7 @@ from hitokoma.entries.limits import (
     MAX_NOTE_LENGTH,
     MAX_PHOTOS_PER_ENTRY,
     MAX_PLACE_NAME_LENGTH,
+    MAX_REMOVED_PHOTO_IDS,
     MAX_TAG_LENGTH,
     MAX_TAGS_PER_ENTRY,
 )
@@ -86,6 +87,7 @@ def build_entry_copy(values: dict[str, Any]) -> EntryCopy:
         utc_offset_minutes=values["utc_offset_minutes"],
         place_name=values["place_name"] or None,
         photo_ids=tuple(values["photo_ids"]),
+        removed_photo_ids=frozenset(values.get("removed_photo_ids", ())),
         tags=tuple(dict.fromkeys(values.get("tags", ()))),
         is_favorite=values["is_favorite"],
         stamps=values.get("stamps", {}),
@@ -93,6 +95,7 @@ def build_entry_copy(values: dict[str, Any]) -> EntryCopy:
 
 
 class EntryInputSchema(EntryContentSchema):
+    removed_photo_ids = BoundedList(fields.UUID(), max_length=MAX_REMOVED_PHOTO_IDS)
     stamps = fields.Nested(FieldStampsSchema, required=True)
 
     @validates_schema
@@ -116,6 +119,13 @@ class EntrySchema(EntryContentSchema):
 
     id = fields.UUID(required=True)
     revision = fields.Integer(required=True)
+    removed_photo_ids = fields.List(fields.UUID(), required=True)
+    photo_destinations = fields.Dict(
+        fields.UUID(),
+        fields.UUID(),
+        required=True,
+        metadata={"description": "By photo id, the entry to which a merge moved the photo."},
+    )
     uploaded_photos = fields.List(fields.Nested(UploadedPhotoSchema), required=True)
     tags = BoundedList(Tag(), required=True, max_length=MAX_TAGS_PER_ENTRY)
     tag_source = fields.Enum(TagSource, by_value=fields.String, required=True)

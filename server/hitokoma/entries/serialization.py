@@ -33,6 +33,8 @@ def _serialize_entry(entry: Entry | ColumnRow, cipher: Cipher) -> dict[str, Any]
         "utcOffsetMinutes": entry.utc_offset_minutes,
         "placeName": text.place_name,
         "photoIds": photo_ids,
+        "removedPhotoIds": entry.removed_photo_ids,
+        "photoDestinations": entry.photo_destinations,
         "uploadedPhotos": [
             {"id": photo_id, **dimensions}
             for photo_id in photo_ids

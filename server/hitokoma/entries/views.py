@@ -52,7 +52,10 @@ def get_entry(entry_id: UUID) -> Response:
 @blueprint.arguments(EntryInputSchema())
 @blueprint.response(HTTPStatus.OK, EntrySchema)
 def save_entry(incoming: EntryCopy, entry_id: UUID) -> Response:
-    """Merge the phone's copy into the entry. The later stamp wins in each field."""
+    """Merge the phone's copy into the entry. The later stamp wins in each field.
+
+    Only removedPhotoIds removes a photo. Photos above the limit move to a new entry.
+    """
     return _build_entry_response(service.save_entry(g.user, entry_id, incoming, get_now()))
 
 

@@ -32,10 +32,18 @@ def reconcile_entry_photos(locked_user: User, entry: Entry, now: datetime) -> bo
             locked_user.photo_count += 1
             entry.record_uploaded_photo(photo)
         else:
-            entry.photo_ids = [photo_id for photo_id in entry.photo_ids if photo_id != photo.id]
+            entry.remove_photo(photo.id)
     if removed or relisted:
         publish_event(locked_user.id, LiveEvent.ACCOUNT_CHANGED)
     return bool(removed)
+
+
+def reassign_moved_photos(source: Entry, destination: Entry) -> None:
+    """Give destination the uploaded photos of source that it lists. The caller commits."""
+    for photo in _list_entry_photos(source):
+        if photo.id in destination.photo_ids:
+            photo.entry_id = destination.id
+            destination.record_uploaded_photo(photo)
 
 
 def mark_deleted_photos_purged(entry: Entry, cutoff_time: datetime) -> list[Photo]:

@@ -24,6 +24,7 @@ def build_entry_body(**fields):
         "utcOffsetMinutes": 540,
         "placeName": None,
         "photoIds": [],
+        "removedPhotoIds": [],
         "isFavorite": False,
         "stamps": dict.fromkeys(stamp_names, build_stamp(1)),
         **fields,
@@ -31,8 +32,15 @@ def build_entry_body(**fields):
 
 
 def edit_entry_body(body, updated_at, **fields):
+    """Return the edited copy. The photos of body that photoIds omits are removed."""
     stamps = body["stamps"] | dict.fromkeys(fields, build_stamp(updated_at))
-    return {**body, **fields, "stamps": stamps}
+    edited_body = {**body, **fields, "stamps": stamps}
+    removed_ids = set(body["photoIds"]) - set(edited_body["photoIds"])
+    return {**edited_body, "removedPhotoIds": [*body["removedPhotoIds"], *removed_ids]}
+
+
+def add_photos(body, updated_at, added_count):
+    return edit_entry_body(body, updated_at, photoIds=body["photoIds"] + generate_ids(added_count))
 
 
 def put_entry(client, body):

@@ -48,6 +48,15 @@ test("an edit saved while another phone's deletion is being stored keeps the oth
   expect(phone.getEntry(entry.id)).toMatchObject({ note: "雨の鎌倉", placeName: "長谷寺" });
 });
 
+test("a tombstone without a deletion stamp is not sent to a restored server", async () => {
+  const phone = await startSync({ entries: [buildEntry({ deletedAt: "2026-09-01T00:00:00Z" })] });
+  phone.api.epoch += 1;
+
+  await phone.runSync();
+
+  expect(phone.api.listRequests("(PUT|DELETE) /entries/{id}")).toEqual([]);
+});
+
 describe("an offline edit that is followed by a deletion", () => {
   async function editAndDeleteOffline({ entries, ...fields }) {
     const phone = await startSync({ entries, isConnected: false });
@@ -147,6 +156,10 @@ describe("a photo whose entry another phone deletes before the upload", () => {
 
     await phone.runSync();
 
-    expect(phone.api.entries.get(entry.id)).toMatchObject({ note: "雨の鎌倉", photoIds: [] });
+    expect(phone.api.entries.get(entry.id)).toMatchObject({
+      note: "雨の鎌倉",
+      photoIds: [],
+      removedPhotoIds: entry.photoIds
+    });
   });
 });

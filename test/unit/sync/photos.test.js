@@ -94,8 +94,8 @@ describe("a deletion whose response is dropped", () => {
 
 test("a photo that is removed before its upload is never sent", async () => {
   const phone = await startSync({ isConnected: false });
-  const { id } = await phone.saveEntry({ note: "雨の鎌倉", photoCount: 1 });
-  await phone.saveEntry({ id, photoIds: [] });
+  const { id, photoIds } = await phone.saveEntry({ note: "雨の鎌倉", photoCount: 1 });
+  await phone.saveEntry({ id, removedPhotoIds: photoIds });
 
   await phone.setConnected(true);
 

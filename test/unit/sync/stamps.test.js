@@ -51,3 +51,27 @@ test.each([
 
   expect("tags" in stamps).toBe(expectedHasStamp);
 });
+
+test("a photo edit keeps a photo that it neither lists nor removes", () => {
+  const fields = { photoIds: ["added"], removedPhotoIds: ["removed"] };
+
+  const { photoIds } = stampEdit({ ...entry, photoIds: ["removed", "pulled"] }, fields, LATER);
+
+  expect(photoIds).toEqual(["added", "pulled"]);
+});
+
+test("a photo that does not fit in a photo edit is not recorded as removed", () => {
+  const photoIds = ["first", "second", "third", "fourth"];
+
+  const editedEntry = stampEdit({ ...entry, photoIds: ["pulled"] }, { photoIds }, LATER);
+
+  expect(editedEntry).toMatchObject({ photoIds, removedPhotoIds: [] });
+});
+
+test("a removal keeps the earlier removals", () => {
+  const currentEntry = { ...entry, photoIds: ["second"], removedPhotoIds: ["first"] };
+
+  const { removedPhotoIds } = stampEdit(currentEntry, { removedPhotoIds: ["second"] }, LATER);
+
+  expect(removedPhotoIds).toEqual(["first", "second"]);
+});
