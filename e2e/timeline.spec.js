@@ -133,7 +133,9 @@ test("Timeline scrolls to an old entry after its edit", async ({ page, account, 
 
   await page.getByRole("button", { name: "保存" }).click();
 
-  await expect(page.getByRole("article").filter({ hasText: "川ぞいを散歩" })).toBeInViewport();
+  const card = page.getByRole("article").filter({ hasText: "川ぞいを散歩" });
+  await expect(page.getByText("毎日、お知らせしますか？")).toBeAttached();
+  await expect(card).toBeInViewport({ ratio: 0.9 });
 });
 
 test("a control shrinks while it is pressed", async ({ page, openApp }) => {

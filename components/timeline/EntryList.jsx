@@ -40,9 +40,11 @@ export default function EntryList({ entries, header, savedEntry, isCelebrating }
     if (index > 0) listRef.current.scrollToIndex({ index, viewPosition: 0.5, animated: false });
     if (index === 0) listRef.current.scrollToTop();
   });
+  // A header that mounts after the scroll would push the saved entry off screen.
+  const hasHeader = Boolean(header);
   useEffect(() => {
     if (isCelebrating && !isFilterNew) scrollToSavedEntry();
-  }, [isCelebrating, isFilterNew]);
+  }, [hasHeader, isCelebrating, isFilterNew]);
 
   const renderItem = ({ item: entry, index }) => (
     <EntryListItem
