@@ -36,6 +36,8 @@ module.exports = {
   testTimeout: 240000,
   // The default leaves one core idle, which halves the speed of a two-core machine.
   maxWorkers: "100%",
+  // Otherwise a worker grows to 3 GB, and its exit exceeds the 500 ms timeout of Jest.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     createPhoneProject("unit", "ios", ["unit"]),
     createPhoneProject("ios", "ios", ["screens", "services"]),
