@@ -14,6 +14,7 @@ _OCCURRENCE_MODIFIERS = {Occurrence.FIRST: "最初の", Occurrence.LAST: "最後
 _RELATED_RECORD = "関係がありそうな記録"
 _RECORD_SUFFIXES = {
     Intent.WHERE: "にある場所",
+    Intent.WHO: "に出てくるの",
     Intent.WHAT: "に出てくるの",
     Intent.QUANTITY: "に出てくるの",
     Intent.MOST_FREQUENT: "でいちばん多いの",

@@ -15,10 +15,12 @@ from hitokoma.search.values import (
     find_people,
     find_things,
     list_distinct_texts,
+    list_names,
     list_places,
 )
 from hitokoma.text_analysis.aliases import Alias
 from hitokoma.text_analysis.index_keys import (
+    ALIAS_KEY,
     OUTING_KEY,
 )
 from hitokoma.text_analysis.intents import Intent
@@ -38,6 +40,7 @@ class EvidenceExtractor:
         self._question = question
         self._intent = intent
         self._is_about_facts = question.modalities == {Modality.FACTUAL}
+        self._asks_for_name = any(ALIAS_KEY in term.keys for term in question.terms)
         self._claim = build_claim(question, aliases)
         self._key_groups = [
             qualify_keys(term.keys | term.related_keys, get_accepted_modalities(question, term))
@@ -94,6 +97,8 @@ class EvidenceExtractor:
     ) -> list[str]:
         if self._intent is Intent.QUANTITY:
             return self._list_confirmed_amounts(indexed)
+        if self._asks_for_name:
+            return list_names(self._claim, indexed.analysis)
         if self._intent is Intent.WHO:
             return list_distinct_texts(find_people(self._claim, propositions))
         if self._intent is Intent.WHAT:
@@ -114,7 +119,7 @@ class EvidenceExtractor:
 
     def _list_mentioned_values(self, indexed: IndexedEntry) -> list[str]:
         """Return the values of the right kind that the entry has in any role."""
-        if self._intent is Intent.WHAT:
+        if self._intent is Intent.WHAT and not self._asks_for_name:
             return list_distinct_texts(find_mentioned_things(self._claim, indexed.analysis))
         if self._intent is Intent.QUANTITY and self._question.dimension:
             return self._question.dimension.find_amounts(self._find_excerpt(indexed))

@@ -9,6 +9,7 @@ from hitokoma.text_analysis.compounds import PhraseKind
 from hitokoma.text_analysis.entry_analysis import EntryAnalysis
 from hitokoma.text_analysis.index_keys import (
     KeyKind,
+    build_key,
     get_concept_group_keys,
     get_concept_keys,
     select_keys,
@@ -31,6 +32,17 @@ def find_people(claim: Claim, propositions: Sequence[Proposition]) -> list[NounP
         if phrase.kind == PhraseKind.PERSON
         and all(term.concept or term.keys.isdisjoint(phrase.keys) for term, _ in claim.people)
     ]
+
+
+def list_names(claim: Claim, analysis: EntryAnalysis) -> list[str]:
+    """Return the names that the note gives the last noun of claim: むぎ for 猫."""
+    names = (
+        alias.name
+        for alias in analysis.aliases
+        for term in claim.terms[-1:]
+        if build_key(KeyKind.CONCEPT, alias.concept_name) in term.keys
+    )
+    return list(dict.fromkeys(names))
 
 
 def find_things(claim: Claim, propositions: Sequence[Proposition]) -> list[NounPhrase]:

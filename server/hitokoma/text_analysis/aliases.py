@@ -18,13 +18,14 @@ _PET_APPOSITION = re.compile("の?([ァ-ヶー]{2,4})(?=[がとは、])")
 
 
 class Alias(NamedTuple):
+    name: str
     folded_name: str
     concept_name: str
 
 
 def find_aliases(note: ParsedText) -> list[Alias]:
     return [
-        Alias(fold_text(name), mention.concept.name)
+        Alias(name, fold_text(name), mention.concept.name)
         for mention in note.concepts
         if not mention.is_implied
         and any(is_in_concept_group(mention.concept, group) for group in ("people", "pets"))

@@ -148,6 +148,12 @@ def test_places_of_a_season_have_months_and_no_prefectures():
     )
 
 
+def test_value_of_every_entry_is_stated_without_a_date():
+    diary = build_diary("猫のむぎが来た", "猫のむぎと昼寝")
+
+    assert diary.answer_question("猫の名前は？").startswith("猫の名前は、むぎです。")
+
+
 def test_repeated_value_is_listed_once():
     diary = build_diary(*["プリンを食べた"] * 3, "羊羹を食べた")
 

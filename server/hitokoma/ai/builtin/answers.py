@@ -5,18 +5,17 @@ from collections.abc import Callable, Sequence
 from datetime import date
 
 from hitokoma.ai.builtin.listings import (
-    MAX_PLACE_COUNT_IN_SUMMARY,
-    join_topics,
-    join_usual_places,
     join_values,
 )
 from hitokoma.ai.builtin.quotations import (
+    MAX_DETAILED_COUNT,
     MAX_QUOTED_COUNT,
     Source,
     quote_dated_sources,
     quote_sources,
     sort_by_time,
 )
+from hitokoma.ai.builtin.summaries import compose_summary
 from hitokoma.ai.builtin.wording import (
     format_date,
     format_date_range,
@@ -30,10 +29,7 @@ from hitokoma.text_analysis.intents import Intent
 MAX_LISTED_COUNT = 6
 MAX_DATE_COUNT = 8
 MAX_VALUES_PER_ENTRY = 3
-# With more entries than this, a list of dates or values stands without quotations.
-MAX_DETAILED_COUNT = 3
 MAX_QUOTED_SUMMARY_COUNT = 2
-RECENT_DAY_COUNT = 7
 _NEGATION = re.compile("ない|なかった|ません")
 
 
@@ -164,19 +160,18 @@ def _compose_things(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
         and (source.evidence.is_confirmed or not prompt.facts.is_confirmed)
     ]
     others = [source for source in sources if source not in with_values]
-    if len(with_values) <= 1:
-        is_partial = prompt.intent is Intent.WHAT and (
-            bool(others) or prompt.facts.has_weak_matches
-        )
-        values = join_values(prompt, with_values, MAX_LISTED_COUNT, is_partial=is_partial)
-        quotation = quote_dated_sources(sources, prompt.today, includes_place=len(sources) == 1)
-        if not values:
-            return _compose_quotation(prompt, sources)
-        return _state_fact(prompt, values) + quotation
-
     distinct: dict[tuple[str, ...], Source] = {}
     for source in with_values:
         distinct.setdefault(source.evidence.values, source)
+    if not distinct:
+        return _compose_quotation(prompt, sources)
+    if len(distinct) == 1:
+        may_have_more = bool(others) or prompt.facts.has_weak_matches
+        is_partial = prompt.intent is Intent.WHAT and may_have_more
+        values = join_values(prompt, with_values, MAX_LISTED_COUNT, is_partial=is_partial)
+        quotation = quote_dated_sources(sources, prompt.today, includes_place=len(sources) == 1)
+        return _state_fact(prompt, values) + quotation
+
     listed = sort_by_time(list(distinct.values())[:MAX_LISTED_COUNT])
     date_texts = format_dates((source.local_date for source in listed), prompt.today)
     items = [
@@ -194,45 +189,6 @@ def _compose_things(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
     if is_partial:
         return statement + _state_match_count(prompt)
     return statement + (quote_sources(sources) if len(sources) <= MAX_QUOTED_SUMMARY_COUNT else "")
-
-
-def _compose_summary(prompt: AnswerPrompt, sources: Sequence[Source]) -> str:
-    facts = prompt.facts
-    topic = _name_entries(facts.subject)
-    if len(sources) <= MAX_DETAILED_COUNT:
-        quotation = quote_dated_sources(sources, prompt.today, includes_place=True)
-        is_one_day = len({source.local_date for source in sources}) == 1
-        return quotation if is_one_day else f"{topic}は{facts.match_count}件あります。{quotation}"
-    if prompt.date_range:
-        places = join_values(prompt, sources, MAX_PLACE_COUNT_IN_SUMMARY)
-        ending = f"あり、{places}に出かけています。" if places else "あります。"
-    else:
-        places = join_usual_places(prompt, sources)
-        ending = f"あり、場所は{places}です。" if places else "あります。"
-    return _describe_sources(prompt, sources, f"{topic}は{facts.match_count}件{ending}")
-
-
-def _name_entries(subject: str) -> str:
-    """Return 猫の記録 for 猫, and 泣いた記録 for 泣いたの."""
-    subject = subject.removesuffix("のこと")
-    if not subject or subject.endswith(("の", "記録")):
-        return subject.removesuffix("の").removesuffix("記録") + "記録"
-    return f"{subject}の記録"
-
-
-def _describe_sources(prompt: AnswerPrompt, sources: Sequence[Source], introduction: str) -> str:
-    """Quote the best source and the next best or a recent one, and name the others' topics."""
-    best, *others = sources
-    latest = sort_by_time(others)[-1]
-    second = latest if (prompt.today - latest.local_date).days < RECENT_DAY_COUNT else others[0]
-    others.remove(second)
-    text = introduction + quote_dated_sources([best, second], prompt.today, includes_place=False)
-    return text + _state_other_topics(others, text)
-
-
-def _state_other_topics(sources: Sequence[Source], stated_text: str) -> str:
-    topics = join_topics(sources, stated_text)
-    return f"ほかに、{topics}の記録もあります。" if topics else ""
 
 
 def _names_place(prompt: AnswerPrompt) -> bool:
@@ -263,5 +219,5 @@ _COMPOSERS: dict[Intent, Callable[[AnswerPrompt, Sequence[Source]], str]] = {
     Intent.WHO: _compose_places_or_people,
     Intent.WHAT: _compose_things,
     Intent.QUANTITY: _compose_things,
-    Intent.SUMMARY: _compose_summary,
+    Intent.SUMMARY: compose_summary,
 }

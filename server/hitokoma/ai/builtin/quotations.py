@@ -9,6 +9,8 @@ from hitokoma.ai.builtin.wording import format_date, format_dates, quote_text, r
 from hitokoma.ai.prompts import Evidence, PromptEntry
 
 MAX_QUOTED_COUNT = 4
+# With more entries than this, a list of dates or values stands without quotations.
+MAX_DETAILED_COUNT = 3
 MAX_QUOTE_LENGTH = 70
 # The quotations of one sentence share this length.
 MAX_TOTAL_QUOTE_LENGTH = 110

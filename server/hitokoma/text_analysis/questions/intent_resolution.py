@@ -27,6 +27,8 @@ def resolve_intent(frame: QuestionFrame, parsed: ParsedText, terms: Sequence[Ter
     topics = [term for term in terms if term.kind is not TermKind.PREDICATE]
     if frame.intent is None and not frame.occurrence and _ends_with_diary_word(parsed, segments):
         return Intent.SUMMARY
+    if segments and segments[-1].text.endswith("名前"):
+        return Intent.WHAT
     if frame.intent is None and segments and segments[-1].text.endswith("日"):
         return Intent.WHEN
     if segments and not segments[-1].is_noun:
