@@ -117,8 +117,9 @@ def _write_merged_copy(
     entry.write_copy(get_user_cipher(user), merged)
     entry.deleted_at = deletion_time if merged.is_deleted else None
     has_same_photos = (stored.photo_ids, was_deleted) == (merged.photo_ids, merged.is_deleted)
+    previous_photo_ids = () if was_deleted else stored.photo_ids
     has_deleted_photos = not (is_new or has_same_photos) and reconcile_entry_photos(
-        user, entry, now
+        user, entry, previous_photo_ids, now
     )
     was_live_and_empty = stored.is_empty and not (is_new or was_deleted)
     # This tombstone has no deletion stamp, so an addition with any stamp restores the entry.

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import select
 
@@ -13,16 +14,20 @@ from hitokoma.photos.models import Photo
 from hitokoma.photos.quota import can_add_photos
 
 
-def reconcile_entry_photos(locked_user: User, entry: Entry, now: datetime) -> bool:
+def reconcile_entry_photos(
+    locked_user: User, entry: Entry, previous_ids: Sequence[UUID], now: datetime
+) -> bool:
     """Delete the photos that entry no longer lists, and restore those that it lists again.
 
     A photo that is purged, or no longer fits the plan's limit, is removed from entry.photo_ids.
+    previous_ids were listed before the change. A deleted one awaits an import, and stays listed.
     Returns whether a photo was deleted. The caller commits.
     """
     photos = _list_entry_photos(entry)
     listed_ids = entry.photo_ids if entry.deleted_at is None else []
     removed = [photo for photo in photos if not photo.deleted_at and photo.id not in listed_ids]
-    relisted = [photo for photo in photos if photo.deleted_at and photo.id in listed_ids]
+    added_ids = set(listed_ids).difference(previous_ids)
+    relisted = [photo for photo in photos if photo.deleted_at and photo.id in added_ids]
     for photo in removed:
         photo.deleted_at = now
         locked_user.photo_count -= 1

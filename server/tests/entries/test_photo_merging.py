@@ -100,6 +100,17 @@ def test_removed_photo_that_an_import_restored_survives_the_next_edit(signed_in_
     assert entry["photoIds"] == body["photoIds"]
 
 
+def test_edit_keeps_a_photo_that_an_import_listed_past_the_limit(signed_in_client, user):
+    body = save_new_entry_with_photos(signed_in_client, 2, note="")
+    files = export_files(signed_in_client)
+    delete_entry(signed_in_client, body, updated_at=2)
+    update_row(user, photo_count=100)
+    import_files(signed_in_client, files)
+    reordering = edit_entry_body(body, 2**50, photoIds=body["photoIds"][::-1])
+
+    assert put_entry(signed_in_client, reordering).json["photoIds"] == reordering["photoIds"]
+
+
 def test_repeated_restoration_at_the_photo_limit_changes_nothing(signed_in_client, user):
     body = save_new_entry_with_photos(signed_in_client, 2)
     delete_entry(signed_in_client, body, updated_at=2)
