@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 
 const OUTBOX_PREFIX = "outbox/";
+const FORMAT_VERSION = 2;
 
 /**
  * Everything about one entry that the server has not acknowledged. It is a single stored value, so
@@ -20,15 +21,18 @@ const OUTBOX_PREFIX = "outbox/";
  *   PendingPhoto
  */
 
-/** A change stored without removedPhotoIds removed each photo that it holds but does not list. */
-function upgradeItem(item) {
-  const entry = item.change?.entry;
-  if (!entry || entry.removedPhotoIds) return item;
-  const removedPhotoIds = [...entry.uploadedPhotos, ...item.photos]
+/**
+ * A change stored without formatVersion removed each photo that it holds but does not list. Its
+ * entry has removedPhotoIds only if it was copied from a server response that had them.
+ */
+function upgradeItem({ formatVersion, ...item }) {
+  if (formatVersion || !item.change) return item;
+  const entry = { removedPhotoIds: [], photoDestinations: {}, ...item.change.entry };
+  const unlistedIds = [...entry.uploadedPhotos, ...item.photos]
     .map((photo) => photo.id)
     .filter((photoId) => !entry.photoIds.includes(photoId));
-  const upgradedEntry = { ...entry, removedPhotoIds, photoDestinations: {} };
-  return { ...item, change: { ...item.change, entry: upgradedEntry } };
+  const removedPhotoIds = [...new Set([...entry.removedPhotoIds, ...unlistedIds])];
+  return { ...item, change: { ...item.change, entry: { ...entry, removedPhotoIds } } };
 }
 
 export async function openOutbox(userStorage) {
@@ -79,7 +83,7 @@ export async function openOutbox(userStorage) {
         await userStorage.removeValue(name);
         itemsByEntryId.delete(item.entryId);
       } else {
-        await userStorage.setValue(name, item);
+        await userStorage.setValue(name, { ...item, formatVersion: FORMAT_VERSION });
         itemsByEntryId.set(item.entryId, item);
       }
     }

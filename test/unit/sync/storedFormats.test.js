@@ -1,3 +1,5 @@
+import { buildErrorResponse } from "../../fakes/api";
+import { replaceNextResponse } from "../../support/apiScenarios";
 import { buildEntry, buildPhoto } from "../../support/factories";
 import { startSync } from "../../support/startSync";
 
@@ -5,7 +7,7 @@ const PUT_ROUTE = "PUT /entries/{id}";
 
 const omitMergeProperties = ({ removedPhotoIds, photoDestinations, ...entry }) => entry;
 
-describe("an entry stored without removedPhotoIds", () => {
+describe("an entry stored by an app that does not track removals", () => {
   const [keptId, removedId] = [buildPhoto().id, buildPhoto().id];
   const entry = buildEntry({ photoIds: [keptId, removedId] });
 
@@ -31,6 +33,21 @@ describe("an entry stored without removedPhotoIds", () => {
     ]);
   });
 
+  test("in the outbox adds its removals to those that it copied from the server", async () => {
+    const earlierId = buildPhoto().id;
+    const editedEntry = { ...entry, photoIds: [keptId], removedPhotoIds: [earlierId] };
+
+    const { api } = await launchWithValue(`outbox/${entry.id}`, {
+      entryId: entry.id,
+      change: { mutationId: "mutation", entry: editedEntry },
+      photos: []
+    });
+
+    expect(api.listRequests(PUT_ROUTE)).toMatchObject([
+      { body: { removedPhotoIds: [earlierId, removedId] } }
+    ]);
+  });
+
   test("in the cache can be edited", async () => {
     const phone = await launchWithValue("cache/entries/month/2026-08/0", [
       omitMergeProperties(entry)
@@ -42,4 +59,16 @@ describe("an entry stored without removedPhotoIds", () => {
       { body: { photoIds: [keptId], removedPhotoIds: [removedId] } }
     ]);
   });
+});
+
+test("a relaunch does not remove a photo that an unsent change omits for lack of a slot", async () => {
+  const entry = buildEntry({ photoIds: [buildPhoto().id] });
+  const phone = await startSync({ entries: [entry] });
+  replaceNextResponse(phone.api, PUT_ROUTE, () => buildErrorResponse(503, "error"));
+  await phone.saveEntry({ id: entry.id, photoCount: 4 });
+
+  await phone.relaunchApp();
+
+  const requests = phone.api.listRequests(PUT_ROUTE);
+  expect(requests.map(({ body }) => body.removedPhotoIds)).toEqual([[], []]);
 });
