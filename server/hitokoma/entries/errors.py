@@ -7,3 +7,7 @@ class FutureDateError(InvalidRequestError):
 
 class EmptyEntryError(InvalidRequestError):
     code = "empty_entry"
+
+
+class AppOutdatedError(InvalidRequestError):
+    code = "app_outdated"

@@ -43,6 +43,8 @@ class EntryCopy:
     tags: tuple[str, ...] = ()
     is_favorite: bool = False
     stamps: Mapping[str, Stamp] = field(default_factory=dict)
+    # Whether the holder uploads a moved photo to its overflow entry.
+    supports_overflow: bool = True
 
     @property
     def is_deleted(self) -> bool:

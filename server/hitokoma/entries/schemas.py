@@ -1,5 +1,6 @@
 import unicodedata
 from collections import Counter
+from dataclasses import replace
 from typing import Any
 from uuid import UUID
 
@@ -105,7 +106,8 @@ class EntryInputSchema(EntryContentSchema):
 
     @post_load
     def build_copy(self, values: dict[str, Any], **_: Any) -> EntryCopy:
-        return build_entry_copy(values)
+        # An app that sends no removedPhotoIds also ignores photoDestinations.
+        return replace(build_entry_copy(values), supports_overflow="removed_photo_ids" in values)
 
 
 class UploadedPhotoSchema(CamelCaseSchema):

@@ -7,7 +7,8 @@ from sqlalchemy import any_, delete, literal
 
 from hitokoma.accounts.models import User
 from hitokoma.accounts.users import get_user_cipher, lock_user
-from hitokoma.entries.errors import EmptyEntryError, FutureDateError
+from hitokoma.entries.errors import AppOutdatedError, EmptyEntryError, FutureDateError
+from hitokoma.entries.limits import MAX_PHOTOS_PER_ENTRY
 from hitokoma.entries.merging import (
     DELETION_STAMP,
     EntryCopy,
@@ -48,6 +49,7 @@ def save_entry(user: User, entry_id: UUID, incoming: EntryCopy, now: datetime) -
 
     :raises FutureDateError: incoming.occurred_at is in the future.
     :raises EmptyEntryError: incoming edits the note or the photos and leaves neither.
+    :raises AppOutdatedError: the merge has surplus photos, which incoming's app cannot upload.
     """
     check_occurred_at(incoming.occurred_at, now)
     entry = begin_entry_change(user, entry_id)
@@ -60,6 +62,10 @@ def save_entry(user: User, entry_id: UUID, incoming: EntryCopy, now: datetime) -
     if merged == stored:
         db.session.rollback()
         return entry
+    if not incoming.supports_overflow and len(merged.photo_ids) > MAX_PHOTOS_PER_ENTRY:
+        raise AppOutdatedError(
+            f"removedPhotoIds is required for a merge of more than {MAX_PHOTOS_PER_ENTRY} photos"
+        )
     # Without autoflush, each row is written once, at the commit.
     with db.session.no_autoflush:
         entry.assign_current_revision(user, now)

@@ -144,3 +144,15 @@ def test_uploaded_surplus_belongs_to_the_overflow_entry(signed_in_client, user):
     [overflow] = list_overflow_entries(signed_in_client, body)
     assert [photo["id"] for photo in overflow["uploadedPhotos"]] == [photo_id]
     assert get_photo(user, UUID(photo_id)).entry_id == UUID(overflow["id"])
+
+
+def test_surplus_is_refused_from_an_app_that_sends_no_removed_photo_ids(signed_in_client):
+    body = save_new_entry_with_photos(signed_in_client, 4)
+    expected_entries = list_entries(signed_in_client)
+    replacement = edit_entry_body(body, 2, photoIds=generate_ids(1))
+    del replacement["removedPhotoIds"]
+
+    response = put_entry(signed_in_client, replacement)
+
+    assert get_error(response) == (422, "app_outdated")
+    assert list_entries(signed_in_client) == expected_entries
