@@ -14,3 +14,7 @@ export function isPhotoUploaded(entry, photoId) {
 export function isPhotoAwaited(entry, photoId) {
   return entry.photoIds.includes(photoId) && !isPhotoUploaded(entry, photoId);
 }
+
+export function isPhotoMoved(entry, photoId) {
+  return photoId in entry.photoDestinations;
+}

@@ -67,7 +67,8 @@ export function createPhotoRetention(context) {
     const results = [];
     for (const record of records) {
       const entryId = resolveEntryId(record.entryId, record.photo.id);
-      results.push(await outbox.lockItem(entryId, (item) => reconcileRecord(record, item)));
+      const currentRecord = entryId === record.entryId ? record : { ...record, entryId };
+      results.push(await outbox.lockItem(entryId, (item) => reconcileRecord(currentRecord, item)));
     }
     if (results.every((result, index) => result === records[index])) return;
     await storeRetainedPhotos(userStorage, results.filter(Boolean));

@@ -1,17 +1,23 @@
-import { addPhotos, isPhotoAwaited, isPhotoUploaded } from "./photoLists";
+import { addPhotos, isPhotoAwaited, isPhotoMoved, isPhotoUploaded } from "./photoLists";
 import { createPhotoRetention } from "./photoRetention";
+import { stampOverflowEntry } from "./stamps";
 
 /** Applies the server's responses to the cache, the outbox and the photo files. */
 export function createServerChanges(context) {
   const { photoStorage, cache, outbox, transfers, view, generateId } = context;
   const { retainPhotos, reconcileRetainedPhotos } = createPhotoRetention(context);
 
-  /** Queues each of photos that a merge moved out of serverEntry for its destination entry. */
-  async function queueMovedPhotos({ photoDestinations }, photos) {
-    for (const photo of photos.filter(({ id }) => id in photoDestinations)) {
-      const item = await outbox.readItem(photoDestinations[photo.id]);
-      await outbox.putItem({ ...item, photos: addPhotos(item.photos, [photo]) });
-    }
+  /**
+   * Queues a photo that a merge moved out of sourceEntry for its destination entry. An uncached
+   * destination is queued too, because a backup restoration can erase it before it is pulled.
+   */
+  async function queueMovedPhoto(sourceEntry, photo) {
+    const item = await outbox.readItem(sourceEntry.photoDestinations[photo.id]);
+    const isKnown = item.change || cache.getEntry(item.entryId);
+    const change = isKnown
+      ? item.change
+      : { mutationId: generateId(), entry: stampOverflowEntry(sourceEntry, item.entryId) };
+    await outbox.putItem({ ...item, change, photos: addPhotos(item.photos, [photo]) });
   }
 
   /** Also refreshes the entries to which photos have moved from those of entryIds. */
@@ -31,8 +37,10 @@ export function createServerChanges(context) {
 
     const uploadedPhotos = item.photos.filter(({ id }) => isPhotoUploaded(serverEntry, id));
     const unlistedPhotos = item.photos.filter(({ id }) => !serverEntry.photoIds.includes(id));
-    await queueMovedPhotos(serverEntry, unlistedPhotos);
-    await retainPhotos(serverEntry, unlistedPhotos);
+    const movedPhotos = unlistedPhotos.filter(({ id }) => isPhotoMoved(serverEntry, id));
+    const removedPhotos = unlistedPhotos.filter((photo) => !movedPhotos.includes(photo));
+    for (const photo of movedPhotos) await queueMovedPhoto(serverEntry, photo);
+    await retainPhotos(serverEntry, removedPhotos);
     await outbox.putItem({ ...item, photos });
     [...uploadedPhotos, ...unlistedPhotos].forEach(({ id }) => transfers.setStatus(id, null));
     for (const { id } of uploadedPhotos) await photoStorage.moveToCache(id);
@@ -42,17 +50,17 @@ export function createServerChanges(context) {
   async function recoverPhotos(sentEntry, serverEntry) {
     const photos = [];
     for (const photo of sentEntry.uploadedPhotos) {
-      const isMoved = photo.id in serverEntry.photoDestinations;
-      if (!isMoved && !isPhotoAwaited(serverEntry, photo.id)) continue;
+      if (!isPhotoMoved(serverEntry, photo.id) && !isPhotoAwaited(serverEntry, photo.id)) continue;
       if (await photoStorage.restoreFromCache(photo.id)) photos.push(photo);
     }
     return photos;
   }
 
   async function cacheEntries(serverEntries) {
-    const removedPhotoIds = serverEntries.flatMap(
-      ({ id, photoIds }) =>
-        cache.getEntry(id)?.photoIds.filter((photoId) => !photoIds.includes(photoId)) ?? []
+    const removedPhotoIds = serverEntries.flatMap((entry) =>
+      (cache.getEntry(entry.id)?.photoIds ?? []).filter(
+        (photoId) => !entry.photoIds.includes(photoId) && !isPhotoMoved(entry, photoId)
+      )
     );
     await Promise.all(removedPhotoIds.map(photoStorage.deleteCachedPhoto));
     await cache.putEntries(serverEntries);

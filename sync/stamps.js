@@ -12,6 +12,8 @@ const PROPERTIES_BY_STAMP = {
   tags: ["tags"]
 };
 const EDITABLE_PROPERTIES = Object.values(PROPERTIES_BY_STAMP).flat();
+// The server's stamp of an overflow entry, so that a phone's copy of one replaces no field.
+const OVERFLOW_MUTATION = { now: 1, mutationId: "00000000-0000-0000-0000-000000000000" };
 
 /** Outranks previousStamps even when the phone's clock is behind. */
 function createStamp({ now, mutationId }, previousStamps) {
@@ -92,6 +94,14 @@ export function stampDeletion(entry, mutation) {
   const deletion = createStamp(mutation, Object.values(entry.stamps));
   const deletedAt = new Date(mutation.now).toISOString();
   return { ...entry, deletedAt, stamps: { ...entry.stamps, deletion } };
+}
+
+/** Returns a copy of the entry with entryId, to which a merge moved photos of sourceEntry. */
+export function stampOverflowEntry(sourceEntry, entryId) {
+  const { occurredAt, utcOffsetMinutes, placeName, photoDestinations } = sourceEntry;
+  const photoIds = Object.keys(photoDestinations).filter((id) => photoDestinations[id] === entryId);
+  const fields = { id: entryId, occurredAt, utcOffsetMinutes, placeName, photoIds };
+  return stampEdit(null, fields, OVERFLOW_MUTATION);
 }
 
 /** Changes no stamp, so that it neither restores a deleted entry nor outranks a user's order. */

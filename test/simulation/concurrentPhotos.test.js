@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { disableBackoffTimers } from "./phone";
 import { createAccount, startServer } from "./server";
-import { startReliablePhones, syncUntilUnchanged } from "./simulation";
+import { addPhotos, startReliablePhones, syncUntilUnchanged } from "./simulation";
 
 const ENTRY_ID = randomUUID();
 
@@ -10,21 +10,11 @@ let server;
 let account;
 let phones;
 
-/** Resolves the ids of the added photos. */
-async function addPhotos(phone, addedCount, fields) {
-  const { entryStore } = phone.diary;
-  const addedIds = Array.from({ length: addedCount }, () => randomUUID());
-  const photoIds = [...(entryStore.getEntry(ENTRY_ID)?.photoIds ?? []), ...addedIds];
-  const photos = await Promise.all(addedIds.map(phone.takePhoto));
-  await entryStore.saveEntry({ id: ENTRY_ID, photoIds, ...fields }, photos);
-  return addedIds;
-}
-
 const editEntry = (phone, fields) => phone.diary.entryStore.saveEntry({ id: ENTRY_ID, ...fields });
 
 /** Both phones hold the entry afterwards. Resolves its photo ids. */
 async function createSharedEntry(photoCount, note) {
-  const photoIds = await addPhotos(phones[0], photoCount, { note });
+  const photoIds = await addPhotos(phones[0], photoCount, { id: ENTRY_ID, note });
   await syncUntilUnchanged(phones, account);
   return photoIds;
 }
@@ -58,7 +48,7 @@ describe.each([0, 1])("when the phone with index=%i syncs first", (firstIndex) =
 
   test("a reordering keeps the other phone's addition", async () => {
     const photoIds = await createSharedEntry(2, "雨の鎌倉");
-    const addedIds = await addPhotos(phones[0], 1);
+    const addedIds = await addPhotos(phones[0], 1, { id: ENTRY_ID });
     await editEntry(phones[1], { photoIds: photoIds.toReversed() });
 
     const expectedEntries = [["雨の鎌倉", new Set([...photoIds, ...addedIds])]];
@@ -67,7 +57,10 @@ describe.each([0, 1])("when the phone with index=%i syncs first", (firstIndex) =
 
   test("the other phone's additions above four photos move to a new entry", async () => {
     const photoIds = await createSharedEntry(2, "雨の鎌倉");
-    const additions = [await addPhotos(phones[0], 2), await addPhotos(phones[1], 2)];
+    const additions = [
+      await addPhotos(phones[0], 2, { id: ENTRY_ID }),
+      await addPhotos(phones[1], 2, { id: ENTRY_ID })
+    ];
 
     const expectedEntries = [
       ["雨の鎌倉", new Set([...photoIds, ...additions[firstIndex]])],

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { disableBackoffTimers } from "./phone";
 import { createAccount, startServer } from "./server";
-import { startReliablePhones, syncUntilUnchanged } from "./simulation";
+import { startReliablePhones, syncUntilTagged } from "./simulation";
 
 const [unchangedId, editedId, deletedId, createdId, unsentId] = Array.from({ length: 5 }, () =>
   randomUUID()
@@ -26,12 +26,6 @@ async function createEntryWithPhoto(phone, id, note) {
   await phone.diary.entryStore.saveEntry({ id, note, photoIds: [photo.id] }, [photo]);
 }
 
-/** Also waits for tagging, so that no job runs during the backup or the restore. */
-async function syncUntilTagged() {
-  const entries = await syncUntilUnchanged(phones, account);
-  return entries.some((entry) => entry.isTaggingPending) ? syncUntilTagged() : entries;
-}
-
 beforeAll(async () => {
   disableBackoffTimers();
   server = await startServer();
@@ -41,13 +35,13 @@ beforeAll(async () => {
   await createEntryWithPhoto(firstPhone, unchangedId, EXPECTED_NOTES[unchangedId]);
   await createEntryWithPhoto(firstPhone, editedId, "ランチ");
   await createEntryWithPhoto(firstPhone, deletedId, "まちがい");
-  await syncUntilTagged();
+  await syncUntilTagged(phones, account);
   await server.createBackup();
 
   await secondPhone.diary.entryStore.saveEntry({ id: editedId, note: EXPECTED_NOTES[editedId] });
   await secondPhone.diary.entryStore.deleteEntry(deletedId);
   await createEntryWithPhoto(secondPhone, createdId, EXPECTED_NOTES[createdId]);
-  await syncUntilTagged();
+  await syncUntilTagged(phones, account);
   await Promise.all(phones.map((phone) => phone.diary.closeDiary()));
   await createEntryWithPhoto(firstPhone, unsentId, EXPECTED_NOTES[unsentId]);
 
@@ -60,7 +54,7 @@ beforeAll(async () => {
     "海でかき氷"
   ]);
   for (const phone of phones) await phone.launchApp(account.session);
-  serverEntries = (await syncUntilTagged()).filter((entry) => !entry.deletedAt);
+  serverEntries = (await syncUntilTagged(phones, account)).filter((entry) => !entry.deletedAt);
 });
 
 afterAll(async () => {

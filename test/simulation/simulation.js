@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { createEntry, runRandomAction } from "./actions";
 import { createFaultyNetwork } from "./network";
 import { createOracle } from "./oracle";
@@ -22,6 +24,16 @@ export function startReliablePhones(baseUrl, session) {
   );
 }
 
+/** Saves fields with addedCount further photos. Resolves the ids of those photos. */
+export async function addPhotos(phone, addedCount, fields) {
+  const { entryStore } = phone.diary;
+  const addedIds = Array.from({ length: addedCount }, () => randomUUID());
+  const photoIds = [...(entryStore.getEntry(fields.id)?.photoIds ?? []), ...addedIds];
+  const photos = await Promise.all(addedIds.map(phone.takePhoto));
+  await entryStore.saveEntry({ photoIds, ...fields }, photos);
+  return addedIds;
+}
+
 /** Syncs without faults. Each pass lets every phone react to the changes of the previous pass. */
 async function drainOutboxes(phones) {
   for (const { network } of phones) Object.assign(network, { isConnected: true, hasFaults: false });
@@ -36,6 +48,13 @@ export async function syncUntilUnchanged(phones, account) {
   await Promise.all(phones.map((phone) => phone.requestSync()));
   const page = await account.getFirstPage();
   return page.cursor === cursor ? page.entries : syncUntilUnchanged(phones, account);
+}
+
+/** Also waits for tagging, so that no job runs during a backup or its restoration. */
+export async function syncUntilTagged(phones, account) {
+  const entries = await syncUntilUnchanged(phones, account);
+  const isTagging = entries.some((entry) => entry.isTaggingPending);
+  return isTagging ? syncUntilTagged(phones, account) : entries;
 }
 
 /** Reads a phone's state as it is shown, and as a launch without a connection loads it. */

@@ -1,3 +1,4 @@
+import { RETENTION_MS } from "../../../sync/photoRetention";
 import { buildErrorResponse } from "../../fakes/api";
 import { deleteOnAnotherPhone, replaceNextResponse } from "../../support/apiScenarios";
 import { buildEntry } from "../../support/factories";
@@ -39,19 +40,39 @@ test("a moved photo counts as unsynced before its new entry is pulled", async ()
   expect(phone.getDiary().entryStore.getState().unsyncedEntryCount).toBe(1);
 });
 
-test("a retained photo is uploaded to the entry that a restoration moved it to", async () => {
-  const phone = await startSync();
-  phone.api.setRoute(UPLOAD_ROUTE, failRequest);
-  const { id } = await phone.saveEntry({ note: "雨の鎌倉", photoCount: 1 });
-  const entry = phone.api.entries.get(id);
-  deleteOnAnotherPhone(phone.api, entry);
-  phone.api.removeRoute(UPLOAD_ROUTE);
-  await phone.runSync();
-  moveToOverflowEntry(phone.api, entry);
+describe("a retained photo that a restoration moved", () => {
+  let phone;
+  let entry;
 
-  await phone.relaunchApp();
+  beforeEach(async () => {
+    phone = await startSync();
+    phone.api.setRoute(UPLOAD_ROUTE, failRequest);
+    const { id } = await phone.saveEntry({ note: "雨の鎌倉", photoCount: 1 });
+    entry = phone.api.entries.get(id);
+    deleteOnAnotherPhone(phone.api, entry);
+    await phone.runSync();
+    moveToOverflowEntry(phone.api, entry);
+  });
 
-  expect(phone.getEntry(OVERFLOW_ID).uploadedPhotos).toHaveLength(1);
+  test("is uploaded to its new entry", async () => {
+    phone.api.removeRoute(UPLOAD_ROUTE);
+
+    await phone.relaunchApp();
+
+    expect(phone.getEntry(OVERFLOW_ID).uploadedPhotos).toHaveLength(1);
+  });
+
+  test("does not expire when its first entry loses photoDestinations", async () => {
+    await phone.runSync();
+    phone.api.updateEntry({ id: entry.id, photoDestinations: {} });
+    jest.spyOn(phone.services.clock, "getNow").mockReturnValue(Date.now() + RETENTION_MS);
+    await phone.relaunchApp();
+    phone.api.removeRoute(UPLOAD_ROUTE);
+
+    await phone.runSync();
+
+    expect(phone.getEntry(OVERFLOW_ID).uploadedPhotos).toHaveLength(1);
+  });
 });
 
 test("a photo that a restored server lacks and moves is uploaded from the image cache", async () => {
