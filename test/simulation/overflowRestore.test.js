@@ -90,3 +90,20 @@ describe("a server that is restored from a backup receives the moved photos", ()
     expect(await listPhotoIdsAfterSync()).toEqual(new Set(photoIds));
   });
 });
+
+test("a merge that is repeated in the other order lists each photo once", async () => {
+  const { network } = phones[1];
+  const { sendRequest } = network;
+  network.sendRequest = async (request) => {
+    await sendRequest(request);
+    throw new Error("Simulated dropped response");
+  };
+  await phones[1].requestSync();
+  network.sendRequest = sendRequest;
+  await phones[0].requestSync();
+
+  await restoreBackup();
+
+  const entries = await syncUntilTagged(phones, account);
+  expect(entries.flatMap((entry) => entry.photoIds).sort()).toEqual(photoIds.toSorted());
+});

@@ -1,20 +1,28 @@
 """Moves the photos that a merge leaves above MAX_PHOTOS_PER_ENTRY to an overflow entry."""
 
 from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import replace
 from uuid import UUID, uuid5
+
+from sqlalchemy import select
 
 from hitokoma.entries.limits import MAX_PHOTOS_PER_ENTRY
 from hitokoma.entries.merging import REQUIRED_STAMP_NAMES, EntryCopy, Stamp
 from hitokoma.entries.models import Entry
+from hitokoma.extensions import db
+from hitokoma.photos.models import Photo
 
 # Every edit by a user outranks it. Phones read updated_at=0 as a purged field.
 _OVERFLOW_STAMP = Stamp(1, UUID(int=0))
 
 
 def omit_moved_photos(entry: Entry, incoming: EntryCopy) -> EntryCopy:
-    """Return incoming without the photos that have moved out of entry."""
+    """Return incoming without the photos that a merge has put in another entry."""
     moved_ids = set(map(UUID, entry.photo_destinations))
+    # A merge that is repeated after a backup restoration can leave them in their first entry.
+    if _OVERFLOW_STAMP in incoming.stamps.values():
+        moved_ids.update(_list_ids_stored_elsewhere(entry, incoming.photo_ids))
     photo_ids = tuple(photo_id for photo_id in incoming.photo_ids if photo_id not in moved_ids)
     return replace(incoming, photo_ids=photo_ids)
 
@@ -63,3 +71,11 @@ def extract_surplus_photos(
         stamps=dict.fromkeys(REQUIRED_STAMP_NAMES, _OVERFLOW_STAMP),
     )
     return {overflow_id: overflow_copy}
+
+
+def _list_ids_stored_elsewhere(entry: Entry, photo_ids: Sequence[UUID]) -> Sequence[UUID]:
+    return db.session.scalars(
+        select(Photo.id)
+        .filter_by(user_id=entry.user_id, deleted_at=None)
+        .where(Photo.id.in_(photo_ids), Photo.entry_id != entry.id)
+    ).all()
