@@ -1,6 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
 import { Mutex } from "async-mutex";
-import { useEffect, useState } from "react";
 import { DEVICE_QUERY_ROOT } from "../api/queryClient";
 import { DEFAULT_REMINDER_TIME } from "../constants/reminder";
 import { useServices } from "../contexts/ServicesContext";
@@ -71,25 +70,5 @@ export function useReminder() {
       lockReminder((current) =>
         current.enabled ? scheduleReminder(time) : setValue({ ...current, time })
       )
-  };
-}
-
-/** isOffered is true once per phone, from a save while the reminder is off until dismissOffer. */
-export function useReminderOffer({ hasSavedEntry }) {
-  const reminder = useReminder();
-  const { value: wasOffered, setValue, isLoading } = usePreference("wasReminderOffered", false);
-  const [status, setStatus] = useState("waiting");
-
-  const isDue = !isLoading && !wasOffered && !reminder.isLoading && !reminder.isEnabled;
-  if (hasSavedEntry && isDue && status === "waiting") setStatus("offered");
-
-  useEffect(() => {
-    if (status !== "offered") return;
-    setValue(true).catch((error) => console.warn(`wasReminderOffered not saved: ${error.message}`));
-  }, [status, setValue]);
-
-  return {
-    isOffered: status === "offered" && !reminder.isEnabled,
-    dismissOffer: () => setStatus("dismissed")
   };
 }

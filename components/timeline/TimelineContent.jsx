@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 import { useCrossFadeStyle } from "../../hooks/motion";
-import { useReminderOffer } from "../../hooks/reminder";
+import { useReminderOffer } from "../../hooks/reminderOffer";
 import { useTimelineParams } from "../../hooks/timeline";
 import { filterEntries } from "../../utils/entryQueries";
 import EntryCalendar from "../calendar/EntryCalendar";

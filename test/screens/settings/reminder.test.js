@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { act, fireEvent, screen, within } from "expo-router/testing-library";
 
 import { createFakeReminders } from "../../fakes/reminders";
+import { rejectWithFullDisk } from "../../support/compose";
 import { buildEntry } from "../../support/factories";
 import { pressControl, pressControlRapidly } from "../../support/pressControl";
 import { advanceTime, renderRoute } from "../../support/renderRoute";
@@ -187,13 +188,53 @@ describe("offer", () => {
     expect(within(screen.getByTestId(testId)).getByText(OFFER_TITLE)).toBeOnTheScreen();
   });
 
-  test("appears once per phone", async () => {
+  test("remains after a relaunch while it is unanswered", async () => {
     const { relaunchApp } = await renderRoute("/", { isConnected: false });
     await saveEntry();
-    await screen.findByText(OFFER_TITLE);
+
+    await relaunchApp();
+
+    expect(await screen.findByText(OFFER_TITLE)).toBeOnTheScreen();
+  });
+
+  test("does not return after a dismissal and a relaunch", async () => {
+    const { relaunchApp } = await renderRoute("/", { isConnected: false });
+    await saveEntry();
+    await pressControl("今はしない");
 
     await relaunchApp();
     await saveEntry();
+
+    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+  });
+
+  test("does not return after the reminder is switched on and off", async () => {
+    await renderRoute("/", { isConnected: false });
+    await saveEntry();
+    await pressControl("設定", "tab");
+
+    await pressControl(SWITCH_LABEL, "switch");
+    await pressControl(SWITCH_LABEL, "switch");
+    await pressControl("タイムライン", "tab");
+
+    expect(screen.queryByText(OFFER_TITLE, { includeHiddenElements: true })).toBeNull();
+  });
+
+  test("is absent on a phone that stored wasReminderOffered", async () => {
+    await renderRoute("/", { isConnected: false, preferences: { wasReminderOffered: true } });
+
+    await saveEntry();
+
+    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+  });
+
+  test("disappears when its dismissal cannot be stored", async () => {
+    const { services } = await renderRoute("/", { isConnected: false });
+    await saveEntry();
+    services.keyValueStore.setItem = rejectWithFullDisk;
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+
+    await pressControl("今はしない");
 
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
   });
