@@ -1,6 +1,6 @@
-import { router, useNavigation } from "expo-router";
+import { router, useFocusEffect, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { useDiaryData } from "../contexts/SessionContext";
 import { useToast } from "../contexts/ToastContext";
@@ -88,18 +88,26 @@ async function findDraftRoute(diary) {
   return (await loadUnsavedDraft(diary, "import")) ? "/photo-import" : null;
 }
 
-/** Reopens the editor of a stored draft, unless a link or a reminder has opened another screen. */
+/**
+ * Reopens the editor of a stored draft once. When a link or a reminder has opened another screen,
+ * it waits until that screen closes: editing a different entry would overwrite an "edit" draft.
+ */
 export function useDraftRestoration() {
   const diary = useDiaryData();
   const navigation = useNavigation();
   const { showToast } = useToast();
+  const isCompleteRef = useRef(false);
 
-  const openDraft = useEffectEvent((route) => {
-    if (!route || !navigation.isFocused()) return;
-    router.navigate(route);
-    showToast("書きかけのひとこまをひらきました");
-  });
-  useEffect(() => {
-    findDraftRoute(diary).then((route) => openDraft(route));
-  }, [diary]);
+  useFocusEffect(
+    useCallback(() => {
+      if (isCompleteRef.current) return;
+      findDraftRoute(diary).then((route) => {
+        if (route && !navigation.isFocused()) return;
+        isCompleteRef.current = true;
+        if (!route) return;
+        router.navigate(route);
+        showToast("書きかけのひとこまをひらきました");
+      });
+    }, [diary, navigation, showToast])
+  );
 }

@@ -57,6 +57,36 @@ test("a relaunch reopens an unsaved edit", async () => {
   expect(screen.getByText("ひとこまを編集")).toBeOnTheScreen();
 });
 
+describe("after a reminder launches the app", () => {
+  async function relaunchByReminder({ services, relaunchApp }) {
+    const relaunch = relaunchApp();
+    services.reminders.tapReminder();
+    await relaunch;
+    await screen.findByText("新しいひとこま");
+  }
+
+  test("an unsaved edit reopens when Compose closes", async () => {
+    const entry = buildEntry({ note: "ランチ" });
+    const app = await renderRoute(`/compose?entryId=${entry.id}`, { entries: [entry] });
+    await typeText("ひとこと", "ランチは蕎麦");
+    await relaunchByReminder(app);
+
+    await pressControl("とじる");
+
+    expect(await screen.findByDisplayValue("ランチは蕎麦")).toBeOnTheScreen();
+  });
+
+  test("a discarded draft does not reopen", async () => {
+    await relaunchByReminder(await startDraft());
+
+    await pressControl("とじる");
+    await pressControl("保存せずにとじる");
+    await advanceTime();
+
+    expect(screen).toHavePathname("/");
+  });
+});
+
 test("signing in again after a 401 reopens the draft", async () => {
   const { api, services } = await startDraft();
   api.setRoute("GET /entries", () => buildErrorResponse(401, "unauthorized"));
