@@ -13,7 +13,8 @@ import {
   getDraftFields,
   getInitialFields,
   hasChanges,
-  rebaseDraft,
+  listRemovedPhotoIds,
+  rebaseUneditedFields,
   removeDraftPhoto
 } from "../utils/draft";
 import { isEntryEmpty, validateEntry } from "../utils/entryRules";
@@ -28,17 +29,6 @@ function removeMissingPhotos(draft, photoFiles) {
   return draft.newPhotos
     .filter(({ id }) => photoFiles.getPhotoUri(id) === null)
     .reduce((result, { id }) => removeDraftPhoto(result, id), draft);
-}
-
-/** Edited photos keep their base list, so that another phone's addition is not read as a removal. */
-function rebaseUneditedFields(draft, entry) {
-  if (!entry || !draft.edits.photoIds) return rebaseDraft(draft, entry);
-  return rebaseDraft(draft, { ...entry, photoIds: draft.baseFields.photoIds });
-}
-
-function listRemovedPhotoIds(draft) {
-  const { photoIds } = getDraftFields(draft);
-  return draft.baseFields.photoIds.filter((photoId) => !photoIds.includes(photoId));
 }
 
 /** Returns the draft, based on the latest copy of its entry, and a function that updates it. */

@@ -60,8 +60,19 @@ export function rebaseDraft(draft, entry) {
   return entry ? { ...draft, baseFields: getEditableFields(entry) } : draft;
 }
 
+/** Edited photos keep their base list, so that another phone's addition is not read as a removal. */
+export function rebaseUneditedFields(draft, entry) {
+  if (!entry || !draft.edits.photoIds) return rebaseDraft(draft, entry);
+  return rebaseDraft(draft, { ...entry, photoIds: draft.baseFields.photoIds });
+}
+
 function getPhotoIds(draft) {
   return draft.edits.photoIds ?? draft.baseFields.photoIds;
+}
+
+export function listRemovedPhotoIds(draft) {
+  const photoIds = getPhotoIds(draft);
+  return draft.baseFields.photoIds.filter((photoId) => !photoIds.includes(photoId));
 }
 
 function findPhotoValue(draft, name) {
