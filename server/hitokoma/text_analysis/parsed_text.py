@@ -62,14 +62,28 @@ def parse_text(text: str) -> ParsedText:
 def parse_place_name(place_name: str) -> ParsedText:
     """Keep what the venue is and implies. Other words are only its name: 桜 in 桜の森公園."""
     parsed = parse_text(place_name)
-    venue_spans = {item.span for item in parsed.places} | {
+    places = [item for item in parsed.places if not _is_in_shop_name(parsed, item)]
+    venue_spans = {item.span for item in places} | {
         item.span
         for item in parsed.concepts
         if is_in_concept_group(item.concept, "venues") or item.span.end == parsed.tokens[-1].end
     }
     concepts = [item for item in parsed.concepts if item.span in venue_spans]
     modalities = [Modality.FACTUAL] * len(parsed.tokens)
-    return replace(parsed, modalities=modalities, concepts=concepts, names=[], actions=[])
+    return replace(
+        parsed, modalities=modalities, concepts=concepts, places=places, names=[], actions=[]
+    )
+
+
+def _is_in_shop_name(place_name: ParsedText, mention: PlaceMention) -> bool:
+    """Return whether a foreign place ends a word (龍上海) or follows a Japanese address."""
+    earlier = [item for item in place_name.places if item.span.end <= mention.span.start]
+    is_inside_word = any(
+        token.is_noun and token.start < mention.span.start <= token.end
+        for token in place_name.tokens
+    )
+    is_domestic = any(not item.place.is_within("海外") for item in earlier)
+    return mention.place.is_within("海外") and (is_domestic or (is_inside_word and not earlier))
 
 
 def _is_inside_term(span: Span, concepts: list[ConceptMention]) -> bool:

@@ -79,6 +79,34 @@ def test_entry_without_a_note_is_dated_beside_a_quotation():
     )
 
 
+def test_dates_of_photos_are_joined_as_a_list():
+    diary = build_diary(build_prompt_entry("", "2026-06-02"), build_prompt_entry("", "2026-06-09"))
+
+    assert diary.answer_question("6月は何してた？").endswith("6月2日と6月9日に写真を残しています。")
+
+
+def test_place_is_not_repeated_before_a_note_that_begins_with_it():
+    diary = build_diary(build_prompt_entry("広瀬川で芋煮会", place_name="広瀬川"))
+
+    assert diary.answer_question("芋煮会").count("広瀬川") == 1
+
+
+def test_note_without_a_place_does_not_follow_the_place_of_another():
+    diary = build_diary(
+        build_prompt_entry("ラテ", "2026-06-10T09:00", "渋谷区"), build_prompt_entry("昼寝した")
+    )
+
+    assert "「昼寝した」、渋谷区で「ラテ」" in diary.answer_question("6月10日は何した？")
+
+
+def test_district_is_stated_as_the_location_of_a_shop():
+    diary = build_diary(build_prompt_entry("カフェでラテ", place_name="渋谷区"))
+
+    assert diary.answer_question("行ったカフェは？").startswith(
+        "行ったカフェの場所は、渋谷区です。"
+    )
+
+
 def test_role_before_a_name_is_not_a_second_person():
     prompt = build_diary("同期のあやちゃんとランチ").build_prompt("誰とランチした？")
 

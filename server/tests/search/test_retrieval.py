@@ -44,6 +44,8 @@ UNRELATED_NOTES = ("洗濯物がよく乾いた", "会議が長引いた", "駅�
         pytest.param("掃除したのいつ？", "換気扇をぴかぴかに", id="described housework"),
         pytest.param("真鯛を釣ったのはどこ？", "真鯛3キロ", id="detail without the verb"),
         pytest.param("中島さんの仕事は？", "中島さんは消防士", id="attribute"),
+        pytest.param("ラーメン屋に行ったのはいつ？", "並んで醤油ラーメン", id="shop of a dish"),
+        pytest.param("前に美容院行ってからどれくらい？", "美容院へ", id="previous visit"),
         pytest.param("初給料いくらだった？", "初給料48000円", id="different tokens"),
         pytest.param("ワクチン代いくら？", "ワクチン6600円", id="fee"),
         pytest.param("なんでプールやめた？", "熱でプールはキャンセル", id="reason"),
@@ -202,6 +204,19 @@ def test_unlisted_spot_belongs_to_the_surrounding_trip_abroad():
     )
 
     assert diary.find_notes("フィンランドではどこに行った？") == {"到着", "旧市街"}
+
+
+@pytest.mark.parametrize("place_name", ["龍上海", "横浜市 ミラノ食堂"])
+def test_foreign_place_in_a_shop_name_is_no_trip(place_name):
+    diary = build_diary(build_prompt_entry("お昼", place_name=place_name))
+
+    assert diary.find_notes("海外に行ったのはいつ？") == set()
+
+
+def test_foreign_place_after_an_unlisted_region_is_a_trip():
+    diary = build_diary(build_prompt_entry("お昼", place_name="イル・ド・フランス地域圏 パリ"))
+
+    assert diary.find_notes("海外に行ったのはいつ？") == {"お昼"}
 
 
 def test_new_diary_has_no_inferred_trips():

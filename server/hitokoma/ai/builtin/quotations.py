@@ -5,7 +5,13 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 
-from hitokoma.ai.builtin.wording import format_date, format_dates, quote_text, remove_prefecture
+from hitokoma.ai.builtin.wording import (
+    format_date,
+    format_dates,
+    join_words,
+    quote_text,
+    remove_prefecture,
+)
 from hitokoma.ai.prompts import Evidence, PromptEntry
 
 MAX_QUOTED_COUNT = 4
@@ -56,7 +62,8 @@ def quote_dated_sources(sources: Sequence[Source], today: date, *, includes_plac
 def _join_by_day(sources: Sequence[Source], today: date, *, includes_place: bool) -> str:
     """Return each date of sources, which are in time order, with that day's places and notes."""
     details_by_day: defaultdict[date, list[str]] = defaultdict(list)
-    for source in sources:
+    # A quotation without a place comes first, so that the day's place does not seem to cover it.
+    for source in sorted(sources, key=lambda item: (item.local_date, bool(item.evidence.place))):
         place = _format_place(source) if includes_place else ""
         quote = _quote_source(source, len(sources)) if source.evidence.excerpt else ""
         details_by_day[source.local_date].append(
@@ -64,6 +71,8 @@ def _join_by_day(sources: Sequence[Source], today: date, *, includes_place: bool
         )
     days = list(details_by_day)
     date_texts = [format_date(days[0], today)] if len(days) == 1 else format_dates(days, today)
+    if days and not any(map(any, details_by_day.values())):
+        return f"{join_words(date_texts)}に"
     return "、".join(
         f"{date_text}に{'、'.join(dict.fromkeys(filter(None, details)))}".replace("」、「", "」「")
         for date_text, details in zip(date_texts, details_by_day.values(), strict=True)
@@ -77,7 +86,9 @@ def _select_quoted_sources(sources: Sequence[Source]) -> list[Source]:
 
 
 def _format_place(source: Source) -> str:
-    return f"{source.evidence.place}で" if source.evidence.place else ""
+    """Return the place with its particle, unless the note begins with it."""
+    place = source.evidence.place
+    return "" if source.evidence.excerpt.startswith(place) else f"{place}で"
 
 
 def _quote_source(source: Source, quote_count: int) -> str:

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from itertools import pairwise
 
-from hitokoma.text_analysis.grammar import get_word_class, is_in_word_class
+from hitokoma.text_analysis.grammar import get_word_class, is_in_concept_group, is_in_word_class
 from hitokoma.text_analysis.intents import Intent, Occurrence
 from hitokoma.text_analysis.parsed_text import ParsedText
 from hitokoma.text_analysis.questions.frames import QuestionFrame
@@ -169,7 +169,8 @@ def _restate_clause(
     *arguments, last = segments
     agent = [arguments.pop(0)] if arguments and arguments[0].particle == "が" else []
     if last.is_noun:
-        ending = last.text
+        is_address = intent is Intent.WHERE and not frame.asks_most_frequent
+        ending = f"{last.text}の場所" if is_address and _names_shop(parsed, last) else last.text
     elif asks_about_object and arguments and arguments[-1].particle == "を":
         # 鍋を食べた becomes 食べた鍋, because the answer is a kind or an amount of 鍋.
         return _join_segments(agent) + adverb + _relativize_object(arguments, last)
@@ -181,6 +182,15 @@ def _restate_clause(
         ending = f"{last.text.removesuffix('だった')}だった" if is_adjectival_noun else last.text
         ending += "相手" if frame.person_particle else "の"
     return _join_segments(agent) + adverb + _join_segments(arguments) + ending
+
+
+def _names_shop(parsed: ParsedText, segment: Segment) -> bool:
+    """An entry's place name gives the district of a shop, and rarely its name."""
+    return any(
+        mention.span.token_end == segment.token_range.stop
+        and is_in_concept_group(mention.concept, "everyday_venues")
+        for mention in parsed.concepts
+    )
 
 
 def _relativize_object(arguments: Sequence[Segment], verb: Segment) -> str:

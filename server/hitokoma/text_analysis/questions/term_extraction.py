@@ -236,7 +236,9 @@ def _join_concept_names() -> str:
 
 
 def _build_broader_keys(concept: Concept) -> frozenset[str]:
-    """A note may use the plain word within a concept's name: うどん for 讃岐うどん."""
+    """A note may use the plain word within a concept's name: うどん for 讃岐うどん or うどん屋."""
+    if concept.name.endswith("屋") and concept.implied_names:
+        return get_concept_keys(name for name in concept.implied_names if name in concept.name)
     return frozenset(
         build_key(kind, name)
         for name in (*concept.ancestor_names[:1], *concept.implied_names)
