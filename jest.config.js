@@ -7,8 +7,14 @@ process.env.TZ = "Asia/Tokyo";
 const modulePathIgnorePatterns = ["<rootDir>/server/", "<rootDir>/dist/", "<rootDir>/dev/dist/"];
 
 function createPhoneProject(displayName, platform, directories) {
-  // The preset's Babel caller, plus the flag with which Metro applies React Compiler.
-  const caller = { name: "metro", bundler: "jest", platform, supportsReactCompiler: true };
+  // The preset's Babel caller, plus Metro's flags for Hermes and React Compiler.
+  const caller = {
+    name: "metro",
+    bundler: "jest",
+    platform,
+    engine: "hermes",
+    supportsReactCompiler: true
+  };
   return {
     displayName,
     preset: `jest-expo/${platform}`,
