@@ -128,7 +128,8 @@ def _resolve_person_role(question: Question, particle: str) -> Role:
     """Return the role of a person, or of 誰, whom particle follows in question."""
     if particle == "の" and question.intent is not Intent.SUMMARY:
         return Role.MODIFIER
-    if particle in ("と", "で", "の") or question.has_action("meet"):
+    is_reciprocal = question.has_action("meet") or (question.has_action("play") and not particle)
+    if particle in ("と", "で", "の") or is_reciprocal:
         return Role.COMPANION
     is_favor = not question.verb_keys.isdisjoint(get_word_class_keys("favor_verbs"))
     if particle == "から" or (question.has_action("receive") and (particle == "に") != is_favor):

@@ -77,8 +77,11 @@ def _find_unrealized_topics(
 
 def get_accepted_modalities(question: Question, term: Term) -> frozenset[Modality]:
     """Accept hearsay about another person, and broadcasts of what can be watched."""
+    # A plan or a cancellation is also a record about the person.
+    if question.intent is Intent.SUMMARY and term.kind is TermKind.PERSON and term.particle != "と":
+        return frozenset(Modality)
     asks_for_agent = question.intent is Intent.WHO and not (
-        question.person_particle or question.has_action("meet")
+        question.person_particle or question.has_action("meet", "play")
     )
     is_about_another_person = asks_for_agent or any(
         other.kind is TermKind.PERSON and other.particle in ("が", "は", "の")

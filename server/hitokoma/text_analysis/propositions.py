@@ -164,6 +164,13 @@ def _list_action_names(
         and any(item.normalized_form == "頂く" for item in predicate)
     ):
         return ["do"]
+    # The する of レッスンは休みにした states a decision, not the event.
+    if (
+        frame.has_action("do")
+        and parsed.tokens[frame.predicate_indexes[0] - 1].surface == "に"
+        and Role.OTHER in roles
+    ):
+        return []
     if frame.actions or not all(is_in_word_class(token, "comment_nouns") for token in predicate):
         return [action.name for action in frame.actions]
     if Role.TOPIC in roles or (names_food and _is_acquisition(frame, token_keys)):

@@ -16,6 +16,7 @@ from tests.support.diary import build_diary
         ("転んだのはいつ？", "凍った道で転倒", "転んだの"),
         ("母に会ったのはいつ？", "母が来た", "母に会ったの"),
         ("彼女とどこ行った？", "彼女と箱根へ", "彼女と行ったの"),
+        ("冷蔵庫いくらで売れた？", "冷蔵庫を売った。8000円", "冷蔵庫が売れたの"),
         ("味噌仕込んだのいつ", "味噌を仕込んだ", "味噌を仕込んだの"),
         ("洗濯機いくらした？", "洗濯機を買った。21万円", "洗濯機"),
     ],
@@ -51,6 +52,7 @@ def test_confirmed_question_is_restated(question, note, expected_subject):
         pytest.param("娘に何を買った？", "娘から花が届いた", id="giver as recipient"),
         pytest.param("母は何をもらった？", "母から時計をもらった", id="giver as agent"),
         pytest.param("冷蔵庫売った？", "冷蔵庫を捨てた", id="another verb of the class"),
+        pytest.param("レッスンした？", "レッスンはお休みにしました", id="decision"),
         pytest.param("サッカーした？", "サッカーを見た", id="seen as done"),
         pytest.param(
             "京都でたこ焼き食べた？", "京都で寺を見て、大阪でたこ焼きを食べた", id="another town"

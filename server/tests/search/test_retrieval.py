@@ -152,6 +152,12 @@ def test_pet_is_dropped_from_a_question_before_its_verb():
     assert diary.find_notes("猫が吐いたのはいつ？") == {"朝から3回吐いた"}
 
 
+def test_summary_of_a_person_includes_plans():
+    notes = {"和子さんと歌舞伎", "和子さんと文楽へ行く約束"}
+
+    assert build_diary(*notes).find_notes("和子さん") == notes
+
+
 def test_meal_is_recognized_by_its_hour():
     diary = build_diary(
         build_prompt_entry("親子丼", "2026-10-19T12:10"),
