@@ -10,6 +10,7 @@ from hitokoma.text_analysis.index_keys import (
     KeyKind,
     build_key,
     get_concept_group_keys,
+    get_word_class_keys,
     select_keys,
 )
 from hitokoma.text_analysis.predicates import VISITOR_ACTIONS
@@ -34,7 +35,7 @@ def find_confirming_propositions(claim: Claim, analysis: EntryAnalysis) -> list[
     return [
         item
         for item in propositions
-        if all(_has_person(item, term, role) for term, role in claim.people)
+        if all(_has_person(claim, item, term, role) for term, role in claim.people)
         and all(_has_any_key(term, [*item.keys, *analysis.place_keys]) for term in claim.qualifiers)
         and all(_states_predicate(claim, item, term) for term in claim.predicates)
         and not _has_other_location(claim, item)
@@ -110,11 +111,13 @@ def _has_other_location(claim: Claim, proposition: Proposition) -> bool:
     )
 
 
-def select_people(proposition: Proposition, role: Role) -> list[NounPhrase]:
-    """Return the phrases with role. Companions include visitors, but no one on the phone."""
+def select_people(claim: Claim, proposition: Proposition, role: Role) -> list[NounPhrase]:
+    """Return the phrases with role. Companions include visitors."""
     if role is not Role.COMPANION:
         return proposition.select_phrases(role)
-    if not get_concept_group_keys("remote_contact").isdisjoint(proposition.keys):
+    # A phone call or a quarrel is no meeting, so it answers only a question that names its event.
+    other_keys = get_concept_group_keys("remote_contact") | get_word_class_keys("reciprocal_verbs")
+    if not (claim.theme or claim.has_predicate or other_keys.isdisjoint(proposition.keys)):
         return []
     roles = (role, Role.AGENT) if _states_visitor(proposition) else (role,)
     return proposition.select_phrases(*roles)
@@ -124,7 +127,7 @@ def _states_visitor(proposition: Proposition) -> bool:
     return not VISITOR_ACTIONS.isdisjoint(proposition.action_names)
 
 
-def _has_person(proposition: Proposition, person: Term, role: Role) -> bool:
+def _has_person(claim: Claim, proposition: Proposition, person: Term, role: Role) -> bool:
     if role is Role.MODIFIER:
         return True
     if role is Role.AGENT:
@@ -132,7 +135,7 @@ def _has_person(proposition: Proposition, person: Term, role: Role) -> bool:
         return _has_any_key(person, proposition.agent_keys) and _has_any_key(
             person, proposition.keys
         )
-    return any(_is_named(person, phrase) for phrase in select_people(proposition, role))
+    return any(_is_named(person, phrase) for phrase in select_people(claim, proposition, role))
 
 
 def _states_predicate(claim: Claim, proposition: Proposition, term: Term) -> bool:

@@ -28,7 +28,7 @@ def find_people(claim: Claim, propositions: Sequence[Proposition]) -> list[NounP
     return [
         phrase
         for proposition in propositions
-        for phrase in select_people(proposition, claim.asked_role)
+        for phrase in select_people(claim, proposition, claim.asked_role)
         if phrase.kind == PhraseKind.PERSON
         and all(term.concept or term.keys.isdisjoint(phrase.keys) for term, _ in claim.people)
     ]
