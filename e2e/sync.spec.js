@@ -53,7 +53,8 @@ test("a cold start offline shows synced and unsynced entries with their photos",
   await context.route(`${API_URL}/**`, (route) => route.abort());
   await context.addInitScript(() => Object.defineProperty(navigator, "onLine", { value: false }));
   await composeEntry(page, "雨の鎌倉");
-  await expect(getCard(page, "雨の鎌倉")).toBeVisible();
+  // The browser's URL changes after the card appears, and a reload would reopen Compose.
+  await expect(page).toHaveURL("/");
 
   await page.reload();
 
