@@ -1,15 +1,9 @@
-from datetime import datetime
-
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from hitokoma.ai.builtin.tags import select_tags
 from hitokoma.ai.prompts import MAX_AI_TAG_COUNT
-
-
-def get_tags(note, place_name=None, existing_tags=(), occurred_at="2026-06-10T15:00+09:00"):
-    return select_tags(note, place_name, existing_tags, datetime.fromisoformat(occurred_at))
+from tests.support.tags import get_tags
 
 
 @pytest.mark.parametrize(
@@ -189,14 +183,6 @@ def test_cancelled_event_keeps_its_life_area():
     assert set(get_tags("出張は中止になった", existing_tags=["仕事"])) == {"仕事", "中止"}
 
 
-def test_venue_in_the_place_name_is_a_topic():
-    assert "水族館" in get_tags("でっかい！", "大阪市港区 海遊館")
-
-
-def test_town_in_the_place_name_is_not_a_topic():
-    assert "広島" not in get_tags("ラーメン食べた", "広島市中区", existing_tags=["広島"])
-
-
 @pytest.mark.parametrize("note", ["コーヒー飲んだ", "紅茶を飲みながら読書", "タピオカ飲んだ"])
 def test_soft_drink_is_not_tagged_as_alcohol(note):
     assert "お酒" not in get_tags(note)
@@ -204,106 +190,6 @@ def test_soft_drink_is_not_tagged_as_alcohol(note):
 
 def test_sensitive_tag_with_evidence_is_tagged():
     assert "お酒" in get_tags("ビールうまい")
-
-
-@pytest.mark.parametrize(
-    ("note", "expected_tag"),
-    [("富士山きれい", "富士山"), ("逆さ富士", "富士山"), ("雨の鎌倉", "鎌倉")],
-)
-def test_place_named_in_the_note_is_tagged(note, expected_tag):
-    assert expected_tag in get_tags(note)
-
-
-def test_place_that_was_not_visited_is_not_tagged():
-    assert "京都" not in get_tags("京都のお土産をもらった")
-
-
-@pytest.mark.parametrize(
-    ("note", "is_expected"), [("フランスに着いた", True), ("フランスのワインあけた", False)]
-)
-def test_place_abroad_needs_a_sign_of_presence(note, is_expected):
-    assert ("フランス" in get_tags(note)) is is_expected
-
-
-def test_place_abroad_is_tagged_with_its_country():
-    assert "台湾" in get_tags("着いた", "台北")
-
-
-@pytest.mark.parametrize(
-    ("occurred_at", "is_expected"),
-    [("2026-01-01T00:30+09:00", True), ("2026-06-20T10:00+09:00", False)],
-)
-def test_seasonal_tag_depends_on_the_local_date(occurred_at, is_expected):
-    assert ("初詣" in get_tags("神社へ", occurred_at=occurred_at)) is is_expected
-
-
-@pytest.mark.parametrize(
-    ("note", "tag", "date", "is_expected"),
-    [
-        ("久しぶりの連休、温泉でのんびり", "gw", "05-04", True),
-        ("久しぶりの連休、温泉でのんびり", "gw", "05-20", False),
-        ("家族そろって雑煮", "正月", "01-01", True),
-        ("家族そろって雑煮", "正月", "06-15", False),
-    ],
-)
-def test_implied_calendar_tag_is_limited_to_its_period(note, tag, date, is_expected):
-    assert (tag in get_tags(note, occurred_at=f"2026-{date}T15:00+09:00")) is is_expected
-
-
-def test_named_calendar_tag_is_not_limited_to_its_period():
-    assert "初詣" in get_tags("やっと初詣に行った", occurred_at="2026-01-25T15:00+09:00")
-
-
-@pytest.mark.parametrize(
-    "note", ["玄関の鍵がまわりにくくなってきた気がする", "ブルーシールの紅いも"]
-)
-def test_note_without_a_seasonal_word_gets_no_season(note):
-    assert "冬" not in get_tags(note, occurred_at="2026-01-19T15:00+09:00")
-
-
-@pytest.mark.parametrize(
-    ("note", "expected_tag"),
-    [
-        ("佐藤課長と面談", "佐藤課長"),
-        ("田中さんとランチ", "田中さん"),
-        ("和子さんとお茶", "和子さん"),
-        ("はるとと公園", "はると"),
-        ("せがれと釣り", "息子"),
-    ],
-)
-def test_companion_is_tagged(note, expected_tag):
-    assert expected_tag in get_tags(note)
-
-
-@pytest.mark.parametrize(
-    ("name", "existing_tag"), [("和子さん", "和子"), ("和子", "和子さん"), ("そうたくん", "そうた")]
-)
-def test_person_keeps_the_existing_tag_with_or_without_an_honorific(name, existing_tag):
-    tags = get_tags(f"{name}と散歩", existing_tags=[existing_tag])
-
-    assert {name, existing_tag}.intersection(tags) == {existing_tag}
-
-
-@pytest.mark.parametrize(
-    ("name", "existing_tag"), [("ゆうくん", "ゆうちゃん"), ("山口さん", "山口")]
-)
-def test_person_does_not_get_the_tag_of_a_namesake(name, existing_tag):
-    assert name in get_tags(f"{name}と散歩", existing_tags=[existing_tag])
-
-
-@pytest.mark.parametrize(
-    ("note", "relation"), [("友達の彼氏に会った", "彼氏"), ("田中さんの息子さんが合格", "息子")]
-)
-def test_relation_of_another_person_is_not_tagged(note, relation):
-    assert relation not in get_tags(note)
-
-
-@pytest.mark.parametrize(
-    ("note", "word"),
-    [("もう干さんでええ", "干さん"), ("運転手さんに挨拶", "運転手さん"), ("パパと公園", "父")],
-)
-def test_word_that_identifies_no_person_is_not_a_tag(note, word):
-    assert word not in get_tags(note)
 
 
 @pytest.mark.parametrize(("existing_tags", "is_expected"), [(["育児"], True), ([], False)])
